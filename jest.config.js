@@ -1,0 +1,19 @@
+const logicProject = {
+  displayName: 'logic',
+  testMatch: ['<rootDir>/test/**/*.test.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
+
+const platformProjects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+}));
+
+module.exports = {
+  // Routes are transformed inside the first test of a file, which is slow on a cold cache.
+  testTimeout: 180_000,
+  projects: [logicProject, ...platformProjects],
+};
