@@ -1,0 +1,42 @@
+import { createTaskQueue } from '../taskQueue';
+import { applyMigrations } from './applyMigrations';
+import { MIGRATIONS } from './migrations';
+import { runInTransaction, type SqlExecutor } from './sqlExecutor';
+
+export interface Database extends SqlExecutor {
+  /**
+   * Commits when `task` resolves and rolls back when it rejects. `task` must use `transaction`:
+   * a call on the database itself waits for this transaction to end.
+   */
+  runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+}
+
+/**
+ * Opens and migrates the database at its first use. Calls run one at a time, so no statement
+ * becomes part of another caller's transaction and is rolled back with it.
+ */
+export function createDatabase(openConnection: () => Promise<SqlExecutor>): Database {
+  const queue = createTaskQueue();
+  let connection: SqlExecutor | null = null;
+
+  async function openMigratedConnection(): Promise<SqlExecutor> {
+    const newConnection = await openConnection();
+    await newConnection.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await applyMigrations(newConnection, MIGRATIONS);
+    return newConnection;
+  }
+
+  function runQueued<Result>(task: (executor: SqlExecutor) => Promise<Result>): Promise<Result> {
+    return queue.enqueueTask(async () => {
+      connection ??= await openMigratedConnection();
+      return task(connection);
+    });
+  }
+
+  return {
+    executeScript: (sql) => runQueued((executor) => executor.executeScript(sql)),
+    runStatement: (sql, values) => runQueued((executor) => executor.runStatement(sql, values)),
+    selectRows: (sql, values) => runQueued((executor) => executor.selectRows(sql, values)),
+    runTransaction: (task) => runQueued((executor) => runInTransaction(executor, task)),
+  };
+}

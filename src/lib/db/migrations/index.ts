@@ -1,0 +1,4 @@
+import { GARAGE_MIGRATION } from './garage';
+
+/** The script at index N produces schema version N + 1. Append only: never edit a released one. */
+export const MIGRATIONS: readonly string[] = [GARAGE_MIGRATION];

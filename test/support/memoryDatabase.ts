@@ -1,0 +1,41 @@
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
+
+import { createDatabase } from '@/lib/db/database';
+import type { SqlExecutor, SqlValue } from '@/lib/db/sqlExecutor';
+
+const sqlJsModule = initSqlJs();
+
+/** Opens an in-memory SQLite database, optionally from the bytes of a database file. */
+export async function openSqlJsDatabase(fileBytes?: Uint8Array) {
+  return new (await sqlJsModule).Database(fileBytes);
+}
+
+/** Turns an exception of the synchronous `task` into a rejection, as expo-sqlite reports it. */
+function runAsPromise<Result>(task: () => Result) {
+  return new Promise<Result>((resolve) => resolve(task()));
+}
+
+export function createSqlJsExecutor(sqlJsDatabase: SqlJsDatabase): SqlExecutor {
+  return {
+    executeScript: (sql) => runAsPromise(() => void sqlJsDatabase.exec(sql)),
+    runStatement: (sql, values = []) =>
+      runAsPromise(() => void sqlJsDatabase.run(sql, [...values])),
+    selectRows: <Row>(sql: string, values: readonly SqlValue[] = []) =>
+      runAsPromise(() => {
+        const statement = sqlJsDatabase.prepare(sql, [...values]);
+        try {
+          const rows: Row[] = [];
+          while (statement.step()) rows.push(statement.getAsObject() as Row);
+          return rows;
+        } finally {
+          statement.free();
+        }
+      }),
+  };
+}
+
+/** An empty in-memory database with the app's schema. */
+export async function createMemoryDatabase() {
+  const executor = createSqlJsExecutor(await openSqlJsDatabase());
+  return createDatabase(() => Promise.resolve(executor));
+}
