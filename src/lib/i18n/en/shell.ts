@@ -1,0 +1,29 @@
+export const shell = {
+  tabs: { garage: 'Garage', vehicle: 'Vehicle', history: 'History', settings: 'Settings' },
+  back: 'Back',
+  loading: 'Loading',
+  clearSearch: 'Clear search',
+  dismissSheet: 'Dismiss',
+  technicalDetails: 'Technical details',
+  checkStatus: {
+    pending: 'Waiting',
+    running: 'In progress',
+    passed: 'Passed',
+    failed: 'Failed',
+    warning: 'Needs attention',
+    unknown: 'Not known',
+  },
+  storageError: {
+    title: "Couldn't open your garage",
+    message: 'Nothing has been deleted. Check that your phone has some free space, then try again.',
+  },
+  unexpectedError: {
+    title: 'Something went wrong',
+    message: 'Your saved vehicles and history are safe. Try again, or close and reopen Telltale.',
+  },
+  notFound: {
+    title: "This page doesn't exist",
+    message: 'The link may be out of date.',
+    action: 'Go to Garage',
+  },
+};
