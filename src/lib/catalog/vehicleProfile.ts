@@ -1,5 +1,8 @@
 import type { MakeCode } from './makes';
 
+/** The first model year in which OBD-II was mandatory. */
+export const FIRST_SUPPORTED_YEAR = 1996;
+
 export const FUEL_TYPES = ['petrol', 'diesel', 'hybrid', 'electric'] as const;
 export type FuelType = (typeof FUEL_TYPES)[number];
 
@@ -12,4 +15,6 @@ export interface VehicleProfile {
   model: string;
   year: number;
   fuel: FuelType | null;
+  /** Selects the generation in a changeover year. */
+  vin?: string | null;
 }

@@ -1,4 +1,5 @@
 import type { VehicleProfile } from '../catalog/vehicleProfile';
+import type { ScanSummary } from './historyEntries';
 import type { SqlExecutor } from './sqlExecutor';
 
 export interface Vehicle extends VehicleProfile {
@@ -10,6 +11,60 @@ export interface Vehicle extends VehicleProfile {
   createdAt: number;
 }
 
+/** The fields that the user edits. */
+export type VehicleDetails = Omit<Vehicle, 'id' | 'createdAt'>;
+
+export interface LastScan {
+  createdAt: number;
+  summary: ScanSummary;
+}
+
+export interface GarageVehicle extends Vehicle {
+  lastScan: LastScan | null;
+}
+
+interface GarageVehicleRow extends Vehicle {
+  scanCreatedAt: number | null;
+  scanSummaryJson: string | null;
+}
+
+/** The subquery is one seek in `history_entries_by_kind` per vehicle. */
+const SELECT_VEHICLES = `
+  SELECT vehicles.id, nickname, make, model, year, engine, fuel, registration, vin,
+    vehicles.created_at AS createdAt,
+    scan.created_at AS scanCreatedAt, scan.summary_json AS scanSummaryJson
+  FROM vehicles
+  LEFT JOIN history_entries AS scan ON scan.id = (
+    SELECT id FROM history_entries
+    WHERE vehicle_id = vehicles.id AND kind = 'scan'
+    ORDER BY created_at DESC, id DESC LIMIT 1
+  )`;
+
+function parseVehicleRow(row: GarageVehicleRow): GarageVehicle {
+  const { scanCreatedAt, scanSummaryJson, ...vehicle } = row;
+  if (scanCreatedAt === null || scanSummaryJson === null) return { ...vehicle, lastScan: null };
+  const summary = JSON.parse(scanSummaryJson) as ScanSummary;
+  return { ...vehicle, lastScan: { createdAt: scanCreatedAt, summary } };
+}
+
+/** Lists every vehicle, the most recently added first. */
+export async function listVehicles(executor: SqlExecutor): Promise<GarageVehicle[]> {
+  const rows = await executor.selectRows<GarageVehicleRow>(
+    `${SELECT_VEHICLES} ORDER BY vehicles.created_at DESC, vehicles.rowid DESC`,
+  );
+  return rows.map(parseVehicleRow);
+}
+
+export async function findVehicleByVin(
+  executor: SqlExecutor,
+  vin: string,
+): Promise<GarageVehicle | null> {
+  const [row] = await executor.selectRows<GarageVehicleRow>(`${SELECT_VEHICLES} WHERE vin = ?`, [
+    vin,
+  ]);
+  return row ? parseVehicleRow(row) : null;
+}
+
 export async function insertVehicle(executor: SqlExecutor, vehicle: Vehicle): Promise<void> {
   const { id, nickname, make, model, year, engine, fuel, registration, vin, createdAt } = vehicle;
   await executor.runStatement(
@@ -18,4 +73,23 @@ export async function insertVehicle(executor: SqlExecutor, vehicle: Vehicle): Pr
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [id, nickname, make, model, year, engine, fuel, registration, vin, createdAt],
   );
+}
+
+export async function updateVehicle(
+  executor: SqlExecutor,
+  vehicleId: string,
+  details: VehicleDetails,
+): Promise<void> {
+  const { nickname, make, model, year, engine, fuel, registration, vin } = details;
+  await executor.runStatement(
+    `UPDATE vehicles
+     SET nickname = ?, make = ?, model = ?, year = ?, engine = ?, fuel = ?, registration = ?, vin = ?
+     WHERE id = ?`,
+    [nickname, make, model, year, engine, fuel, registration, vin, vehicleId],
+  );
+}
+
+/** Foreign keys cascade the deletion to every row of the vehicle. */
+export async function deleteVehicle(executor: SqlExecutor, vehicleId: string): Promise<void> {
+  await executor.runStatement('DELETE FROM vehicles WHERE id = ?', [vehicleId]);
 }

@@ -1,0 +1,26 @@
+import type { SqlExecutor } from '@/lib/db/sqlExecutor';
+import { insertVehicle, type Vehicle } from '@/lib/db/vehicles';
+
+/** A 2018 Golf diesel without a VIN, unless `overrides` says otherwise. */
+export function createVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
+  return {
+    id: 'vehicle-1',
+    nickname: 'Daily Golf',
+    make: 'volkswagen',
+    model: 'Golf',
+    year: 2018,
+    engine: '2.0 TDI',
+    fuel: 'diesel',
+    registration: null,
+    vin: null,
+    createdAt: Date.UTC(2026, 0, 1),
+    ...overrides,
+  };
+}
+
+/** Inserts `createVehicle(overrides)` and returns it. */
+export async function insertTestVehicle(executor: SqlExecutor, overrides: Partial<Vehicle> = {}) {
+  const vehicle = createVehicle(overrides);
+  await insertVehicle(executor, vehicle);
+  return vehicle;
+}
