@@ -19,7 +19,8 @@ export const GARAGE_MIGRATION = `
     kind TEXT NOT NULL,
     firmware TEXT NOT NULL,
     transport TEXT NOT NULL,
-    last_used_at INTEGER NOT NULL
+    last_used_at INTEGER NOT NULL,
+    was_ever_maker INTEGER NOT NULL
   ) STRICT;
 
   CREATE TABLE history_entries (
