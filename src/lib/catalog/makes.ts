@@ -22,6 +22,8 @@ export type SupportedMakeCode = keyof typeof MAKES;
 /** `other` is any make that is read through generic OBD-II only. */
 export type MakeCode = SupportedMakeCode | 'other';
 
+export const MAKE_CODES = [...Object.keys(MAKES), 'other'] as readonly MakeCode[];
+
 export function getFamily(make: MakeCode): FamilyCode | null {
   return make === 'other' ? null : MAKES[make].family;
 }

@@ -114,3 +114,10 @@ export function listModelNames(make: MakeCode, typedModel = ''): string[] {
     .filter((model) => model === namedModel || createSearchKey(model.name).startsWith(searchKey))
     .map((model) => model.name);
 }
+
+/** Gives a bare model name the catalog's spelling. Text with more detail, such as "Golf 7", is kept. */
+export function normalizeModelName(make: MakeCode, typedModel: string): string {
+  const searchKey = createSearchKey(typedModel);
+  const model = MODELS_BY_MAKE[make].find(({ name }) => createSearchKey(name) === searchKey);
+  return model?.name ?? typedModel;
+}

@@ -1,13 +1,15 @@
 import { common } from './common';
 import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
-import { shell } from './shell';
+import { garage } from './garage';
 import { modules } from './modules';
+import { shell } from './shell';
 
 export const englishMessages = {
   common,
   faultGuidance,
   formats,
-  shell,
+  garage,
   modules,
+  shell,
 };

@@ -3,13 +3,15 @@ import type { PolishMessages } from '../messageTypes';
 import { common } from './common';
 import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
-import { shell } from './shell';
+import { garage } from './garage';
 import { modules } from './modules';
+import { shell } from './shell';
 
 export const polishMessages: PolishMessages<typeof englishMessages> = {
   common,
   faultGuidance,
   formats,
-  shell,
+  garage,
   modules,
+  shell,
 };

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { MAKE_CODES } from '../../catalog/makes';
+import { normalizeModelName } from '../../catalog/models';
+import { FIRST_SUPPORTED_YEAR, FUEL_TYPES } from '../../catalog/vehicleProfile';
+import type { VehicleDetails } from '../../db/vehicles';
+import type { MessageKey } from '../../i18n/messageFormatter';
+import { VIN_CHARACTERS_PATTERN, VIN_LENGTH } from '../../protocol/vin';
+import type { VehicleFormValues } from './vehicleFormValues';
+
+const MAX_TEXT_LENGTH = 40;
+const REGISTRATION_PATTERN = /^[A-ZÀ-Ž0-9]{0,10}$/;
+
+/** The limits of the schema. They are also the placeholder values of its error messages. */
+export function getVehicleLimits(
+  currentYear: number,
+): Record<'firstYear' | 'lastYear' | 'maxLength', number> {
+  return { firstYear: FIRST_SUPPORTED_YEAR, lastYear: currentYear + 1, maxLength: MAX_TEXT_LENGTH };
+}
+
+function reportAs(messageKey: MessageKey): { error: MessageKey } {
+  return { error: messageKey };
+}
+
+function convertEmptyToNull(text: string): string | null {
+  return text === '' ? null : text;
+}
+
+const freeTextSchema = z
+  .string()
+  .overwrite((text) => text.trim().replace(/\s+/g, ' '))
+  .max(MAX_TEXT_LENGTH, reportAs('garage.errors.textTooLong'));
+
+const identifierSchema = z.string().overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase());
+
+const vinSchema = identifierSchema
+  .refine((vin) => vin === '' || vin.length === VIN_LENGTH, reportAs('garage.errors.vinLength'))
+  .regex(VIN_CHARACTERS_PATTERN, reportAs('garage.errors.vinCharacters'));
+
+function createYearSchema(currentYear: number): z.ZodType<number, string> {
+  const { firstYear, lastYear } = getVehicleLimits(currentYear);
+  const rangeError = reportAs('garage.errors.yearRange');
+  return z
+    .string()
+    .trim()
+    .regex(/^\d{4}$/, rangeError)
+    .transform(Number)
+    .pipe(z.number().min(firstYear, rangeError).max(lastYear, rangeError));
+}
+
+/** Validates and normalises the vehicle form. The message of each issue is a `MessageKey`. */
+export function createVehicleSchema(
+  currentYear: number,
+): z.ZodType<VehicleDetails, VehicleFormValues> {
+  return z
+    .object({
+      make: z
+        .enum(MAKE_CODES)
+        .nullable()
+        .pipe(z.enum(MAKE_CODES, reportAs('garage.errors.makeRequired'))),
+      model: freeTextSchema.min(1, reportAs('garage.errors.modelRequired')),
+      year: createYearSchema(currentYear),
+      nickname: freeTextSchema,
+      engine: freeTextSchema
+        .overwrite((text) => text.replace(/(\d),(\d)/g, '$1.$2'))
+        .transform(convertEmptyToNull),
+      fuel: z.enum(FUEL_TYPES).nullable(),
+      registration: identifierSchema
+        .regex(REGISTRATION_PATTERN, reportAs('garage.errors.registrationFormat'))
+        .transform(convertEmptyToNull),
+      vin: vinSchema.transform(convertEmptyToNull),
+    })
+    .transform((details) => {
+      const model = normalizeModelName(details.make, details.model);
+      return { ...details, model, nickname: details.nickname || model };
+    });
+}

@@ -1,0 +1,72 @@
+import { createDatabase } from '@/lib/db/database';
+import { saveHistoryEntry } from '@/lib/db/historyEntries';
+import type { SqlExecutor } from '@/lib/db/sqlExecutor';
+import { listVehicles } from '@/lib/db/vehicles';
+
+import {
+  createMemoryDatabase,
+  createSqlJsExecutor,
+  openSqlJsDatabase,
+} from '../support/memoryDatabase';
+import { insertTestVehicle } from '../support/vehicleFixtures';
+
+async function insertThenReject(transaction: SqlExecutor) {
+  await insertTestVehicle(transaction, { id: 'rolled-back' });
+  throw new Error('Task failed');
+}
+
+describe('createDatabase', () => {
+  it('commits a transaction whose task resolves', async () => {
+    const database = await createMemoryDatabase();
+
+    await database.runTransaction((transaction) => insertTestVehicle(transaction));
+
+    expect(await listVehicles(database)).toHaveLength(1);
+  });
+
+  it('rolls back a transaction whose task rejects', async () => {
+    const database = await createMemoryDatabase();
+
+    await expect(database.runTransaction(insertThenReject)).rejects.toThrow('Task failed');
+
+    expect(await listVehicles(database)).toEqual([]);
+  });
+
+  it('keeps a concurrent statement out of a transaction that rolls back', async () => {
+    const database = await createMemoryDatabase();
+
+    await Promise.allSettled([
+      database.runTransaction(insertThenReject),
+      insertTestVehicle(database, { id: 'concurrent' }),
+    ]);
+
+    expect(await listVehicles(database)).toMatchObject([{ id: 'concurrent' }]);
+  });
+
+  it('enforces foreign keys', async () => {
+    const database = await createMemoryDatabase();
+    const summary = { faultCount: 0, newFaultCount: null, isComplete: true };
+
+    await expect(
+      saveHistoryEntry(database, {
+        id: 'scan',
+        vehicleId: 'missing',
+        kind: 'scan',
+        createdAt: 1,
+        summary,
+      }),
+    ).rejects.toThrow('FOREIGN KEY');
+  });
+
+  it('opens the connection again after a failed attempt', async () => {
+    const openConnection = jest
+      .fn<Promise<SqlExecutor>, []>()
+      .mockRejectedValueOnce(new Error('Database is locked'))
+      .mockResolvedValue(createSqlJsExecutor(await openSqlJsDatabase()));
+    const database = createDatabase(openConnection);
+
+    await expect(listVehicles(database)).rejects.toThrow('Database is locked');
+
+    expect(await listVehicles(database)).toEqual([]);
+  });
+});

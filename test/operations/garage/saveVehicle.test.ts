@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+
+import { listVehicles } from '@/lib/db/vehicles';
+import { systemClock } from '@/lib/device/clock';
+import { DuplicateVinError, saveVehicle } from '@/lib/operations/garage/saveVehicle';
+
+import { createMemoryDatabase } from '../../support/memoryDatabase';
+import { createVehicle } from '../../support/vehicleFixtures';
+
+const VIN = 'WVWZZZAUZJW000001';
+
+async function createContext() {
+  return { database: await createMemoryDatabase(), clock: systemClock, createUuid: randomUUID };
+}
+
+describe('saveVehicle', () => {
+  it('accepts several vehicles without a VIN', async () => {
+    const context = await createContext();
+
+    await saveVehicle(context, null, createVehicle());
+    await saveVehicle(context, null, createVehicle());
+
+    expect(await listVehicles(context.database)).toHaveLength(2);
+  });
+
+  it('rejects the VIN of another vehicle', async () => {
+    const context = await createContext();
+    await saveVehicle(context, null, createVehicle({ vin: VIN }));
+
+    await expect(saveVehicle(context, null, createVehicle({ vin: VIN }))).rejects.toThrow(
+      DuplicateVinError,
+    );
+  });
+
+  it('updates a vehicle that keeps its VIN', async () => {
+    const context = await createContext();
+    const id = await saveVehicle(context, null, createVehicle({ vin: VIN }));
+
+    await saveVehicle(context, id, createVehicle({ vin: VIN, nickname: 'Renamed' }));
+
+    expect(await listVehicles(context.database)).toMatchObject([{ id, nickname: 'Renamed' }]);
+  });
+});
