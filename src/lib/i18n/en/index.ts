@@ -1,4 +1,6 @@
 import { common } from './common';
+import { connection } from './connection';
+import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
 import { garage } from './garage';
@@ -7,6 +9,8 @@ import { shell } from './shell';
 
 export const englishMessages = {
   common,
+  connection,
+  errors,
   faultGuidance,
   formats,
   garage,

@@ -1,4 +1,7 @@
-export const connection = {
+import type { connection as englishConnection } from '../en/connection';
+import type { PolishMessages } from '../messageTypes';
+
+export const connection: PolishMessages<typeof englishConnection> = {
   title: 'Połącz',
   status: { connected: 'Połączono', disconnected: 'Nie połączono', lost: 'Utracono połączenie' },
   actions: {

@@ -1,4 +1,7 @@
-export const errors = {
+import type { errors as englishErrors } from '../en/errors';
+import type { PolishMessages } from '../messageTypes';
+
+export const errors: PolishMessages<typeof englishErrors> = {
   permissionDenied: {
     title: 'Potrzebna zgoda na Bluetooth',
     nextStep:

@@ -1,6 +1,8 @@
 import type { englishMessages } from '../en';
 import type { PolishMessages } from '../messageTypes';
 import { common } from './common';
+import { connection } from './connection';
+import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
 import { garage } from './garage';
@@ -9,6 +11,8 @@ import { shell } from './shell';
 
 export const polishMessages: PolishMessages<typeof englishMessages> = {
   common,
+  connection,
+  errors,
   faultGuidance,
   formats,
   garage,
