@@ -8,7 +8,6 @@ export const colors = {
   navigationBar: '#170d08',
   divider: '#ffffff14',
   pressedOverlay: '#ffffff0d',
-  backdrop: '#000000',
   primaryAction: '#e69c3a',
   primaryText: '#ece3d6',
   secondaryText: '#a89a88',

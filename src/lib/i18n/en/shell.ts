@@ -4,6 +4,7 @@ export const shell = {
   loading: 'Loading',
   clearSearch: 'Clear search',
   dismissSheet: 'Dismiss',
+  dismissSheetHint: 'Returns to the screen underneath',
   technicalDetails: 'Technical details',
   checkStatus: {
     pending: 'Waiting',

@@ -7,6 +7,7 @@ export const shell: PolishMessages<typeof englishShell> = {
   loading: 'Wczytywanie',
   clearSearch: 'Wyczyść wyszukiwanie',
   dismissSheet: 'Ukryj',
+  dismissSheetHint: 'Wraca do ekranu pod spodem',
   technicalDetails: 'Szczegóły techniczne',
   checkStatus: {
     pending: 'Oczekuje',

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { colors, toneColors, typography, type Tone } from '@/constants/theme';
+
+type TextVariant = keyof typeof typography;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  /** `neutral` is the secondary text colour, and the default for `secondary` and `caption`. */
+  tone?: Tone;
+  isCentered?: boolean;
+}
+
+/** Text that is already large grows less with the system text size, as in the system's own apps. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  numeral: 1.15,
+  title: 1.3,
+  heading: 1.6,
+};
+
+export function AppText({
+  variant = 'body',
+  tone,
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const defaultColor =
+    variant === 'secondary' || variant === 'caption' ? colors.secondaryText : colors.primaryText;
+  const color = tone ? toneColors[tone].foreground : defaultColor;
+  return (
+    <Text
+      role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      style={[styles[variant], { color }, isCentered && styles.centered, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });

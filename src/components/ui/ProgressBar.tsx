@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
+
+import { colors, radii, toneColors, type Tone } from '@/constants/theme';
+
+const WIDTH_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: 'width',
+  transitionDuration: 250,
+};
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  progress: number;
+  /** Read by screen readers. */
+  label: string;
+  tone?: Tone;
+  height?: number;
+}
+
+export function ProgressBar({
+  progress,
+  label,
+  tone = 'accent',
+  height = 8,
+}: ProgressBarProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const percentage = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={styles.track}
+    >
+      <Animated.View
+        style={[
+          styles.fill,
+          { width: `${percentage}%`, height, backgroundColor: toneColors[tone].foreground },
+          !isMotionReduced && WIDTH_TRANSITION,
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: radii.pill, backgroundColor: colors.divider, overflow: 'hidden' },
+  fill: { borderRadius: radii.pill },
+});

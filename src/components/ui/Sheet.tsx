@@ -1,0 +1,170 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { IsOnSurfaceContext } from '@/components/ui/Surface';
+import { WindowOverlay } from '@/components/ui/WindowOverlay';
+import { colors, radii, spacing } from '@/constants/theme';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+
+interface SheetContentProps {
+  title: string;
+  message?: string;
+  children: ReactNode;
+}
+
+interface PresentedSheetProps extends SheetContentProps {
+  /** Called when the user dismisses the sheet. It must make `isVisible` false. */
+  onClose: () => void;
+  /** False while work that must not be interrupted is running. */
+  isDismissible?: boolean;
+}
+
+function SheetHandle(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grabber} />
+    </View>
+  );
+}
+
+/** Replaces the library's background, which screen readers announce in English. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetContent({ title, message, children }: SheetContentProps): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.gap;
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      testID="sheet"
+      style={[styles.content, { paddingBottom }]}
+    >
+      <View style={styles.header}>
+        <AppText variant="heading">{title}</AppText>
+        {message ? <AppText tone="neutral">{message}</AppText> : null}
+      </View>
+      <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
+    </View>
+  );
+}
+
+/** Consumes presses of the Android back button while the caller is mounted. */
+function useBackButton(onBackPress: () => void): void {
+  const handleBackPress = useEffectEvent(onBackPress);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBackPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+function PresentedSheet({
+  onClose,
+  isDismissible = true,
+  ...contentProps
+}: PresentedSheetProps): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const topInset = useSafeAreaInsets().top + spacing.large;
+  const sheetRef = useRef<BottomSheetModal>(null);
+
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
+    Keyboard.dismiss();
+    sheet?.present();
+    return () => sheet?.dismiss();
+  }, []);
+
+  function requestClose(): void {
+    if (isDismissible) onClose();
+  }
+  useBackButton(requestClose);
+
+  function handleDismiss(): void {
+    // The library also reports the end of the closing animation that follows an unmount.
+    if (sheetRef.current) onClose();
+  }
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.6}
+        pressBehavior={isDismissible ? 'close' : 'none'}
+        accessibilityLabel={formatMessage('shell.dismissSheet')}
+        accessibilityHint={formatMessage('shell.dismissSheetHint')}
+      />
+    ),
+    [formatMessage, isDismissible],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={topInset}
+      enablePanDownToClose={isDismissible}
+      containerComponent={WindowOverlay}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView onAccessibilityEscape={requestClose}>
+        <SheetContent {...contentProps} />
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/**
+ * A bottom sheet that is as tall as its content, and scrolls beyond the screen height. It hides
+ * while another route, such as the paywall, covers its screen. `children` render in the root
+ * layout, so they see app-wide contexts but not those of the screen. It has no keyboard avoidance.
+ */
+export function Sheet({
+  isVisible,
+  ...sheetProps
+}: PresentedSheetProps & { isVisible: boolean }): ReactElement | null {
+  const isScreenFocused = useIsFocused();
+  return isVisible && isScreenFocused ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+const styles = StyleSheet.create({
+  background: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderCurve: 'continuous',
+    pointerEvents: 'none',
+  },
+  handle: { alignItems: 'center', paddingVertical: 10 },
+  grabber: { width: 38, height: 5, borderRadius: radii.pill, backgroundColor: colors.inactiveIcon },
+  content: { gap: spacing.gap, paddingHorizontal: spacing.screen },
+  header: { gap: spacing.tiny, marginBottom: spacing.tiny },
+});

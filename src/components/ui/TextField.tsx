@@ -1,0 +1,110 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/icons';
+import { Surface } from '@/components/ui/Surface';
+import { colors, sizes, spacing, toneColors } from '@/constants/theme';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Shows `label` as the placeholder instead of above the field. */
+  isLabelHidden?: boolean;
+  error?: string;
+  /** Shown below the field while there is no error. */
+  hint?: string;
+  icon?: IconName;
+  /** A button or unit at the right end, inside the field. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.error}>
+      <Icon name="error" size={18} tone="danger" />
+      <AppText variant="secondary" tone="danger" style={styles.errorMessage}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  hint,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <AppText variant="caption" style={styles.note}>
+          {label}
+        </AppText>
+      )}
+      <Surface style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        {icon && <Icon name={icon} tone="neutral" />}
+        <TextInput
+          aria-label={label}
+          placeholder={isLabelHidden ? label : undefined}
+          placeholderTextColor={colors.secondaryText}
+          selectionColor={colors.primaryAction}
+          keyboardAppearance="dark"
+          style={styles.input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </Surface>
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <AppText variant="secondary" style={styles.note}>
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  note: { marginHorizontal: spacing.tiny },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  focused: { borderColor: toneColors.accent.foreground },
+  invalid: { borderColor: toneColors.danger.foreground },
+  // The border of the box shows the focus, so the input draws no outline of its own.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.button - 2,
+    padding: 0,
+    fontSize: 16,
+    color: colors.primaryText,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  error: { flexDirection: 'row', gap: 6, marginHorizontal: spacing.tiny },
+  errorMessage: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/icons';
+import { WindowOverlay } from '@/components/ui/WindowOverlay';
+import { cardSurface, colors, spacing, type Tone } from '@/constants/theme';
+import type { ToastKind } from '@/lib/toast';
+
+function renderToast(icon: IconName, tone: Tone, message?: string): ReactElement | null {
+  if (message === undefined) return null;
+  return (
+    <View style={styles.toast}>
+      <Icon name={icon} tone={tone} />
+      <AppText style={styles.message}>{message}</AppText>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: Record<ToastKind, ToastConfig[string]> = {
+  success: ({ text1 }) => renderToast('success', 'success', text1),
+  error: ({ text1 }) => renderToast('error', 'danger', text1),
+  info: ({ text1 }) => renderToast('info', 'accent', text1),
+};
+
+/** Displays the messages of `showToast`. */
+export function ToastHost(): ReactElement {
+  const topOffset = useSafeAreaInsets().top + spacing.small;
+  return (
+    <WindowOverlay isModal={false}>
+      <Toast config={TOAST_CONFIG} topOffset={topOffset} />
+    </WindowOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    ...cardSurface,
+    maxWidth: '92%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    padding: spacing.gap,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surfaceRaised,
+  },
+  message: { flexShrink: 1 },
+});
