@@ -1,0 +1,66 @@
+import { formatHex } from '../../protocol/hex';
+import { decodeVagNodeBitmap } from '../../protocol/maker/gatewayLists';
+import {
+  decodeText,
+  decodeVagWorkshopCode,
+  decodeVinField,
+} from '../../protocol/maker/identificationFields';
+import type { ModuleAddress } from '../../protocol/moduleAddress';
+import { STANDARD_UDS_FAULTS, type DiagnosticProfile } from '../diagnosticProfile';
+import { createVagAddress, VAG_GATEWAY } from './modules';
+
+// Sources: uholeschak/ediabaslib, Sam-Sanjay-Satish/Mac-VAG-Diagnostic-Tool, bri3d/mcd-diag-rs,
+// DaSonOfPoseidon/OBDCracker.
+
+/** Outside the emission range, node n answers on this identifier plus n. */
+const RESPONSE_BASE_ID = 0x76a;
+
+/** Nodes outside these ranges use 29-bit identifiers or have no recorded response identifier. */
+function getNodeAddress(node: number): ModuleAddress | null {
+  if (node >= 0x0a && node <= 0x75) return createVagAddress(0x700 + node);
+  if (node >= 0x76 && node <= 0x7d) return createVagAddress(0x7e0 + node - 0x76);
+  return null;
+}
+
+function getResponderAddress(responseId: number): ModuleAddress | null {
+  const isEmissionRange = responseId >= 0x7e8 && responseId <= 0x7ef;
+  const address = isEmissionRange
+    ? createVagAddress(responseId - 0x08)
+    : getNodeAddress(responseId - RESPONSE_BASE_ID);
+  return address?.responseId === responseId ? address : null;
+}
+
+export const VAG_DIAGNOSTICS: DiagnosticProfile = {
+  unreachableBus: 'tp20',
+  gatewayList: {
+    address: VAG_GATEWAY,
+    did: 0x04a3,
+    decodeNodes: decodeVagNodeBitmap,
+    getNodeAddress,
+  },
+  functionalAddressing: { requestId: 0x700, getResponderAddress },
+  faultProtocols: [
+    {
+      ...STANDARD_UDS_FAULTS,
+      readParameters: [[0xae]],
+      dtcFormat: 'decimal',
+      detailSources: ['vagExtendedData'],
+    },
+  ],
+  identificationRecords: [
+    { source: { did: 0xf187 }, fields: { partNumber: decodeText } },
+    { source: { did: 0xf189 }, fields: { softwareVersion: decodeText } },
+    { source: { did: 0xf197 }, fields: { componentName: decodeText } },
+    { source: { did: 0xf191 }, fields: { hardwareNumber: decodeText } },
+    { source: { did: 0xf1a3 }, fields: { hardwareVersion: decodeText } },
+    { source: { did: 0xf18c }, fields: { serialNumber: decodeText } },
+    { source: { did: 0xf190 }, fields: { vin: decodeVinField } },
+    { source: { did: 0xf1ad }, moduleKind: 'engine', fields: { engineCode: decodeText } },
+    { source: { did: 0xf17c }, fields: { productionStamp: decodeText } },
+    { source: { did: 0xf1aa }, fields: { wiringDesignator: decodeText } },
+    { source: { did: 0xf19e }, fields: { dataSet: decodeText } },
+    { source: { did: 0xf1a2 }, fields: { dataSetVersion: decodeText } },
+    { source: { did: 0xf1a5 }, fields: { workshopCode: decodeVagWorkshopCode } },
+    { source: { did: 0x0600 }, fields: { coding: (record) => formatHex(record, ' ') } },
+  ],
+};
