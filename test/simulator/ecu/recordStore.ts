@@ -1,0 +1,37 @@
+import { formatBytes, parseBytes } from '../bytes';
+import type { RecordTable, RecordValue } from './ecuDefinition';
+import type { SimulatedEcu } from './simulatedEcu';
+
+/** The records of one ECU that one service reads, by identifier. */
+export class RecordStore {
+  private readonly values = new Map<number, RecordValue>();
+
+  constructor(
+    private readonly ecu: SimulatedEcu,
+    table: RecordTable = {},
+  ) {
+    for (const [identifier, value] of Object.entries(table)) {
+      if (value !== undefined) this.set(Number(identifier), value);
+    }
+  }
+
+  /** Returns upper-case hex without spaces, or null when the ECU has no such record. */
+  getHex(identifier: number): string | null {
+    const value = this.values.get(identifier);
+    if (value === undefined) return null;
+    const hex = typeof value === 'string' ? value : value(this.ecu.car.getReadings(), this.ecu);
+    return formatBytes(parseBytes(hex));
+  }
+
+  set(identifier: number, value: RecordValue): void {
+    this.values.set(identifier, value);
+  }
+
+  delete(identifier: number): void {
+    this.values.delete(identifier);
+  }
+
+  listIdentifiers(): number[] {
+    return [...this.values.keys()];
+  }
+}
