@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '../i18n/normalizeSearchText';
 import type { ModelDefinition } from './modelDefinition';
 
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii'];
@@ -10,11 +11,7 @@ const DEVELOPMENT_CODE_PATTERN = /^[EFGRU]\d\d$/;
  * number is one token, so that the engine size in "Leon 2.0" is not read as a generation.
  */
 function splitIntoTokens(text: string): string[] {
-  const plainText = text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-  return plainText.match(/\d+(?:[.,]\d+)?|[a-z]+/g) ?? [];
+  return normalizeSearchText(text).match(/\d+(?:[.,]\d+)?|[a-z]+/g) ?? [];
 }
 
 /** The form in which names are compared: "F-150", "f150" and " F 150 " all give `f150`. */

@@ -1,4 +1,5 @@
 import { common } from './common';
+import { compatibility } from './compatibility';
 import { connection } from './connection';
 import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
@@ -6,9 +7,11 @@ import { formats } from './formats';
 import { garage } from './garage';
 import { modules } from './modules';
 import { shell } from './shell';
+import { vehicle } from './vehicle';
 
 export const englishMessages = {
   common,
+  compatibility,
   connection,
   errors,
   faultGuidance,
@@ -16,4 +19,5 @@ export const englishMessages = {
   garage,
   modules,
   shell,
+  vehicle,
 };

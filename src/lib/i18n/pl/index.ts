@@ -1,6 +1,7 @@
 import type { englishMessages } from '../en';
 import type { PolishMessages } from '../messageTypes';
 import { common } from './common';
+import { compatibility } from './compatibility';
 import { connection } from './connection';
 import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
@@ -8,9 +9,11 @@ import { formats } from './formats';
 import { garage } from './garage';
 import { modules } from './modules';
 import { shell } from './shell';
+import { vehicle } from './vehicle';
 
 export const polishMessages: PolishMessages<typeof englishMessages> = {
   common,
+  compatibility,
   connection,
   errors,
   faultGuidance,
@@ -18,4 +21,5 @@ export const polishMessages: PolishMessages<typeof englishMessages> = {
   garage,
   modules,
   shell,
+  vehicle,
 };

@@ -1,0 +1,68 @@
+import type { MessageKey } from '../i18n/messageFormatter';
+import { getPlatform } from './models';
+import { listModules } from './modules';
+import type { FeatureGroup, VehicleProfile } from './vehicleProfile';
+
+/** Every supported car has an engine module that answers OBD-II. */
+const GENERIC_MODULE_COUNT = 1;
+
+/** How much the catalog knows about a car. It is also the reason why a group has no items. */
+export type Coverage = 'knownModel' | 'unknownModel' | 'preCan' | 'otherMake';
+
+export interface GroupCompatibility {
+  /** The number of settings, modules, parameters or procedures. Zero means not available. */
+  itemCount: number;
+  requiresMakerAdapter: boolean;
+}
+
+export interface ProcedureCompatibility {
+  nameKey: MessageKey;
+  /** False for a procedure that applies to the car but has no binding. */
+  isAvailable: boolean;
+}
+
+export interface Compatibility {
+  coverage: Coverage;
+  groups: Record<FeatureGroup, GroupCompatibility>;
+  procedures: readonly ProcedureCompatibility[];
+}
+
+export function isGenericObdOnly(coverage: Coverage): boolean {
+  return coverage === 'preCan' || coverage === 'otherMake';
+}
+
+function getCoverage(profile: VehicleProfile): Coverage {
+  if (profile.make === 'other') return 'otherMake';
+  const platform = getPlatform(profile);
+  if (!platform) return 'unknownModel';
+  return platform.isPreCan ? 'preCan' : 'knownModel';
+}
+
+/** A kind that has several possible addresses counts once. */
+function countModuleKinds(profile: VehicleProfile): number {
+  return new Set(listModules(profile).map(({ kind }) => kind)).size;
+}
+
+/** What the catalog holds for `profile`. It is an expectation until the car has responded. */
+export function getCompatibility(
+  profile: VehicleProfile,
+  procedures: readonly ProcedureCompatibility[] = [],
+): Compatibility {
+  const coverage = getCoverage(profile);
+  const adapterRequired = getPlatform(profile)?.adapterRequired ?? [];
+  const itemCounts: Partial<Record<FeatureGroup, number>> = {
+    diagnostics: isGenericObdOnly(coverage) ? GENERIC_MODULE_COUNT : countModuleKinds(profile),
+    service: procedures.filter(({ isAvailable }) => isAvailable).length,
+  };
+  const describeGroup = (group: FeatureGroup): GroupCompatibility => ({
+    itemCount: itemCounts[group] ?? 0,
+    requiresMakerAdapter: adapterRequired.includes(group),
+  });
+  const groups = {
+    customizations: describeGroup('customizations'),
+    diagnostics: describeGroup('diagnostics'),
+    liveData: describeGroup('liveData'),
+    service: describeGroup('service'),
+  };
+  return { coverage, groups, procedures };
+}

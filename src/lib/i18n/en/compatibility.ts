@@ -1,0 +1,40 @@
+export const compatibility = {
+  title: 'Compatibility',
+  question: 'Is my car supported?',
+  invitation: 'Check before you connect',
+  prompt: 'Choose the make, model and year to see what Telltale can do.',
+  addVehicle: 'Add this vehicle',
+  groups: {
+    customizations: 'Customize',
+    diagnostics: 'Diagnose',
+    liveData: 'Live data',
+    service: 'Service',
+  },
+  itemCounts: {
+    customizations: { one: '%{count} setting', other: '%{count} settings' },
+    diagnostics: { one: 'Looks for %{count} module', other: 'Looks for %{count} modules' },
+    liveData: { one: '%{count} parameter', other: '%{count} parameters' },
+    service: { one: '%{count} procedure', other: '%{count} procedures' },
+  },
+  genericDiagnostics: 'Engine and emission faults',
+  coverage: {
+    knownModel:
+      'Equipment varies from car to car, so a tool is “expected” until your car confirms it.',
+    unknownModel:
+      "We don't know this model and year. Telltale will try everything it can read on this make.",
+    preCan: 'This generation has older electronics, so Telltale reads only standard engine data.',
+    otherMake: 'On other makes, Telltale reads the standard engine data that every car provides.',
+  },
+  unavailableReasons: {
+    knownModel: 'Nothing verified for this model yet',
+    unknownModel: 'Needs a model that we know',
+    preCan: 'Needs newer electronics',
+    otherMake: 'Only for supported makes',
+  },
+  expected: 'Expected',
+  confirmed: 'Confirmed',
+  notAvailable: 'Not available',
+  notAvailableOnCar: 'Not available on this car',
+  notAvailableYet: 'Not available yet',
+  procedures: 'Service procedures',
+};
