@@ -114,8 +114,8 @@ export const FORD_MODELS: readonly ModelDefinition[] = [
     [2020, CURRENT, 'fordUds'],
   ]),
   defineModel('Ranger', 'pickup', [
-    [1996, 2006, 'fordPreCan'],
-    [2007, 2011, 'fordEarlyCan'],
+    [1996, 2004, 'fordPreCan'],
+    [2005, 2011, 'fordEarlyCan'],
     [2012, CURRENT, 'fordUds'],
   ]),
   defineModel('S-Max', 'suv', [

@@ -6,6 +6,7 @@
 import { CURRENT, defineModel, type ModelDefinition } from '../modelDefinition';
 
 export const VOLKSWAGEN_MODELS: readonly ModelDefinition[] = [
+  // From 2023 the Amarok has Ford's electronics, which no platform of this family describes.
   defineModel('Amarok', 'pickup', [[2010, 2022, 'vagPq25', 'Mk1', '2H']]),
   defineModel('Arteon', 'sedan', [[2017, 2024, 'vagMqb', 'Mk1', '3H', 'AN']]),
   defineModel('Atlas', 'suv', [[2018, CURRENT, 'vagMqb', 'Mk1', 'CA']], ['Teramont']),
@@ -82,7 +83,8 @@ export const VOLKSWAGEN_MODELS: readonly ModelDefinition[] = [
   defineModel('Phaeton', 'sedan', [[2002, 2016, 'vagPreCan', 'Mk1', '3D']]),
   defineModel('Polo', 'hatchback', [
     [1996, 2001, 'vagPreCan', 'Mk3', '6N'],
-    [2002, 2009, 'vagPreCan', 'Mk4', '9N'],
+    [2002, 2006, 'vagPreCan', 'Mk4', '9N'],
+    [2007, 2009, 'vagPq25', 'Mk4', '9N'],
     [2010, 2014, 'vagPq25', '6R', '6R'],
     [2015, 2017, 'vagPq26', '6C', '6R'],
     [2018, CURRENT, 'vagMqb', 'Mk6', 'AW'],
