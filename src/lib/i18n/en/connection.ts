@@ -8,6 +8,8 @@ export const connection = {
     openSettings: 'Open settings',
     searchAgain: 'Search again',
     chooseAdapter: 'Choose another adapter',
+    reviewConnection: 'Check connection',
+    changeAdapter: 'Change adapter',
     addVehicle: 'Add vehicle',
   },
   adapterKinds: {
@@ -49,13 +51,6 @@ export const connection = {
     vinRead: 'VIN read',
     noVin: 'No VIN',
     noVinDetail: 'This car does not report one',
-    stepStatus: {
-      waiting: 'Waiting',
-      running: 'In progress',
-      passed: 'Done',
-      warning: 'Warning',
-      unavailable: 'Not available',
-    },
   },
   connected: {
     title: 'Connected to %{name}',
@@ -100,9 +95,7 @@ export const connection = {
     disconnectedMessage: 'Plug the adapter into %{name} and switch the ignition on.',
     otherCarTitle: 'Connected to a different car',
     otherCarMessage: 'The car that the adapter is plugged into has not been identified as %{name}.',
-    reviewConnection: 'Check connection',
     lockedTitle: "Requires the maker's adapter",
     lockedMessage: 'On this car, this tool works only with the Telltale Link adapter.',
-    changeAdapter: 'Change adapter',
   },
 };

@@ -11,6 +11,8 @@ export const connection: PolishMessages<typeof englishConnection> = {
     openSettings: 'Otwórz ustawienia',
     searchAgain: 'Szukaj ponownie',
     chooseAdapter: 'Wybierz inny adapter',
+    reviewConnection: 'Sprawdź połączenie',
+    changeAdapter: 'Zmień adapter',
     addVehicle: 'Dodaj pojazd',
   },
   adapterKinds: {
@@ -52,13 +54,6 @@ export const connection: PolishMessages<typeof englishConnection> = {
     vinRead: 'VIN odczytany',
     noVin: 'Brak numeru VIN',
     noVinDetail: 'To auto go nie podaje',
-    stepStatus: {
-      waiting: 'Oczekuje',
-      running: 'W toku',
-      passed: 'Gotowe',
-      warning: 'Ostrzeżenie',
-      unavailable: 'Niedostępne',
-    },
   },
   connected: {
     title: 'Połączono: %{name}',
@@ -102,9 +97,7 @@ export const connection: PolishMessages<typeof englishConnection> = {
     disconnectedMessage: 'Wepnij adapter do pojazdu %{name} i włącz zapłon.',
     otherCarTitle: 'Połączono z innym autem',
     otherCarMessage: 'Auto, do którego wpięty jest adapter, nie zostało rozpoznane jako %{name}.',
-    reviewConnection: 'Sprawdź połączenie',
     lockedTitle: 'Wymaga adaptera producenta',
     lockedMessage: 'W tym aucie to narzędzie działa tylko z adapterem Telltale Link.',
-    changeAdapter: 'Zmień adapter',
   },
 };

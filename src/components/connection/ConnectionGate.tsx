@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { BlockedToolScreen } from '@/components/connection/BlockedToolScreen';
+import { VehicleGate, type GateProps } from '@/components/connection/VehicleGate';
+import type { GarageVehicle } from '@/lib/db/vehicles';
+import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
+
+export interface ConnectedVehicle {
+  vehicle: GarageVehicle;
+  connection: VehicleConnection;
+}
+
+/** Mounts `children` only while the active vehicle has a connection that the tool may use. */
+export function ConnectionGate({
+  children,
+  ...gateProps
+}: GateProps<ConnectedVehicle>): ReactElement {
+  return (
+    <VehicleGate {...gateProps}>
+      {({ vehicle, connection, blockReason }) =>
+        connection ? (
+          children({ vehicle, connection })
+        ) : (
+          <BlockedToolScreen title={gateProps.title} vehicle={vehicle} blockReason={blockReason} />
+        )
+      }
+    </VehicleGate>
+  );
+}

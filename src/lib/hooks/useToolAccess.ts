@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+
+import { getPlatform } from '@/lib/catalog/models';
+import type { FeatureGroup } from '@/lib/catalog/vehicleProfile';
+import type { Vehicle } from '@/lib/db/vehicles';
+import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useConnectionStatus, useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
+import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
+
+export type ToolBlockReason = 'disconnected' | 'lost' | 'otherCar' | 'adapterLocked';
+
+export type ToolAccess =
+  | { connection: VehicleConnection; blockReason: null }
+  | { connection: null; blockReason: ToolBlockReason };
+
+/** The connection that a tool of `featureGroup` may use on `vehicle`, or why there is none. */
+export function useToolAccess(vehicle: Vehicle | null, featureGroup?: FeatureGroup): ToolAccess {
+  const connection = useVehicleConnection(vehicle);
+  const status = useConnectionStatus(vehicle);
+  const isAnyCarConnected = useConnectionStore((state) => state.status === 'connected');
+  const platform = useMemo(() => vehicle && getPlatform(vehicle), [vehicle]);
+
+  if (status === 'lost') return { connection: null, blockReason: 'lost' };
+  if (!connection) {
+    return { connection: null, blockReason: isAnyCarConnected ? 'otherCar' : 'disconnected' };
+  }
+  const requiresMakerAdapter = featureGroup && platform?.adapterRequired?.includes(featureGroup);
+  return requiresMakerAdapter && connection.adapter.kind !== 'maker'
+    ? { connection: null, blockReason: 'adapterLocked' }
+    : { connection, blockReason: null };
+}
