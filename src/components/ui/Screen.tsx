@@ -51,7 +51,8 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const windowHeight = useSafeAreaFrame().height;
+  const frame = useSafeAreaFrame();
+  const windowHeight = frame.y + frame.height;
   const [screenHeight, setScreenHeight] = useState(windowHeight);
   const hasNavigationBar = variant === 'stack' || variant === 'modal';
   // The iOS tab bar overlaps the screen and is part of its inset. The Android one lies below it.

@@ -3,18 +3,9 @@ import { getLocales } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { LANGUAGES, type Language } from '@/lib/i18n/messageTypes';
-import type { UnitPreferences } from '@/lib/units/measurement';
+import { LANGUAGES } from '@/lib/i18n/messageTypes';
+import { PREFERENCES_STORAGE_KEY, type Preferences } from '@/lib/stores/preferences';
 import { getRegionalUnits } from '@/lib/units/regionalUnits';
-
-export const PREFERENCES_STORAGE_KEY = 'telltale.preferences';
-
-export interface Preferences {
-  language: Language;
-  units: UnitPreferences;
-  activeVehicleId: string | null;
-  hasCompletedWelcome: boolean;
-}
 
 export interface PreferencesState extends Preferences {
   /** False until the stored preferences have been read. */

@@ -1,0 +1,51 @@
+import { PERSISTENT_P0420 } from '../../test/simulator/cars/obdData';
+import type { StandIns } from '../standIns/createStandIns';
+import type { Scenario } from './scenario';
+
+type ScenarioApplier = (standIns: StandIns, scenario: Scenario) => void;
+
+const applyEngine: ScenarioApplier = ({ transport }, { engine, doesRouteNeedEngine }) => {
+  const isEngineRunning = engine === 'automatic' ? doesRouteNeedEngine : engine === 'running';
+  transport.car.setState({ isEngineRunning });
+};
+
+/** One function per field, in the order in which they run. */
+export const SCENARIO_APPLIERS: Readonly<Record<keyof Scenario, ScenarioApplier>> = {
+  car: ({ transport }, { car }) => transport.setCar(car),
+  voltage: ({ transport }, { voltage }) => transport.car.setState({ fixedVoltage: voltage }),
+  isIgnitionOn: ({ transport }, { isIgnitionOn }) => transport.car.setState({ isIgnitionOn }),
+  engine: applyEngine,
+  doesRouteNeedEngine: applyEngine,
+  speedKmh: ({ transport }, { speedKmh }) => transport.car.setState({ speedKmh }),
+  faults({ transport: { car } }, { faults }) {
+    for (const ecu of car.ecus) {
+      ecu.faults = faults === 'none' ? [] : [...(ecu.definition.faults ?? [])];
+    }
+    if (faults === 'persistent') car.getEcu('engine').faults.push(PERSISTENT_P0420);
+  },
+  writes({ transport }, { writes }) {
+    for (const ecu of transport.car.ecus) {
+      ecu.discardsWrites = writes === 'discarded';
+      ecu.isLockedByMaker = writes === 'locked';
+    }
+  },
+  adapter({ transport }, { adapter }) {
+    if (adapter === 'default') transport.nearbyAdapters = ['telltaleLink', 'genuine'];
+    else transport.nearbyAdapters = adapter === 'none' ? [] : [adapter];
+    transport.dropLink();
+  },
+  link: ({ transport }, { link }) => transport.setLink(link),
+  isAdapterSilent({ transport }, { isAdapterSilent }) {
+    transport.isSilent = isAdapterSilent;
+  },
+  bluetoothObstacle({ transport }, { bluetoothObstacle }) {
+    transport.bluetoothObstacle = bluetoothObstacle;
+  },
+  permission({ permissions }, { permission }) {
+    permissions.status = permission;
+  },
+  isOnline: ({ networkStatus }, { isOnline }) => networkStatus.setOnline(isOnline),
+  hasMailApp({ mail }, { hasMailApp }) {
+    mail.hasMailApp = hasMailApp;
+  },
+};

@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+
+import type { DevEnvironment } from '../devEnvironment';
+import { AdapterSection } from './AdapterSection';
+import { CarSection } from './CarSection';
+import { OutboxSection } from './OutboxSection';
+import { PhoneSection } from './PhoneSection';
+
+/** Each section mounts when the panel opens. */
+export const PANEL_SECTIONS: readonly ComponentType<DevEnvironment>[] = [
+  CarSection,
+  AdapterSection,
+  PhoneSection,
+  OutboxSection,
+];

@@ -1,0 +1,1 @@
+export { ModalStackLayout as default } from '@/components/shell/StackLayouts';

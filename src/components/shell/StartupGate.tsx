@@ -1,0 +1,38 @@
+import { useIsRestoring, useMutation } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+
+import { ErrorState } from '@/components/ui/ErrorState';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { usePreferences } from '@/lib/hooks/usePreferences';
+import { useServices } from '@/lib/hooks/useServices';
+
+/** Keeps the splash screen up until the preferences, the query cache and the database are ready. */
+export function StartupGate({ children }: { children: ReactNode }): ReactNode {
+  const { database } = useServices();
+  const { formatMessage } = useLocalizer();
+  const arePreferencesHydrated = usePreferences((preferences) => preferences.isHydrated);
+  const isQueryCacheRestoring = useIsRestoring();
+  // The first statement opens and migrates the database. A query would rerun on a cache reset.
+  const {
+    mutate: openDatabase,
+    isSuccess,
+    isError,
+  } = useMutation({ mutationFn: () => database.selectRows('SELECT 1') });
+  const isSettled = arePreferencesHydrated && !isQueryCacheRestoring && (isSuccess || isError);
+
+  useEffect(() => openDatabase(), [openDatabase]);
+  useEffect(() => {
+    if (isSettled) SplashScreen.hide();
+  }, [isSettled]);
+
+  if (!isSettled) return null;
+  if (isSuccess) return children;
+  return (
+    <ErrorState
+      title={formatMessage('shell.storageError.title')}
+      message={formatMessage('shell.storageError.message')}
+      onRetry={openDatabase}
+    />
+  );
+}

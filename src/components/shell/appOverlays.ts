@@ -1,0 +1,4 @@
+import type { ComponentType } from 'react';
+
+/** Components that stay mounted above every route, such as prompts that no single screen owns. */
+export const APP_OVERLAYS: readonly ComponentType[] = [];

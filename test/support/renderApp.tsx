@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure, renderRouter, waitFor } from 'expo-router/testing-library';
+import { useEffect, type ReactNode } from 'react';
+
+import { AppProviders } from '@/components/shell/AppProviders';
+import { systemClock } from '@/lib/device/clock';
+import { useAppStores } from '@/lib/hooks/useAppStores';
+import type { Services } from '@/lib/services';
+import type { AppStores } from '@/lib/stores/appStores';
+
+import type { Scenario } from '../../dev/scenario/scenario';
+import { createScenarioStore } from '../../dev/scenario/scenarioStore';
+import { createStandIns } from '../../dev/standIns/createStandIns';
+import { createPreferencesEntry, insertInitialRows, type InitialState } from './initialState';
+import { createMemoryDatabase } from './memoryDatabase';
+
+interface RenderAppOptions extends InitialState {
+  services?: Partial<Services>;
+}
+
+const QUERY_CACHE_THROTTLE_MS = 1000;
+
+// This is fake time, which `findBy` and `waitFor` advance.
+configure({ asyncUtilTimeout: 10_000 });
+
+/** Advances Jest's fake timers, and with them the app's clock. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function startApp(services: Services, initialUrl: string) {
+  let startedStores: AppStores | undefined;
+
+  function StoresProbe() {
+    const stores = useAppStores();
+    useEffect(() => {
+      startedStores = stores;
+    }, [stores]);
+    return null;
+  }
+
+  const view = renderRouter('./src/app', {
+    initialUrl,
+    wrapper: ({ children }: { children: ReactNode }) => (
+      <AppProviders services={services}>
+        {children}
+        <StoresProbe />
+      </AppProviders>
+    ),
+  });
+  const stores = await waitFor(() => {
+    if (!startedStores) throw new Error('StartupGate has not rendered the routes');
+    return startedStores;
+  });
+  await advanceTime(0);
+  return { view, stores };
+}
+
+/**
+ * Starts the real providers and routes on stand-ins and an in-memory database. The simulated link
+ * is instant unless `options.scenario.link` is set. Query with `screen` from
+ * `expo-router/testing-library`.
+ */
+export async function renderApp(options: RenderAppOptions = {}) {
+  const standIns = createStandIns(options.services?.clock ?? systemClock);
+  const services: Services = {
+    ...standIns,
+    database: await createMemoryDatabase(),
+    createUuid: randomUUID,
+    ...options.services,
+  };
+  const scenarioStore = createScenarioStore(standIns);
+  scenarioStore.setState({ link: 'instant', ...options.scenario });
+  const { key, value } = createPreferencesEntry(options);
+  await AsyncStorage.setItem(key, value);
+  await insertInitialRows(services.database, options);
+  let app = await startApp(services, options.url ?? '/');
+
+  return {
+    services,
+    standIns,
+    adapter: standIns.transport,
+    getStores: () => app.stores,
+    getPathname: () => app.view.getPathname(),
+    setScenario: (changes: Partial<Scenario>) => act(() => scenarioStore.setState(changes)),
+    /** Ends the app and its link, then starts it on the same database, storage and car. */
+    restartApp: async (url = '/') => {
+      await advanceTime(QUERY_CACHE_THROTTLE_MS);
+      app.view.unmount();
+      standIns.transport.dropLink();
+      app = await startApp(services, url);
+    },
+  };
+}
