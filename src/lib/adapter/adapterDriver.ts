@@ -4,11 +4,12 @@ import type { ModuleAddress } from '../protocol/moduleAddress';
 export type AdapterKind = 'maker' | 'thirdParty' | 'unknown';
 
 export interface RequestOptions {
-  /** How long the adapter waits for the module (`ATST`). The default is 200. */
+  /** How long the adapter waits for the module (`ATST`). The default is 200. From 400 it is waited out in full. */
   responseTimeoutMs?: number;
   /**
    * Byte count of the positive response, service identifier included. It lets the adapter return
    * at the last frame instead of waiting for more. A wrong value costs time, never data.
+   * Only `sendRequest` uses it, since any number of modules can answer a functional request.
    */
   expectedResponseLength?: number;
 }

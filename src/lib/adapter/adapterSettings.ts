@@ -1,0 +1,124 @@
+import { LinkError } from '../protocol/errors';
+import { type CommandChannel, RESET_COMMAND } from './commandChannel';
+import { ACCEPTED_REPLY, parseFirmwareVersion, REJECTED_REPLY } from './replyLines';
+
+/** Every setting that the driver changes. None of them outlasts a reset. */
+const SETTING_COMMANDS = {
+  echo: 'ATE',
+  spaces: 'ATS',
+  headers: 'ATH',
+  longMessages: 'ATAL',
+  protocol: 'ATTP',
+  priority: 'ATCP',
+  requestHeader: 'ATSH',
+  receiveFilter: 'ATCF',
+  receiveMask: 'ATCM',
+  receiveAddress: 'ATCRA',
+  autoFormatting: 'ATCAF',
+  autoFlowControl: 'ATCFC',
+  flowControlHeader: 'ATFCSH',
+  flowControlData: 'ATFCSD',
+  flowControlMode: 'ATFCSM',
+  responseTimeout: 'ATST',
+  adaptiveTiming: 'ATAT',
+  silentMonitoring: 'ATCSM',
+} as const;
+
+export type SettingName = keyof typeof SETTING_COMMANDS;
+
+export const ON = '1';
+export const OFF = '0';
+export const FLOW_CONTROL_MODES = { automatic: '0', custom: '1' } as const;
+
+const VALUES_AFTER_RESET: readonly (readonly [SettingName, string])[] = [
+  ['priority', '18'],
+  ['autoFormatting', ON],
+  ['autoFlowControl', ON],
+  ['flowControlMode', FLOW_CONTROL_MODES.automatic],
+  ['responseTimeout', '32'],
+  ['adaptiveTiming', ON],
+];
+
+export function isAcknowledgement(lines: readonly string[]): boolean {
+  return lines.some((line) => line.endsWith(ACCEPTED_REPLY) || line === REJECTED_REPLY);
+}
+
+/** Mirrors the adapter's settings, so that a command that would change nothing is not sent. */
+export class AdapterSettings {
+  /** Null marks a setting that was changed but whose value is no longer certain. */
+  private values = new Map<SettingName, string | null>();
+  private readonly rejectedCommands = new Set<string>();
+  private isInitialized = false;
+
+  constructor(private readonly channel: CommandChannel) {}
+
+  /** Restarts the adapter, sets the reply format and returns the version banner. */
+  async resetAdapter(): Promise<string> {
+    this.isInitialized = false;
+    let lines = await this.channel.sendAtCommand(RESET_COMMAND);
+    // Characters left in the adapter's input buffer make it reject the first command.
+    if (lines.includes(REJECTED_REPLY)) lines = await this.channel.sendAtCommand(RESET_COMMAND);
+    this.values = new Map(VALUES_AFTER_RESET);
+    this.rejectedCommands.clear();
+    await this.applyOptional('echo', OFF);
+    await this.applyOptional('spaces', OFF);
+    await this.applyRequired('headers', ON);
+    this.isInitialized = true;
+    return lines.find((line) => parseFirmwareVersion(line) !== null) ?? lines.join(' ');
+  }
+
+  /** Precedes every exchange. Sends nothing unless a reset or `requestCheckpoint` came before. */
+  async restoreReplyFormat(): Promise<void> {
+    if (!this.isInitialized || this.channel.hasDetectedReset()) await this.resetAdapter();
+    await this.applyRequired('headers', ON);
+  }
+
+  /**
+   * Makes the next exchange start with an AT command. Replies before its `OK` are discarded as
+   * stale, and its echo reveals an unnoticed reset.
+   */
+  requestCheckpoint(): void {
+    this.invalidateValues(['headers']);
+  }
+
+  getValue(name: SettingName): string | null | undefined {
+    return this.values.get(name);
+  }
+
+  /** Records a value that the adapter has selected by itself. */
+  recordValue(name: SettingName, value: string): void {
+    this.values.set(name, value);
+  }
+
+  invalidateValues(names: readonly SettingName[]): void {
+    for (const name of names) if (this.values.has(name)) this.values.set(name, null);
+  }
+
+  /** Sends the command even when it would change nothing. Returns whether it was accepted. */
+  async sendSetting(name: SettingName, value: string): Promise<boolean> {
+    const previousValue = this.values.get(name);
+    this.values.set(name, null);
+    const command = SETTING_COMMANDS[name] + value;
+    const lines = await this.channel.sendAtCommand(command, isAcknowledgement);
+    const isAccepted = !lines.includes(REJECTED_REPLY);
+    this.values.set(name, isAccepted ? value : (previousValue ?? null));
+    return isAccepted;
+  }
+
+  /** Returns whether the setting is in effect. A rejected command is not sent again. */
+  async applyOptional(name: SettingName, value: string): Promise<boolean> {
+    if (this.values.get(name) === value) return true;
+    const command = SETTING_COMMANDS[name] + value;
+    const isAccepted = !this.rejectedCommands.has(command) && (await this.sendSetting(name, value));
+    if (!isAccepted) this.rejectedCommands.add(command);
+    return isAccepted;
+  }
+
+  async applyRequired(name: SettingName, value: string): Promise<void> {
+    if (this.values.get(name) === value || (await this.sendSetting(name, value))) return;
+    throw new LinkError(
+      'adapterUnsupported',
+      `The adapter rejected command ${SETTING_COMMANDS[name]}${value}`,
+    );
+  }
+}

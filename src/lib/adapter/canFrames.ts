@@ -1,0 +1,36 @@
+import { parseHex } from '../protocol/hex';
+import { CAN_FRAME_LENGTH } from './isoTp/frameLayout';
+import type { CanFrame } from './isoTp/reassembly';
+import { removeSpaces } from './replyLines';
+import { type CanRoute, formatCanId } from './route';
+
+const FRAME_DATA_PATTERN = new RegExp(`^([0-9a-f]{2}){1,${CAN_FRAME_LENGTH}}$`, 'i');
+
+/** Extracts the frames that the modules of `route` sent. Any other line is ignored. */
+export function parseCanFrames(
+  lines: readonly string[],
+  route: CanRoute,
+): { frames: CanFrame[]; hasCorruptLine: boolean } {
+  const idDigitCount = formatCanId(route.responseId).length;
+  const frames: CanFrame[] = [];
+  let hasCorruptLine = false;
+
+  for (const line of lines.map(removeSpaces)) {
+    const canId = Number(`0x${line.slice(0, idDigitCount)}`);
+    const isFromRoute = canId >= route.responseId && canId <= route.lastResponseId;
+    if (!isFromRoute) continue;
+
+    const dataHex = line.slice(idDigitCount);
+    if (!FRAME_DATA_PATTERN.test(dataHex)) {
+      hasCorruptLine = true;
+      continue;
+    }
+    const data = parseHex(dataHex);
+    if (!route.extendedAddress) {
+      frames.push({ canId, data });
+    } else if (data[0] === route.extendedAddress.responseByte) {
+      frames.push({ canId, data: data.subarray(1) });
+    }
+  }
+  return { frames, hasCorruptLine };
+}

@@ -1,0 +1,169 @@
+import type { Clock } from '../device/clock';
+import { readUnsigned } from '../protocol/bytes';
+import { LinkError, NegativeResponseError, NoResponseError } from '../protocol/errors';
+import { formatHexNumber } from '../protocol/hex';
+import type { ModuleAddress } from '../protocol/moduleAddress';
+import { isCanProtocol, type ObdProtocol } from '../protocol/obdProtocol';
+import { createTaskQueue } from '../taskQueue';
+import type { AdapterDriver, AdapterKind, EcuResponse, RequestOptions } from './adapterDriver';
+import {
+  PROTOCOL_SEARCH_TIMEOUT_MS,
+  querySupplyVoltage,
+  runProtocolSearch,
+} from './adapterQueries';
+import { AdapterSettings } from './adapterSettings';
+import type { AdapterTransport } from './adapterTransport';
+import { CommandChannel } from './commandChannel';
+import { runSlowExchange } from './exchange';
+import { type AdapterLink, createPlan, type ExchangePlan } from './exchangePlan';
+import { type GenuinenessResult, runGenuinenessTest } from './genuinenessTest';
+import { ReadExecutor } from './readExecutor';
+import { extractResponses } from './replyErrors';
+import { assertRequestAllowed, hasErrorCode, isReadOnlyRequest, retryOnce } from './requestPolicy';
+import { getResponseCode } from './responseMatching';
+import {
+  createFunctionalRoute,
+  createObdRoute,
+  createPhysicalRoute,
+  formatRoute,
+  type Route,
+} from './route';
+import type { TrafficLog } from './trafficLog';
+
+/** A read with a constant single-frame response. A null `address` means all emission modules. */
+export interface ProbeRequest {
+  address: ModuleAddress | null;
+  payload: Uint8Array;
+}
+
+/** Drives an ELM327 over a connected transport. `runHandshake` comes before any other call. */
+export class Elm327Driver implements AdapterDriver {
+  private readonly queue = createTaskQueue();
+  private readonly link: AdapterLink;
+  private readonly readExecutor: ReadExecutor;
+  private firmware = '';
+  private protocol: ObdProtocol = 'can11Bit500k';
+  private genuineness: GenuinenessResult = { kind: 'unknown', isRawModeUsable: true };
+  private wasLastRequestAnswered = false;
+
+  constructor(transport: AdapterTransport, clock: Clock, trafficLog: TrafficLog) {
+    const channel = new CommandChannel(transport, clock, trafficLog);
+    this.link = { channel, settings: new AdapterSettings(channel), clock };
+    this.readExecutor = new ReadExecutor(this.link);
+  }
+
+  /** Resets the adapter and resolves to its version banner. */
+  async runHandshake(): Promise<string> {
+    try {
+      this.firmware = await this.enqueueWithRetry(() => this.link.settings.resetAdapter());
+      return this.firmware;
+    } catch (cause) {
+      if (!hasErrorCode(cause, ['adapterTimeout', 'adapterReset', 'adapterUnsupported']))
+        throw cause;
+      throw new LinkError('handshakeFailed', 'The device does not answer as an ELM327', { cause });
+    }
+  }
+
+  /** Resolves to null when the adapter finds no protocol. Pass a result to `selectProtocol`. */
+  searchProtocol(): Promise<ObdProtocol | null> {
+    return this.enqueueWithRetry(() => runProtocolSearch(this.link));
+  }
+
+  selectProtocol(protocol: ObdProtocol): void {
+    this.protocol = protocol;
+  }
+
+  /** Runs the genuineness test, whose result decides which requests the driver allows. */
+  testGenuineness({ address, payload }: ProbeRequest): Promise<AdapterKind> {
+    const route = address
+      ? createPhysicalRoute(this.protocol, address)
+      : createObdRoute(this.protocol);
+    return this.enqueueWithRetry(async () => {
+      const plan = createPlan(route, payload);
+      this.genuineness = await runGenuinenessTest(this.link, this.firmware, plan);
+      return this.genuineness.kind;
+    });
+  }
+
+  /** Reuses the result of a test that this adapter passed on an earlier connection. */
+  restoreGenuineness(kind: Exclude<AdapterKind, 'unknown'>): void {
+    this.genuineness = { kind, isRawModeUsable: true };
+  }
+
+  async sendRequest(
+    address: ModuleAddress,
+    payload: Uint8Array,
+    options?: RequestOptions,
+  ): Promise<Uint8Array> {
+    const route = createPhysicalRoute(this.protocol, address);
+    const [response] = await this.enqueueRequest(route, payload, options);
+    const serviceId = readUnsigned(payload, 0);
+    if (!response) {
+      throw new NoResponseError(
+        `Module ${formatRoute(route)} sent no final response to service ${formatHexNumber(serviceId)}`,
+      );
+    }
+    const responseCode = getResponseCode(response.payload);
+    if (responseCode !== null) throw new NegativeResponseError(serviceId, responseCode);
+    return response.payload;
+  }
+
+  sendObdRequest(payload: Uint8Array, options?: RequestOptions): Promise<EcuResponse[]> {
+    return this.enqueueRequest(createObdRoute(this.protocol), payload, options);
+  }
+
+  sendFunctionalRequest(
+    requestId: number,
+    payload: Uint8Array,
+    options?: RequestOptions,
+  ): Promise<EcuResponse[]> {
+    return this.enqueueRequest(createFunctionalRoute(this.protocol, requestId), payload, options);
+  }
+
+  readSupplyVoltage(): Promise<number | null> {
+    return this.enqueueWithRetry(() => querySupplyVoltage(this.link));
+  }
+
+  /** Rejects the running call and all later ones with `connectionLost`. */
+  close(): void {
+    this.link.channel.close();
+  }
+
+  private enqueueWithRetry<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.queue.enqueueTask(() => retryOnce(task));
+  }
+
+  private enqueueRequest(
+    route: Route,
+    payload: Uint8Array,
+    options: RequestOptions = {},
+  ): Promise<EcuResponse[]> {
+    return this.queue.enqueueTask(async () => {
+      const { kind, isRawModeUsable } = this.genuineness;
+      assertRequestAllowed(payload, kind);
+      // The CAN pins of a K-line or J1850 car can carry other signals, so nothing is sent on them.
+      if (route.bus === 'can' && !isCanProtocol(this.protocol)) return [];
+
+      const plan = this.planExchange(route, payload, options);
+      const reply = isReadOnlyRequest(payload)
+        ? await retryOnce(() =>
+            this.readExecutor.runRead(plan, options.expectedResponseLength, isRawModeUsable),
+          )
+        : await runSlowExchange(this.link, plan);
+      this.wasLastRequestAnswered = reply.responses.length > 0;
+      return extractResponses(reply);
+    });
+  }
+
+  private planExchange(route: Route, payload: Uint8Array, options: RequestOptions): ExchangePlan {
+    const plan = createPlan(route, payload, options);
+    if (plan.isRawMode && !this.genuineness.isRawModeUsable) {
+      throw new LinkError(
+        'adapterUnsupported',
+        `A request to ${formatRoute(route)} needs raw mode, which the adapter lacks`,
+      );
+    }
+    const mayInitializeBus = route.bus === 'legacy' && !this.wasLastRequestAnswered;
+    return mayInitializeBus ? { ...plan, commandTimeoutMs: PROTOCOL_SEARCH_TIMEOUT_MS } : plan;
+  }
+}

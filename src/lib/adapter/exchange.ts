@@ -1,0 +1,84 @@
+import { OFF, ON } from './adapterSettings';
+import {
+  type AdapterLink,
+  type ExchangePlan,
+  formatDataCommand,
+  maximizeTimeouts,
+} from './exchangePlan';
+import { RawTransfer } from './rawTransfer';
+import { assertNoErrorText } from './replyErrors';
+import { type ParsedReply, parseReply } from './replyParser';
+import { retryOnce } from './requestPolicy';
+import { applyFlowControl, applyFraming, applyResponseTimeout, applyRoute } from './routeSettings';
+
+/** P2* of ISO 14229-2: a module follows "response pending" with a message within this time. */
+const PENDING_MONITOR_DURATION_MS = 5000;
+const MAX_PENDING_MONITOR_COUNT = 6;
+
+/** Brings the adapter's settings in line with `plan`. Transmits nothing to the car. */
+async function prepareAdapter({ settings }: AdapterLink, plan: ExchangePlan): Promise<void> {
+  const { route } = plan;
+  await settings.restoreReplyFormat();
+  await applyRoute(settings, route);
+  if (route.bus === 'can') {
+    await applyFraming(settings, plan.isRawMode);
+    if (!plan.isRawMode) await applyFlowControl(settings, route, plan.isSingleFrameExpected);
+    // Such a plan can end in monitoring, and behind a gateway only the adapter acknowledges frames.
+    if (!plan.isTimingAdaptive) await settings.applyOptional('silentMonitoring', OFF);
+  }
+  await settings.applyOptional('adaptiveTiming', plan.isTimingAdaptive ? ON : OFF);
+  await applyResponseTimeout(settings, plan.responseTimeoutMs);
+}
+
+async function transferMessages(link: AdapterLink, plan: ExchangePlan): Promise<ParsedReply> {
+  const { route, payload, responseCount, commandTimeoutMs } = plan;
+  if (plan.isRawMode && route.bus === 'can')
+    return new RawTransfer(link, route, plan).exchangeMessages();
+  const command = formatDataCommand(payload, responseCount);
+  return parseReply(await link.channel.sendData(command, commandTimeoutMs), route, payload);
+}
+
+/** Rejects when the adapter timed out, restarted or was interrupted before a complete response. */
+async function transmitRequest(link: AdapterLink, plan: ExchangePlan): Promise<ParsedReply> {
+  try {
+    const reply = await transferMessages(link, plan);
+    if (reply.responses.length > 0) return reply;
+    link.channel.assertNoReset();
+    if (reply.errorCode === 'adapterTimeout') assertNoErrorText(reply.lines);
+    return reply;
+  } catch (error) {
+    // The reply can still arrive, and must not be taken for that of the next request.
+    link.settings.requestCheckpoint();
+    throw error;
+  }
+}
+
+/** Adapters before version 2.1 return to the prompt while a response is still pending. */
+async function monitorWhilePending(
+  { channel }: AdapterLink,
+  { route, payload }: ExchangePlan,
+  firstReply: ParsedReply,
+): Promise<ParsedReply> {
+  let reply = firstReply;
+  for (let count = 0; reply.isPending && count < MAX_PENDING_MONITOR_COUNT; count += 1) {
+    const lines = await channel.monitorBus(PENDING_MONITOR_DURATION_MS);
+    reply = parseReply([...reply.lines, ...lines], route, payload);
+    const isPendingRepeated = parseReply(lines, route, payload).isPending;
+    if (!isPendingRepeated) break;
+  }
+  return reply;
+}
+
+/** Transmits the request once. */
+export async function runExchange(link: AdapterLink, plan: ExchangePlan): Promise<ParsedReply> {
+  await prepareAdapter(link, plan);
+  return transmitRequest(link, plan);
+}
+
+/** Transmits the request once, on verified settings, and waits as long as the module may take. */
+export async function runSlowExchange(link: AdapterLink, plan: ExchangePlan): Promise<ParsedReply> {
+  const slowPlan = maximizeTimeouts(plan);
+  link.settings.requestCheckpoint();
+  await retryOnce(() => prepareAdapter(link, slowPlan));
+  return monitorWhilePending(link, slowPlan, await transmitRequest(link, slowPlan));
+}

@@ -1,0 +1,91 @@
+import type { LinkErrorCode } from '../protocol/errors';
+import { RESPONSE_CODES } from '../protocol/uds/responseCodes';
+import type { EcuResponse } from './adapterDriver';
+import { parseCanFrames } from './canFrames';
+import { getFrameCapacity } from './isoTp/frameLayout';
+import { countMissingBytes, type IsoTpMessage, reassembleMessages } from './isoTp/reassembly';
+import { parseLegacyMessages } from './legacyMessages';
+import { findErrorCode } from './replyLines';
+import { getResponseCode, isResponseTo } from './responseMatching';
+import type { CanRoute, Route } from './route';
+
+/** On K-line and J1850 these services answer in several messages that carry no total count. */
+const MULTI_MESSAGE_SERVICE_IDS: readonly unknown[] = [0x03, 0x06, 0x07, 0x09, 0x0a];
+
+/** What the lines of a reply say about one request. */
+export interface ParsedReply {
+  lines: readonly string[];
+  /** The complete, final responses, positive or negative. */
+  responses: EcuResponse[];
+  /** A response of which frames are missing. */
+  incompleteMessage: IsoTpMessage | null;
+  /** A module sent "response pending" and no final response. */
+  isPending: boolean;
+  /** An addressed module sent a message that answers another request. */
+  hasUnrelatedMessage: boolean;
+  /** Set for error text and for a corrupt line, also beside a complete response. */
+  errorCode: LinkErrorCode | null;
+}
+
+interface BusMessages {
+  messages: EcuResponse[];
+  incompleteMessages?: IsoTpMessage[];
+  hasCorruptLine: boolean;
+}
+
+export function parseReply(
+  lines: readonly string[],
+  route: Route,
+  request: Uint8Array,
+): ParsedReply {
+  const { messages, incompleteMessages, hasCorruptLine }: BusMessages =
+    route.bus === 'can'
+      ? parseCanMessages(lines, route)
+      : parseLegacyMessages(lines, route.protocol);
+  const errorCode = findErrorCode(lines) ?? (hasCorruptLine ? 'malformedResponse' : null);
+  const related = messages.filter(({ payload }) => isResponseTo(request, payload));
+  const final = related.filter(
+    ({ payload }) => getResponseCode(payload) !== RESPONSE_CODES.responsePending,
+  );
+  const isListTruncated =
+    errorCode === 'malformedResponse' && MULTI_MESSAGE_SERVICE_IDS.includes(request[0]);
+  const legacyResponses = isListTruncated ? [] : final;
+
+  return {
+    lines,
+    responses: route.bus === 'can' ? selectResponsePerModule(final) : legacyResponses,
+    incompleteMessage:
+      incompleteMessages?.find(({ bytes }) => isResponseTo(request, Uint8Array.from(bytes))) ??
+      null,
+    isPending: related.some(({ sourceId }) => !final.some((other) => other.sourceId === sourceId)),
+    hasUnrelatedMessage: related.length < messages.length,
+    errorCode,
+  };
+}
+
+function parseCanMessages(lines: readonly string[], route: CanRoute): BusMessages {
+  const { frames, hasCorruptLine } = parseCanFrames(lines, route);
+  const isoTpMessages = reassembleMessages(frames, getFrameCapacity(route));
+  return {
+    messages: isoTpMessages
+      .filter((message) => countMissingBytes(message) === 0)
+      .map(({ canId, bytes }) => ({ sourceId: canId, payload: Uint8Array.from(bytes) })),
+    incompleteMessages: isoTpMessages.filter((message) => countMissingBytes(message) > 0),
+    hasCorruptLine,
+  };
+}
+
+/**
+ * Keeps the latest response of each module. A negative response names no identifier and may
+ * answer another request, so it never replaces a positive one.
+ */
+function selectResponsePerModule(responses: readonly EcuResponse[]): EcuResponse[] {
+  const isPositive = ({ payload }: EcuResponse): boolean => getResponseCode(payload) === null;
+  const responsesBySource = new Map<number, EcuResponse>();
+  for (const response of responses) {
+    const previous = responsesBySource.get(response.sourceId);
+    if (previous && isPositive(previous) && !isPositive(response)) continue;
+    responsesBySource.set(response.sourceId, response);
+  }
+  return [...responsesBySource.values()];
+}

@@ -1,0 +1,107 @@
+import { formatHex, formatHexNumber } from '../protocol/hex';
+import {
+  type AdapterSettings,
+  FLOW_CONTROL_MODES,
+  OFF,
+  ON,
+  type SettingName,
+} from './adapterSettings';
+import { encodeFlowControl, UNLIMITED_BLOCK_SIZE } from './isoTp/flowControl';
+import { PROTOCOL_NUMBERS } from './protocolNumbers';
+import {
+  type CanRoute,
+  formatCanId,
+  hasObdIdentifiers,
+  is29BitId,
+  isPhysicalRoute,
+  type Route,
+} from './route';
+
+const TIMEOUT_UNIT_MS = 4;
+export const DEFAULT_RESPONSE_TIMEOUT_MS = 200;
+export const MAX_RESPONSE_TIMEOUT_MS = 0xff * TIMEOUT_UNIT_MS;
+
+/** Each passes 256 identifiers: all modules of a make, but not the broadcast frames below them. */
+const RECEIVE_MASK_11_BIT = 0x700;
+const RECEIVE_MASK_29_BIT = 0x1fffff00;
+
+/** These depend on the identifier size, or some adapters reset them at a protocol change. */
+const PROTOCOL_DEPENDENT_SETTINGS: readonly SettingName[] = [
+  'requestHeader',
+  'receiveFilter',
+  'receiveMask',
+  'receiveAddress',
+  'flowControlHeader',
+  'flowControlMode',
+  'autoFormatting',
+  'longMessages',
+];
+
+export async function applyRoute(settings: AdapterSettings, route: Route): Promise<void> {
+  const protocolNumber = PROTOCOL_NUMBERS[route.protocol];
+  const previousNumber = settings.getValue('protocol');
+  if (previousNumber !== undefined && previousNumber !== protocolNumber) {
+    settings.invalidateValues(PROTOCOL_DEPENDENT_SETTINGS);
+  }
+  await settings.applyRequired('protocol', protocolNumber);
+  if (route.bus === 'legacy') return;
+
+  // The eight-digit form of ATSH needs version 2.0, so ATCP sets the first byte.
+  const header = formatCanId(route.requestId);
+  if (is29BitId(route.requestId)) await settings.applyRequired('priority', header.slice(0, 2));
+  await settings.applyRequired('requestHeader', header.slice(-6));
+  await applyReceiveFilter(settings, route);
+}
+
+async function applyReceiveFilter(settings: AdapterSettings, route: CanRoute): Promise<void> {
+  const hasDefaultFilter = settings.getValue('receiveFilter') === undefined;
+  if (hasDefaultFilter && hasObdIdentifiers(route)) return;
+
+  const mask = is29BitId(route.responseId) ? RECEIVE_MASK_29_BIT : RECEIVE_MASK_11_BIT;
+  const isWideFilterSet =
+    (await settings.applyOptional('receiveFilter', formatCanId(route.responseId & mask))) &&
+    (await settings.applyOptional('receiveMask', formatCanId(mask)));
+  if (isWideFilterSet) return;
+
+  // ATCRA overwrites the filter and mask. Without an argument it restores their defaults.
+  settings.invalidateValues(['receiveFilter', 'receiveMask']);
+  const receiveAddress = isPhysicalRoute(route) ? formatCanId(route.responseId) : '';
+  await settings.applyOptional('receiveAddress', receiveAddress);
+}
+
+/** In raw mode the host writes the ISO-TP bytes of each frame and sends flow control itself. */
+export async function applyFraming(settings: AdapterSettings, isRawMode: boolean): Promise<void> {
+  await settings.applyRequired('autoFormatting', isRawMode ? OFF : ON);
+  await settings.applyOptional('autoFlowControl', isRawMode ? OFF : ON);
+  if (isRawMode) await settings.applyOptional('longMessages', '');
+}
+
+/**
+ * Directs the adapter's flow control frames to `route`. When a single frame is expected, they can
+ * stay directed to the previous module, which ignores them.
+ */
+export async function applyFlowControl(
+  settings: AdapterSettings,
+  route: CanRoute,
+  isSingleFrameExpected: boolean,
+): Promise<void> {
+  const isCustomMode = settings.getValue('flowControlMode') === FLOW_CONTROL_MODES.custom;
+  if (isCustomMode && isSingleFrameExpected) return;
+
+  const needsCustomMode = isPhysicalRoute(route) && (isCustomMode || !hasObdIdentifiers(route));
+  const frameData = formatHex(encodeFlowControl(UNLIMITED_BLOCK_SIZE));
+  const isCustomFrameSet =
+    needsCustomMode &&
+    (await settings.applyOptional('flowControlHeader', formatCanId(route.requestId))) &&
+    (await settings.applyOptional('flowControlData', frameData));
+  const mode = isCustomFrameSet ? FLOW_CONTROL_MODES.custom : FLOW_CONTROL_MODES.automatic;
+  await settings.applyOptional('flowControlMode', mode);
+}
+
+export async function applyResponseTimeout(
+  settings: AdapterSettings,
+  timeoutMs: number,
+): Promise<void> {
+  const unitCount = Math.ceil(Math.min(timeoutMs, MAX_RESPONSE_TIMEOUT_MS) / TIMEOUT_UNIT_MS);
+  await settings.applyOptional('responseTimeout', formatHexNumber(unitCount));
+}

@@ -1,0 +1,95 @@
+import type { AdapterDriver, EcuResponse } from '../../adapter/adapterDriver';
+import type { Elm327Driver, ProbeRequest } from '../../adapter/elm327Driver';
+import { hasErrorCode } from '../../adapter/requestPolicy';
+import { IGNITION_PROBE_ADDRESSES } from '../../catalog/ignitionProbes';
+import type { ModulePids } from '../../db/connectionCache';
+import { LinkError, NegativeResponseError } from '../../protocol/errors';
+import type { ModuleAddress } from '../../protocol/moduleAddress';
+import { encodeCurrentDataRequest } from '../../protocol/obd/currentData';
+import type { ObdProtocol } from '../../protocol/obdProtocol';
+import { encodeTesterPresent } from '../../protocol/uds/testerPresent';
+import { decodeBitmapResponses, FIRST_BITMAP_PID } from './readEmissionModules';
+
+/**
+ * OBD standard and monitor status. Unlike PID 00 they also expose a clone that replaces the third
+ * byte of a raw frame with zero.
+ */
+const CONSTANT_PIDS = [0x1c, 0x01];
+
+export interface DetectedVehicle {
+  protocol: ObdProtocol;
+  /** The PIDs 01 to 20 of each emission module. */
+  firstBitmaps: ModulePids[];
+  /** A read that this car answers. */
+  probe: ProbeRequest;
+}
+
+/** Resolves to null when `read` fails in one of the ways that it does with the ignition off. */
+export async function readUnlessSilent<Value>(read: () => Promise<Value>): Promise<Value | null> {
+  try {
+    return await read();
+  } catch (error) {
+    if (hasErrorCode(error, ['noResponse', 'malformedResponse', 'busError', 'ignitionOff']))
+      return null;
+    throw error;
+  }
+}
+
+/** Resolves to the responses to `01 00`, positive or negative. */
+export async function probeEmissionModules(driver: AdapterDriver): Promise<EcuResponse[]> {
+  const request = encodeCurrentDataRequest(FIRST_BITMAP_PID);
+  return (await readUnlessSilent(() => driver.sendObdRequest(request))) ?? [];
+}
+
+/** Finds a module that answers a physical request, even if only to refuse it. */
+export async function findRespondingModule(driver: AdapterDriver): Promise<ModuleAddress | null> {
+  for (const address of IGNITION_PROBE_ADDRESSES) {
+    try {
+      if (await readUnlessSilent(() => driver.sendRequest(address, encodeTesterPresent())))
+        return address;
+    } catch (error) {
+      if (error instanceof NegativeResponseError) return address;
+      if (!hasErrorCode(error, ['adapterUnsupported'])) throw error;
+    }
+  }
+  return null;
+}
+
+async function detectByObd(
+  driver: Elm327Driver,
+  protocol: ObdProtocol | null,
+): Promise<DetectedVehicle | null> {
+  if (!protocol) return null;
+  driver.selectProtocol(protocol);
+  let responses = await probeEmissionModules(driver);
+  // An isolated `NO DATA` also occurs with the ignition on.
+  if (responses.length === 0) responses = await probeEmissionModules(driver);
+  if (responses.length === 0) return null;
+
+  const firstBitmaps = decodeBitmapResponses(responses, FIRST_BITMAP_PID);
+  const supportedPids = firstBitmaps.flatMap((bitmap) => bitmap.supportedPids);
+  const probePid = CONSTANT_PIDS.find((pid) => supportedPids.includes(pid)) ?? FIRST_BITMAP_PID;
+  const probe = { address: null, payload: encodeCurrentDataRequest(probePid) };
+  return { protocol, firstBitmaps, probe };
+}
+
+async function detectByPhysicalRequest(driver: Elm327Driver): Promise<DetectedVehicle | null> {
+  const protocol = 'can11Bit500k';
+  driver.selectProtocol(protocol);
+  const address = await findRespondingModule(driver);
+  if (!address) return null;
+  return { protocol, firstBitmaps: [], probe: { address, payload: encodeTesterPresent() } };
+}
+
+/** Selects the protocol on which the car answers. Rejects with `ignitionOff` when there is none. */
+export async function detectVehicle(
+  driver: Elm327Driver,
+  lastProtocol: ObdProtocol | null,
+): Promise<DetectedVehicle> {
+  const vehicle =
+    (await detectByObd(driver, lastProtocol)) ??
+    (await detectByObd(driver, await driver.searchProtocol())) ??
+    (await detectByPhysicalRequest(driver));
+  if (!vehicle) throw new LinkError('ignitionOff', 'No module answered on any protocol');
+  return vehicle;
+}

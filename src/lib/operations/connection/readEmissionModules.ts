@@ -1,0 +1,73 @@
+import type { AdapterDriver, EcuResponse } from '../../adapter/adapterDriver';
+import { getEmissionModuleAddress } from '../../adapter/route';
+import type { ModulePids } from '../../db/connectionCache';
+import { MalformedResponseError, readOptional } from '../../protocol/errors';
+import { decodeCurrentData, encodeCurrentDataRequest } from '../../protocol/obd/currentData';
+import { decodeSupportedPids, PIDS_PER_BITMAP } from '../../protocol/obd/supportedPids';
+import { isCanProtocol, type ObdProtocol } from '../../protocol/obdProtocol';
+import type { EmissionModule } from './vehicleConnection';
+
+export const FIRST_BITMAP_PID = 0x00;
+const LAST_BITMAP_PID = 0xe0;
+const BITMAP_ATTEMPT_COUNT = 2;
+
+/** Leaves out modules that refused the request or sent a short bitmap. */
+export function decodeBitmapResponses(
+  responses: readonly EcuResponse[],
+  bitmapPid: number,
+): ModulePids[] {
+  return responses.flatMap(({ sourceId, payload }) => {
+    try {
+      const bitmap = decodeCurrentData(payload, bitmapPid);
+      return { sourceId, supportedPids: decodeSupportedPids(bitmap, bitmapPid) };
+    } catch (error) {
+      if (error instanceof MalformedResponseError) return [];
+      throw error;
+    }
+  });
+}
+
+/** The last PID of a bitmap announces the next bitmap. */
+function getUnreadBitmapPid({ supportedPids }: ModulePids): number | null {
+  const lastPid = Math.max(...supportedPids);
+  return lastPid % PIDS_PER_BITMAP === 0 ? lastPid : null;
+}
+
+async function appendBitmap(
+  driver: AdapterDriver,
+  modules: readonly ModulePids[],
+  bitmapPid: number,
+): Promise<ModulePids[]> {
+  const responses = await readOptional(() =>
+    driver.sendObdRequest(encodeCurrentDataRequest(bitmapPid)),
+  );
+  const bitmaps = decodeBitmapResponses(responses ?? [], bitmapPid);
+  return modules.map(({ sourceId, supportedPids }) => {
+    const addedPids = bitmaps.find((bitmap) => bitmap.sourceId === sourceId)?.supportedPids ?? [];
+    return { sourceId, supportedPids: [...new Set([...supportedPids, ...addedPids])] };
+  });
+}
+
+/**
+ * Reads the bitmaps that `knownModules` announce but do not hold yet, so a complete cached list
+ * costs no request. The engine has the lowest address and comes first.
+ */
+export async function readEmissionModules(
+  driver: AdapterDriver,
+  protocol: ObdProtocol,
+  knownModules: readonly ModulePids[],
+): Promise<EmissionModule[]> {
+  let modules = knownModules;
+  for (let pid = PIDS_PER_BITMAP; pid <= LAST_BITMAP_PID; pid += PIDS_PER_BITMAP) {
+    for (let attempt = 0; attempt < BITMAP_ATTEMPT_COUNT; attempt += 1) {
+      if (!modules.map(getUnreadBitmapPid).includes(pid)) break;
+      modules = await appendBitmap(driver, modules, pid);
+    }
+  }
+  return modules
+    .map(({ sourceId, supportedPids }) => {
+      const address = isCanProtocol(protocol) ? getEmissionModuleAddress(sourceId) : null;
+      return { sourceId, address, supportedPids };
+    })
+    .sort((left, right) => left.sourceId - right.sourceId);
+}
