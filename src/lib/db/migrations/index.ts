@@ -1,4 +1,5 @@
+import { CONNECTION_CACHE_MIGRATION } from './connectionCache';
 import { GARAGE_MIGRATION } from './garage';
 
 /** The script at index N produces schema version N + 1. Append only: never edit a released one. */
-export const MIGRATIONS: readonly string[] = [GARAGE_MIGRATION];
+export const MIGRATIONS: readonly string[] = [GARAGE_MIGRATION, CONNECTION_CACHE_MIGRATION];
