@@ -4,6 +4,8 @@ import type { ButtonAction } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/icons';
 import type { Tone } from '@/constants/theme';
 import type { Vehicle } from '@/lib/db/vehicles';
+import { useConnectAdapter } from '@/lib/hooks/useConnectAdapter';
+import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { ToolBlockReason } from '@/lib/hooks/useToolAccess';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
@@ -61,9 +63,12 @@ const NOTICES: Readonly<Record<ToolBlockReason, NoticeDefinition>> = {
 /** The explanation and next step for `blockReason`, as props of a `Banner` or an `EmptyState`. */
 export function useBlockNotice({ vehicle, blockReason }: BlockNoticeProps): BlockNotice {
   const { formatMessage } = useLocalizer();
+  const connectAdapter = useConnectAdapter();
+  const adapter = useConnectionStore((state) => state.connection?.adapter);
   const { icon, tone, titleKey, messageKey, actionKey } = NOTICES[blockReason];
 
   function openConnectScreen(): void {
+    if (blockReason === 'lost' && adapter) connectAdapter(adapter);
     router.navigate('/connect');
   }
 

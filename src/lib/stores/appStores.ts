@@ -11,6 +11,6 @@ export interface AppStores {
 export function createAppStores(services: Services): AppStores {
   return {
     preferences: createPreferencesStore(),
-    connection: createConnectionStore(services.clock),
+    connection: createConnectionStore(services),
   };
 }

@@ -1,14 +1,26 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { TrafficLog } from '@/lib/adapter/trafficLog';
-import type { Clock } from '@/lib/device/clock';
+import { connectAndSaveAdapter } from '@/lib/operations/connection/connectAndSaveAdapter';
+import type {
+  ConnectContext,
+  ConnectProgress,
+  ConnectRequest,
+} from '@/lib/operations/connection/connectRequest';
 import { isSameVehicle, type VehicleIdentity } from '@/lib/operations/connection/matchVehicle';
 import type {
   ExclusiveActivity,
   VehicleConnection,
 } from '@/lib/operations/connection/vehicleConnection';
+import { createTaskQueue } from '@/lib/taskQueue';
 
 export type ConnectionStatus = 'disconnected' | 'connected' | 'lost';
+
+export type SelectedAdapter = ConnectRequest['adapter'];
+
+type ConnectAttempt =
+  | { status: 'running'; adapter: SelectedAdapter; progress: ConnectProgress }
+  | { status: 'failed'; adapter: SelectedAdapter; error: unknown };
 
 interface ConnectionSnapshot {
   status: ConnectionStatus;
@@ -19,13 +31,16 @@ interface ConnectionSnapshot {
   connection: VehicleConnection | null;
   activity: ExclusiveActivity | null;
   confirmedVehicle: VehicleIdentity | null;
+  attempt: ConnectAttempt | null;
 }
 
 export interface ConnectionStoreState extends ConnectionSnapshot {
   /** Spans connections, so that a support message can include a failed handshake. */
   trafficLog: TrafficLog;
-  /** Mirrors `connection` until it closes or another one replaces it. */
-  attachConnection: (connection: VehicleConnection) => void;
+  /** Replaces the current connection or attempt. Never rejects: `attempt` holds a failure. */
+  connect: (adapter: SelectedAdapter) => Promise<void>;
+  /** Aborts a running attempt or dismisses a failed one. An established connection stays open. */
+  cancelAttempt: () => void;
   /** Records which vehicle a car without a VIN is. It applies to the current connection only. */
   confirmVehicle: (vehicle: VehicleIdentity) => void;
   disconnect: () => Promise<void>;
@@ -40,31 +55,73 @@ const DISCONNECTED_SNAPSHOT: ConnectionSnapshot = {
   connection: null,
   activity: null,
   confirmedVehicle: null,
+  attempt: null,
 };
 
-export function createConnectionStore(clock: Clock): ConnectionStore {
-  return createStore<ConnectionStoreState>()((setState, getState) => ({
+/** Copies the state of `connection` into `store` until it closes or another one replaces it. */
+function mirrorConnection(store: ConnectionStore, connection: VehicleConnection): void {
+  function copyState(): void {
+    if (store.getState().connection !== connection) return;
+    const { status, activity } = connection.getState();
+    store.setState(status === 'closed' ? DISCONNECTED_SNAPSHOT : { status, activity });
+  }
+  store.setState({ ...DISCONNECTED_SNAPSHOT, connection });
+  connection.addStateListener(copyState);
+  copyState();
+}
+
+async function runAttempt(
+  store: ConnectionStore,
+  context: Required<ConnectContext>,
+  adapter: SelectedAdapter,
+  signal: AbortSignal,
+): Promise<void> {
+  function updateAttempt(attempt: ConnectAttempt): void {
+    if (!signal.aborted) store.setState({ attempt });
+  }
+  try {
+    const connection = await connectAndSaveAdapter(context, {
+      adapter,
+      signal,
+      trafficLog: store.getState().trafficLog,
+      onProgress: (progress) => updateAttempt({ status: 'running', adapter, progress }),
+    });
+    if (signal.aborted) await connection.disconnect();
+    else mirrorConnection(store, connection);
+  } catch (error) {
+    updateAttempt({ status: 'failed', adapter, error });
+  }
+}
+
+export function createConnectionStore(context: Required<ConnectContext>): ConnectionStore {
+  // Attempts share one transport, so an aborted one must finish closing it before the next starts.
+  const transportQueue = createTaskQueue();
+  let attemptController: AbortController | null = null;
+
+  return createStore<ConnectionStoreState>()((setState, getState, store) => ({
     ...DISCONNECTED_SNAPSHOT,
-    trafficLog: new TrafficLog(clock),
-    attachConnection(connection) {
-      function mirrorState(): void {
-        if (getState().connection !== connection) return;
-        const { status, activity } = connection.getState();
-        setState(status === 'closed' ? DISCONNECTED_SNAPSHOT : { status, activity });
-      }
-      setState({ ...DISCONNECTED_SNAPSHOT, connection });
-      connection.addStateListener(mirrorState);
-      mirrorState();
+    trafficLog: new TrafficLog(context.clock),
+    connect(adapter) {
+      void getState().disconnect();
+      attemptController = new AbortController();
+      const { signal } = attemptController;
+      setState({ attempt: { status: 'running', adapter, progress: { step: 'adapter' } } });
+      return transportQueue.enqueueTask(() => runAttempt(store, context, adapter, signal));
+    },
+    cancelAttempt() {
+      if (getState().attempt) attemptController?.abort();
+      setState({ attempt: null });
     },
     confirmVehicle: ({ id, vin }) => setState({ confirmedVehicle: { id, vin } }),
-    async disconnect() {
-      const { connection } = getState();
+    disconnect() {
+      const { connection, cancelAttempt } = getState();
+      cancelAttempt();
       setState(DISCONNECTED_SNAPSHOT);
-      await connection?.disconnect();
+      return transportQueue.enqueueTask(async () => connection?.disconnect());
     },
-    async resetConnection() {
-      setState({ trafficLog: new TrafficLog(clock) });
-      await getState().disconnect();
+    resetConnection() {
+      setState({ trafficLog: new TrafficLog(context.clock) });
+      return getState().disconnect();
     },
   }));
 }

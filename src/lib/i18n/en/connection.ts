@@ -23,8 +23,9 @@ export const connection = {
       'This adapter may be a fake ELM327. It can read your car, but cannot change settings or run service jobs.',
   },
   search: {
-    title: 'Looking for adapters',
-    message: 'Plug the adapter into the socket under the dashboard and switch the ignition on.',
+    searchingTitle: 'Looking for adapters',
+    searchingMessage:
+      'Plug the adapter into the socket under the dashboard and switch the ignition on.',
     foundTitle: 'Choose your adapter',
     foundMessage: 'Switch the ignition on, then tap your adapter.',
     emptyTitle: 'No adapter found',
@@ -57,6 +58,7 @@ export const connection = {
     message: 'Keep the ignition on while you use Telltale.',
     busy: 'A job is running. You can disconnect when it ends.',
   },
+  details: { firmware: 'Adapter firmware', transport: 'Adapter link', protocol: 'Protocol' },
   match: {
     otherVehicleTitle: 'This is %{name}',
     otherVehicleMessage: 'The adapter is plugged into another vehicle from your garage.',
@@ -70,7 +72,7 @@ export const connection = {
     createFromVin: 'Create vehicle from VIN',
     noVinTitle: 'Which vehicle is this?',
     noVinMessage:
-      'This car does not report a VIN. Choose it, so that its results are saved in the right place.',
+      'This car does not report a VIN. Choose or add it, so that its results are saved in the right place.',
     vehicles: 'Your vehicles',
   },
   tips: {

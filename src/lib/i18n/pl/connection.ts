@@ -26,8 +26,8 @@ export const connection: PolishMessages<typeof englishConnection> = {
       'To może być podrobiony ELM327. Odczyta dane z auta, ale nie zmieni ustawień ani nie wykona czynności serwisowych.',
   },
   search: {
-    title: 'Szukamy adapterów',
-    message: 'Wepnij adapter do gniazda pod deską rozdzielczą i włącz zapłon.',
+    searchingTitle: 'Szukamy adapterów',
+    searchingMessage: 'Wepnij adapter do gniazda pod deską rozdzielczą i włącz zapłon.',
     foundTitle: 'Wybierz adapter',
     foundMessage: 'Włącz zapłon i dotknij swojego adaptera.',
     emptyTitle: 'Nie znaleziono adaptera',
@@ -60,6 +60,11 @@ export const connection: PolishMessages<typeof englishConnection> = {
     message: 'Nie wyłączaj zapłonu, gdy korzystasz z Telltale.',
     busy: 'Trwa czynność. Rozłączysz się po jej zakończeniu.',
   },
+  details: {
+    firmware: 'Oprogramowanie adaptera',
+    transport: 'Łączność z adapterem',
+    protocol: 'Protokół',
+  },
   match: {
     otherVehicleTitle: 'To jest %{name}',
     otherVehicleMessage: 'Adapter jest wpięty do innego pojazdu z Twojego garażu.',
@@ -73,7 +78,7 @@ export const connection: PolishMessages<typeof englishConnection> = {
     createFromVin: 'Utwórz pojazd z numeru VIN',
     noVinTitle: 'Który to pojazd?',
     noVinMessage:
-      'To auto nie podaje numeru VIN. Wskaż je, aby wyniki trafiły we właściwe miejsce.',
+      'To auto nie podaje numeru VIN. Wskaż je lub dodaj, aby wyniki trafiły we właściwe miejsce.',
     vehicles: 'Twoje pojazdy',
   },
   tips: {

@@ -1,0 +1,94 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { ConnectLayout } from '@/components/connection/ConnectLayout';
+import { ErrorBanner } from '@/components/connection/ErrorBanner';
+import { TipList, type TipId } from '@/components/connection/TipList';
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/icons';
+import type { Tone } from '@/constants/theme';
+import type { SettingsPage } from '@/lib/device/bluetoothPermissions';
+import { useAppResume } from '@/lib/hooks/useAppResume';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useServices } from '@/lib/hooks/useServices';
+import type { ErrorKind } from '@/lib/i18n/describeError';
+
+interface FailureDefinition {
+  icon: IconName;
+  tone: Tone;
+  /** Where the user can remove the cause. Returning to the app then retries. */
+  settingsPage?: SettingsPage;
+  tipIds?: readonly TipId[];
+}
+
+const DEFAULT_FAILURE: FailureDefinition = { icon: 'error', tone: 'danger' };
+
+const FAILURES: Readonly<Partial<Record<ErrorKind, FailureDefinition>>> = {
+  permissionDenied: { icon: 'lock', tone: 'accent', settingsPage: 'app' },
+  bluetoothOff: { icon: 'bluetoothOff', tone: 'accent', settingsPage: 'bluetooth' },
+  bluetoothUnsupported: { icon: 'bluetoothOff', tone: 'danger' },
+  locationOff: { icon: 'location', tone: 'accent', settingsPage: 'location' },
+  connectionFailed: { icon: 'disconnected', tone: 'danger', tipIds: ['replug', 'otherApps'] },
+  connectionLost: { icon: 'disconnected', tone: 'danger', tipIds: ['plugIn', 'otherApps'] },
+  handshakeFailed: { icon: 'fault', tone: 'danger', tipIds: ['replug', 'genuineAdapter'] },
+  ignitionOff: { icon: 'ignition', tone: 'accent', tipIds: ['ignition', 'plugIn'] },
+};
+
+interface FailureViewProps {
+  errorKind: ErrorKind;
+  onRetry: () => void;
+  onChooseAdapter?: () => void;
+}
+
+export function FailureView({
+  errorKind,
+  onRetry,
+  onChooseAdapter,
+}: FailureViewProps): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const { permissions } = useServices();
+  const { icon, tone, settingsPage, tipIds } = FAILURES[errorKind] ?? DEFAULT_FAILURE;
+  const openSettings = useMutation({
+    mutationFn: (page: SettingsPage) => permissions.openSettings(page),
+  });
+  useAppResume(() => {
+    if (settingsPage) onRetry();
+  });
+
+  const footer = (
+    <>
+      {settingsPage && (
+        <Button
+          label={formatMessage('connection.actions.openSettings')}
+          onPress={() => openSettings.mutate(settingsPage)}
+        />
+      )}
+      <Button
+        variant={settingsPage ? 'text' : 'primary'}
+        label={formatMessage(
+          errorKind === 'connectionLost' ? 'connection.actions.reconnect' : 'common.retry',
+        )}
+        onPress={onRetry}
+      />
+      {onChooseAdapter && !settingsPage && (
+        <Button
+          variant="text"
+          label={formatMessage('connection.actions.chooseAdapter')}
+          onPress={onChooseAdapter}
+        />
+      )}
+    </>
+  );
+  return (
+    <ConnectLayout
+      icon={icon}
+      tone={tone}
+      title={formatMessage(`errors.${errorKind}.title`)}
+      message={formatMessage(`errors.${errorKind}.nextStep`)}
+      footer={footer}
+    >
+      <ErrorBanner error={openSettings.error} />
+      {tipIds && <TipList tipIds={tipIds} />}
+    </ConnectLayout>
+  );
+}
