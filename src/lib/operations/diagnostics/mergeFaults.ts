@@ -1,0 +1,91 @@
+import type { Fault } from '../../db/faults';
+import { STATUS_BITS, type DtcStatusFormat } from '../../protocol/dtcStatus';
+import { isPermanentOnly } from './faultRules';
+
+function combineFaults(makerFault: Fault, obdFault: Fault): Fault {
+  const { code, numbering, obdLists } = obdFault;
+  const status = makerFault.isStatusReported ? makerFault.status : obdFault.status;
+  return { ...makerFault, code, numbering, obdLists, status, isStatusReported: true };
+}
+
+function mergeByCode(makerFaults: readonly Fault[], obdFaults: readonly Fault[]): Fault[] {
+  const mergedFaults = makerFaults.map((makerFault) => {
+    const obdFault = obdFaults.find(({ code }) => code === makerFault.code);
+    return obdFault ? combineFaults(makerFault, obdFault) : makerFault;
+  });
+  const makerCodes = makerFaults.map(({ code }) => code);
+  return [...mergedFaults, ...obdFaults.filter(({ code }) => !makerCodes.includes(code))];
+}
+
+/** Modes 03 and 07 list the emission-related entries whose confirmed or pending bit is set. */
+function hasMatchingStatus(makerFault: Fault, obdFault: Fault): boolean {
+  const statusByte = makerFault.makerRecord?.statusByte ?? 0;
+  return (['confirmed', 'pending'] as const).every(
+    (list) => obdFault.obdLists.includes(list) === Boolean(statusByte & STATUS_BITS[list]),
+  );
+}
+
+/** Maps an OBD-II fault to a maker's number only where each is the other's sole candidate. */
+function pairFaults(
+  makerFaults: readonly Fault[],
+  obdFaults: readonly Fault[],
+  statusFormat: DtcStatusFormat,
+): Map<Fault, Fault> {
+  const canCompareStatus = statusFormat === 'iso14229' && makerFaults.length > 1;
+  const isCandidate = (makerFault: Fault, obdFault: Fault): boolean =>
+    !canCompareStatus || hasMatchingStatus(makerFault, obdFault);
+
+  const pairs = new Map<Fault, Fault>();
+  for (const obdFault of obdFaults) {
+    const [candidate, ...otherCandidates] = makerFaults.filter((fault) =>
+      isCandidate(fault, obdFault),
+    );
+    if (!candidate || otherCandidates.length > 0) continue;
+    if (obdFaults.filter((fault) => isCandidate(candidate, fault)).length === 1)
+      pairs.set(obdFault, candidate);
+  }
+  return pairs;
+}
+
+/** Leaves one of `makerFaults` uncounted for each of `obdFaults`, preferring a matching status. */
+function markOverlap(makerFaults: readonly Fault[], obdFaults: readonly Fault[]): Fault[] {
+  if (obdFaults.length === 0) return [...makerFaults];
+  const uncountedFaults = new Set<Fault | undefined>();
+  for (const obdFault of obdFaults) {
+    const candidates = makerFaults.filter((fault) => !uncountedFaults.has(fault));
+    uncountedFaults.add(
+      candidates.find((fault) => hasMatchingStatus(fault, obdFault)) ?? candidates[0],
+    );
+  }
+  return makerFaults.map((fault) => ({
+    ...fault,
+    overlap: uncountedFaults.has(fault) ? 'uncounted' : 'counted',
+  }));
+}
+
+/**
+ * Joins the manufacturer's fault memory of one module with its OBD-II codes, so that no fault is
+ * counted twice and none is hidden. Every confirmed or pending OBD-II code is also in that memory.
+ */
+export function mergeFaults(
+  makerFaults: readonly Fault[],
+  obdFaults: readonly Fault[],
+  statusFormat: DtcStatusFormat,
+): Fault[] {
+  if (makerFaults.every((fault) => fault.numbering === 'sae'))
+    return mergeByCode(makerFaults, obdFaults);
+
+  const currentObdFaults = obdFaults.filter((fault) => !isPermanentOnly(fault));
+  const pairs = pairFaults(makerFaults, currentObdFaults, statusFormat);
+  const pairedMakerFaults = new Set(pairs.values());
+  return [
+    ...obdFaults.map((obdFault) => {
+      const makerFault = pairs.get(obdFault);
+      return makerFault ? combineFaults(makerFault, obdFault) : obdFault;
+    }),
+    ...markOverlap(
+      makerFaults.filter((fault) => !pairedMakerFaults.has(fault)),
+      currentObdFaults.filter((fault) => !pairs.has(fault)),
+    ),
+  ];
+}

@@ -1,0 +1,71 @@
+import type { AdapterDriver, RequestOptions } from '../../adapter/adapterDriver';
+import type { ManufacturerSession } from '../../catalog/diagnosticProfile';
+import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import { NegativeResponseError, readOptional } from '../../protocol/errors';
+import type { ModuleAddress } from '../../protocol/moduleAddress';
+import { encodeDiagnosticSessionControl } from '../../protocol/uds/diagnosticSessionControl';
+import {
+  decodeReadDataByIdentifier,
+  encodeReadDataByIdentifier,
+} from '../../protocol/uds/readDataByIdentifier';
+import type { ConnectedCar } from './connectedCar';
+
+/** The KWP2000 response code "service not supported in the active session". */
+const SESSION_REQUIRED_CODE = 0x80;
+
+/** One module on CAN, and the session that its family needs for some requests. */
+export interface ModuleChannel {
+  driver: AdapterDriver;
+  address: ModuleAddress;
+  session: ManufacturerSession | undefined;
+}
+
+export function createChannel(
+  { connection, vehicle }: ConnectedCar,
+  address: ModuleAddress,
+): ModuleChannel {
+  return { driver: connection.driver, address, session: getDiagnosticProfile(vehicle).session };
+}
+
+/**
+ * Runs `task` in the manufacturer session, then returns to the default one. `task` also runs when
+ * the family has no such session or the module refuses it.
+ */
+export async function runInSession<Result>(
+  { driver, address, session }: ModuleChannel,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  if (!session) return task();
+  const selectSession = (sessionType: number): Promise<Uint8Array> =>
+    driver.sendRequest(address, encodeDiagnosticSessionControl(sessionType));
+  await readOptional(() => selectSession(session.sessionType));
+  try {
+    return await task();
+  } finally {
+    // The session also ends by timeout, so a failure here must not replace the result of `task`.
+    await selectSession(session.defaultSessionType).catch(() => undefined);
+  }
+}
+
+/** Sends a read-only `request`, and repeats it in the manufacturer session if the module asks. */
+export async function sendReadRequest(
+  channel: ModuleChannel,
+  request: Uint8Array,
+  options?: RequestOptions,
+): Promise<Uint8Array> {
+  const sendRequest = (): Promise<Uint8Array> =>
+    channel.driver.sendRequest(channel.address, request, options);
+  try {
+    return await sendRequest();
+  } catch (error) {
+    const isSessionRequired =
+      error instanceof NegativeResponseError && error.responseCode === SESSION_REQUIRED_CODE;
+    if (!isSessionRequired || !channel.session) throw error;
+    return runInSession(channel, sendRequest);
+  }
+}
+
+export async function readDid(channel: ModuleChannel, did: number): Promise<Uint8Array> {
+  const response = await sendReadRequest(channel, encodeReadDataByIdentifier(did));
+  return decodeReadDataByIdentifier(response, did);
+}

@@ -1,0 +1,152 @@
+import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import type { ModuleKind } from '../../catalog/moduleKinds';
+import type { ModuleLocation } from '../../db/modules';
+import type { Scan, ScanLimitation } from '../../db/scans';
+import { LinkError } from '../../protocol/errors';
+import { applyModuleRead } from './applyModuleRead';
+import type { ConnectedCar } from './connectedCar';
+import {
+  discoverModules,
+  findFunctionalResponders,
+  listCatalogLocations,
+  selectNewLocations,
+} from './discoverModules';
+import { createModuleReader, createSkippedModule, type ModuleReader } from './moduleReader';
+import { hasAnswered } from './summarizeScan';
+
+/** Every supported car has these. One that does not answer is on a bus that the adapter lacks. */
+const ESSENTIAL_KINDS: readonly ModuleKind[] = ['brakes', 'airbag', 'instruments', 'body'];
+
+export interface ScanProgress {
+  /** Expected modules that are still waiting have the `readFailure` "skipped". */
+  scan: Scan;
+  /** `reading` covers the expected modules, and `searching` the other addresses of the family. */
+  phase: 'reading' | 'searching';
+  currentAddress: string;
+  /** The share of all addresses that is done, from 0 to 1. */
+  fraction: number;
+}
+
+export interface ReadAllRequest extends ConnectedCar {
+  /** Modules that have answered on this car before. */
+  knownLocations: readonly ModuleLocation[];
+  /** False skips the addresses that an earlier scan has just found silent. */
+  shouldSearch: boolean;
+  signal?: AbortSignal;
+  onProgress?: (progress: ScanProgress) => void;
+}
+
+/** Holds the scan as it grows, so that the caller keeps what was read when the link fails. */
+export interface ScanDraft {
+  scan: Scan;
+}
+
+interface ScanPass {
+  draft: ScanDraft;
+  request: ReadAllRequest;
+  reader: ModuleReader;
+  visitedAddresses: Set<string>;
+  plannedAddresses: Set<string>;
+}
+
+async function readLocations(
+  pass: ScanPass,
+  locations: readonly ModuleLocation[],
+  phase: ScanProgress['phase'],
+): Promise<void> {
+  const { draft, request, reader, visitedAddresses, plannedAddresses } = pass;
+  for (const location of locations) {
+    if (request.signal?.aborted) return;
+    const fraction = visitedAddresses.size / plannedAddresses.size;
+    request.onProgress?.({ scan: draft.scan, phase, currentAddress: location.address, fraction });
+
+    const module = await reader.readModule(location, phase === 'reading');
+    visitedAddresses.add(location.address);
+    if (phase === 'reading' || hasAnswered(module)) {
+      draft.scan = applyModuleRead(draft.scan, module);
+    } else if (module.readFailure === 'adapterUnsupported') {
+      draft.scan = { ...draft.scan, limitation: 'adapter' };
+    }
+  }
+}
+
+async function readExpectedModules(
+  pass: ScanPass,
+  locations: readonly ModuleLocation[],
+): Promise<void> {
+  const { scan } = pass.draft;
+  const newLocations = selectNewLocations(
+    locations,
+    scan.modules.map(({ address }) => address),
+  );
+  pass.draft.scan = {
+    ...scan,
+    modules: [...scan.modules, ...newLocations.map(createSkippedModule)],
+  };
+  for (const { address } of locations) pass.plannedAddresses.add(address);
+  await readLocations(pass, locations, 'reading');
+}
+
+/** With the ignition off every address is silent, which would pass for a finished search. */
+async function assertCarAnswers({ draft, reader }: ScanPass): Promise<void> {
+  const referenceModule = draft.scan.modules.find((module) => module.faultService !== null);
+  const isAnswering = referenceModule
+    ? hasAnswered(await reader.readModule({ ...referenceModule, emissionSourceId: null }, true))
+    : draft.scan.modules.some(hasAnswered);
+  if (!isAnswering) throw new LinkError('ignitionOff', 'No module answers at the end of the scan');
+}
+
+async function searchOtherAddresses(
+  pass: ScanPass,
+  aliasAddresses: readonly string[],
+): Promise<void> {
+  const selectUnvisited = (locations: ModuleLocation[]): ModuleLocation[] =>
+    selectNewLocations(locations, [...pass.visitedAddresses, ...aliasAddresses]);
+  await readExpectedModules(pass, selectUnvisited(await findFunctionalResponders(pass.request)));
+  await readLocations(pass, selectUnvisited(listCatalogLocations(pass.request)), 'searching');
+}
+
+function selectLimitation(
+  { draft, request }: ScanPass,
+  hasUnaddressableNodes: boolean,
+): ScanLimitation | null {
+  if (draft.scan.limitation) return draft.scan.limitation;
+  const foundKinds = draft.scan.modules.map(({ kind }) => kind);
+  if (ESSENTIAL_KINDS.every((kind) => foundKinds.includes(kind))) {
+    return hasUnaddressableNodes ? 'unaddressableNodes' : null;
+  }
+  const isObdOnly = listCatalogLocations(request).length === 0;
+  return isObdOnly ? 'genericObd' : getDiagnosticProfile(request.vehicle).unreachableBus;
+}
+
+/** Finds the modules of the car and reads their faults into `draft`. Stores nothing. */
+export async function readAllModules(draft: ScanDraft, request: ReadAllRequest): Promise<void> {
+  const { expectedLocations, aliasAddresses, hasUnaddressableNodes } = await discoverModules(
+    request,
+    request.knownLocations,
+  );
+  const searchLocations = request.shouldSearch
+    ? selectNewLocations(listCatalogLocations(request), aliasAddresses)
+    : [];
+  const pass: ScanPass = {
+    draft,
+    request,
+    reader: createModuleReader(request),
+    visitedAddresses: new Set(),
+    plannedAddresses: new Set(searchLocations.map(({ address }) => address)),
+  };
+
+  await readExpectedModules(pass, expectedLocations);
+  if (request.shouldSearch && !request.signal?.aborted)
+    await searchOtherAddresses(pass, aliasAddresses);
+  if (request.signal?.aborted) {
+    draft.scan = { ...draft.scan, outcome: 'cancelled' };
+    return;
+  }
+  await assertCarAnswers(pass);
+  draft.scan = {
+    ...draft.scan,
+    outcome: 'finished',
+    limitation: selectLimitation(pass, hasUnaddressableNodes),
+  };
+}

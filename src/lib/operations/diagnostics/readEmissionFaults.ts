@@ -1,0 +1,90 @@
+import type { EcuResponse } from '../../adapter/adapterDriver';
+import type { Fault } from '../../db/faults';
+import type { FaultStatus } from '../../protocol/dtcStatus';
+import { readOptional } from '../../protocol/errors';
+import { decodeCurrentData, encodeCurrentDataRequest } from '../../protocol/obd/currentData';
+import { decodeReadiness, READINESS_PID, type Readiness } from '../../protocol/obd/readiness';
+import {
+  decodeTroubleCodes,
+  encodeTroubleCodesRequest,
+  type TroubleCodeList,
+} from '../../protocol/obd/troubleCodes';
+import type { ObdProtocol } from '../../protocol/obdProtocol';
+import type { VehicleConnection } from '../connection/vehicleConnection';
+import { createFault } from './createFault';
+import { decodeOptional } from './decodeOptional';
+import { selectPositivePayloads } from './emissionRequests';
+
+const CODE_LISTS: readonly TroubleCodeList[] = ['confirmed', 'pending', 'permanent'];
+
+export interface EmissionReport {
+  readiness: Readiness | null;
+  /** Null when the codes of the module were not read. */
+  faults: Fault[] | null;
+}
+
+type CodeResponses = Record<TroubleCodeList, EcuResponse[]>;
+
+/** A confirmed code that is also pending has failed again in the current or the last drive. */
+function selectStatus(obdLists: readonly TroubleCodeList[]): FaultStatus {
+  if (!obdLists.includes('pending')) return 'stored';
+  return obdLists.includes('confirmed') ? 'active' : 'pending';
+}
+
+function decodeFaults(responses: CodeResponses, sourceId: number, protocol: ObdProtocol): Fault[] {
+  const listsByCode = new Map<string, TroubleCodeList[]>();
+  for (const list of CODE_LISTS) {
+    const payloads = selectPositivePayloads(responses[list], sourceId);
+    for (const code of new Set(decodeTroubleCodes(payloads, list, protocol))) {
+      listsByCode.set(code, [...(listsByCode.get(code) ?? []), list]);
+    }
+  }
+  return [...listsByCode].map(([code, obdLists]) =>
+    createFault({
+      code,
+      numbering: 'sae',
+      failureType: null,
+      status: selectStatus(obdLists),
+      isStatusReported: true,
+      isLampRequested: false,
+      obdLists,
+    }),
+  );
+}
+
+async function requestCodeLists({ driver }: VehicleConnection): Promise<CodeResponses> {
+  return {
+    confirmed: await driver.sendObdRequest(encodeTroubleCodesRequest('confirmed')),
+    pending: await driver.sendObdRequest(encodeTroubleCodesRequest('pending')),
+    permanent: await driver.sendObdRequest(encodeTroubleCodesRequest('permanent')),
+  };
+}
+
+/** Reads the codes and readiness of all emission modules at once. The key is their `sourceId`. */
+export async function readEmissionFaults(
+  connection: VehicleConnection,
+): Promise<Map<number, EmissionReport>> {
+  const codeResponses = await readOptional(() => requestCodeLists(connection));
+  const readinessResponses = await readOptional(() =>
+    connection.driver.sendObdRequest(encodeCurrentDataRequest(READINESS_PID)),
+  );
+
+  function createReport(sourceId: number): EmissionReport {
+    const [payload] = selectPositivePayloads(readinessResponses ?? [], sourceId);
+    const readiness = payload
+      ? decodeOptional(() => decodeReadiness(decodeCurrentData(payload, READINESS_PID)))
+      : null;
+    if (!codeResponses) return { readiness, faults: null };
+
+    // Some K-line and J1850 modules do not answer mode 03 when they have no code.
+    const isRead =
+      selectPositivePayloads(codeResponses.confirmed, sourceId).length > 0 ||
+      readiness?.confirmedCodeCount === 0;
+    const faults = decodeOptional(() => decodeFaults(codeResponses, sourceId, connection.protocol));
+    return { readiness, faults: isRead ? faults : null };
+  }
+
+  return new Map(
+    connection.emissionModules.map(({ sourceId }) => [sourceId, createReport(sourceId)]),
+  );
+}

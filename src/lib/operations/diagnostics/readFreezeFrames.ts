@@ -1,0 +1,175 @@
+import type { AdapterDriver } from '../../adapter/adapterDriver';
+import type { FaultDetailSource } from '../../catalog/diagnosticProfile';
+import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import {
+  FREEZE_FRAME_FIELDS,
+  PID_MIRROR_BASE_DID,
+  SNAPSHOT_DATA_LENGTHS,
+  SNAPSHOT_MILEAGE_DIDS,
+  SNAPSHOT_MILEAGE_LENGTH,
+} from '../../catalog/obd/freezeFrameFields';
+import type { Fault, FreezeFrame, FreezeFrameValue } from '../../db/faults';
+import type { ScanModule } from '../../db/scans';
+import { readUnsigned } from '../../protocol/bytes';
+import { readOptional } from '../../protocol/errors';
+import {
+  decodeReadDtcEnvironment,
+  encodeReadDtcEnvironment,
+} from '../../protocol/kwp/readStatusOfDtcs';
+import {
+  decodeBmwDieselEnvironment,
+  decodeBmwExtendedData,
+  decodeVagExtendedData,
+} from '../../protocol/maker/faultOccurrence';
+import {
+  decodeFreezeFrameCode,
+  decodeFreezeFrameData,
+  encodeFreezeFrameRequest,
+  FREEZE_FRAME_CODE_PID,
+} from '../../protocol/obd/freezeFrameData';
+import {
+  decodeReadDtcDetail,
+  decodeSnapshotRecord,
+  encodeReadDtcDetail,
+  type DtcDetail,
+  type DtcDetailReport,
+} from '../../protocol/uds/readDtcInformation';
+import type { EmissionModule } from '../connection/vehicleConnection';
+import type { ConnectedCar } from './connectedCar';
+import { findFaultProtocol } from './moduleReader';
+import { sendEmissionRequest } from './emissionRequests';
+import { createChannel, sendReadRequest, type ModuleChannel } from './moduleSession';
+
+/** Toyota hybrids leave frame 0 empty and use frame 1. */
+const FRAME_NUMBERS = [0, 1];
+const MILEAGE_UNAVAILABLE = 0xffffff;
+
+type DetailReader = (channel: ModuleChannel, dtcNumber: number) => Promise<Partial<FreezeFrame>>;
+
+export async function readDtcDetail(
+  channel: ModuleChannel,
+  report: DtcDetailReport,
+  dtcNumber: number,
+): Promise<DtcDetail> {
+  const response = await sendReadRequest(channel, encodeReadDtcDetail(report, dtcNumber));
+  return decodeReadDtcDetail(response, report, dtcNumber);
+}
+
+function decodeValues(
+  getPidData: (pid: number) => Uint8Array | null | undefined,
+): FreezeFrameValue[] {
+  return FREEZE_FRAME_FIELDS.flatMap(({ id, pid, byteCount, scale, offset, unit }) => {
+    const data = getPidData(pid);
+    if (data?.length !== byteCount) return [];
+    return [{ id, unit, value: readUnsigned(data, 0, byteCount) * scale + offset }];
+  });
+}
+
+export function decodeSnapshot(recordBytes: Uint8Array): FreezeFrame {
+  const dataByDid = decodeSnapshotRecord(recordBytes, SNAPSHOT_DATA_LENGTHS);
+  const mileageKm = SNAPSHOT_MILEAGE_DIDS.flatMap((did) => dataByDid.get(did) ?? [])
+    .map((data) => readUnsigned(data, 0, SNAPSHOT_MILEAGE_LENGTH))
+    .find((value) => value !== MILEAGE_UNAVAILABLE);
+  return { mileageKm, values: decodeValues((pid) => dataByDid.get(PID_MIRROR_BASE_DID + pid)) };
+}
+
+function createUdsReader(
+  report: DtcDetailReport,
+  decode: (recordBytes: Uint8Array) => Partial<FreezeFrame>,
+): DetailReader {
+  return async (channel, dtcNumber) =>
+    decode((await readDtcDetail(channel, report, dtcNumber)).recordBytes);
+}
+
+const DETAIL_READERS: Record<FaultDetailSource, DetailReader> = {
+  snapshot: createUdsReader('snapshot', decodeSnapshot),
+  vagExtendedData: createUdsReader('extendedData', decodeVagExtendedData),
+  bmwExtendedData: createUdsReader('extendedData', decodeBmwExtendedData),
+  async bmwDieselEnvironment(channel, dtcNumber) {
+    const response = await sendReadRequest(channel, encodeReadDtcEnvironment(dtcNumber));
+    return decodeBmwDieselEnvironment(decodeReadDtcEnvironment(response, dtcNumber));
+  },
+};
+
+/** Reads the mileage, date, count and values that the manufacturer's memory holds for `fault`. */
+export async function readMakerFreezeFrame(
+  car: ConnectedCar,
+  module: ScanModule,
+  fault: Fault,
+): Promise<FreezeFrame> {
+  let freezeFrame: FreezeFrame = { values: [] };
+  if (!module.canAddress || !fault.makerRecord) return freezeFrame;
+  const { dtcNumber } = fault.makerRecord;
+  const profile = getDiagnosticProfile(car.vehicle);
+  const channel = createChannel(car, module.canAddress);
+  const isDieselEngine = module.kind === 'engine' && car.vehicle.fuel === 'diesel';
+  for (const source of findFaultProtocol(profile, module)?.detailSources ?? []) {
+    if (source === 'bmwDieselEnvironment' && !isDieselEngine) continue;
+    freezeFrame = {
+      ...freezeFrame,
+      ...(await readOptional(() => DETAIL_READERS[source](channel, dtcNumber))),
+    };
+  }
+  return freezeFrame;
+}
+
+/** Reads the mode 02 frames of one module. The key is the code that caused the frame. */
+async function readObdFreezeFrames(
+  driver: AdapterDriver,
+  { sourceId, supportedPids }: EmissionModule,
+): Promise<Map<string, FreezeFrameValue[]>> {
+  const valuesByCode = new Map<string, FreezeFrameValue[]>();
+  for (const frameNumber of FRAME_NUMBERS) {
+    const readPid = async (pid: number): Promise<Uint8Array> => {
+      const [response] = await sendEmissionRequest(
+        driver,
+        sourceId,
+        encodeFreezeFrameRequest(pid, frameNumber),
+      );
+      return decodeFreezeFrameData(response, pid, frameNumber);
+    };
+    const code = await readOptional(async () =>
+      decodeFreezeFrameCode(await readPid(FREEZE_FRAME_CODE_PID)),
+    );
+    if (code === null || valuesByCode.has(code)) continue;
+
+    const dataByPid = new Map<number, Uint8Array | null>();
+    for (const { pid } of FREEZE_FRAME_FIELDS) {
+      if (supportedPids.includes(pid)) dataByPid.set(pid, await readOptional(() => readPid(pid)));
+    }
+    valuesByCode.set(
+      code,
+      decodeValues((pid) => dataByPid.get(pid)),
+    );
+  }
+  return valuesByCode;
+}
+
+function isEmptyFrame({ values, mileageKm, occurrenceCount, localDateTime }: FreezeFrame): boolean {
+  return values.length === 0 && (mileageKm ?? occurrenceCount ?? localDateTime) === undefined;
+}
+
+/** Resolves to `module` with a freeze frame on each present fault for which the car has one. */
+export async function readFreezeFrames(car: ConnectedCar, module: ScanModule): Promise<ScanModule> {
+  const isMissingFrame = (fault: Fault): boolean => !fault.freezeFrame && fault.clearedAt === null;
+  const { driver, emissionModules } = car.connection;
+  const emissionModule = emissionModules.find(
+    ({ sourceId }) => sourceId === module.emissionSourceId,
+  );
+  const valuesByCode =
+    emissionModule && module.faults.some(isMissingFrame)
+      ? await readObdFreezeFrames(driver, emissionModule)
+      : undefined;
+
+  const framesByFault = new Map<Fault, FreezeFrame>();
+  for (const fault of module.faults.filter(isMissingFrame)) {
+    const makerFrame = await readMakerFreezeFrame(car, module, fault);
+    const frame = { ...makerFrame, values: valuesByCode?.get(fault.code) ?? makerFrame.values };
+    if (!isEmptyFrame(frame)) framesByFault.set(fault, frame);
+  }
+  const faults = module.faults.map((fault) => ({
+    ...fault,
+    freezeFrame: framesByFault.get(fault) ?? fault.freezeFrame,
+  }));
+  return { ...module, faults };
+}

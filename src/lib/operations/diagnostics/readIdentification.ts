@@ -1,0 +1,98 @@
+import {
+  IDENTIFICATION_FIELD_IDS,
+  type IdentificationFieldId,
+  type IdentificationRecord,
+} from '../../catalog/diagnosticProfile';
+import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import type { ModuleIdentification, ModuleLocation } from '../../db/modules';
+import { decodeAscii } from '../../protocol/bytes';
+import { readOptional } from '../../protocol/errors';
+import {
+  decodeReadDataByLocalIdentifier,
+  encodeReadDataByLocalIdentifier,
+} from '../../protocol/kwp/readDataByLocalIdentifier';
+import {
+  decodeReadEcuIdentification,
+  encodeReadEcuIdentification,
+} from '../../protocol/kwp/readEcuIdentification';
+import { decodeText, decodeTextFields } from '../../protocol/maker/identificationFields';
+import {
+  decodeVehicleInformation,
+  encodeVehicleInformationRequest,
+  INFO_TYPES,
+} from '../../protocol/obd/vehicleInformation';
+import { parseReportedVin } from '../../protocol/vin';
+import { decodeOptional } from './decodeOptional';
+import type { ConnectedCar } from './connectedCar';
+import { sendEmissionRequest } from './emissionRequests';
+import { createChannel, readDid, sendReadRequest, type ModuleChannel } from './moduleSession';
+
+const OBD_FIELDS = [
+  {
+    fieldId: 'vin',
+    infoType: INFO_TYPES.vin,
+    decode: (data: Uint8Array) => parseReportedVin(decodeAscii(data)),
+  },
+  { fieldId: 'calibrationId', infoType: INFO_TYPES.calibrationId, decode: decodeTextFields },
+  { fieldId: 'componentName', infoType: INFO_TYPES.ecuName, decode: decodeText },
+] as const;
+
+async function readRecord(
+  channel: ModuleChannel,
+  source: IdentificationRecord['source'],
+): Promise<Uint8Array> {
+  if ('did' in source) return readDid(channel, source.did);
+  if ('localId' in source) {
+    const response = await sendReadRequest(
+      channel,
+      encodeReadDataByLocalIdentifier(source.localId),
+    );
+    return decodeReadDataByLocalIdentifier(response, source.localId);
+  }
+  const response = await sendReadRequest(channel, encodeReadEcuIdentification(source.option));
+  return decodeReadEcuIdentification(response, source.option);
+}
+
+async function readMakerFields(
+  car: ConnectedCar,
+  { canAddress, kind }: ModuleLocation,
+  fieldIds: readonly IdentificationFieldId[],
+): Promise<ModuleIdentification> {
+  const identification: ModuleIdentification = {};
+  if (!canAddress) return identification;
+  const { identificationRecords } = getDiagnosticProfile(car.vehicle);
+  const channel = createChannel(car, canAddress);
+  for (const { source, fields, moduleKind = kind } of identificationRecords) {
+    const missingFieldIds = fieldIds.filter(
+      (fieldId) => fields[fieldId] && !identification[fieldId],
+    );
+    if (moduleKind !== kind || missingFieldIds.length === 0) continue;
+    const record = await readOptional(() => readRecord(channel, source));
+    for (const fieldId of missingFieldIds) {
+      const text = record && decodeOptional(() => fields[fieldId]?.(record));
+      if (text) identification[fieldId] = text;
+    }
+  }
+  return identification;
+}
+
+/** Reads those of `fieldIds` that the module reports. An invalid or partial VIN is left out. */
+export async function readIdentification(
+  car: ConnectedCar,
+  location: ModuleLocation,
+  fieldIds: readonly IdentificationFieldId[] = IDENTIFICATION_FIELD_IDS,
+): Promise<ModuleIdentification> {
+  const identification = await readMakerFields(car, location, fieldIds);
+  const { emissionSourceId } = location;
+  if (emissionSourceId === null) return identification;
+  for (const { fieldId, infoType, decode } of OBD_FIELDS) {
+    if (!fieldIds.includes(fieldId) || identification[fieldId]) continue;
+    const text = await readOptional(async () => {
+      const request = encodeVehicleInformationRequest(infoType);
+      const responses = await sendEmissionRequest(car.connection.driver, emissionSourceId, request);
+      return decode(decodeVehicleInformation(responses, infoType));
+    });
+    if (text) identification[fieldId] = text;
+  }
+  return identification;
+}

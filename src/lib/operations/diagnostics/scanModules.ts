@@ -1,0 +1,62 @@
+import { listKnownModules } from '../../db/modules';
+import type { Scan, ScanModule } from '../../db/scans';
+import type { Vehicle } from '../../db/vehicles';
+import type { VehicleConnection } from '../connection/vehicleConnection';
+import type { OperationContext } from '../operationContext';
+import { applyModuleRead } from './applyModuleRead';
+import { createModuleReader } from './moduleReader';
+import { readAllModules, type ScanProgress } from './readAllModules';
+import { createScan, saveScan } from './saveScan';
+import { hasAnswered } from './summarizeScan';
+
+export interface ScanRequest {
+  connection: VehicleConnection;
+  vehicle: Vehicle;
+  signal?: AbortSignal;
+  onProgress?: (progress: ScanProgress) => void;
+}
+
+/** Reads the car into `initialScan` and stores the result, with the rules of `scanModules`. */
+export async function completeScan(
+  context: OperationContext,
+  request: ScanRequest & { shouldSearch: boolean },
+  initialScan: Scan,
+): Promise<Scan> {
+  const knownModules = await listKnownModules(context.database, request.vehicle);
+  const draft = { scan: initialScan };
+  try {
+    await readAllModules(draft, {
+      ...request,
+      knownLocations: knownModules.map(({ location }) => location),
+    });
+  } finally {
+    if (draft.scan.modules.some(hasAnswered))
+      draft.scan = await saveScan(context.database, draft.scan);
+  }
+  return draft.scan;
+}
+
+/**
+ * Reads the fault list of every module. What was read is stored also when `signal` aborts, and
+ * before a link error is rethrown. A scan in which no module answered is not stored.
+ */
+export async function scanModules(context: OperationContext, request: ScanRequest): Promise<Scan> {
+  return completeScan(
+    context,
+    { ...request, shouldSearch: true },
+    await createScan(context, request.vehicle),
+  );
+}
+
+/** Reads one module of a stored scan again. A read that fails replaces no earlier result. */
+export async function retryModule(
+  context: OperationContext,
+  request: ScanRequest,
+  scan: Scan,
+  module: ScanModule,
+): Promise<Scan> {
+  const reader = createModuleReader(request);
+  const retriedModule = await reader.readModule(module, true);
+  if (retriedModule.readFailure && !module.readFailure) return scan;
+  return saveScan(context.database, applyModuleRead(scan, retriedModule));
+}

@@ -1,0 +1,87 @@
+import type { EcuResponse } from '../../adapter/adapterDriver';
+import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import type { ClearOutcome, ScanModule } from '../../db/scans';
+import {
+  isModuleError,
+  LinkError,
+  NegativeResponseError,
+  readOptional,
+} from '../../protocol/errors';
+import { encodeClearTroubleCodes } from '../../protocol/obd/clearTroubleCodes';
+import { encodeClearDiagnosticInformation } from '../../protocol/uds/clearDiagnosticInformation';
+import { NEGATIVE_RESPONSE_SERVICE_ID, RESPONSE_CODES } from '../../protocol/uds/responseCodes';
+import type { VehicleConnection } from '../connection/vehicleConnection';
+import type { ConnectedCar } from './connectedCar';
+import { findFaultProtocol } from './moduleReader';
+import { createChannel, runInSession, type ModuleChannel } from './moduleSession';
+
+/** Erasing non-volatile memory takes longer than a read. */
+const CLEAR_OPTIONS = { responseTimeoutMs: 1000 };
+
+function getRefusal(responseCode: number | undefined): ClearOutcome {
+  switch (responseCode) {
+    case RESPONSE_CODES.conditionsNotCorrect:
+      return 'conditionsNotMet';
+    case RESPONSE_CODES.securityAccessDenied:
+      return 'locked';
+    case RESPONSE_CODES.busyRepeatRequest:
+      return 'busy';
+    default:
+      return 'unsupported';
+  }
+}
+
+async function sendOnce(
+  { driver, address }: Omit<ModuleChannel, 'session'>,
+  request: Uint8Array,
+): Promise<ClearOutcome> {
+  try {
+    await driver.sendRequest(address, request, CLEAR_OPTIONS);
+    return 'accepted';
+  } catch (error) {
+    if (error instanceof NegativeResponseError) return getRefusal(error.responseCode);
+    const isTimeout = error instanceof LinkError && error.code === 'adapterTimeout';
+    if (isModuleError(error) || isTimeout) return 'unconfirmed';
+    throw error;
+  }
+}
+
+/**
+ * Clears one module on CAN with the standard request of the protocol that it has just answered in.
+ * Mode 04 follows only where an emission module does not support that request, and is the only
+ * request that an `unknown` adapter may send.
+ */
+export async function clearCanModule(car: ConnectedCar, module: ScanModule): Promise<ClearOutcome> {
+  const { driver, adapter, emissionModules } = car.connection;
+  const profile = getDiagnosticProfile(car.vehicle);
+  const protocol = findFaultProtocol(profile, module);
+  const isAdapterTrusted = adapter.kind !== 'unknown';
+
+  if (protocol && module.canAddress && isAdapterTrusted) {
+    const channel = createChannel(car, module.canAddress);
+    const outcome = await runInSession(channel, () =>
+      sendOnce(channel, encodeClearDiagnosticInformation(protocol.clearGroup)),
+    );
+    if (outcome !== 'unsupported') return outcome;
+  }
+  const obdAddress = emissionModules.find(
+    ({ sourceId }) => sourceId === module.emissionSourceId,
+  )?.address;
+  if (obdAddress && module.isObdRead)
+    return sendOnce({ driver, address: obdAddress }, encodeClearTroubleCodes());
+  return isAdapterTrusted ? 'unsupported' : 'unknownAdapter';
+}
+
+function getResponseOutcome({ payload }: EcuResponse): ClearOutcome {
+  return payload[0] === NEGATIVE_RESPONSE_SERVICE_ID ? getRefusal(payload[2]) : 'accepted';
+}
+
+/** On K-line and J1850 one mode 04 request reaches all modules. The key is their `sourceId`. */
+export async function clearEmissionModules({
+  driver,
+}: VehicleConnection): Promise<Map<number | null, ClearOutcome>> {
+  const responses = await readOptional(() =>
+    driver.sendObdRequest(encodeClearTroubleCodes(), CLEAR_OPTIONS),
+  );
+  return new Map(responses?.map((response) => [response.sourceId, getResponseOutcome(response)]));
+}
