@@ -121,3 +121,8 @@ export function normalizeModelName(make: MakeCode, typedModel: string): string {
   const model = MODELS_BY_MAKE[make].find(({ name }) => createSearchKey(name) === searchKey);
   return model?.name ?? typedModel;
 }
+
+/** Selects the artwork of a vehicle. An unknown model is drawn as a sedan. */
+export function getBodyStyle(profile: VehicleProfile): BodyStyle {
+  return findModel(profile)?.bodyStyle ?? 'sedan';
+}

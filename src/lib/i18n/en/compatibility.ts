@@ -4,6 +4,7 @@ export const compatibility = {
   invitation: 'Check before you connect',
   prompt: 'Choose the make, model and year to see what Telltale can do.',
   addVehicle: 'Add this vehicle',
+  summary: 'What works on this car',
   groups: {
     customizations: 'Customize',
     diagnostics: 'Diagnose',
@@ -26,7 +27,7 @@ export const compatibility = {
     otherMake: 'On other makes, Telltale reads the standard engine data that every car provides.',
   },
   unavailableReasons: {
-    knownModel: 'Nothing verified for this model yet',
+    knownModel: 'Nothing verified for this car',
     unknownModel: 'Needs a model that we know',
     preCan: 'Needs newer electronics',
     otherMake: 'Only for supported makes',
@@ -34,7 +35,7 @@ export const compatibility = {
   expected: 'Expected',
   confirmed: 'Confirmed',
   notAvailable: 'Not available',
-  notAvailableOnCar: 'Not available on this car',
+  notAvailableOnCar: 'Not available. %{reason}.',
   notAvailableYet: 'Not available yet',
   procedures: 'Service procedures',
 };

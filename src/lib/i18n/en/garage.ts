@@ -12,7 +12,6 @@ export const garage = {
   },
   card: {
     active: 'Active',
-    connected: 'Connected',
     lastScan: 'Last scan %{date}',
     notScanned: 'Not scanned yet',
     openHint: 'Opens this vehicle and makes it the active one',
@@ -32,7 +31,6 @@ export const garage = {
   },
   form: {
     editTitle: 'Edit vehicle',
-    detailsSection: 'Optional details',
     make: 'Make',
     chooseMake: 'Choose a make',
     otherMake: 'Other',
@@ -41,8 +39,9 @@ export const garage = {
     year: 'Year',
     nickname: 'Nickname',
     engine: 'Engine',
-    example: 'e.g. %{example}',
-    nicknameExample: 'Family car',
+    optional: 'Optional',
+    engineExample: 'Optional, such as 2.0 TDI',
+    suggestions: 'Suggestions',
     fuel: 'Fuel',
     registration: 'Registration',
     vin: 'VIN',

@@ -1,6 +1,5 @@
 export const vehicle = {
-  stats: { battery: 'Battery', faults: 'Faults' },
+  stats: { battery: 'Battery', faults: 'Faults', unknown: 'Unknown' },
   scanned: 'Scanned %{date}',
   partlyScanned: 'Partly scanned %{date}',
-  compatibility: 'What works on this car',
 };

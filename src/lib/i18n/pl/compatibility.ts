@@ -7,6 +7,7 @@ export const compatibility: PolishMessages<typeof englishCompatibility> = {
   invitation: 'Sprawdź, zanim się połączysz',
   prompt: 'Wybierz markę, model i rok, aby zobaczyć, co potrafi Telltale.',
   addVehicle: 'Dodaj ten pojazd',
+  summary: 'Co działa w tym aucie',
   groups: {
     customizations: 'Personalizacja',
     diagnostics: 'Diagnostyka',
@@ -51,7 +52,7 @@ export const compatibility: PolishMessages<typeof englishCompatibility> = {
       'W innych markach Telltale odczytuje standardowe dane silnika, dostępne w każdym aucie.',
   },
   unavailableReasons: {
-    knownModel: 'Brak sprawdzonych funkcji dla modelu',
+    knownModel: 'Brak funkcji dla tego auta',
     unknownModel: 'Wymaga znanego nam modelu',
     preCan: 'Wymaga nowszej elektroniki',
     otherMake: 'Tylko w obsługiwanych markach',
@@ -59,7 +60,7 @@ export const compatibility: PolishMessages<typeof englishCompatibility> = {
   expected: 'Powinno działać',
   confirmed: 'Potwierdzone',
   notAvailable: 'Niedostępne',
-  notAvailableOnCar: 'Niedostępne w tym aucie',
+  notAvailableOnCar: 'Niedostępne. %{reason}.',
   notAvailableYet: 'Jeszcze niedostępne',
   procedures: 'Procedury serwisowe',
 };

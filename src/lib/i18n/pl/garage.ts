@@ -15,7 +15,6 @@ export const garage: PolishMessages<typeof englishGarage> = {
   },
   card: {
     active: 'Aktywny',
-    connected: 'Połączono',
     lastScan: 'Ostatni skan: %{date}',
     notScanned: 'Jeszcze nie skanowano',
     openHint: 'Otwiera pojazd i ustawia go jako aktywny',
@@ -41,7 +40,6 @@ export const garage: PolishMessages<typeof englishGarage> = {
   },
   form: {
     editTitle: 'Edytuj pojazd',
-    detailsSection: 'Dane opcjonalne',
     make: 'Marka',
     chooseMake: 'Wybierz markę',
     otherMake: 'Inna',
@@ -50,8 +48,9 @@ export const garage: PolishMessages<typeof englishGarage> = {
     year: 'Rok',
     nickname: 'Nazwa własna',
     engine: 'Silnik',
-    example: 'np. %{example}',
-    nicknameExample: 'Auto rodzinne',
+    optional: 'Opcjonalnie',
+    engineExample: 'Opcjonalnie, np. 2.0 TDI',
+    suggestions: 'Podpowiedzi',
     fuel: 'Paliwo',
     registration: 'Numer rejestracyjny',
     vin: 'VIN',

@@ -2,8 +2,7 @@ import type { vehicle as englishVehicle } from '../en/vehicle';
 import type { PolishMessages } from '../messageTypes';
 
 export const vehicle: PolishMessages<typeof englishVehicle> = {
-  stats: { battery: 'Napięcie', faults: 'Usterki' },
+  stats: { battery: 'Napięcie', faults: 'Usterki', unknown: 'Nieznane' },
   scanned: 'Skan: %{date}',
   partlyScanned: 'Niepełny skan: %{date}',
-  compatibility: 'Co działa w tym aucie',
 };

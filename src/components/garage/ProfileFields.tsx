@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+
+import { LabelledField } from '@/components/garage/LabelledField';
+import { MakeField } from '@/components/garage/MakeField';
+import { VehicleTextField } from '@/components/garage/VehicleTextField';
+import { FilterChips } from '@/components/ui/FilterChips';
+import { listModelNames } from '@/lib/catalog/models';
+import { FUEL_TYPES } from '@/lib/catalog/vehicleProfile';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import type { VehicleFormValues } from '@/lib/operations/garage/vehicleFormValues';
+
+function ModelField(): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const { control, setValue, setFocus } = useFormContext<VehicleFormValues>();
+  const [make, model, year] = useWatch({ control, name: ['make', 'model', 'year'] });
+  const modelNames = make ? listModelNames(make, model) : [];
+  const hasSuggestions = modelNames.length > 0 && !modelNames.includes(model);
+
+  function selectModel(modelName: string): void {
+    setValue('model', modelName, { shouldDirty: true, shouldValidate: true });
+    if (year === '') setFocus('year');
+  }
+
+  return (
+    <>
+      <VehicleTextField
+        name="model"
+        label={formatMessage(make === 'other' ? 'garage.form.makeAndModel' : 'garage.form.model')}
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('year')}
+      />
+      {hasSuggestions && (
+        <FilterChips
+          accessibilityLabel={formatMessage('garage.form.suggestions')}
+          options={modelNames.map((name) => ({ value: name, label: name }))}
+          selectedValue={null}
+          onSelect={selectModel}
+        />
+      )}
+    </>
+  );
+}
+
+/** The fuel is optional, so a second press on the selected chip clears it. */
+function FuelField(): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const { field } = useController<VehicleFormValues, 'fuel'>({ name: 'fuel' });
+  const label = formatMessage('garage.form.fuel');
+  return (
+    <LabelledField label={label}>
+      <FilterChips
+        layout="wrap"
+        accessibilityLabel={label}
+        options={FUEL_TYPES.map((fuel) => ({
+          value: fuel,
+          label: formatMessage(`garage.fuels.${fuel}`),
+        }))}
+        selectedValue={field.value}
+        onSelect={(fuel) => field.onChange(fuel === field.value ? null : fuel)}
+      />
+    </LabelledField>
+  );
+}
+
+/** The fields that compatibility depends on: make, model, year and fuel. */
+export function ProfileFields(): ReactElement {
+  return (
+    <>
+      <MakeField />
+      <ModelField />
+      <VehicleTextField name="year" inputMode="numeric" />
+      <FuelField />
+    </>
+  );
+}

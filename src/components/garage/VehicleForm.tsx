@@ -1,0 +1,113 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, type FieldErrors } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+
+import { CompatibilitySummary } from '@/components/garage/CompatibilitySummary';
+import { DiscardChangesDialog } from '@/components/garage/DiscardChangesDialog';
+import { ProfileFields } from '@/components/garage/ProfileFields';
+import { RegistrationField } from '@/components/garage/RegistrationField';
+import { VehicleTextField } from '@/components/garage/VehicleTextField';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import type { HeaderAction } from '@/components/ui/HeaderButton';
+import { Screen } from '@/components/ui/Screen';
+import type { GarageVehicle, VehicleDetails } from '@/lib/db/vehicles';
+import { playResultHaptic } from '@/lib/haptics';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useVehicleForm } from '@/lib/hooks/useVehicleForm';
+import { useSaveVehicle } from '@/lib/hooks/useVehicleMutations';
+import type { MessageKey } from '@/lib/i18n/messageFormatter';
+import { navigateBack } from '@/lib/navigateBack';
+import { listConfirmedGroups } from '@/lib/operations/garage/listConfirmedGroups';
+import { DuplicateVinError } from '@/lib/operations/garage/saveVehicle';
+import type { VehicleFormValues } from '@/lib/operations/garage/vehicleFormValues';
+
+interface VehicleFormProps {
+  /** The vehicle to update. Without one, saving adds a vehicle. */
+  vehicle?: GarageVehicle;
+  defaultValues: VehicleFormValues;
+  headerAction?: HeaderAction;
+  /** Shown above the fields. */
+  notice?: ReactNode;
+}
+
+export function VehicleForm({
+  vehicle,
+  defaultValues,
+  headerAction,
+  notice,
+}: VehicleFormProps): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const { form, profile } = useVehicleForm(defaultValues);
+  const { mutate: saveVehicle, isPending, isSuccess, error } = useSaveVehicle(vehicle?.id ?? null);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // In an effect, because `DiscardChangesDialog` blocks navigation until it has re-rendered.
+  useEffect(() => {
+    if (!isSuccess) return;
+    playResultHaptic('success');
+    navigateBack();
+  }, [isSuccess]);
+
+  function handleSaveError(saveError: Error): void {
+    playResultHaptic('error');
+    if (saveError instanceof DuplicateVinError) {
+      const message: MessageKey = 'garage.errors.vinDuplicate';
+      form.setError('vin', { message }, { shouldFocus: true });
+    }
+  }
+
+  function handleValidForm(details: VehicleDetails): void {
+    saveVehicle(details, { onError: handleSaveError });
+  }
+
+  function handleInvalidForm(errors: FieldErrors<VehicleFormValues>): void {
+    playResultHaptic('error');
+    // Focus scrolls an invalid text field into view, but the make picker cannot take focus.
+    if (errors.make) scrollViewRef.current?.scrollTo({ y: 0 });
+  }
+
+  const footer = (
+    <>
+      {error && !(error instanceof DuplicateVinError) && (
+        <Banner tone="danger" message={formatMessage('garage.form.saveFailed')} />
+      )}
+      <Button
+        label={formatMessage('common.save')}
+        isLoading={isPending || isSuccess}
+        onPress={() => void form.handleSubmit(handleValidForm, handleInvalidForm)()}
+      />
+    </>
+  );
+  const optionalText = formatMessage('garage.form.optional');
+  return (
+    <Screen
+      variant="modal"
+      title={formatMessage(vehicle ? 'garage.form.editTitle' : 'garage.addVehicle')}
+      headerAction={headerAction}
+      scrollViewRef={scrollViewRef}
+      footer={footer}
+    >
+      {notice}
+      <FormProvider {...form}>
+        <RegistrationField />
+        <ProfileFields />
+        <VehicleTextField name="engine" placeholder={formatMessage('garage.form.engineExample')} />
+        <VehicleTextField name="nickname" placeholder={optionalText} />
+        <VehicleTextField
+          name="vin"
+          placeholder={optionalText}
+          hint={formatMessage('garage.form.vinHint')}
+          autoCapitalize="characters"
+        />
+      </FormProvider>
+      {profile && (
+        <CompatibilitySummary
+          profile={profile}
+          confirmedGroups={vehicle && listConfirmedGroups(vehicle)}
+        />
+      )}
+      <DiscardChangesDialog hasChanges={form.formState.isDirty && !isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeFeatureGroup, FEATURE_TOOLS } from '@/components/garage/featureGroups';
+import { Icon } from '@/components/ui/Icon';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { ToolTile } from '@/components/vehicle/ToolTile';
+import { spacing } from '@/constants/theme';
+import type { Compatibility } from '@/lib/catalog/compatibility';
+import { FEATURE_GROUPS, type FeatureGroup } from '@/lib/catalog/vehicleProfile';
+import type { GarageVehicle } from '@/lib/db/vehicles';
+import { useCompatibility } from '@/lib/hooks/useCompatibility';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
+
+interface FeatureTileProps {
+  group: FeatureGroup;
+  vehicle: GarageVehicle;
+  compatibility: Compatibility;
+}
+
+function FeatureTile({ group, vehicle, compatibility }: FeatureTileProps): ReactElement {
+  const { formatMessage, formatDayAndTime } = useLocalizer();
+  const connection = useVehicleConnection(vehicle);
+  const { itemCount, requiresMakerAdapter } = compatibility.groups[group];
+  const { icon, route } = FEATURE_TOOLS[group];
+  const tile = { icon, title: formatMessage(`compatibility.groups.${group}`) };
+  const description = describeFeatureGroup(group, compatibility, formatMessage);
+  const openTool = (): void => router.navigate(route);
+
+  if (itemCount === 0) {
+    const subtitle = formatMessage('compatibility.notAvailableOnCar', { reason: description });
+    return (
+      <ToolTile {...tile} subtitle={subtitle} badge={<Icon name="unavailable" tone="neutral" />} />
+    );
+  }
+  if (requiresMakerAdapter && connection && connection.adapter.kind !== 'maker') {
+    const subtitle = formatMessage('connection.gate.lockedTitle');
+    return <ToolTile {...tile} subtitle={subtitle} badge={<Icon name="lock" tone="warning" />} />;
+  }
+  if (group !== 'diagnostics' || !vehicle.lastScan) {
+    return <ToolTile {...tile} subtitle={description} onPress={openTool} />;
+  }
+  const { createdAt, summary } = vehicle.lastScan;
+  const date = formatDayAndTime(createdAt);
+  return (
+    <ToolTile
+      {...tile}
+      subtitle={formatMessage(summary.isComplete ? 'vehicle.scanned' : 'vehicle.partlyScanned', {
+        date,
+      })}
+      badge={
+        summary.faultCount > 0 && <StatusBadge tone="danger" label={String(summary.faultCount)} />
+      }
+      onPress={openTool}
+    />
+  );
+}
+
+export function ToolGrid({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
+  const compatibility = useCompatibility(vehicle);
+  return (
+    <View style={styles.grid}>
+      {FEATURE_GROUPS.map((group) => (
+        <FeatureTile key={group} group={group} vehicle={vehicle} compatibility={compatibility} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+});

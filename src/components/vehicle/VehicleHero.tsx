@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Hero } from '@/components/ui/Hero';
+import { spacing } from '@/constants/theme';
+import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
+import { getBodyStyle } from '@/lib/catalog/models';
+import type { Vehicle } from '@/lib/db/vehicles';
+
+interface VehicleHeroProps {
+  vehicle: Vehicle;
+  badge?: ReactNode;
+}
+
+export function VehicleHero({ vehicle, badge }: VehicleHeroProps): ReactElement {
+  const modelText = formatVehicleModel(vehicle);
+  return (
+    <Hero bodyStyle={getBodyStyle(vehicle)}>
+      <View style={styles.titleRow}>
+        <AppText variant="heading" style={styles.title}>
+          {vehicle.nickname}
+        </AppText>
+        {badge}
+      </View>
+      <AppText variant="secondary">
+        {vehicle.engine ? `${modelText} · ${vehicle.engine}` : modelText}
+      </AppText>
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  title: { flex: 1 },
+});

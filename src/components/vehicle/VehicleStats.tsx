@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { StatStrip, type Stat } from '@/components/ui/StatStrip';
+import type { GarageVehicle, LastScan } from '@/lib/db/vehicles';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
+import type { Localizer } from '@/lib/i18n/localizer';
+
+const LOW_BATTERY_VOLTAGE = 12;
+const NO_READING = { value: '–', tone: 'neutral' } as const;
+
+function createBatteryStat(voltage: number | null, localizer: Localizer): Stat {
+  const stat = {
+    icon: 'battery',
+    caption: localizer.formatMessage('vehicle.stats.battery'),
+  } as const;
+  if (voltage === null) return { ...stat, ...NO_READING };
+  const value = localizer.formatMeasurement({ value: voltage, unit: 'V' });
+  return { ...stat, value, tone: voltage < LOW_BATTERY_VOLTAGE ? 'warning' : 'success' };
+}
+
+/** The fault count of a partial scan is a lower bound, so it never reads "0". */
+function createFaultStat(lastScan: LastScan | null, { formatMessage }: Localizer): Stat {
+  const stat = { icon: 'fault', caption: formatMessage('vehicle.stats.faults') } as const;
+  if (!lastScan) return { ...stat, ...NO_READING };
+  const { faultCount, isComplete } = lastScan.summary;
+  if (faultCount > 0)
+    return { ...stat, value: `${faultCount}${isComplete ? '' : '+'}`, tone: 'danger' };
+  if (isComplete) return { ...stat, icon: 'success', value: '0', tone: 'success' };
+  return { ...stat, value: formatMessage('vehicle.stats.unknown'), tone: 'warning' };
+}
+
+export function VehicleStats({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
+  const localizer = useLocalizer();
+  const voltage = useVehicleConnection(vehicle)?.batteryVoltage ?? null;
+  const stats = [
+    createBatteryStat(voltage, localizer),
+    createFaultStat(vehicle.lastScan, localizer),
+  ];
+  return <StatStrip stats={stats} />;
+}
