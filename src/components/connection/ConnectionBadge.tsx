@@ -4,7 +4,7 @@ import { StatusBadge } from '@/components/ui/StatusBadge';
 import type { Tone } from '@/constants/theme';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useConnectionStatus } from '@/lib/hooks/useVehicleConnection';
-import type { VehicleIdentity } from '@/lib/operations/connection/matchVehicle';
+import type { SavedVehicleIdentity } from '@/lib/operations/connection/matchVehicle';
 import type { ConnectionStatus } from '@/lib/stores/connectionStore';
 
 const STATUS_TONES: Readonly<Record<ConnectionStatus, Tone>> = {
@@ -13,7 +13,7 @@ const STATUS_TONES: Readonly<Record<ConnectionStatus, Tone>> = {
   lost: 'danger',
 };
 
-export function ConnectionBadge({ vehicle }: { vehicle: VehicleIdentity }): ReactElement {
+export function ConnectionBadge({ vehicle }: { vehicle: SavedVehicleIdentity }): ReactElement {
   const { formatMessage } = useLocalizer();
   const status = useConnectionStatus(vehicle);
   return (

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
-import type { VehicleIdentity } from '@/lib/operations/connection/matchVehicle';
+import type { SavedVehicleIdentity } from '@/lib/operations/connection/matchVehicle';
 
 export function UnknownAdapterWarning(): ReactElement {
   const { formatMessage } = useLocalizer();
@@ -20,8 +21,10 @@ export function UnknownAdapterWarning(): ReactElement {
 export function UnknownAdapterBanner({
   vehicle,
 }: {
-  vehicle: VehicleIdentity;
+  vehicle: SavedVehicleIdentity;
 }): ReactElement | null {
   const connection = useVehicleConnection(vehicle);
-  return connection?.adapter.kind === 'unknown' ? <UnknownAdapterWarning /> : null;
+  // `verifyAdapter` can change the kind of an unchanged connection, so it has its own selector.
+  const adapterKind = useConnectionStore((state) => state.connection?.adapter.kind);
+  return connection && adapterKind === 'unknown' ? <UnknownAdapterWarning /> : null;
 }

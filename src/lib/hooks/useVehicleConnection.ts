@@ -1,17 +1,19 @@
 import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
-import type { VehicleIdentity } from '@/lib/operations/connection/matchVehicle';
+import type { SavedVehicleIdentity } from '@/lib/operations/connection/matchVehicle';
 import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
 import { selectVehicleStatus, type ConnectionStatus } from '@/lib/stores/connectionStore';
 
 /** The live connection to `vehicle`. Null when there is none, it is lost or it is to another car. */
 export function useVehicleConnection(
-  vehicle: VehicleIdentity | null | undefined,
+  vehicle: SavedVehicleIdentity | null | undefined,
 ): VehicleConnection | null {
   return useConnectionStore((state) =>
     selectVehicleStatus(state, vehicle) === 'connected' ? state.connection : null,
   );
 }
 
-export function useConnectionStatus(vehicle: VehicleIdentity | null | undefined): ConnectionStatus {
+export function useConnectionStatus(
+  vehicle: SavedVehicleIdentity | null | undefined,
+): ConnectionStatus {
   return useConnectionStore((state) => selectVehicleStatus(state, vehicle));
 }

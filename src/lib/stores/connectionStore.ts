@@ -7,7 +7,7 @@ import type {
   ConnectProgress,
   ConnectRequest,
 } from '@/lib/operations/connection/connectRequest';
-import { isSameVehicle, type VehicleIdentity } from '@/lib/operations/connection/matchVehicle';
+import { isSameVehicle, type SavedVehicleIdentity } from '@/lib/operations/connection/matchVehicle';
 import type {
   ExclusiveActivity,
   VehicleConnection,
@@ -30,7 +30,7 @@ interface ConnectionSnapshot {
    */
   connection: VehicleConnection | null;
   activity: ExclusiveActivity | null;
-  confirmedVehicle: VehicleIdentity | null;
+  confirmedVehicle: SavedVehicleIdentity | null;
   attempt: ConnectAttempt | null;
 }
 
@@ -42,7 +42,7 @@ export interface ConnectionStoreState extends ConnectionSnapshot {
   /** Aborts a running attempt or dismisses a failed one. An established connection stays open. */
   cancelAttempt: () => void;
   /** Records which vehicle a car without a VIN is. It applies to the current connection only. */
-  confirmVehicle: (vehicle: VehicleIdentity) => void;
+  confirmVehicle: (vehicle: SavedVehicleIdentity) => void;
   disconnect: () => Promise<void>;
   /** Disconnects and discards the traffic log, which can contain a VIN. */
   resetConnection: () => Promise<void>;
@@ -129,7 +129,7 @@ export function createConnectionStore(context: Required<ConnectContext>): Connec
 /** The status as `vehicle` sees it: a connection to any other car counts as `disconnected`. */
 export function selectVehicleStatus(
   { status, connection, confirmedVehicle }: ConnectionSnapshot,
-  vehicle: VehicleIdentity | null | undefined,
+  vehicle: SavedVehicleIdentity | null | undefined,
 ): ConnectionStatus {
   if (!connection || !vehicle) return 'disconnected';
   return isSameVehicle({ vin: connection.vin, confirmedVehicle }, vehicle)

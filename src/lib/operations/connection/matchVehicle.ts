@@ -6,14 +6,14 @@ import type { Vehicle } from '../../db/vehicles';
 /** The model year in a VIN can differ by one from the year of first registration. */
 const YEAR_TOLERANCE = 1;
 
-export type VehicleIdentity = Pick<Vehicle, 'id' | 'vin'>;
+export type SavedVehicleIdentity = Pick<Vehicle, 'id' | 'vin'>;
 
 /** What identifies the car at the other end of a connection. */
 export interface CarIdentity {
   /** The VIN read on this connection. */
   vin: string | null;
   /** The user's choice for a car without a VIN, as that vehicle was at the time of the choice. */
-  confirmedVehicle: VehicleIdentity | null;
+  confirmedVehicle: SavedVehicleIdentity | null;
 }
 
 export type VehicleMatch =
@@ -25,7 +25,7 @@ export type VehicleMatch =
   | { kind: 'noVin' };
 
 /** Whether data read from `car` may be stored under `vehicle`. */
-export function isSameVehicle(car: CarIdentity, vehicle: VehicleIdentity): boolean {
+export function isSameVehicle(car: CarIdentity, vehicle: SavedVehicleIdentity): boolean {
   if (car.vin !== null) return car.vin === vehicle.vin;
   return car.confirmedVehicle?.id === vehicle.id && car.confirmedVehicle.vin === vehicle.vin;
 }
