@@ -10,6 +10,7 @@ export interface CarState {
   fuelLevelPercent: number;
   sootMassGrams: number;
   isRegenerating: boolean;
+  distanceSinceRegenerationKm: number;
   odometerKm: number;
   isBonnetOpen: boolean;
   /** Whether login and writes are refused while the bonnet is closed. */
@@ -43,6 +44,7 @@ export const DEFAULT_CAR_STATE: Omit<CarState, 'odometerKm'> = {
   fuelLevelPercent: 62,
   sootMassGrams: 20.49,
   isRegenerating: false,
+  distanceSinceRegenerationKm: 249.106,
   isBonnetOpen: false,
   hasDiagnosticFirewall: false,
   ignoresFunctionalRequests: false,

@@ -16,6 +16,8 @@ export interface CanAddress {
   request: CanTarget;
   response: CanTarget;
   functionalRequests?: readonly CanTarget[];
+  /** Whether the maker's services are ignored here, because they have another address. */
+  servesObdOnly?: boolean;
 }
 
 export const FRAME_LENGTH = 8;

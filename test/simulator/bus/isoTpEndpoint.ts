@@ -1,5 +1,6 @@
 import { padBytes, splitBytes } from '../bytes';
 import type { Bytes } from '../bytes';
+import { LAST_OBD_MODE } from '../ecu/simulatedEcu';
 import type { SimulatedEcu } from '../ecu/simulatedEcu';
 import { ECU_RESPONSE_MS, FRAME_INTERVAL_MS } from '../linkModel';
 import type { Scheduler } from '../scheduler';
@@ -138,6 +139,7 @@ export class IsoTpEndpoint {
   }
 
   private deliverRequest(request: Bytes, isFunctional: boolean): void {
+    if (this.address.servesObdOnly && (request[0] ?? 0) > LAST_OBD_MODE) return;
     this.outgoing = null;
     this.ecu.receiveRequest(request, isFunctional, (response) => this.sendResponse(response));
   }

@@ -2,6 +2,8 @@ import { encodeInteger, encodeText } from '../bytes';
 import type { RecordTable, RecordValue, SimulatedFault } from '../ecu/ecuDefinition';
 import { listObdFaults } from '../ecu/obdServices';
 
+const REGENERATION_SOOT_GRAMS = 24;
+
 const encodePercent = (percent: number): string => encodeInteger(percent * 2.55, 1);
 export const encodeTemperature = (celsius: number): string => encodeInteger(celsius + 40, 1);
 const encodeExhaustTemperature = (celsius: number): string => encodeInteger((celsius + 40) * 10, 2);
@@ -70,6 +72,11 @@ export const DIESEL_PIDS: RecordTable = {
   0x2c: (car) => encodePercent(car.isEngineRunning ? 45 - 60 * car.throttleRatio : 0),
   0x51: '04',
   0x78: (car) => `01 ${encodeExhaustTemperature(car.exhaustTemperatureC)} 0000 0000 0000`,
+  0x7a: (car) => `01 ${encodeInteger(car.airFlowGramsPerSecond * 9, 2)} 0000 0000`,
+  0x8b: (car) => {
+    const trigger = encodePercent(100 * Math.min(car.sootMassGrams / REGENERATION_SOOT_GRAMS, 1));
+    return `53 ${car.isRegenerating ? '03' : '00'} ${trigger} 0000 00CD`;
+  },
 };
 
 export const GEARBOX_PIDS: RecordTable = {

@@ -1,4 +1,5 @@
 import { formatBytes, parseBytes } from '../bytes';
+import type { Bytes } from '../bytes';
 import type { RecordTable, RecordValue } from './ecuDefinition';
 import type { SimulatedEcu } from './simulatedEcu';
 
@@ -25,6 +26,12 @@ export class RecordStore {
 
   set(identifier: number, value: RecordValue): void {
     this.values.set(identifier, value);
+  }
+
+  /** Stores the data of an accepted write request, unless the ECU discards writes. */
+  applyWrite(identifier: number, data: Bytes): void {
+    if (!this.ecu.discardsWrites) this.set(identifier, formatBytes(data));
+    this.ecu.writes.emit(identifier);
   }
 
   delete(identifier: number): void {

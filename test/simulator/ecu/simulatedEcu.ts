@@ -22,10 +22,10 @@ interface ForcedResponse {
 }
 
 export const DEFAULT_SESSION = 0x01;
+export const LAST_OBD_MODE = 0x0a;
 
 const SESSION_TIMEOUT_MS = 5000;
 const PENDING_REPEAT_INTERVAL_MS = 2000;
-const LAST_OBD_MODE = 0x0a;
 const NEGATIVE_RESPONSE_ID = 0x7f;
 const POSITIVE_RESPONSE_OFFSET = 0x40;
 
@@ -44,7 +44,7 @@ function createSession(id: number): Session {
 export class SimulatedEcu {
   /** Every request received, as hex without spaces. */
   readonly requestLog: string[] = [];
-  /** Emits the identifier of each accepted write of a record in `writeRules`. */
+  /** Emits the identifier of each record whose write is accepted. */
   readonly writes = new Emitter<number>();
   readonly pids: RecordStore;
   readonly monitorResults: RecordStore;

@@ -63,7 +63,7 @@ function reportFaultDetails([report = 0, ...rest]: Bytes, ecu: SimulatedEcu): st
   return encodeInteger(report, 1) + encodeMakerFault(fault) + (records ?? '');
 }
 
-export const readDtcInformation: ServiceHandler = (parameters, ecu) => {
+const readDtcInformation: ServiceHandler = (parameters, ecu) => {
   switch (parameters[0]) {
     case DtcReport.count:
     case DtcReport.byStatusMask:
@@ -79,7 +79,7 @@ export const readDtcInformation: ServiceHandler = (parameters, ecu) => {
 };
 
 /** Unsupported identifiers are left out; only a request without a supported one is refused. */
-export const readDataByIdentifier: ServiceHandler = (parameters, ecu) => {
+const readDataByIdentifier: ServiceHandler = (parameters, ecu) => {
   const identifiers = splitBytes(parameters, 2);
   const isWellFormed = parameters.length > 0 && parameters.length % 2 === 0;
   if (!isWellFormed || identifiers.length > ecu.maxIdentifierCount) {
@@ -107,7 +107,7 @@ const answerTesterPresent: ServiceHandler = (parameters) => {
   return parameters[0] === 0 ? '00' : ResponseCode.subFunctionNotSupported;
 };
 
-export const UDS_SERVICES: ServiceTable = {
+export const UDS_SERVICES = {
   0x10: controlSession,
   0x14: clearDiagnosticInformation,
   0x19: readDtcInformation,
@@ -116,4 +116,4 @@ export const UDS_SERVICES: ServiceTable = {
   0x2e: writeDataByIdentifier,
   0x31: controlRoutine,
   0x3e: answerTesterPresent,
-};
+} satisfies ServiceTable;

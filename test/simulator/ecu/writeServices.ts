@@ -1,4 +1,4 @@
-import { decodeInteger, encodeInteger, formatBytes } from '../bytes';
+import { decodeInteger, encodeInteger } from '../bytes';
 import type { Bytes } from '../bytes';
 import type { ServiceHandler } from './ecuDefinition';
 import type { RecordStore } from './recordStore';
@@ -78,8 +78,7 @@ export function writeRecord(
   if (rules.requiresLogin && !isLoggedIn) return ResponseCode.securityAccessDenied;
   if (rules.requiresWorkshopCode && !hasFingerprint) return ResponseCode.requestSequenceError;
 
-  if (!ecu.discardsWrites) store.set(identifier, formatBytes(data));
-  ecu.writes.emit(identifier);
+  store.applyWrite(identifier, data);
   return null;
 }
 

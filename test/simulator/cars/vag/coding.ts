@@ -14,3 +14,6 @@ export const GOLF_CODING = {
   steering: 'D302',
   infotainment: '02738001FF0000004111010100880A231F0105D4012005009E',
 };
+
+/** Synthetic: the other recorded Golf 7 coding, with the needle sweep and lap timer off. */
+export const FABIA_CLUSTER_CODING = '07A409086B84000800087A021400000000000000';

@@ -11,7 +11,7 @@ export const DIESEL_ENGINE_VALUES: RecordTable = {
   0x1044: (car) => encodeKelvin(car.exhaustTemperatureC - 12),
   0x114e: (car) => encodeInteger(car.sootMassGrams * 37.53, 2),
   0x114f: (car) => encodeInteger(car.sootMassGrams * 100, 2),
-  0x1156: '00 03 CD 12',
+  0x1156: (car) => encodeInteger(car.distanceSinceRegenerationKm * 1000, 4),
   0x11b2: (car) => encodeKelvin(car.exhaustTemperatureC),
   0x11bd: (car) => encodeKelvin(car.oilTemperatureC),
   0x14f5: (car) => encodeInteger(car.airFlowGramsPerSecond * 0.9, 2),
