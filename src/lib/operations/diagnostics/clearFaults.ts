@@ -1,0 +1,118 @@
+import { listKnownModules } from '../../db/modules';
+import type { ClearOutcome, Scan, ScanModule } from '../../db/scans';
+import { LinkError } from '../../protocol/errors';
+import { isCanProtocol } from '../../protocol/obdProtocol';
+import { readVehicleState } from '../connection/readVehicleState';
+import type { VehicleConnection } from '../connection/vehicleConnection';
+import type { OperationContext } from '../operationContext';
+import { assertProAccess, type ProAccess } from '../proAccess';
+import { replaceModule } from './applyModuleRead';
+import { createModuleReader, createSkippedModule } from './moduleReader';
+import { readFreezeFrames } from './readFreezeFrames';
+import { createScan, saveScan } from './saveScan';
+import { completeScan, type ScanRequest } from './scanModules';
+
+const VEHICLE_SPEED_PID = 0x0d;
+
+export interface ClearRequest extends Omit<ScanRequest, 'signal'> {
+  entitlement: ProAccess;
+  /** The scan that the user is looking at, and the addresses of its modules to clear. */
+  scan: Scan;
+  addresses: readonly string[];
+  /** The user's word, which replaces the speed check only where `canReportSpeed` is false. */
+  isParkedConfirmed: boolean;
+}
+
+export class VehicleNotStationaryError extends Error {
+  readonly code: 'vehicleMoving' | 'speedUnknown';
+
+  constructor(vehicleSpeedKmh: number | null) {
+    super(`Clearing requires vehicleSpeedKmh = 0, but it is ${vehicleSpeedKmh ?? 'unreadable'}`);
+    this.code = vehicleSpeedKmh === null ? 'speedUnknown' : 'vehicleMoving';
+  }
+}
+
+/** False for a car without OBD-II, such as many electric ones. */
+export function canReportSpeed({ emissionModules }: VehicleConnection): boolean {
+  return emissionModules.some(({ supportedPids }) => supportedPids.includes(VEHICLE_SPEED_PID));
+}
+
+/** The modules that a clear of `addresses` affects. On K-line and J1850 these are all of them. */
+export function listAffectedModules({
+  connection,
+  scan,
+  addresses,
+}: Pick<ClearRequest, 'connection' | 'scan' | 'addresses'>): ScanModule[] {
+  if (!isCanProtocol(connection.protocol)) return scan.modules;
+  return scan.modules.filter(({ address }) => addresses.includes(address));
+}
+
+async function assertStationary({ connection, isParkedConfirmed }: ClearRequest): Promise<void> {
+  const { isIgnitionOn, vehicleSpeedKmh } = await readVehicleState(connection);
+  if (!isIgnitionOn) throw new LinkError('ignitionOff', 'Clearing requires the ignition to be on');
+  const isStationary = canReportSpeed(connection) ? vehicleSpeedKmh === 0 : isParkedConfirmed;
+  if (!isStationary) throw new VehicleNotStationaryError(vehicleSpeedKmh);
+}
+
+/** The displayed scan can be old, so a new one records everything that the clear will erase. */
+async function saveFaultsBeforeClear(
+  context: OperationContext,
+  request: ClearRequest,
+): Promise<Scan> {
+  const knownModules = await listKnownModules(context.database, request.vehicle);
+  let scan: Scan = {
+    ...(await createScan(context, request.vehicle)),
+    limitation: request.scan.limitation,
+    modules: knownModules.map(({ location }) => createSkippedModule(location)),
+  };
+  const reader = createModuleReader(request);
+  for (const location of listAffectedModules(request)) {
+    const module = await reader.readModule(location, true);
+    scan = replaceModule(scan, await readFreezeFrames(request, module));
+  }
+  return saveScan(context.database, scan);
+}
+
+async function sendClearRequests(
+  { database, clock }: OperationContext,
+  request: ClearRequest,
+  initialScan: Scan,
+): Promise<Scan> {
+  const { connection } = request;
+  const outcomesBySourceId = isCanProtocol(connection.protocol)
+    ? null
+    : await clearEmissionModules(connection);
+
+  async function clearModule(module: ScanModule): Promise<ClearOutcome> {
+    if (outcomesBySourceId) return outcomesBySourceId.get(module.emissionSourceId) ?? 'unconfirmed';
+    return module.readFailure ? 'notRead' : clearCanModule(request, module);
+  }
+
+  let scan = initialScan;
+  for (const module of listAffectedModules({ ...request, scan: initialScan })) {
+    const clearAttempt = { attemptedAt: clock.getTimeMs(), outcome: await clearModule(module) };
+    // Until the rescan reaches the module, its state is unknown.
+    scan = await saveScan(
+      database,
+      replaceModule(scan, { ...module, clearAttempt, readFailure: 'skipped' }),
+    );
+  }
+  return scan;
+}
+
+/**
+ * Stores the faults and freeze frames of the chosen modules, clears each module once, and reads the
+ * car again. Resolves to a new scan in which each of them has a `clearAttempt`.
+ */
+export async function clearFaults(context: OperationContext, request: ClearRequest): Promise<Scan> {
+  assertProAccess(request.entitlement, 'clearCodes');
+  return request.connection.runExclusive('clear', async () => {
+    await assertStationary(request);
+    const scanBeforeClear = await saveFaultsBeforeClear(context, request);
+    // Reading the freeze frames takes seconds, in which the car can have started to move.
+    await assertStationary(request);
+    const clearedScan = await sendClearRequests(context, request, scanBeforeClear);
+    const shouldSearch = request.scan.outcome !== 'finished';
+    return completeScan(context, { ...request, shouldSearch }, clearedScan);
+  });
+}
