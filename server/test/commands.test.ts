@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { once } from 'node:events';
 import { test, type TestContext } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
 import { accountSchema } from '../../contract/account.ts';
+import { readServerUrl } from './support/readServerUrl.ts';
 import { startTestBackend } from './support/testBackend.ts';
 import { createTestClient, EMAIL } from './support/testClient.ts';
 
@@ -42,8 +42,7 @@ await test('SIGTERM lets a request in progress finish', { timeout: 60_000 }, asy
   const serverExit = runScript('main.ts', backend.environment);
   const { child } = serverExit;
   context.after(() => child.kill());
-  const firstLogLine = String(await once(child.stdout ?? assert.fail('stdout is null'), 'data'));
-  const url = /http:[^"]+/.exec(firstLogLine)?.[0] ?? assert.fail('The log line has no URL');
+  const url = await readServerUrl(child);
 
   const pendingResponse = createTestClient(url).requestCode();
   const acceptMail = await backend.mailbox.blockNextMail();
