@@ -11,6 +11,7 @@ import { createModuleReader, createSkippedModule } from './moduleReader';
 import { readFreezeFrames } from './readFreezeFrames';
 import { createScan, saveScan } from './saveScan';
 import { completeScan, type ScanRequest } from './scanModules';
+import { clearCanModule, clearEmissionModules } from './sendClearRequest';
 
 const VEHICLE_SPEED_PID = 0x0d;
 
