@@ -105,21 +105,30 @@ export class CommandChannel {
     if (command !== RESET_COMMAND) this.assertNoReset();
 
     this.trafficLog.addEntry('sent', command);
-    const cancelTimeout = this.clock.startTimer(timeoutMs, () => {
+    let cancelTimeout: (() => void) | undefined;
+    try {
+      return await new Promise<string[]>((resolve, reject) => {
+        const pending = { command, isExpectedReply, resolve, reject };
+        this.pendingCommand = pending;
+        // The timeout starts after the write, which can wait for the system's pairing dialog.
+        this.transport.send(command).then(() => {
+          if (this.pendingCommand === pending)
+            cancelTimeout = this.startTimeout(pending, timeoutMs);
+        }, reject);
+      });
+    } finally {
+      cancelTimeout?.();
+      this.pendingCommand = null;
+    }
+  }
+
+  private startTimeout({ command, reject }: PendingCommand, timeoutMs: number): () => void {
+    return this.clock.startTimer(timeoutMs, () => {
       const message = `No reply to command ${command} within ${timeoutMs} ms`;
       this.trafficLog.addEntry('event', message);
       this.isSynchronized = false;
-      this.pendingCommand?.reject(new LinkError('adapterTimeout', message));
+      reject(new LinkError('adapterTimeout', message));
     });
-    try {
-      return await new Promise<string[]>((resolve, reject) => {
-        this.pendingCommand = { command, isExpectedReply, resolve, reject };
-        this.transport.send(command).catch(reject);
-      });
-    } finally {
-      cancelTimeout();
-      this.pendingCommand = null;
-    }
   }
 
   private async drainReplies(): Promise<void> {

@@ -12,7 +12,7 @@ import { retryOnce } from './requestPolicy';
 import { applyFlowControl, applyFraming, applyResponseTimeout, applyRoute } from './routeSettings';
 
 /** P2* of ISO 14229-2: a module follows "response pending" with a message within this time. */
-const PENDING_MONITOR_DURATION_MS = 5000;
+export const PENDING_TIMEOUT_MS = 5000;
 const MAX_PENDING_MONITOR_COUNT = 6;
 
 /** Brings the adapter's settings in line with `plan`. Transmits nothing to the car. */
@@ -23,10 +23,10 @@ async function prepareAdapter({ settings }: AdapterLink, plan: ExchangePlan): Pr
   if (route.bus === 'can') {
     await applyFraming(settings, plan.isRawMode);
     if (!plan.isRawMode) await applyFlowControl(settings, route, plan.isSingleFrameExpected);
-    // Such a plan can end in monitoring, and behind a gateway only the adapter acknowledges frames.
-    if (!plan.isTimingAdaptive) await settings.applyOptional('silentMonitoring', OFF);
   }
-  await settings.applyOptional('adaptiveTiming', plan.isTimingAdaptive ? ON : OFF);
+  if (plan.timing !== 'unchanged') {
+    await settings.applyOptional('adaptiveTiming', plan.timing === 'adaptive' ? ON : OFF);
+  }
   await applyResponseTimeout(settings, plan.responseTimeoutMs);
 }
 
@@ -44,6 +44,7 @@ async function transmitRequest(link: AdapterLink, plan: ExchangePlan): Promise<P
     const reply = await transferMessages(link, plan);
     if (reply.responses.length > 0) return reply;
     link.channel.assertNoReset();
+    if (reply.hasUnrelatedMessage) link.settings.requestCheckpoint();
     if (reply.errorCode === 'adapterTimeout') assertNoErrorText(reply.lines);
     return reply;
   } catch (error) {
@@ -60,8 +61,12 @@ async function monitorWhilePending(
   firstReply: ParsedReply,
 ): Promise<ParsedReply> {
   let reply = firstReply;
-  for (let count = 0; reply.isPending && count < MAX_PENDING_MONITOR_COUNT; count += 1) {
-    const lines = await channel.monitorBus(PENDING_MONITOR_DURATION_MS);
+  for (
+    let count = 0;
+    reply.isPending && !reply.incompleteMessage && count < MAX_PENDING_MONITOR_COUNT;
+    count += 1
+  ) {
+    const lines = await channel.monitorBus(PENDING_TIMEOUT_MS);
     reply = parseReply([...reply.lines, ...lines], route, payload);
     const isPendingRepeated = parseReply(lines, route, payload).isPending;
     if (!isPendingRepeated) break;
@@ -79,6 +84,10 @@ export async function runExchange(link: AdapterLink, plan: ExchangePlan): Promis
 export async function runSlowExchange(link: AdapterLink, plan: ExchangePlan): Promise<ParsedReply> {
   const slowPlan = maximizeTimeouts(plan);
   link.settings.requestCheckpoint();
-  await retryOnce(() => prepareAdapter(link, slowPlan));
+  await retryOnce(async () => {
+    await prepareAdapter(link, slowPlan);
+    // Behind a gateway no other node acknowledges the frames that arrive during monitoring.
+    await link.settings.applyOptional('silentMonitoring', OFF);
+  });
   return monitorWhilePending(link, slowPlan, await transmitRequest(link, slowPlan));
 }

@@ -33,7 +33,8 @@ export interface ExchangePlan {
   responseTimeoutMs: number;
   /** How long the adapter waits after each frame of a request but the last. */
   flowControlTimeoutMs: number;
-  isTimingAdaptive: boolean;
+  /** Adaptive timing lets the adapter shorten `responseTimeoutMs` to the delays that it has seen. */
+  timing: 'adaptive' | 'fixed' | 'unchanged';
   /** The number of frames after which the adapter stops waiting, or null for no limit. */
   responseCount: number | null;
   /** Allows the flow control setup to be skipped. */
@@ -56,7 +57,7 @@ export function createPlan(
     commandTimeoutMs: COMMAND_TIMEOUT_MS,
     responseTimeoutMs,
     flowControlTimeoutMs: Math.min(responseTimeoutMs, MAX_FLOW_CONTROL_TIMEOUT_MS),
-    isTimingAdaptive: !isSegmented && responseTimeoutMs < MIN_FIXED_TIMEOUT_MS,
+    timing: isSegmented || responseTimeoutMs >= MIN_FIXED_TIMEOUT_MS ? 'fixed' : 'adaptive',
     responseCount: null,
     isSingleFrameExpected: false,
   };
@@ -67,7 +68,7 @@ export function maximizeTimeouts(plan: ExchangePlan): ExchangePlan {
     ...plan,
     commandTimeoutMs: Math.max(plan.commandTimeoutMs, SLOW_COMMAND_TIMEOUT_MS),
     responseTimeoutMs: MAX_RESPONSE_TIMEOUT_MS,
-    isTimingAdaptive: false,
+    timing: 'fixed',
   };
 }
 

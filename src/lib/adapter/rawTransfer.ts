@@ -42,8 +42,7 @@ export class RawTransfer {
     const { settings, clock } = this.link;
     const [firstFrame, ...remainingFrames] = segmentPayload(payload, getFrameCapacity(this.route));
     const lastFrame = remainingFrames[remainingFrames.length - 1];
-    // Whatever its length, a response pauses after one frame until the host sends flow control.
-    if (!lastFrame) return this.sendFrame(firstFrame, responseCount === null ? null : 1);
+    if (!lastFrame) return this.sendFrame(firstFrame, responseCount);
 
     await applyResponseTimeout(settings, flowControlTimeoutMs);
     let lines = await this.sendFrame(firstFrame, null);

@@ -1,30 +1,32 @@
 import { waitForDelay } from '../device/clock';
 import { formatHex } from '../protocol/hex';
 import { RESPONSE_CODES } from '../protocol/uds/responseCodes';
-import { runExchange, runSlowExchange } from './exchange';
+import { PENDING_TIMEOUT_MS, runExchange, runSlowExchange } from './exchange';
 import type { AdapterLink, ExchangePlan } from './exchangePlan';
-import { getFrameCapacity } from './isoTp/frameLayout';
-import { countFrames } from './isoTp/segmentation';
+import { NO_DATA_REPLY } from './replyLines';
 import type { ParsedReply } from './replyParser';
+import {
+  estimateResponse,
+  measureResponse,
+  optimizePlan,
+  raiseEstimate,
+  type ResponseEstimate,
+} from './responseEstimate';
 import { getResponseCode } from './responseMatching';
-import { formatRoute, isPhysicalRoute } from './route';
+import { type CanRoute, formatRoute, isPhysicalRoute } from './route';
 
-/** The response count is one hex digit. */
-const MAX_RESPONSE_COUNT = 0xf;
-/** Session control, tester present, and DTC lists, which are empty in most modules. */
-const SHORT_RESPONSE_PATTERN = /^(10|3E|13|17|18|1902)/;
 /** N_Bs of ISO 15765-2: a module that waits for flow control can ignore requests for this long. */
 const FLOW_CONTROL_EXPIRY_MS = 1000;
-const REPEAT_DELAY_MS = 250;
-const MAX_BUSY_REPEAT_COUNT = 4;
+const BUSY_REPEAT_DELAY_MS = 100;
+/** The first estimate, then one for a pending frame and one for the length. */
+const MAX_ESTIMATE_COUNT = 3;
 
 function isComplete(reply: ParsedReply): boolean {
   return reply.responses.length > 0;
 }
 
 function isSilent(reply: ParsedReply): boolean {
-  const hasMessage = isComplete(reply) || reply.isPending || reply.hasUnrelatedMessage;
-  return !hasMessage && !reply.incompleteMessage && !reply.errorCode;
+  return reply.lines.every((line) => line === NO_DATA_REPLY);
 }
 
 function isBusy({ responses }: ParsedReply): boolean {
@@ -33,19 +35,24 @@ function isBusy({ responses }: ParsedReply): boolean {
   );
 }
 
+function isRequestAccepted({ responses, incompleteMessage, isPending }: ParsedReply): boolean {
+  const hasPositiveResponse = responses.some(({ payload }) => getResponseCode(payload) === null);
+  return hasPositiveResponse || incompleteMessage !== null || isPending;
+}
+
 function isDamaged(reply: ParsedReply): boolean {
-  const isCorrupt = reply.hasUnrelatedMessage || reply.errorCode === 'malformedResponse';
+  const isUnrelated = reply.hasUnrelatedMessage && !reply.isPending;
+  const isCorrupt = isUnrelated || reply.errorCode === 'malformedResponse';
   return reply.incompleteMessage !== null || (isCorrupt && !isComplete(reply));
 }
 
 /**
  * Runs read-only requests. Since they are safe to repeat, it first tries a plan that saves
- * commands and waiting, and repeats the request without its assumptions when one was wrong.
+ * commands and waiting, and repeats the request with a slower plan when that loses the response.
  */
 export class ReadExecutor {
   private responseCountSupport: 'untested' | 'supported' | 'unsupported' = 'untested';
-  /** Requests whose optimized plan has lost a response. */
-  private readonly unoptimizedRequestKeys = new Set<string>();
+  private readonly estimatesByRequest = new Map<string, ResponseEstimate>();
 
   constructor(private readonly link: AdapterLink) {}
 
@@ -54,84 +61,105 @@ export class ReadExecutor {
     expectedResponseLength: number | undefined,
     isRawModeUsable: boolean,
   ): Promise<ParsedReply> {
-    let reply = await this.runOptimized(plan, expectedResponseLength);
+    const { route } = plan;
+    const isPhysical = route.bus === 'can' && isPhysicalRoute(route);
+    let reply = isPhysical
+      ? await this.runPhysicalRead(plan, route, expectedResponseLength)
+      : await this.runAttempt(plan);
+    if (isPhysical && isComplete(reply)) return reply;
+
     if (isDamaged(reply)) {
       // Raw mode receives in blocks, which avoids both a full buffer and the adapter's flow control.
-      const needsRawMode = reply.incompleteMessage !== null && isPhysicalRoute(plan.route);
-      const isRawMode = plan.isRawMode || (needsRawMode && isRawModeUsable);
-      this.link.settings.requestCheckpoint();
-      reply = await this.repeatExchange({ ...plan, isRawMode }, reply);
+      const prefersRawMode = isPhysical && isRawModeUsable && reply.incompleteMessage !== null;
+      reply = await this.runAttempt(
+        { ...plan, isRawMode: plan.isRawMode || prefersRawMode },
+        reply,
+      );
     }
-    if (reply.isPending) reply = await runSlowExchange(this.link, plan);
-    for (let count = 0; isBusy(reply) && count < MAX_BUSY_REPEAT_COUNT; count += 1) {
-      await waitForDelay(this.link.clock, REPEAT_DELAY_MS);
-      reply = await runSlowExchange(this.link, plan);
+    if (reply.isPending && plan.timing !== 'fixed') {
+      reply = await this.runAttempt({ ...plan, timing: 'fixed' }, reply);
     }
+    return reply.isPending ? this.repeatWhileBusy(() => runSlowExchange(this.link, plan)) : reply;
+  }
+
+  private async runPhysicalRead(
+    plan: ExchangePlan,
+    route: CanRoute,
+    expectedLength: number | undefined,
+  ): Promise<ParsedReply> {
+    const requestKey = `${formatRoute(route)} ${formatHex(plan.payload)}`;
+    const estimate =
+      this.estimatesByRequest.get(requestKey) ??
+      estimateResponse(route, plan.payload, expectedLength);
+    const reply = estimate
+      ? await this.runEstimated(plan, route, estimate)
+      : await this.runAttempt(plan);
+    if (isComplete(reply)) this.estimatesByRequest.set(requestKey, measureResponse(route, reply));
     return reply;
   }
 
-  private async runOptimized(
+  private async runEstimated(
     plan: ExchangePlan,
-    expectedLength: number | undefined,
+    route: CanRoute,
+    firstEstimate: ResponseEstimate,
   ): Promise<ParsedReply> {
-    const requestKey = `${formatRoute(plan.route)} ${formatHex(plan.payload)}`;
-    const optimizedPlan = this.unoptimizedRequestKeys.has(requestKey)
-      ? null
-      : this.optimizePlan(plan, expectedLength);
-    if (!optimizedPlan) return runExchange(this.link, plan);
+    let estimate: ResponseEstimate | null = firstEstimate;
+    let reply: ParsedReply | undefined;
+    for (
+      let estimateCount = 0;
+      estimate && estimateCount < MAX_ESTIMATE_COUNT;
+      estimateCount += 1
+    ) {
+      const optimizedPlan = optimizePlan(
+        plan,
+        estimate,
+        this.responseCountSupport !== 'unsupported',
+      );
+      const isProbe =
+        optimizedPlan.responseCount !== null && this.responseCountSupport === 'untested';
+      reply = isProbe
+        ? await this.probeResponseCount(optimizedPlan)
+        : await this.runAttempt(optimizedPlan, reply);
+      if (isComplete(reply) || isSilent(reply) || reply.errorCode === 'busError') return reply;
+      estimate = raiseEstimate(estimate, measureResponse(route, reply));
+    }
+    return this.runAttempt(plan, reply);
+  }
 
-    const isCountProbe =
-      optimizedPlan.responseCount !== null && this.responseCountSupport === 'untested';
-    const reply = await runExchange(this.link, optimizedPlan);
-    if (isComplete(reply)) {
-      if (isCountProbe) this.responseCountSupport = 'supported';
+  /** The response count is unsupported when a request fails with it and succeeds without it. */
+  private async probeResponseCount(plan: ExchangePlan): Promise<ParsedReply> {
+    const reply = await this.runAttempt(plan);
+    if (isRequestAccepted(reply)) {
+      this.responseCountSupport = 'supported';
       return reply;
     }
-    if (isSilent(reply) && !isCountProbe) return reply;
-
-    const repeatedReply = await this.repeatExchange(plan, reply);
-    if (
-      reply.errorCode === 'adapterUnsupported' ||
-      (isSilent(reply) && isComplete(repeatedReply))
-    ) {
+    const uncountedReply = await this.runAttempt({ ...plan, responseCount: null });
+    if (reply.errorCode === 'adapterUnsupported' || isRequestAccepted(uncountedReply)) {
       this.responseCountSupport = 'unsupported';
-    } else if (reply.isPending || reply.incompleteMessage) {
-      this.unoptimizedRequestKeys.add(requestKey);
     }
-    return repeatedReply;
+    return uncountedReply;
   }
 
-  /** Returns null when nothing can be saved. The number of functional responses is never known. */
-  private optimizePlan(
-    plan: ExchangePlan,
-    expectedLength: number | undefined,
-  ): ExchangePlan | null {
-    const { route, payload } = plan;
-    if (route.bus !== 'can' || !isPhysicalRoute(route)) return null;
-    if (expectedLength === undefined) {
-      const isSingleFrameExpected =
-        !plan.isRawMode && SHORT_RESPONSE_PATTERN.test(formatHex(payload));
-      return isSingleFrameExpected ? { ...plan, isSingleFrameExpected } : null;
+  /** A repetition that goes unanswered resolves to `previousReply`, which says more than silence. */
+  private async runAttempt(plan: ExchangePlan, previousReply?: ParsedReply): Promise<ParsedReply> {
+    const runPlan = (): Promise<ParsedReply> => runExchange(this.link, plan);
+    let reply = await this.repeatWhileBusy(runPlan);
+    if (!previousReply?.incompleteMessage && !previousReply?.isPending) return reply;
+    if (isSilent(reply)) {
+      await waitForDelay(this.link.clock, FLOW_CONTROL_EXPIRY_MS);
+      reply = await this.repeatWhileBusy(runPlan);
     }
-    const frameCount = countFrames(expectedLength, getFrameCapacity(route));
-    const canCount =
-      this.responseCountSupport !== 'unsupported' && frameCount <= MAX_RESPONSE_COUNT;
-    return {
-      ...plan,
-      responseCount: canCount ? frameCount : null,
-      isSingleFrameExpected: frameCount === 1,
-    };
+    return isSilent(reply) ? previousReply : reply;
   }
 
-  private async repeatExchange(
-    plan: ExchangePlan,
-    previousReply: ParsedReply,
-  ): Promise<ParsedReply> {
-    const reply = await runExchange(this.link, plan);
-    const isModuleOccupied = previousReply.incompleteMessage !== null || previousReply.isPending;
-    if (!isModuleOccupied || !isSilent(reply)) return reply;
-    await waitForDelay(this.link.clock, FLOW_CONTROL_EXPIRY_MS);
-    const lastReply = await runExchange(this.link, plan);
-    return isSilent(lastReply) ? previousReply : lastReply;
+  private async repeatWhileBusy(exchange: () => Promise<ParsedReply>): Promise<ParsedReply> {
+    const { clock } = this.link;
+    const deadlineMs = clock.getMonotonicTimeMs() + PENDING_TIMEOUT_MS;
+    let reply = await exchange();
+    while (isBusy(reply) && clock.getMonotonicTimeMs() < deadlineMs) {
+      await waitForDelay(clock, BUSY_REPEAT_DELAY_MS);
+      reply = await exchange();
+    }
+    return reply;
   }
 }

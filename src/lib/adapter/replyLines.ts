@@ -2,6 +2,7 @@ import type { LinkErrorCode } from '../protocol/errors';
 
 export const ACCEPTED_REPLY = 'OK';
 export const REJECTED_REPLY = '?';
+export const NO_DATA_REPLY = 'NO DATA';
 export const STOPPED_REPLY = 'STOPPED';
 
 const NON_PRINTABLE_CHARACTERS = /[^\x20-\x7e]/g;

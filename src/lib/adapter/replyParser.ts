@@ -10,7 +10,7 @@ import { getResponseCode, isResponseTo } from './responseMatching';
 import type { CanRoute, Route } from './route';
 
 /** On K-line and J1850 these services answer in several messages that carry no total count. */
-const MULTI_MESSAGE_SERVICE_IDS: readonly unknown[] = [0x03, 0x06, 0x07, 0x09, 0x0a];
+const MULTI_MESSAGE_SERVICE_IDS = [0x03, 0x06, 0x07, 0x09, 0x0a];
 
 /** What the lines of a reply say about one request. */
 export interface ParsedReply {
@@ -19,6 +19,7 @@ export interface ParsedReply {
   responses: EcuResponse[];
   /** A response of which frames are missing. */
   incompleteMessage: IsoTpMessage | null;
+  hasPendingFrame: boolean;
   /** A module sent "response pending" and no final response. */
   isPending: boolean;
   /** An addressed module sent a message that answers another request. */
@@ -47,16 +48,16 @@ export function parseReply(
   const final = related.filter(
     ({ payload }) => getResponseCode(payload) !== RESPONSE_CODES.responsePending,
   );
-  const isListTruncated =
-    errorCode === 'malformedResponse' && MULTI_MESSAGE_SERVICE_IDS.includes(request[0]);
+  const incompleteMessage =
+    incompleteMessages?.find(({ bytes }) => isResponseTo(request, Uint8Array.from(bytes))) ?? null;
+  const isListTruncated = errorCode !== null && MULTI_MESSAGE_SERVICE_IDS.includes(request[0] ?? 0);
   const legacyResponses = isListTruncated ? [] : final;
 
   return {
     lines,
-    responses: route.bus === 'can' ? selectResponsePerModule(final) : legacyResponses,
-    incompleteMessage:
-      incompleteMessages?.find(({ bytes }) => isResponseTo(request, Uint8Array.from(bytes))) ??
-      null,
+    responses: route.bus === 'can' ? selectCanResponses(final, incompleteMessage) : legacyResponses,
+    incompleteMessage,
+    hasPendingFrame: final.length < related.length,
     isPending: related.some(({ sourceId }) => !final.some((other) => other.sourceId === sourceId)),
     hasUnrelatedMessage: related.length < messages.length,
     errorCode,
@@ -77,15 +78,19 @@ function parseCanMessages(lines: readonly string[], route: CanRoute): BusMessage
 
 /**
  * Keeps the latest response of each module. A negative response names no identifier and may
- * answer another request, so it never replaces a positive one.
+ * answer another request, so it is dropped when its module has begun a positive one.
  */
-function selectResponsePerModule(responses: readonly EcuResponse[]): EcuResponse[] {
-  const isPositive = ({ payload }: EcuResponse): boolean => getResponseCode(payload) === null;
-  const responsesBySource = new Map<number, EcuResponse>();
-  for (const response of responses) {
-    const previous = responsesBySource.get(response.sourceId);
-    if (previous && isPositive(previous) && !isPositive(response)) continue;
-    responsesBySource.set(response.sourceId, response);
-  }
-  return [...responsesBySource.values()];
+function selectCanResponses(
+  responses: readonly EcuResponse[],
+  incompleteMessage: IsoTpMessage | null,
+): EcuResponse[] {
+  const positiveResponses = responses.filter(({ payload }) => getResponseCode(payload) === null);
+  const acceptingIds = [
+    incompleteMessage?.canId,
+    ...positiveResponses.map(({ sourceId }) => sourceId),
+  ];
+  const candidates = responses.filter(
+    (response) => positiveResponses.includes(response) || !acceptingIds.includes(response.sourceId),
+  );
+  return [...new Map(candidates.map((response) => [response.sourceId, response])).values()];
 }
