@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { describeFeatureGroup, FEATURE_TOOLS } from '@/components/garage/featureGroups';
+import { describeFeatureGroup, FEATURE_ICONS } from '@/components/garage/featureGroups';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StatusBadge } from '@/components/ui/StatusBadge';
@@ -49,7 +49,7 @@ function FeatureGroupRow({
   return (
     <ListRow
       accessible
-      icon={FEATURE_TOOLS[group].icon}
+      icon={FEATURE_ICONS[group]}
       iconTone={isAvailable ? 'accent' : 'neutral'}
       title={formatMessage(`compatibility.groups.${group}`)}
       subtitle={subtitleLines.join('\n')}

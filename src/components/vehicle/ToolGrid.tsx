@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeFeatureGroup, FEATURE_TOOLS } from '@/components/garage/featureGroups';
+import { describeFeatureGroup, FEATURE_ICONS } from '@/components/garage/featureGroups';
 import { Icon } from '@/components/ui/Icon';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { ToolTile } from '@/components/vehicle/ToolTile';
@@ -12,7 +12,11 @@ import { FEATURE_GROUPS, type FeatureGroup } from '@/lib/catalog/vehicleProfile'
 import type { GarageVehicle } from '@/lib/db/vehicles';
 import { useCompatibility } from '@/lib/hooks/useCompatibility';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
+import { useToolAccess } from '@/lib/hooks/useToolAccess';
+
+const TOOL_ROUTES: Partial<Record<FeatureGroup, Href>> = {
+  diagnostics: '/diagnose',
+};
 
 interface FeatureTileProps {
   group: FeatureGroup;
@@ -22,20 +26,22 @@ interface FeatureTileProps {
 
 function FeatureTile({ group, vehicle, compatibility }: FeatureTileProps): ReactElement {
   const { formatMessage, formatDayAndTime } = useLocalizer();
-  const connection = useVehicleConnection(vehicle);
-  const { itemCount, requiresMakerAdapter } = compatibility.groups[group];
-  const { icon, route } = FEATURE_TOOLS[group];
-  const tile = { icon, title: formatMessage(`compatibility.groups.${group}`) };
+  const { blockReason } = useToolAccess(vehicle, group);
+  const route = TOOL_ROUTES[group];
+  const tile = {
+    icon: FEATURE_ICONS[group],
+    title: formatMessage(`compatibility.groups.${group}`),
+  };
   const description = describeFeatureGroup(group, compatibility, formatMessage);
-  const openTool = (): void => router.navigate(route);
+  const openTool = route && ((): void => router.navigate(route));
 
-  if (itemCount === 0) {
+  if (compatibility.groups[group].itemCount === 0) {
     const subtitle = formatMessage('compatibility.notAvailableOnCar', { reason: description });
     return (
       <ToolTile {...tile} subtitle={subtitle} badge={<Icon name="unavailable" tone="neutral" />} />
     );
   }
-  if (requiresMakerAdapter && connection && connection.adapter.kind !== 'maker') {
+  if (blockReason === 'adapterLocked') {
     const subtitle = formatMessage('connection.gate.lockedTitle');
     return <ToolTile {...tile} subtitle={subtitle} badge={<Icon name="lock" tone="warning" />} />;
   }

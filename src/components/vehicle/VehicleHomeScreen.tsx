@@ -1,41 +1,29 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { ConnectButton } from '@/components/connection/ConnectButton';
+import { ConnectionBadge } from '@/components/connection/ConnectionBadge';
+import { UnknownAdapterBanner } from '@/components/connection/UnknownAdapterBanner';
+import { EmptyGarage } from '@/components/garage/EmptyGarage';
+import { GarageQueryState } from '@/components/garage/GarageQueryState';
 import { Screen } from '@/components/ui/Screen';
-import { StatusBadge } from '@/components/ui/StatusBadge';
-import { ActiveVehicleGate } from '@/components/vehicle/ActiveVehicleGate';
 import { ToolGrid } from '@/components/vehicle/ToolGrid';
 import { VehicleActions } from '@/components/vehicle/VehicleActions';
 import { VehicleHero } from '@/components/vehicle/VehicleHero';
 import { VehicleStats } from '@/components/vehicle/VehicleStats';
 import type { GarageVehicle } from '@/lib/db/vehicles';
-import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useConnectionStatus } from '@/lib/hooks/useVehicleConnection';
-
-const STATUS_TONES = { connected: 'success', disconnected: 'neutral', lost: 'danger' } as const;
+import { useToolAccess } from '@/lib/hooks/useToolAccess';
+import { useActiveVehicle } from '@/lib/hooks/useVehicles';
 
 function VehicleHome({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
-  const { formatMessage } = useLocalizer();
-  const status = useConnectionStatus(vehicle);
-  const statusBadge = (
-    <StatusBadge
-      hasDot
-      tone={STATUS_TONES[status]}
-      label={formatMessage(`connection.status.${status}`)}
-    />
-  );
-  const connectButton = (
-    <Button
-      icon="bluetooth"
-      label={formatMessage(`connection.actions.${status === 'lost' ? 'reconnect' : 'connect'}`)}
-      onPress={() => router.navigate('/connect')}
-    />
-  );
+  const { blockReason } = useToolAccess(vehicle);
   return (
-    <Screen variant="tab" footer={status !== 'connected' && connectButton}>
+    <Screen
+      variant="tab"
+      footer={blockReason && <ConnectButton vehicle={vehicle} blockReason={blockReason} />}
+    >
       <VehicleStats vehicle={vehicle} />
-      <VehicleHero vehicle={vehicle} badge={statusBadge} />
+      <VehicleHero vehicle={vehicle} badge={<ConnectionBadge vehicle={vehicle} />} />
+      <UnknownAdapterBanner vehicle={vehicle} />
       <ToolGrid vehicle={vehicle} />
       <VehicleActions vehicle={vehicle} />
     </Screen>
@@ -43,9 +31,13 @@ function VehicleHome({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
 }
 
 export function VehicleHomeScreen(): ReactElement {
+  const vehicle = useActiveVehicle();
+  if (vehicle) return <VehicleHome key={vehicle.id} vehicle={vehicle} />;
   return (
-    <ActiveVehicleGate variant="tab">
-      {(vehicle) => <VehicleHome key={vehicle.id} vehicle={vehicle} />}
-    </ActiveVehicleGate>
+    <Screen variant="tab">
+      <GarageQueryState>
+        <EmptyGarage />
+      </GarageQueryState>
+    </Screen>
   );
 }
