@@ -1,6 +1,7 @@
 import type { DtcFormat } from '../protocol/dtcCode';
 import type { DtcStatusFormat } from '../protocol/dtcStatus';
 import type { ModuleAddress } from '../protocol/moduleAddress';
+import { encodeClearDiagnosticInformation } from '../protocol/uds/clearDiagnosticInformation';
 import type { ModuleKind } from './moduleKinds';
 
 /** A request for what a module stored with one fault. */
@@ -19,8 +20,8 @@ export interface FaultProtocol {
   requiresSession?: boolean;
   dtcFormat: DtcFormat;
   statusFormat: DtcStatusFormat;
-  /** The parameter of service 14 that means "all DTCs". */
-  clearGroup: readonly number[];
+  /** Erases all DTCs of the module. */
+  clearRequest: Uint8Array;
   detailSources: readonly FaultDetailSource[];
 }
 
@@ -29,7 +30,7 @@ export const STANDARD_UDS_FAULTS: FaultProtocol = {
   readParameters: [[0x8f]],
   dtcFormat: 'saeWithFailureType',
   statusFormat: 'iso14229',
-  clearGroup: [0xff, 0xff, 0xff],
+  clearRequest: encodeClearDiagnosticInformation([0xff, 0xff, 0xff]),
   detailSources: ['snapshot'],
 };
 
@@ -38,7 +39,7 @@ export const STANDARD_KWP_FAULTS: FaultProtocol = {
   readParameters: [[0x00, 0xff, 0x00]],
   dtcFormat: 'sae',
   statusFormat: 'none',
-  clearGroup: [0xff, 0x00],
+  clearRequest: encodeClearDiagnosticInformation([0xff, 0x00]),
   detailSources: [],
 };
 
@@ -94,6 +95,8 @@ export interface DiagnosticProfile {
   identificationRecords: readonly IdentificationRecord[];
   /** Where the modules are that every car has, when they do not answer on CAN. */
   unreachableBus: 'tp20' | 'kLine' | 'secondCanBus' | 'genericObd';
+  /** Modules that send "response pending" before their fault list. It only affects speed. */
+  pendingKinds?: readonly ModuleKind[];
   gatewayList?: GatewayList;
   functionalAddressing?: {
     requestId: number;

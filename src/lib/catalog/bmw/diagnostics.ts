@@ -8,6 +8,7 @@ import {
   decodeText,
   decodeVinField,
 } from '../../protocol/maker/identificationFields';
+import { encodeClearDiagnosticInformation } from '../../protocol/uds/clearDiagnosticInformation';
 import { STANDARD_UDS_FAULTS, type DiagnosticProfile } from '../diagnosticProfile';
 import { BMW_GATEWAY, createBmwAddress } from './modules';
 
@@ -37,7 +38,7 @@ export const BMW_DIAGNOSTICS: DiagnosticProfile = {
       readParameters: [[0x02, 0xff, 0xff]],
       dtcFormat: 'twoByteHex',
       statusFormat: 'presenceBits',
-      clearGroup: [0xff, 0xff],
+      clearRequest: encodeClearDiagnosticInformation([0xff, 0xff]),
       detailSources: ['bmwDieselEnvironment'],
     },
   ],

@@ -3,6 +3,7 @@ import {
   decodeText,
   decodeVinField,
 } from '../../protocol/maker/identificationFields';
+import { encodeClearTroubleCodes } from '../../protocol/obd/clearTroubleCodes';
 import {
   STANDARD_KWP_FAULTS,
   STANDARD_UDS_FAULTS,
@@ -21,6 +22,8 @@ export const TOYOTA_DIAGNOSTICS: DiagnosticProfile = {
       ...STANDARD_KWP_FAULTS,
       service: 'readDtcs',
       readParameters: [[0xb0], [0x80], [0x81], [0x82], []],
+      // Modules that list faults with service 13 clear them with 04, and refuse service 14.
+      clearRequest: encodeClearTroubleCodes(),
     },
   ],
   identificationRecords: [

@@ -157,8 +157,10 @@ export async function discoverModules(
     [...listedLocations, ...knownLocations],
     aliasAddresses,
   );
+  const sortedLocations = [...expectedLocations, ...otherLocations].sort(compareModules);
   return {
-    expectedLocations: [...expectedLocations, ...otherLocations].sort(compareModules),
+    // The adapter is still set up for the gateway, so its read needs no further command.
+    expectedLocations: selectNewLocations([...listedLocations.slice(0, 1), ...sortedLocations], []),
     aliasAddresses,
     hasUnaddressableNodes: nodeAddresses.includes(null),
   };

@@ -20,29 +20,32 @@ function mergeByCode(makerFaults: readonly Fault[], obdFaults: readonly Fault[])
 /** Modes 03 and 07 list the emission-related entries whose confirmed or pending bit is set. */
 function hasMatchingStatus(makerFault: Fault, obdFault: Fault): boolean {
   const statusByte = makerFault.makerRecord?.statusByte ?? 0;
-  return (['confirmed', 'pending'] as const).every(
-    (list) => obdFault.obdLists.includes(list) === Boolean(statusByte & STATUS_BITS[list]),
-  );
+  const list = obdFault.obdLists.includes('confirmed') ? 'confirmed' : 'pending';
+  return (statusByte & STATUS_BITS[list]) !== 0;
 }
 
-/** Maps an OBD-II fault to a maker's number only where each is the other's sole candidate. */
+/** Maps an OBD-II fault to a maker's number only where elimination leaves one candidate. */
 function pairFaults(
   makerFaults: readonly Fault[],
   obdFaults: readonly Fault[],
   statusFormat: DtcStatusFormat,
 ): Map<Fault, Fault> {
   const canCompareStatus = statusFormat === 'iso14229' && makerFaults.length > 1;
-  const isCandidate = (makerFault: Fault, obdFault: Fault): boolean =>
-    !canCompareStatus || hasMatchingStatus(makerFault, obdFault);
-
   const pairs = new Map<Fault, Fault>();
+
+  function findSoleCandidate(obdFault: Fault): Fault | undefined {
+    const candidates = makerFaults
+      .filter((fault) => ![...pairs.values()].includes(fault))
+      .filter((fault) => !canCompareStatus || hasMatchingStatus(fault, obdFault));
+    return candidates.length === 1 ? candidates[0] : undefined;
+  }
+
   for (const obdFault of obdFaults) {
-    const [candidate, ...otherCandidates] = makerFaults.filter((fault) =>
-      isCandidate(fault, obdFault),
+    const candidate = findSoleCandidate(obdFault);
+    const isContested = obdFaults.some(
+      (other) => other !== obdFault && !pairs.has(other) && findSoleCandidate(other) === candidate,
     );
-    if (!candidate || otherCandidates.length > 0) continue;
-    if (obdFaults.filter((fault) => isCandidate(candidate, fault)).length === 1)
-      pairs.set(obdFault, candidate);
+    if (candidate && !isContested) pairs.set(obdFault, candidate);
   }
   return pairs;
 }

@@ -1,6 +1,7 @@
 import type { EcuResponse } from '../../adapter/adapterDriver';
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import type { ClearOutcome, ScanModule } from '../../db/scans';
+import { areBytesEqual } from '../../protocol/bytes';
 import {
   isModuleError,
   LinkError,
@@ -8,15 +9,11 @@ import {
   readOptional,
 } from '../../protocol/errors';
 import { encodeClearTroubleCodes } from '../../protocol/obd/clearTroubleCodes';
-import { encodeClearDiagnosticInformation } from '../../protocol/uds/clearDiagnosticInformation';
 import { NEGATIVE_RESPONSE_SERVICE_ID, RESPONSE_CODES } from '../../protocol/uds/responseCodes';
 import type { VehicleConnection } from '../connection/vehicleConnection';
 import type { ConnectedCar } from './connectedCar';
 import { findFaultProtocol } from './moduleReader';
 import { createChannel, runInSession, type ModuleChannel } from './moduleSession';
-
-/** Erasing non-volatile memory takes longer than a read. */
-const CLEAR_OPTIONS = { responseTimeoutMs: 1000 };
 
 function getRefusal(responseCode: number | undefined): ClearOutcome {
   switch (responseCode) {
@@ -36,7 +33,7 @@ async function sendOnce(
   request: Uint8Array,
 ): Promise<ClearOutcome> {
   try {
-    await driver.sendRequest(address, request, CLEAR_OPTIONS);
+    await driver.sendRequest(address, request);
     return 'accepted';
   } catch (error) {
     if (error instanceof NegativeResponseError) return getRefusal(error.responseCode);
@@ -59,10 +56,9 @@ export async function clearCanModule(car: ConnectedCar, module: ScanModule): Pro
 
   if (protocol && module.canAddress && isAdapterTrusted) {
     const channel = createChannel(car, module.canAddress);
-    const outcome = await runInSession(channel, () =>
-      sendOnce(channel, encodeClearDiagnosticInformation(protocol.clearGroup)),
-    );
-    if (outcome !== 'unsupported') return outcome;
+    const outcome = await runInSession(channel, () => sendOnce(channel, protocol.clearRequest));
+    const wasObdClear = areBytesEqual(protocol.clearRequest, encodeClearTroubleCodes());
+    if (outcome !== 'unsupported' || wasObdClear) return outcome;
   }
   const obdAddress = emissionModules.find(
     ({ sourceId }) => sourceId === module.emissionSourceId,
@@ -80,8 +76,6 @@ function getResponseOutcome({ payload }: EcuResponse): ClearOutcome {
 export async function clearEmissionModules({
   driver,
 }: VehicleConnection): Promise<Map<number | null, ClearOutcome>> {
-  const responses = await readOptional(() =>
-    driver.sendObdRequest(encodeClearTroubleCodes(), CLEAR_OPTIONS),
-  );
+  const responses = await readOptional(() => driver.sendObdRequest(encodeClearTroubleCodes()));
   return new Map(responses?.map((response) => [response.sourceId, getResponseOutcome(response)]));
 }
