@@ -4,12 +4,14 @@ import { SPECIFIC_RANGES, SUBSYSTEM_RANGES, type CodeRangeTable } from './codeRa
 import { COMMON_CAUSES } from './commonCauses';
 import type { FaultIdentity } from './faultIdentity';
 import {
+  FAULT_CATEGORIES,
   GUIDANCE_RULES,
   URGENCIES,
   type FaultCategory,
   type GuidanceRule,
   type Urgency,
 } from './guidanceRules';
+import { findMakerFault } from './makerFaults';
 import { MODULE_CATEGORIES } from './moduleCategories';
 import type { WarningLight } from './warningLights';
 
@@ -30,13 +32,12 @@ function isCodeInRange(code: string, range: string): boolean {
 }
 
 function findRangeCategory(table: CodeRangeTable, code: string): FaultCategory | undefined {
-  const categories = Object.keys(table) as FaultCategory[];
-  return categories.find((category) =>
+  return FAULT_CATEGORIES.find((category) =>
     table[category]?.some((range) => isCodeInRange(code, range)),
   );
 }
 
-function findCodeCategory(fault: FaultIdentity): FaultCategory | undefined {
+function findGenericCategory(fault: FaultIdentity): FaultCategory | undefined {
   if (fault.numbering === 'maker') return undefined;
   return (
     findRangeCategory(SPECIFIC_RANGES, fault.code) ??
@@ -44,13 +45,17 @@ function findCodeCategory(fault: FaultIdentity): FaultCategory | undefined {
   );
 }
 
+function getModuleRule(moduleKind: ModuleKind): GuidanceRule {
+  return GUIDANCE_RULES[MODULE_CATEGORIES[moduleKind]];
+}
+
 function isUrgent(rule: GuidanceRule): boolean {
   return URGENCIES.indexOf(rule.urgency) >= URGENCIES.indexOf('urgent');
 }
 
 function selectGuidanceRule(fault: FaultIdentity, moduleKind: ModuleKind): GuidanceRule {
-  const moduleRule = GUIDANCE_RULES[MODULE_CATEGORIES[moduleKind]];
-  const codeCategory = findCodeCategory(fault);
+  const moduleRule = getModuleRule(moduleKind);
+  const codeCategory = findMakerFault(fault)?.category ?? findGenericCategory(fault);
   if (codeCategory === undefined) return moduleRule;
 
   // Even a minor code, such as a low supply voltage, can disable a safety-critical module.
@@ -73,5 +78,8 @@ export function getFaultGuidance(fault: FaultIdentity, moduleKind: ModuleKind): 
 
 /** The dashboard light that the fault relates to. Whether it is lit is known only from the car. */
 export function getWarningLight(fault: FaultIdentity, moduleKind: ModuleKind): WarningLight | null {
-  return selectGuidanceRule(fault, moduleKind).light;
+  const { light } = selectGuidanceRule(fault, moduleKind);
+  // A network code names another module, but it is the reporting module that loses a function.
+  const isNetworkCode = fault.code.startsWith('U0');
+  return isNetworkCode ? (getModuleRule(moduleKind).light ?? light) : light;
 }

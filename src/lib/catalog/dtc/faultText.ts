@@ -1,6 +1,7 @@
 import { faultTerms as englishFaultTerms } from '../../i18n/en/faultTerms';
 import type { Language } from '../../i18n/messageTypes';
 import { faultTerms as polishFaultTerms } from '../../i18n/pl/faultTerms';
+import type { FaultCategory } from './guidanceRules';
 
 type FaultTerms = typeof englishFaultTerms;
 type SentenceId = keyof FaultTerms['sentences'];
@@ -18,6 +19,9 @@ export type FaultText = SentenceId | readonly [ComponentId, FailureId, ...Qualif
 
 export type FaultTextTable = Readonly<Record<string, FaultText>>;
 
+/** The codes of one family, grouped by the category that selects their guidance. */
+export type MakerFaultCodes = Readonly<Partial<Record<FaultCategory, FaultTextTable>>>;
+
 export const FAULT_TERMS: Readonly<Record<Language, FaultTerms>> = {
   en: englishFaultTerms,
   pl: polishFaultTerms,
@@ -34,8 +38,11 @@ export function formatFaultText(text: FaultText, language: Language): string {
 
   const [componentId, failureId, ...qualifiers] = text;
   const designators = qualifiers.filter((qualifier) => !isPosition(qualifier));
-  const positions = qualifiers.filter(isPosition).map((positionId) => terms.positions[positionId]);
-  const component = [terms.components[componentId], ...designators].join(' ');
-  const subject = positions.length > 0 ? `${component} (${positions.join(', ')})` : component;
-  return `${subject}: ${terms.failures[failureId]}`;
+  const subject = [terms.components[componentId]];
+  const details = qualifiers.filter(isPosition).map((positionId) => terms.positions[positionId]);
+  // A Polish term starts with its head noun, so a trailing designator would label the wrong noun.
+  if (language === 'pl') details.unshift(...designators);
+  else subject.push(...designators);
+  if (details.length > 0) subject.push(`(${details.join(', ')})`);
+  return `${subject.join(' ')}: ${terms.failures[failureId]}`;
 }

@@ -14,6 +14,12 @@ export interface GuidanceRule {
 
 export const GUIDANCE_RULES = {
   engine: { system: 'engine', urgency: 'soon', nextStep: 'watchEngineLight', light: 'engine' },
+  unknownEngineFault: {
+    system: 'engine',
+    urgency: 'soon',
+    nextStep: 'unknownEngineFault',
+    light: 'engine',
+  },
   engineTiming: { system: 'engine', urgency: 'urgent', nextStep: 'engineTiming', light: 'engine' },
   engineControl: { system: 'engine', urgency: 'urgent', nextStep: 'powerLoss', light: 'engine' },
   engineStrain: { system: 'engine', urgency: 'urgent', nextStep: 'engineStrain', light: 'engine' },
@@ -48,7 +54,7 @@ export const GUIDANCE_RULES = {
     nextStep: 'watchEngineLight',
     light: 'engine',
   },
-  fuelVapour: { system: 'emissions', urgency: 'soon', nextStep: 'fuelVapour', light: 'engine' },
+  fuelVapor: { system: 'emissions', urgency: 'soon', nextStep: 'fuelVapor', light: 'engine' },
   particulateFilter: {
     system: 'emissions',
     urgency: 'soon',
@@ -93,17 +99,22 @@ export const GUIDANCE_RULES = {
     light: 'battery',
   },
   starting: { system: 'electrical', urgency: 'soon', nextStep: 'starting', light: null },
-  gearbox: { system: 'gearbox', urgency: 'soon', nextStep: 'gearbox', light: 'gearbox' },
-  gearboxDamage: {
-    system: 'gearbox',
-    urgency: 'urgent',
-    nextStep: 'gearboxDamage',
+  transmission: {
+    system: 'transmission',
+    urgency: 'soon',
+    nextStep: 'transmission',
     light: 'gearbox',
   },
-  gearboxOverheating: {
-    system: 'gearbox',
+  transmissionDamage: {
+    system: 'transmission',
+    urgency: 'urgent',
+    nextStep: 'transmissionDamage',
+    light: 'gearbox',
+  },
+  transmissionOverheating: {
+    system: 'transmission',
     urgency: 'stop',
-    nextStep: 'gearboxOverheating',
+    nextStep: 'transmissionOverheating',
     light: 'gearbox',
   },
   fourWheelDrive: {
@@ -123,7 +134,7 @@ export const GUIDANCE_RULES = {
   steering: { system: 'steering', urgency: 'urgent', nextStep: 'steering', light: 'steering' },
   airbag: { system: 'restraints', urgency: 'urgent', nextStep: 'airbag', light: 'airbag' },
   tyrePressure: {
-    system: 'tyres',
+    system: 'tires',
     urgency: 'urgent',
     nextStep: 'tyrePressure',
     light: 'tyrePressure',
@@ -158,8 +169,11 @@ export const GUIDANCE_RULES = {
     nextStep: 'powerLoss',
     light: 'engine',
   },
+  informational: { system: 'engine', urgency: 'routine', nextStep: 'informational', light: null },
   other: { system: 'other', urgency: 'soon', nextStep: 'other', light: null },
 } as const satisfies Record<string, GuidanceRule>;
 
 /** A group of faults that share one guidance rule. */
 export type FaultCategory = keyof typeof GUIDANCE_RULES;
+
+export const FAULT_CATEGORIES = Object.keys(GUIDANCE_RULES) as FaultCategory[];

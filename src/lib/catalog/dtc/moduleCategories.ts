@@ -3,8 +3,8 @@ import type { FaultCategory } from './guidanceRules';
 
 /** The category of a fault of which only the reporting module is known. */
 export const MODULE_CATEGORIES: Readonly<Record<ModuleKind, FaultCategory>> = {
-  engine: 'engine',
-  transmission: 'gearbox',
+  engine: 'unknownEngineFault',
+  transmission: 'transmission',
   hybridControl: 'hybrid',
   vehicleControl: 'hybrid',
   electricDrive: 'hybrid',
@@ -21,7 +21,7 @@ export const MODULE_CATEGORIES: Readonly<Record<ModuleKind, FaultCategory>> = {
   occupantSensor: 'airbag',
   allWheelDrive: 'fourWheelDrive',
   differentialLock: 'fourWheelDrive',
-  gearSelector: 'gearbox',
+  gearSelector: 'transmission',
   exhaustTreatment: 'adBlue',
   fuelPump: 'fuelAndThrottle',
   charger: 'hybrid',

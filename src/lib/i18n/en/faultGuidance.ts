@@ -14,14 +14,14 @@ export const faultGuidance = {
     lubrication: 'Engine oil',
     cooling: 'Cooling system',
     electrical: 'Battery and electrics',
-    gearbox: 'Gearbox',
+    transmission: 'Gearbox',
     fourWheelDrive: 'Four-wheel drive',
     hybrid: 'Hybrid or electric drive',
     brakes: 'Brakes',
     stability: 'Stability control',
     steering: 'Steering',
     restraints: 'Airbags and seat belts',
-    tyres: 'Tyres',
+    tires: 'Tyres',
     suspension: 'Suspension',
     chassis: 'Brakes, steering or suspension',
     climate: 'Heating and air conditioning',
@@ -35,6 +35,8 @@ export const faultGuidance = {
   nextSteps: {
     watchEngineLight:
       'You can usually keep driving. Stop if the light flashes or the car loses power.',
+    unknownEngineFault:
+      'Check the oil and coolant levels, and give this code to a garage. Stop if a red light comes on, the engine light flashes or the engine runs roughly.',
     engineTiming:
       'A worn timing chain or belt can wreck the engine. If the engine rattles or runs roughly, switch it off and have the car towed.',
     powerLoss:
@@ -45,7 +47,7 @@ export const faultGuidance = {
       'This can damage the engine. Drive gently to a garage, and stop if you hear knocking or see smoke.',
     fuelLeak:
       'Leaking fuel can catch fire. Switch the engine off, keep flames away and call for roadside help. Do not touch the fuel pipes.',
-    fuelVapour:
+    fuelVapor:
       'Check that the fuel cap is closed tightly. You can usually keep driving, but stop and call for help if you smell fuel or see a leak.',
     waterInFuel:
       'Water quickly ruins the injection system. Have the fuel filter drained before you drive any further than you must.',
@@ -74,10 +76,11 @@ export const faultGuidance = {
     supplyVoltage:
       'Have the 12 V battery and its terminals tested first. A weak battery often causes faults in other modules too.',
     starting: 'The engine may not start next time. Keep the spare key with you and book a repair.',
-    gearbox: 'Drive gently and do not tow. Stop if the gearbox slips, bangs or stays in one gear.',
-    gearboxDamage:
+    transmission:
+      'Drive gently and do not tow. Stop if the gearbox slips, bangs or stays in one gear.',
+    transmissionDamage:
       'Driving on can damage the gearbox, and the car may lose drive. Go straight to a garage, and use the parking brake whenever you park.',
-    gearboxOverheating:
+    transmissionOverheating:
       'Park and let the gearbox cool for at least 20 minutes. If the warning returns or you smell burning, have the car towed.',
     fourWheelDrive:
       'The car may be driving only two wheels. Take care on slippery roads, and stop if you hear grinding.',
@@ -117,6 +120,8 @@ export const faultGuidance = {
       'This does not affect how the car drives. The radio, navigation, phone or emergency call may not work.',
     network:
       'A weak battery or a loose plug is the usual cause. Have those checked first, and stop if a red warning light comes on.',
+    informational:
+      'This records an event or an unfinished self-test, not a broken part. You can keep driving.',
     other:
       'Give this code to a garage. Stop if a red warning light comes on or the car drives differently.',
   },
@@ -157,7 +162,7 @@ export const faultGuidance = {
   causes: {
     wiring: 'A damaged wire or a corroded plug',
     fuse: 'A blown fuse or a faulty relay',
-    earthConnection: 'A loose battery terminal or earth strap',
+    groundConnection: 'A loose battery terminal or earth strap',
     weakBattery: 'A weak 12 V battery',
     alternator: 'A faulty alternator or voltage regulator',
     driveBelt: 'A loose or worn drive belt',
@@ -216,7 +221,7 @@ export const faultGuidance = {
     secondaryAirPump: 'A faulty secondary air pump',
     secondaryAirValve: 'A sticking secondary air valve',
     fuelCap: 'A loose fuel cap or a worn cap seal',
-    vapourHose: 'A cracked fuel vapour hose',
+    vaporHose: 'A cracked fuel vapour hose',
     purgeValve: 'A sticking purge valve',
     ventValve: 'A blocked vent valve or charcoal canister',
     boostLeak: 'A split boost hose or intercooler',
@@ -230,10 +235,10 @@ export const faultGuidance = {
     adBlueQuality: 'Old or contaminated AdBlue',
     adBlueInjector: 'Crystals blocking the AdBlue injector',
     adBluePump: 'A faulty AdBlue pump',
-    gearboxFluid: 'Too little gearbox oil, or old oil',
-    gearboxSolenoid: 'A sticking valve in the gearbox',
-    gearboxClutches: 'Worn clutches in the gearbox',
-    gearboxFault: 'Another fault, stored in the gearbox module',
+    transmissionFluid: 'Too little gearbox oil, or old oil',
+    transmissionSolenoid: 'A sticking valve in the gearbox',
+    transmissionClutches: 'Worn clutches in the gearbox',
+    transmissionFault: 'Another fault, stored in the gearbox module',
     torqueConverter: 'A worn torque converter',
     selectorSensor: 'A misadjusted or faulty selector sensor',
     brakeSwitch: 'A misadjusted or faulty brake pedal switch',

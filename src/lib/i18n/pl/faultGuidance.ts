@@ -17,14 +17,14 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
     lubrication: 'Układ smarowania',
     cooling: 'Układ chłodzenia',
     electrical: 'Akumulator i instalacja elektryczna',
-    gearbox: 'Skrzynia biegów',
+    transmission: 'Skrzynia biegów',
     fourWheelDrive: 'Napęd na cztery koła',
     hybrid: 'Napęd hybrydowy lub elektryczny',
     brakes: 'Hamulce',
     stability: 'Stabilizacja toru jazdy',
     steering: 'Układ kierowniczy',
     restraints: 'Poduszki powietrzne i pasy',
-    tyres: 'Opony',
+    tires: 'Opony',
     suspension: 'Zawieszenie',
     chassis: 'Hamulce, układ kierowniczy lub zawieszenie',
     climate: 'Ogrzewanie i klimatyzacja',
@@ -38,6 +38,8 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
   nextSteps: {
     watchEngineLight:
       'Zwykle można jechać dalej. Zatrzymaj się, jeśli kontrolka zacznie migać lub auto straci moc.',
+    unknownEngineFault:
+      'Sprawdź poziom oleju i płynu chłodzącego, a ten kod podaj w warsztacie. Zatrzymaj się, jeśli zapali się czerwona kontrolka, zacznie migać kontrolka silnika lub silnik pracuje nierówno.',
     engineTiming:
       'Zużyty łańcuch lub pasek rozrządu może zniszczyć silnik. Jeśli silnik grzechocze lub pracuje nierówno, wyłącz go i wezwij pomoc drogową.',
     powerLoss:
@@ -48,7 +50,7 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
       'Ta usterka może uszkodzić silnik. Jedź spokojnie do warsztatu i zatrzymaj się, jeśli usłyszysz stuki lub zobaczysz dym.',
     fuelLeak:
       'Wyciekające paliwo może się zapalić. Wyłącz silnik, nie używaj ognia i wezwij pomoc drogową. Nie dotykaj przewodów paliwowych.',
-    fuelVapour:
+    fuelVapor:
       'Sprawdź, czy korek wlewu paliwa jest dokręcony. Zwykle można jechać dalej, ale jeśli czujesz paliwo lub widzisz wyciek, zatrzymaj się i wezwij pomoc.',
     waterInFuel:
       'Woda szybko niszczy układ wtryskowy. Ogranicz jazdę do minimum i zleć odwodnienie filtra paliwa.',
@@ -78,11 +80,11 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
       'Najpierw zleć test akumulatora 12 V i jego zacisków. Słaby akumulator często wywołuje błędy także w innych sterownikach.',
     starting:
       'Następnym razem silnik może się nie uruchomić. Miej przy sobie zapasowy kluczyk i umów naprawę.',
-    gearbox:
+    transmission:
       'Jedź spokojnie i nie holuj przyczepy. Zatrzymaj się, jeśli skrzynia się ślizga, szarpie lub nie zmienia biegów.',
-    gearboxDamage:
+    transmissionDamage:
       'Dalsza jazda może uszkodzić skrzynię, a auto może stracić napęd. Jedź prosto do warsztatu i na każdym postoju zaciągaj hamulec postojowy.',
-    gearboxOverheating:
+    transmissionOverheating:
       'Zaparkuj i odczekaj co najmniej 20 minut, aż skrzynia ostygnie. Jeśli ostrzeżenie wróci lub czujesz spaleniznę, wezwij lawetę.',
     fourWheelDrive:
       'Napędzane mogą być tylko dwa koła. Uważaj na śliskiej drodze i zatrzymaj się, jeśli usłyszysz zgrzyty.',
@@ -122,6 +124,8 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
       'Ta usterka nie wpływa na jazdę. Może nie działać radio, nawigacja, telefon lub połączenie alarmowe.',
     network:
       'Zwykle winny jest słaby akumulator lub luźne złącze. Zacznij od ich sprawdzenia i zatrzymaj się, jeśli zapali się czerwona kontrolka.',
+    informational:
+      'To zapis zdarzenia lub niezakończonego autotestu, a nie uszkodzenie części. Można jechać dalej.',
     other:
       'Podaj ten kod w warsztacie. Zatrzymaj się, jeśli zapali się czerwona kontrolka lub auto prowadzi się inaczej.',
   },
@@ -162,7 +166,7 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
   causes: {
     wiring: 'Uszkodzony przewód lub skorodowane złącze',
     fuse: 'Przepalony bezpiecznik lub uszkodzony przekaźnik',
-    earthConnection: 'Luźny zacisk akumulatora lub przewód masowy',
+    groundConnection: 'Luźny zacisk akumulatora lub przewód masowy',
     weakBattery: 'Słaby akumulator 12 V',
     alternator: 'Uszkodzony alternator lub regulator napięcia',
     driveBelt: 'Luźny lub zużyty pasek osprzętu',
@@ -221,7 +225,7 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
     secondaryAirPump: 'Uszkodzona pompa powietrza wtórnego',
     secondaryAirValve: 'Zacinający się zawór powietrza wtórnego',
     fuelCap: 'Niedokręcony korek wlewu paliwa lub zużyta uszczelka',
-    vapourHose: 'Pęknięty przewód oparów paliwa',
+    vaporHose: 'Pęknięty przewód oparów paliwa',
     purgeValve: 'Zacinający się zawór odsysania oparów paliwa',
     ventValve: 'Zatkany zawór odpowietrzający lub filtr węglowy',
     boostLeak: 'Pęknięty przewód doładowania lub intercooler',
@@ -235,10 +239,10 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
     adBlueQuality: 'Stary lub zanieczyszczony płyn AdBlue',
     adBlueInjector: 'Kryształy blokujące wtryskiwacz AdBlue',
     adBluePump: 'Uszkodzona pompa AdBlue',
-    gearboxFluid: 'Za mało oleju w skrzyni biegów lub zużyty olej',
-    gearboxSolenoid: 'Zacinający się elektrozawór w skrzyni biegów',
-    gearboxClutches: 'Zużyte sprzęgła w skrzyni biegów',
-    gearboxFault: 'Inna usterka zapisana w sterowniku skrzyni biegów',
+    transmissionFluid: 'Za mało oleju w skrzyni biegów lub zużyty olej',
+    transmissionSolenoid: 'Zacinający się elektrozawór w skrzyni biegów',
+    transmissionClutches: 'Zużyte sprzęgła w skrzyni biegów',
+    transmissionFault: 'Inna usterka zapisana w sterowniku skrzyni biegów',
     torqueConverter: 'Zużyty konwerter momentu obrotowego',
     selectorSensor: 'Rozregulowany lub uszkodzony czujnik położenia dźwigni',
     brakeSwitch: 'Rozregulowany lub uszkodzony włącznik przy pedale hamulca',

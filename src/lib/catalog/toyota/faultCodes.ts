@@ -1,0 +1,117 @@
+// The wording is our own. P1 meanings follow the Toyota and Lexus lists of Wal33D/dtc-database (MIT).
+// P1604 and the B, C and P3 codes are not in them: they are model-written and unchecked.
+// Toyota used B01 and C02 codes before SAE assigned those ranges, so they replace the generic ones.
+import type { MakerFaultCodes } from '../dtc/faultText';
+
+export const TOYOTA_FAULT_CODES: MakerFaultCodes = {
+  fuelAndAir: {
+    P1100: ['atmosphericPressureSensor', 'circuit'],
+    P1130: ['oxygenSensor', 'implausible', 'bank1', 'sensor1'],
+    P1133: ['oxygenSensor', 'slowResponse', 'bank1', 'sensor1'],
+    P1135: ['oxygenSensorHeater', 'circuit', 'bank1', 'sensor1'],
+    P1150: ['oxygenSensor', 'implausible', 'bank2', 'sensor1'],
+    P1153: ['oxygenSensor', 'slowResponse', 'bank2', 'sensor1'],
+    P1652: ['idleAirValve', 'control'],
+  },
+  fuelAndThrottle: {
+    P1120: ['acceleratorPedalSensor', 'circuit'],
+    P1121: ['acceleratorPedalSensor', 'implausible'],
+    P1125: ['throttleMotor', 'circuit'],
+    P1127: ['electronicThrottle', 'supply'],
+    P1128: ['throttleMotor', 'stuck'],
+    P1129: ['electronicThrottle', 'fault'],
+    P1200: ['fuelPumpRelay', 'circuit'],
+  },
+  misfire: {
+    P1300: ['ignitionCoil', 'circuit', '1'],
+    P1305: ['ignitionCoil', 'circuit', '2'],
+    P1310: ['ignitionCoil', 'circuit', '3'],
+    P1315: ['ignitionCoil', 'circuit', '4'],
+    P1320: ['ignitionCoil', 'circuit', '5'],
+    P1325: ['ignitionCoil', 'circuit', '6'],
+    P1330: ['ignitionCoil', 'circuit', '7'],
+    P1340: ['ignitionCoil', 'circuit', '8'],
+  },
+  engine: {
+    P1345: ['camshaftSensor', 'circuit', 'bank1'],
+    P1349: ['camshaftAdjuster', 'performance', 'bank1'],
+    P1350: ['camshaftSensor', 'circuit', 'bank2'],
+    P1354: ['camshaftAdjuster', 'performance', 'bank2'],
+    P1600: ['engineModulePowerSupply', 'fault'],
+    P1656: ['camshaftAdjuster', 'control', 'bank1'],
+    P1663: ['camshaftAdjuster', 'control', 'bank2'],
+  },
+  engineTiming: {
+    P1346: ['camshaftSensor', 'implausible', 'bank1'],
+    P1351: ['camshaftSensor', 'implausible', 'bank2'],
+  },
+  engineControl: {
+    P1335: ['crankshaftSensor', 'noSignal'],
+    P1633: ['engineModule', 'internalFault'],
+    P3190: 'enginePowerLow',
+    P3191: 'engineDidNotStart',
+  },
+  emissions: {
+    P1410: ['egrSensor', 'circuit'],
+    P1411: ['egrSensor', 'implausible'],
+  },
+  starting: {
+    B2799: ['immobilizer', 'fault'],
+    P1500: ['startRequestSignal', 'circuit'],
+    P1604: 'hardStart',
+  },
+  transmission: {
+    P1780: ['parkAndNeutralSwitch', 'fault'],
+  },
+  hybrid: {
+    P3000: ['driveBatteryModule', 'faultStored'],
+  },
+  cruiseControl: {
+    P1565: ['cruiseControlSwitch', 'circuit'],
+  },
+  brakeLights: {
+    C1249: ['brakePedalSwitch', 'open'],
+    P1520: ['brakePedalSwitch', 'signalFault'],
+  },
+  abs: {
+    C0200: ['wheelSpeedSensor', 'signalFault', 'frontRight'],
+    C0205: ['wheelSpeedSensor', 'signalFault', 'frontLeft'],
+    C0210: ['wheelSpeedSensor', 'signalFault', 'rearRight'],
+    C0215: ['wheelSpeedSensor', 'signalFault', 'rearLeft'],
+    C1241: ['absModule', 'supply'],
+  },
+  stability: {
+    C1201: 'stabilityOffByEngineFault',
+    C1231: ['steeringAngleSensor', 'fault'],
+  },
+  airbag: {
+    B0100: ['frontAirbag', 'short', 'driver'],
+    B0101: ['frontAirbag', 'open', 'driver'],
+    B0102: ['frontAirbag', 'shortToGround', 'driver'],
+    B0103: ['frontAirbag', 'shortToPositive', 'driver'],
+    B0105: ['frontAirbag', 'short', 'passenger'],
+    B0106: ['frontAirbag', 'open', 'passenger'],
+    B0107: ['frontAirbag', 'shortToGround', 'passenger'],
+    B0108: ['frontAirbag', 'shortToPositive', 'passenger'],
+    B0110: ['sideAirbag', 'short', 'right'],
+    B0111: ['sideAirbag', 'open', 'right'],
+    B0112: ['sideAirbag', 'shortToGround', 'right'],
+    B0113: ['sideAirbag', 'shortToPositive', 'right'],
+    B0115: ['sideAirbag', 'short', 'left'],
+    B0116: ['sideAirbag', 'open', 'left'],
+    B0117: ['sideAirbag', 'shortToGround', 'left'],
+    B0118: ['sideAirbag', 'shortToPositive', 'left'],
+    B0121: ['seatBeltBuckleSensor', 'fault', 'right'],
+    B0122: ['seatBeltBuckleSensor', 'circuit', 'right'],
+    B0126: ['seatBeltBuckleSensor', 'fault', 'left'],
+    B0127: ['seatBeltBuckleSensor', 'circuit', 'left'],
+    B0130: ['seatBeltTensioner', 'short', 'right'],
+    B0131: ['seatBeltTensioner', 'open', 'right'],
+    B0132: ['seatBeltTensioner', 'shortToGround', 'right'],
+    B0133: ['seatBeltTensioner', 'shortToPositive', 'right'],
+    B0135: ['seatBeltTensioner', 'short', 'left'],
+    B0136: ['seatBeltTensioner', 'open', 'left'],
+    B0137: ['seatBeltTensioner', 'shortToGround', 'left'],
+    B0138: ['seatBeltTensioner', 'shortToPositive', 'left'],
+  },
+};
