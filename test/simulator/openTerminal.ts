@@ -13,7 +13,12 @@ export async function openTerminal({ model = 'telltaleLink', ...options }: Termi
   /** Resolves to the non-empty lines of the next reply. */
   async function readReply() {
     const reply = await clock.runUntilSettled(
-      new Promise<string>((resolve) => adapter.addReplyListener(resolve)),
+      new Promise<string>((resolve) => {
+        const removeListener = adapter.addReplyListener((text) => {
+          removeListener();
+          resolve(text);
+        });
+      }),
     );
     return reply
       .split('\r')

@@ -91,8 +91,10 @@ const COMMANDS: [syntax: string, firstVersion: number, handler: CommandHandler][
   ['AL', 100, () => ({ allowsLongMessages: true })],
   ['NL', 100, () => ({ allowsLongMessages: false })],
   ['ST(hh)', 100, setTimeoutValue],
+  ['CTM([15])', 210, (digit) => ({ canTimeoutMultiplier: Number(digit) })],
   ['SP(00|A?[0-9A-C]|[1-9A-C]A)', 100, saveProtocol],
   ['TP(A?[0-9A-C]|[1-9A-C]A)', 100, tryProtocol],
+  ['FE', 131, () => ({ isCanSearchBlocked: false })],
   ['PC', 100, () => ({ isProtocolActive: false })],
   ['BI', 100, () => ({ isProtocolActive: true })],
   ['PB(h{4})', 140, setProtocolB],
@@ -115,7 +117,6 @@ const COMMANDS: [syntax: string, firstVersion: number, handler: CommandHandler][
   ['M[01]|SWhh|WM(?:hh){1,6}', 100, changeNothing],
   ['KW[01]|IIAhh', 120, changeNothing],
   ['J[ES]', 130, changeNothing],
-  ['FE', 131, changeNothing],
   ['SS', 140, changeNothing],
   ['CSM[01]', 142, changeNothing],
 ];

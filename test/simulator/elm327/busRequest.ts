@@ -65,7 +65,8 @@ export class BusRequest {
     const { settings, car } = this.state;
     this.operation.printLines('SEARCHING...');
     this.operation.restartTimer(PROTOCOL_SEARCH_MS, () => {
-      settings.protocol = car.answersObdRequests() ? car.protocol : 0;
+      const isBlocked = settings.isCanSearchBlocked && isCanProtocol(car.protocol);
+      settings.protocol = car.answersObdRequests() && !isBlocked ? car.protocol : 0;
       if (settings.protocol === 0) this.operation.finish('UNABLE TO CONNECT');
       else this.transmitRequest();
     });
@@ -98,7 +99,7 @@ export class BusRequest {
       this.transmitSerialMessage();
     }
     if (!settings.waitsForResponses) this.operation.finish();
-    else this.operation.restartTimer(settings.timeoutMs, () => this.operation.finish('NO DATA'));
+    else this.operation.restartTimer(this.getTimeoutMs(), () => this.operation.finish('NO DATA'));
   }
 
   private transmitCanFrame(can: CanInterface): void {
@@ -126,6 +127,11 @@ export class BusRequest {
     if (settings.protocol === car.protocol) car.receiveSerialRequest(settings.header, this.request);
   }
 
+  private getTimeoutMs(): number {
+    const { timeoutMs, canTimeoutMultiplier, protocol } = this.state.settings;
+    return timeoutMs * (isCanProtocol(protocol) ? canTimeoutMultiplier : 1);
+  }
+
   private printResponse(lines: string[], isResponsePending: boolean): void {
     this.operation.printLines(...lines);
     this.responseCount += 1;
@@ -133,7 +139,8 @@ export class BusRequest {
       this.operation.finish();
       return;
     }
-    const { hasAdaptiveTiming, timeoutMs } = this.state.settings;
+    const { hasAdaptiveTiming } = this.state.settings;
+    const timeoutMs = this.getTimeoutMs();
     const idleWaitMs = hasAdaptiveTiming ? Math.min(ADAPTIVE_IDLE_WAIT_MS, timeoutMs) : timeoutMs;
     const waitMs = isResponsePending ? RESPONSE_PENDING_TIMEOUT_MS : idleWaitMs;
     this.operation.restartTimer(waitMs, () => this.operation.finish());

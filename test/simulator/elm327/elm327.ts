@@ -48,6 +48,7 @@ export class Elm327 implements Elm327State {
   reset(kind: ResetKind): void {
     this.cancelOperation();
     const bannerLines = this.restoreDefaults();
+    this.settings.isCanSearchBlocked = kind === 'lowVoltage';
     this.printReply(kind === 'banner' ? bannerLines : ['LV RESET']);
   }
 

@@ -11,6 +11,8 @@ export interface ProtocolSelection {
 /** Everything that a reset restores, named after the ELM327 data sheet. */
 export interface Settings extends ProtocolSelection {
   isProtocolActive: boolean;
+  /** Set by a brownout until `ATFE` or another reset. */
+  isCanSearchBlocked: boolean;
   hasEcho: boolean;
   hasLineFeeds: boolean;
   hasSpaces: boolean;
@@ -23,6 +25,7 @@ export interface Settings extends ProtocolSelection {
   waitsForResponses: boolean;
   allowsLongMessages: boolean;
   timeoutMs: number;
+  canTimeoutMultiplier: number;
   /** The low 24 bits of the header. Null selects the protocol's functional OBD-II header. */
   header: number | null;
   canPriority: number;
@@ -43,6 +46,7 @@ export function createSettings(savedProtocol: ProtocolSelection): Settings {
   return {
     ...savedProtocol,
     isProtocolActive: false,
+    isCanSearchBlocked: false,
     hasEcho: true,
     hasLineFeeds: false,
     hasSpaces: true,
@@ -55,6 +59,7 @@ export function createSettings(savedProtocol: ProtocolSelection): Settings {
     waitsForResponses: true,
     allowsLongMessages: false,
     timeoutMs: DEFAULT_TIMEOUT_MS,
+    canTimeoutMultiplier: 1,
     header: null,
     canPriority: 0x18,
     receiveFilter: null,
