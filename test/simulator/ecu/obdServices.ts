@@ -9,7 +9,7 @@ const BITMAP_SIZE = 0x20;
 const FREEZE_FRAME_CODE_PID = 0x02;
 
 /** Returns the two DTC bytes of a code such as `P0401` as hex. */
-export function encodeObdCode(code: string): string {
+function encodeObdCode(code: string): string {
   return encodeInteger(('PCBU'.indexOf(code.charAt(0)) << 14) | parseInt(code.slice(1), 16), 2);
 }
 
