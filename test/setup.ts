@@ -9,9 +9,13 @@ jest.mock('react-native-reanimated/mock', () =>
   jest.requireActual<object>('react-native-reanimated'),
 );
 
-// In the compiled module, only some of the gesture callbacks become worklets.
+// Metro resolves these two to their sources. Babel misses worklets in their CommonJS builds.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual<object>('@gorhom/bottom-sheet/src'));
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual<object>('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+
+// renderApp waits for the call of `hide`.
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 beforeEach(() => AsyncStorage.clear());

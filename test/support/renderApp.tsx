@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, renderRouter, waitFor } from 'expo-router/testing-library';
-import { useEffect, type ReactNode } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { systemClock } from '@/lib/device/clock';
@@ -18,6 +19,8 @@ import { createMemoryDatabase } from './memoryDatabase';
 
 interface RenderAppOptions extends InitialState {
   services?: Partial<Services>;
+  /** Extra routes by file name without extension, for testing a component inside the real shell. */
+  routes?: Record<string, () => ReactElement>;
 }
 
 const QUERY_CACHE_THROTTLE_MS = 1000;
@@ -30,7 +33,11 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function startApp(services: Services, initialUrl: string) {
+async function startApp(
+  services: Services,
+  initialUrl: string,
+  routes: RenderAppOptions['routes'] = {},
+) {
   let startedStores: AppStores | undefined;
 
   function StoresProbe() {
@@ -41,21 +48,27 @@ async function startApp(services: Services, initialUrl: string) {
     return null;
   }
 
-  const view = renderRouter('./src/app', {
-    initialUrl,
-    wrapper: ({ children }: { children: ReactNode }) => (
-      <AppProviders services={services}>
-        {children}
-        <StoresProbe />
-      </AppProviders>
-    ),
-  });
-  const stores = await waitFor(() => {
+  jest.mocked(SplashScreen.hide).mockClear();
+  const view = renderRouter(
+    { appDir: './src/app', overrides: routes },
+    {
+      initialUrl,
+      wrapper: ({ children }: { children: ReactNode }) => (
+        <AppProviders services={services}>
+          {children}
+          <StoresProbe />
+        </AppProviders>
+      ),
+    },
+  );
+  await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
+  await advanceTime(0);
+
+  function getStores() {
     if (!startedStores) throw new Error('StartupGate has not rendered the routes');
     return startedStores;
-  });
-  await advanceTime(0);
-  return { view, stores };
+  }
+  return { view, getStores };
 }
 
 /**
@@ -76,13 +89,13 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const { key, value } = createPreferencesEntry(options);
   await AsyncStorage.setItem(key, value);
   await insertInitialRows(services.database, options);
-  let app = await startApp(services, options.url ?? '/');
+  let app = await startApp(services, options.url ?? '/', options.routes);
 
   return {
     services,
     standIns,
     adapter: standIns.transport,
-    getStores: () => app.stores,
+    getStores: () => app.getStores(),
     getPathname: () => app.view.getPathname(),
     setScenario: (changes: Partial<Scenario>) => act(() => scenarioStore.setState(changes)),
     /** Ends the app and its link, then starts it on the same database, storage and car. */
@@ -90,7 +103,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
       await advanceTime(QUERY_CACHE_THROTTLE_MS);
       app.view.unmount();
       standIns.transport.dropLink();
-      app = await startApp(services, url);
+      app = await startApp(services, url, options.routes);
     },
   };
 }

@@ -6,12 +6,12 @@ import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { radii, toneColors, type Tone } from '@/constants/theme';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { from: { transform: [{ scale: 1 }] }, to: { transform: [{ scale: 0.86 }] } },
-  animationDuration: 1100,
+  animationDuration: '1100ms',
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} satisfies CSSAnimationProperties;
 
 interface IconHaloProps {
   icon: IconName;

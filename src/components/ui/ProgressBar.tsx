@@ -4,10 +4,10 @@ import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-
 
 import { colors, radii, toneColors, type Tone } from '@/constants/theme';
 
-const WIDTH_TRANSITION: CSSTransitionProperties = {
+const WIDTH_TRANSITION = {
   transitionProperty: 'width',
-  transitionDuration: 250,
-};
+  transitionDuration: '250ms',
+} satisfies CSSTransitionProperties;
 
 interface ProgressBarProps {
   /** From 0 to 1. */

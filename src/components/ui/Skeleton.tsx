@@ -6,12 +6,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
-  animationDuration: 800,
+  animationDuration: '800ms',
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} satisfies CSSAnimationProperties;
 
 interface SkeletonProps {
   width?: DimensionValue;

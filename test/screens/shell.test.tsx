@@ -1,0 +1,147 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { createDatabase } from '@/lib/db/database';
+import { showToast } from '@/lib/toast';
+
+import { createSqlJsExecutor, openSqlJsDatabase } from '../support/memoryDatabase';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(500);
+}
+
+describe('startup', () => {
+  test('a retry opens a database that failed to open', async () => {
+    const openConnection = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'))
+      .mockResolvedValue(createSqlJsExecutor(await openSqlJsDatabase()));
+    await renderApp({ url: '/missing', services: { database: createDatabase(openConnection) } });
+    expect(screen.getByText("Couldn't open your garage")).toBeOnTheScreen();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText("This page doesn't exist")).toBeOnTheScreen();
+  });
+
+  test('the chosen language survives a restart', async () => {
+    const app = await renderApp({ url: '/missing' });
+    act(() => app.getStores().preferences.getState().updatePreferences({ language: 'pl' }));
+
+    await app.restartApp('/missing');
+
+    expect(screen.getByText('Nie ma takiej strony')).toBeOnTheScreen();
+  });
+
+  test('a screen that throws shows the error state', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const example = () => {
+      throw new Error('Render failure');
+    };
+
+    await renderApp({ url: '/example', routes: { example } });
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    consoleError.mockRestore();
+  });
+});
+
+describe('query cache', () => {
+  async function renderQueryThatSucceedsOnce(meta: { persist: boolean }) {
+    const queryFn = jest
+      .fn<Promise<string>, []>()
+      .mockResolvedValueOnce('Loaded')
+      .mockRejectedValue(new Error('Network error'));
+    function QueryScreen() {
+      const { data, refetch } = useQuery({ queryKey: ['example'], queryFn, meta });
+      return <Button label={data ?? 'No data'} onPress={() => void refetch()} />;
+    }
+    const app = await renderApp({
+      url: '/example',
+      routes: { example: QueryScreen },
+      scenario: { isOnline: false },
+    });
+    await advanceTime(100);
+    return app;
+  }
+
+  test('a query runs while offline', async () => {
+    await renderQueryThatSucceedsOnce({ persist: false });
+
+    expect(screen.getByText('Loaded')).toBeOnTheScreen();
+  });
+
+  test('an unmarked query does not survive a restart', async () => {
+    const app = await renderQueryThatSucceedsOnce({ persist: false });
+
+    await app.restartApp('/example');
+
+    expect(screen.getByText('No data')).toBeOnTheScreen();
+  });
+
+  test('a persisted query survives a failed refetch and a restart', async () => {
+    const app = await renderQueryThatSucceedsOnce({ persist: true });
+    await pressButton('Loaded');
+
+    await app.restartApp('/example');
+
+    expect(screen.getByText('Loaded')).toBeOnTheScreen();
+  });
+});
+
+describe('confirmation dialog', () => {
+  function DialogScreen() {
+    const [isVisible, setIsVisible] = useState(false);
+    return (
+      <Screen title="Example" footer={<Button label="Open" onPress={() => setIsVisible(true)} />}>
+        <SkeletonRows />
+        <ConfirmDialog
+          isVisible={isVisible}
+          title="Are you sure?"
+          confirmLabel="Confirm"
+          onConfirm={() => showToast('Confirmed', 'success')}
+          onCancel={() => setIsVisible(false)}
+        />
+      </Screen>
+    );
+  }
+
+  beforeEach(async () => {
+    await renderApp({ url: '/example', routes: { example: DialogScreen } });
+    await pressButton('Open');
+  });
+
+  test('calls onConfirm', async () => {
+    await pressButton('Confirm');
+
+    expect(screen.getByText('Confirmed')).toBeOnTheScreen();
+  });
+
+  test('closes on cancel', async () => {
+    await pressButton('Cancel');
+
+    expect(screen.queryByText('Are you sure?')).toBeNull();
+  });
+
+  test('hides while another route covers its screen', async () => {
+    act(() => router.push('/history'));
+    await advanceTime(500);
+
+    expect(screen.queryByText('Are you sure?')).toBeNull();
+  });
+
+  test('returns when the covering route closes', async () => {
+    act(() => router.push('/history'));
+    act(() => router.back());
+
+    expect(await screen.findByText('Are you sure?')).toBeOnTheScreen();
+  });
+});
