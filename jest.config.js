@@ -1,3 +1,10 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// The bottom sheet contains worklets, which Babel must transform.
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('|react-native|', '|react-native|@gorhom/bottom-sheet|'),
+);
+
 const logicProject = {
   displayName: 'logic',
   testMatch: ['<rootDir>/test/**/*.test.ts'],
@@ -9,6 +16,7 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver',
+  transformIgnorePatterns,
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 }));
 
