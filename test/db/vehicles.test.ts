@@ -1,16 +1,7 @@
-import { saveHistoryEntry } from '@/lib/db/historyEntries';
-import type { SqlExecutor } from '@/lib/db/sqlExecutor';
 import { deleteVehicle, listVehicles, updateVehicle } from '@/lib/db/vehicles';
 
 import { createMemoryDatabase } from '../support/memoryDatabase';
-import { insertTestVehicle } from '../support/vehicleFixtures';
-
-const SUMMARY = { faultCount: 2, newFaultCount: null, isComplete: true };
-
-function insertScanEntry(executor: SqlExecutor, vehicleId: string, createdAt: number) {
-  const id = `scan-${createdAt}`;
-  return saveHistoryEntry(executor, { id, vehicleId, kind: 'scan', createdAt, summary: SUMMARY });
-}
+import { insertScanEntry, insertTestVehicle } from '../support/vehicleFixtures';
 
 describe('vehicles', () => {
   it('stores text that contains SQL unchanged', async () => {
@@ -31,11 +22,11 @@ describe('vehicles', () => {
   it('lists a vehicle with its latest scan', async () => {
     const database = await createMemoryDatabase();
     const { id } = await insertTestVehicle(database);
-    await insertScanEntry(database, id, 2000);
-    await insertScanEntry(database, id, 1000);
+    await insertScanEntry(database, id, { createdAt: 2000, faultCount: 2 });
+    await insertScanEntry(database, id, { createdAt: 1000, faultCount: 1 });
 
     expect(await listVehicles(database)).toMatchObject([
-      { lastScan: { createdAt: 2000, summary: SUMMARY } },
+      { lastScan: { createdAt: 2000, summary: { faultCount: 2 } } },
     ]);
   });
 
@@ -67,8 +58,8 @@ describe('vehicles', () => {
     const database = await createMemoryDatabase();
     await insertTestVehicle(database, { id: 'deleted' });
     await insertTestVehicle(database, { id: 'retained' });
-    await insertScanEntry(database, 'deleted', 1);
-    await insertScanEntry(database, 'retained', 2);
+    await insertScanEntry(database, 'deleted');
+    await insertScanEntry(database, 'retained');
 
     await deleteVehicle(database, 'deleted');
 

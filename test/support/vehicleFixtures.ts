@@ -1,3 +1,4 @@
+import { saveHistoryEntry, type ScanSummary } from '@/lib/db/historyEntries';
 import type { SqlExecutor } from '@/lib/db/sqlExecutor';
 import { insertVehicle, type Vehicle } from '@/lib/db/vehicles';
 
@@ -23,4 +24,19 @@ export async function insertTestVehicle(executor: SqlExecutor, overrides: Partia
   const vehicle = createVehicle(overrides);
   await insertVehicle(executor, vehicle);
   return vehicle;
+}
+
+/** Inserts the history entry of a scan, without its modules. By default it is complete and has no faults. */
+export function insertScanEntry(
+  executor: SqlExecutor,
+  vehicleId: string,
+  { createdAt = Date.now(), ...summary }: Partial<ScanSummary> & { createdAt?: number } = {},
+) {
+  return saveHistoryEntry(executor, {
+    id: `scan-${vehicleId}-${createdAt}`,
+    vehicleId,
+    kind: 'scan',
+    createdAt,
+    summary: { faultCount: 0, newFaultCount: null, isComplete: true, ...summary },
+  });
 }

@@ -1,0 +1,289 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { listVehicles } from '@/lib/db/vehicles';
+
+import { createMemoryDatabase } from '../support/memoryDatabase';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { renderConnectedApp } from '../support/renderConnectedApp';
+import { createVehicle, insertScanEntry } from '../support/vehicleFixtures';
+
+const GOLF_VIN = 'WVWZZZAUZJW123456';
+const GOLF = createVehicle({ vin: GOLF_VIN });
+const RAV4 = createVehicle({ id: 'rav4', nickname: 'Family RAV4', make: 'toyota', model: 'RAV4' });
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(0);
+}
+
+async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
+async function fillProfile(make: string, model: string, year: string) {
+  await pressButton('Make: Choose a make');
+  fireEvent.press(await screen.findByRole('radio', { name: make }));
+  await fillField('Model', model);
+  await fillField('Year', year);
+}
+
+async function requestGolfDeletion() {
+  const card = await screen.findByRole('button', { name: /^Daily Golf/ });
+  fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+}
+
+describe('Garage', () => {
+  it('acceptance 1: a fresh install shows the empty state with "Add vehicle"', async () => {
+    await renderApp();
+
+    expect(await screen.findByText('No vehicles yet')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add vehicle' })).toBeOnTheScreen();
+  });
+
+  it('acceptance 12: deleting a vehicle deletes its history entries', async () => {
+    const { services } = await renderApp({
+      vehicles: [GOLF],
+      seedDatabase: (database) => insertScanEntry(database, GOLF.id),
+    });
+
+    await requestGolfDeletion();
+    await pressButton('Delete vehicle');
+
+    expect(await screen.findByText('No vehicles yet')).toBeOnTheScreen();
+    expect(await services.database.selectRows('SELECT id FROM history_entries')).toEqual([]);
+  });
+
+  it('deletes the exported files of that vehicle only', async () => {
+    const { files } = (await renderApp({ vehicles: [GOLF, RAV4] })).standIns;
+    await files.writeTextFile({ directoryName: GOLF.id, fileName: 'scan.txt' }, 'Golf');
+    await files.writeTextFile({ directoryName: RAV4.id, fileName: 'scan.txt' }, 'RAV4');
+
+    await requestGolfDeletion();
+    await pressButton('Delete vehicle');
+
+    await waitFor(() => expect([...files.contentsByUri.values()]).toEqual(['RAV4']));
+  });
+
+  it('keeps the vehicle when its deletion is cancelled', async () => {
+    const { services } = await renderApp({ vehicles: [GOLF] });
+
+    await requestGolfDeletion();
+    await pressButton('Cancel');
+
+    expect(await listVehicles(services.database)).toHaveLength(1);
+  });
+
+  it('does not label a partial scan "No faults"', async () => {
+    await renderApp({
+      vehicles: [GOLF],
+      seedDatabase: (database) => insertScanEntry(database, GOLF.id, { isComplete: false }),
+    });
+
+    expect(await screen.findByText('Partial scan')).toBeOnTheScreen();
+    expect(screen.queryByText('No faults')).toBeNull();
+  });
+
+  it('keeps an opened vehicle active across a restart', async () => {
+    const app = await renderApp({ vehicles: [GOLF, { ...RAV4, createdAt: 0 }] });
+
+    await pressButton(/^Family RAV4/);
+    await app.restartApp('/vehicle');
+
+    expect(await screen.findByRole('heading', { name: 'Family RAV4' })).toBeOnTheScreen();
+  });
+
+  it('offers a retry after a failed read', async () => {
+    const database = await createMemoryDatabase();
+    await database.executeScript('ALTER TABLE vehicles RENAME TO unreadable');
+    await renderApp({ services: { database } });
+    await screen.findByText("Couldn't open your garage");
+
+    await database.executeScript('ALTER TABLE unreadable RENAME TO vehicles');
+    await pressButton('Try again');
+
+    expect(await screen.findByText('No vehicles yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Vehicle form', () => {
+  it('adds a vehicle and returns to Garage', async () => {
+    const app = await renderApp();
+
+    await pressButton('Add vehicle');
+    await fillProfile('Volkswagen', ' golf ', '2018');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Volkswagen Golf · 2018')).toBeOnTheScreen();
+    expect(app.getPathname()).toBe('/garage');
+  });
+
+  it('acceptance 3: a 16-character VIN blocks saving', async () => {
+    const { services } = await renderApp({ url: '/vehicle-form' });
+
+    await fillProfile('Volkswagen', 'Golf', '2018');
+    await fillField('VIN', GOLF_VIN.slice(0, 16));
+    await pressButton('Save');
+
+    expect(await screen.findByText('VIN must be 17 characters')).toBeOnTheScreen();
+    expect(await listVehicles(services.database)).toEqual([]);
+  });
+
+  it('saves a vehicle prefilled from a VIN as the active one', async () => {
+    const app = await renderApp({ url: `/vehicle-form?vin=${GOLF_VIN}`, vehicles: [RAV4] });
+
+    await pressButton('Save');
+    await waitFor(() => expect(app.getPathname()).toBe('/garage'));
+
+    const { activeVehicleId } = app.getStores().preferences.getState();
+    const [vehicle] = await listVehicles(app.services.database);
+    expect(vehicle).toMatchObject({
+      id: activeVehicleId,
+      model: 'Golf',
+      year: 2018,
+      vin: GOLF_VIN,
+    });
+  });
+
+  it('rejects a VIN that is already in the garage', async () => {
+    await renderApp({ url: `/vehicle-form?vehicleId=${RAV4.id}`, vehicles: [GOLF, RAV4] });
+
+    await fillField('VIN', GOLF_VIN.toLowerCase());
+    await pressButton('Save');
+
+    expect(await screen.findByText(/this VIN is already in your garage/)).toBeOnTheScreen();
+  });
+
+  it('returns to Vehicle home with the edited details', async () => {
+    await renderApp({ url: '/vehicle', vehicles: [GOLF] });
+
+    await pressButton(/^Edit vehicle/);
+    await fillField('Nickname', 'Weekend Golf');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Weekend Golf' })).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text when saving fails', async () => {
+    const { services } = await renderApp({ url: `/vehicle-form?vin=${GOLF_VIN}` });
+    await services.database.executeScript('PRAGMA query_only = ON');
+
+    await fillField('Nickname', 'Weekend Golf');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Couldn't save the vehicle/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Weekend Golf');
+  });
+
+  it.each([
+    ['Keep editing', '/vehicle-form'],
+    ['Discard', '/garage'],
+  ])(
+    'asks before discarding typed text, and "%s" leads to %s',
+    async (answer, expectedPathname) => {
+      const app = await renderApp();
+      await pressButton('Add vehicle');
+      await fillField('Model', 'Golf');
+
+      act(() => router.back());
+      await pressButton(answer);
+
+      expect(app.getPathname()).toBe(expectedPathname);
+    },
+  );
+});
+
+describe('Compatibility check', () => {
+  it("names the groups that require the maker's adapter", async () => {
+    await renderApp({ url: '/compatibility' });
+
+    await fillProfile('BMW', '320d', '2009');
+
+    expect(await screen.findByText(/modules\sRequires the maker's adapter/)).toBeOnTheScreen();
+  });
+
+  it('passes the checked car to the vehicle form', async () => {
+    await renderApp();
+    await pressButton(/^Is my car supported/);
+    await fillProfile('Ford', 'f150', '2017');
+
+    await pressButton('Add this vehicle');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Ford F-150 · 2017')).toBeOnTheScreen();
+  });
+
+  it('confirms nothing before a scan', async () => {
+    await renderApp({ url: `/compatibility?vehicleId=${GOLF.id}`, vehicles: [GOLF] });
+
+    await screen.findAllByText('Expected');
+
+    expect(screen.queryByText('Confirmed')).toBeNull();
+  });
+
+  it('confirms diagnostics after a scan', async () => {
+    await renderApp({
+      url: `/compatibility?vehicleId=${GOLF.id}`,
+      vehicles: [GOLF],
+      seedDatabase: (database) => insertScanEntry(database, GOLF.id),
+    });
+
+    expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
+  });
+});
+
+describe('Vehicle home', () => {
+  it('locks Diagnose on a BMW E90 with a third-party adapter', async () => {
+    await renderConnectedApp({ url: '/vehicle', scenario: { car: 'bmwE90', adapter: 'genuine' } });
+
+    const tile = await screen.findByRole('button', { name: /^Diagnose/ });
+
+    expect(tile).toBeDisabled();
+    expect(tile).toHaveTextContent(/Requires the maker's adapter/);
+  });
+
+  it("opens Diagnose on a BMW E90 with the maker's adapter", async () => {
+    const app = await renderConnectedApp({ url: '/vehicle', scenario: { car: 'bmwE90' } });
+
+    await pressButton(/^Diagnose/);
+
+    expect(app.getPathname()).toBe('/diagnose');
+  });
+
+  it('disables a tool that has no items and gives the reason', async () => {
+    await renderApp({ url: '/vehicle', vehicles: [createVehicle({ make: 'other' })] });
+
+    const tile = await screen.findByRole('button', { name: /^Customize/ });
+
+    expect(tile).toBeDisabled();
+    expect(tile).toHaveTextContent(/Only for supported makes/);
+  });
+
+  it('shows the battery voltage of the connection', async () => {
+    await renderConnectedApp({ url: '/vehicle', scenario: { voltage: 11.8 } });
+
+    expect(await screen.findByLabelText('Battery: 11.8 V')).toBeOnTheScreen();
+  });
+
+  it('offers Connect after a disconnect', async () => {
+    await renderConnectedApp({ url: '/vehicle' });
+
+    await pressButton(/^Disconnect/);
+
+    expect(await screen.findByRole('button', { name: 'Connect' })).toBeOnTheScreen();
+  });
+
+  it('refuses to delete the vehicle during a procedure', async () => {
+    const app = await renderConnectedApp({ url: '/vehicle' });
+    const { connection } = app.getStores().connection.getState();
+    act(() => void connection?.runExclusive('procedure', () => new Promise(() => undefined)));
+
+    await pressButton(/^Edit vehicle/);
+    await pressButton('Delete Daily Golf');
+    await pressButton('Delete vehicle');
+
+    expect(await screen.findByText(/Let it finish first/)).toBeOnTheScreen();
+    expect(await listVehicles(app.services.database)).toHaveLength(1);
+  });
+});
