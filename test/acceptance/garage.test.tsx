@@ -98,10 +98,13 @@ describe('Garage', () => {
     const database = await createMemoryDatabase();
     await database.executeScript('ALTER TABLE vehicles RENAME TO unreadable');
     await renderApp({ services: { database } });
-    await screen.findByText("Couldn't open your garage");
+    // Native tabs mount every tab, so Vehicle home shows the same error.
+    await screen.findAllByText("Couldn't open your garage");
 
     await database.executeScript('ALTER TABLE unreadable RENAME TO vehicles');
-    await pressButton('Try again');
+    screen
+      .getAllByRole('button', { name: 'Try again' })
+      .forEach((button) => fireEvent.press(button));
 
     expect(await screen.findByText('No vehicles yet')).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 
+import { FieldRow } from '@/components/garage/FieldRow';
 import { LabelledField } from '@/components/garage/LabelledField';
 import { MakeField } from '@/components/garage/MakeField';
 import { VehicleTextField } from '@/components/garage/VehicleTextField';
@@ -10,7 +11,7 @@ import { FUEL_TYPES } from '@/lib/catalog/vehicleProfile';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { VehicleFormValues } from '@/lib/operations/garage/vehicleFormValues';
 
-function ModelField(): ReactElement {
+function ModelAndYearFields(): ReactElement {
   const { formatMessage } = useLocalizer();
   const { control, setValue, setFocus } = useFormContext<VehicleFormValues>();
   const [make, model, year] = useWatch({ control, name: ['make', 'model', 'year'] });
@@ -24,14 +25,17 @@ function ModelField(): ReactElement {
 
   return (
     <>
-      <VehicleTextField
-        name="model"
-        label={formatMessage(make === 'other' ? 'garage.form.makeAndModel' : 'garage.form.model')}
-        autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('year')}
-      />
+      <FieldRow>
+        <VehicleTextField
+          name="model"
+          label={formatMessage(make === 'other' ? 'garage.form.makeAndModel' : 'garage.form.model')}
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('year')}
+        />
+        <VehicleTextField name="year" inputMode="numeric" />
+      </FieldRow>
       {hasSuggestions && (
         <FilterChips
           accessibilityLabel={formatMessage('garage.form.suggestions')}
@@ -70,8 +74,7 @@ export function ProfileFields(): ReactElement {
   return (
     <>
       <MakeField />
-      <ModelField />
-      <VehicleTextField name="year" inputMode="numeric" />
+      <ModelAndYearFields />
       <FuelField />
     </>
   );

@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 
 import { CompatibilitySummary } from '@/components/garage/CompatibilitySummary';
 import { DiscardChangesDialog } from '@/components/garage/DiscardChangesDialog';
+import { FieldRow } from '@/components/garage/FieldRow';
 import { ProfileFields } from '@/components/garage/ProfileFields';
 import { RegistrationField } from '@/components/garage/RegistrationField';
 import { VehicleTextField } from '@/components/garage/VehicleTextField';
@@ -92,8 +93,10 @@ export function VehicleForm({
       <FormProvider {...form}>
         <RegistrationField />
         <ProfileFields />
-        <VehicleTextField name="engine" placeholder={formatMessage('garage.form.engineExample')} />
-        <VehicleTextField name="nickname" placeholder={optionalText} />
+        <FieldRow>
+          <VehicleTextField name="nickname" placeholder={optionalText} />
+          <VehicleTextField name="engine" placeholder={optionalText} />
+        </FieldRow>
         <VehicleTextField
           name="vin"
           placeholder={optionalText}

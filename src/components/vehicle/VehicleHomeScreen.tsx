@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { ConnectButton } from '@/components/connection/ConnectButton';
 import { ConnectionBadge } from '@/components/connection/ConnectionBadge';
 import { UnknownAdapterBanner } from '@/components/connection/UnknownAdapterBanner';
-import { EmptyGarage } from '@/components/garage/EmptyGarage';
 import { GarageQueryState } from '@/components/garage/GarageQueryState';
 import { Screen } from '@/components/ui/Screen';
+import { NoVehicleState } from '@/components/vehicle/NoVehicleState';
 import { ToolGrid } from '@/components/vehicle/ToolGrid';
 import { VehicleActions } from '@/components/vehicle/VehicleActions';
 import { VehicleHero } from '@/components/vehicle/VehicleHero';
@@ -36,7 +36,7 @@ export function VehicleHomeScreen(): ReactElement {
   return (
     <Screen variant="tab">
       <GarageQueryState>
-        <EmptyGarage />
+        <NoVehicleState />
       </GarageQueryState>
     </Screen>
   );

@@ -3,6 +3,7 @@ import type { PolishMessages } from '../messageTypes';
 
 export const vehicle: PolishMessages<typeof englishVehicle> = {
   stats: { battery: 'Napięcie', faults: 'Usterki', unknown: 'Nieznane' },
+  enterDetails: 'Wpisz dane pojazdu',
   scanned: 'Skan: %{date}',
   partlyScanned: 'Niepełny skan: %{date}',
 };
