@@ -4,6 +4,8 @@ import type { CanFrame } from './isoTp/reassembly';
 import { removeSpaces } from './replyLines';
 import { type CanRoute, formatCanId } from './route';
 
+/** Recordings of a 2018 Toyota Tundra have it in place of the module's own extended address. */
+const TESTER_ADDRESS = 0xf1;
 const FRAME_DATA_PATTERN = new RegExp(`^([0-9a-f]{2}){1,${CAN_FRAME_LENGTH}}$`, 'i');
 
 /** Extracts the frames that the modules of `route` sent. Any other line is ignored. */
@@ -28,7 +30,7 @@ export function parseCanFrames(
     const data = parseHex(dataHex);
     if (!route.extendedAddress) {
       frames.push({ canId, data });
-    } else if (data[0] === route.extendedAddress.responseByte) {
+    } else if (data[0] === route.extendedAddress.responseByte || data[0] === TESTER_ADDRESS) {
       frames.push({ canId, data: data.subarray(1) });
     }
   }

@@ -4,6 +4,7 @@ import type { AdapterTransport } from './adapterTransport';
 import {
   ACCEPTED_REPLY,
   isResetLine,
+  REJECTED_REPLY,
   removeSpaces,
   splitReplyLines,
   STOPPED_REPLY,
@@ -82,7 +83,9 @@ export class CommandChannel {
   async monitorBus(durationMs: number): Promise<string[]> {
     const cancelInterrupt = this.clock.startTimer(durationMs, () => this.interruptAdapter());
     try {
-      return await this.sendCommand(MONITOR_COMMAND, durationMs + COMMAND_TIMEOUT_MS, () => true);
+      const timeoutMs = durationMs + COMMAND_TIMEOUT_MS;
+      const lines = await this.sendCommand(MONITOR_COMMAND, timeoutMs, () => true);
+      return lines.filter((line) => line !== STOPPED_REPLY && line !== REJECTED_REPLY);
     } finally {
       cancelInterrupt();
     }

@@ -12,7 +12,7 @@ import {
   raiseEstimate,
   type ResponseEstimate,
 } from './responseEstimate';
-import { getResponseCode } from './responseMatching';
+import { getResponseCode, isPositiveResponse } from './responseMatching';
 import { type CanRoute, formatRoute, isPhysicalRoute } from './route';
 
 /** N_Bs of ISO 15765-2: a module that waits for flow control can ignore requests for this long. */
@@ -36,8 +36,7 @@ function isBusy({ responses }: ParsedReply): boolean {
 }
 
 function isRequestAccepted({ responses, incompleteMessage, isPending }: ParsedReply): boolean {
-  const hasPositiveResponse = responses.some(({ payload }) => getResponseCode(payload) === null);
-  return hasPositiveResponse || incompleteMessage !== null || isPending;
+  return responses.some(isPositiveResponse) || incompleteMessage !== null || isPending;
 }
 
 function isDamaged(reply: ParsedReply): boolean {

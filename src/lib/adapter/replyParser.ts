@@ -6,7 +6,7 @@ import { getFrameCapacity } from './isoTp/frameLayout';
 import { countMissingBytes, type IsoTpMessage, reassembleMessages } from './isoTp/reassembly';
 import { parseLegacyMessages } from './legacyMessages';
 import { findErrorCode } from './replyLines';
-import { getResponseCode, isResponseTo } from './responseMatching';
+import { getResponseCode, isPositiveResponse, isResponseTo } from './responseMatching';
 import type { CanRoute, Route } from './route';
 
 /** On K-line and J1850 these services answer in several messages that carry no total count. */
@@ -50,8 +50,7 @@ export function parseReply(
   );
   const incompleteMessage =
     incompleteMessages?.find(({ bytes }) => isResponseTo(request, Uint8Array.from(bytes))) ?? null;
-  const isListTruncated = errorCode !== null && MULTI_MESSAGE_SERVICE_IDS.includes(request[0] ?? 0);
-  const legacyResponses = isListTruncated ? [] : final;
+  const legacyResponses = errorCode === null ? final : selectIntactResponses(final, request);
 
   return {
     lines,
@@ -84,7 +83,7 @@ function selectCanResponses(
   responses: readonly EcuResponse[],
   incompleteMessage: IsoTpMessage | null,
 ): EcuResponse[] {
-  const positiveResponses = responses.filter(({ payload }) => getResponseCode(payload) === null);
+  const positiveResponses = responses.filter(isPositiveResponse);
   const acceptingIds = [
     incompleteMessage?.canId,
     ...positiveResponses.map(({ sourceId }) => sourceId),
@@ -93,4 +92,14 @@ function selectCanResponses(
     (response) => positiveResponses.includes(response) || !acceptingIds.includes(response.sourceId),
   );
   return [...new Map(candidates.map((response) => [response.sourceId, response])).values()];
+}
+
+/** The K-line or J1850 responses that can be trusted although a line beside them was lost. */
+function selectIntactResponses(
+  responses: readonly EcuResponse[],
+  request: Uint8Array,
+): EcuResponse[] {
+  return MULTI_MESSAGE_SERVICE_IDS.includes(request[0] ?? 0)
+    ? []
+    : responses.filter(isPositiveResponse);
 }

@@ -1,6 +1,7 @@
 import { areBytesEqual } from '../protocol/bytes';
 import { POSITIVE_RESPONSE_OFFSET } from '../protocol/positiveResponse';
 import { NEGATIVE_RESPONSE_SERVICE_ID } from '../protocol/uds/responseCodes';
+import type { EcuResponse } from './adapterDriver';
 
 interface EchoedIdentifier {
   length: number;
@@ -30,6 +31,10 @@ const ECHOED_IDENTIFIERS: Readonly<Record<number, EchoedIdentifier>> = {
 /** Returns the negative response code, or null when `response` is positive. */
 export function getResponseCode(response: Uint8Array): number | null {
   return response[0] === NEGATIVE_RESPONSE_SERVICE_ID ? (response[2] ?? null) : null;
+}
+
+export function isPositiveResponse({ payload }: EcuResponse): boolean {
+  return getResponseCode(payload) === null;
 }
 
 /** Whether `response`, positive or negative, answers `request` and not some other request. */

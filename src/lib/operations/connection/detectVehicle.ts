@@ -1,10 +1,9 @@
 import type { AdapterDriver, EcuResponse } from '../../adapter/adapterDriver';
 import type { Elm327Driver, ProbeRequest } from '../../adapter/elm327Driver';
 import { hasErrorCode } from '../../adapter/requestPolicy';
-import { IGNITION_PROBE_ADDRESSES } from '../../catalog/ignitionProbes';
+import { IGNITION_PROBE_MODULES, type ProbeModule } from '../../catalog/ignitionProbes';
 import type { ModulePids } from '../../db/connectionCache';
 import { LinkError, NegativeResponseError } from '../../protocol/errors';
-import type { ModuleAddress } from '../../protocol/moduleAddress';
 import { encodeCurrentDataRequest } from '../../protocol/obd/currentData';
 import type { ObdProtocol } from '../../protocol/obdProtocol';
 import { encodeTesterPresent } from '../../protocol/uds/testerPresent';
@@ -21,7 +20,7 @@ export interface DetectedVehicle {
   /** The PIDs 01 to 20 of each emission module. */
   firstBitmaps: ModulePids[];
   /** A read that this car answers. */
-  probe: ProbeRequest;
+  probe: ProbeRequest & { address: ProbeModule | null };
 }
 
 /** Resolves to null when `read` fails in one of the ways that it does with the ignition off. */
@@ -42,8 +41,8 @@ export async function probeEmissionModules(driver: AdapterDriver): Promise<EcuRe
 }
 
 /** Finds a module that answers a physical request, even if only to refuse it. */
-export async function findRespondingModule(driver: AdapterDriver): Promise<ModuleAddress | null> {
-  for (const address of IGNITION_PROBE_ADDRESSES) {
+export async function findRespondingModule(driver: AdapterDriver): Promise<ProbeModule | null> {
+  for (const address of IGNITION_PROBE_MODULES) {
     try {
       if (await readUnlessSilent(() => driver.sendRequest(address, encodeTesterPresent())))
         return address;

@@ -1,9 +1,13 @@
 import type { AdapterDriver } from '../../adapter/adapterDriver';
-import { getResponseCode } from '../../adapter/responseMatching';
+import { isPositiveResponse } from '../../adapter/responseMatching';
 import { getEmissionModuleAddress } from '../../adapter/route';
+import type { ProbeModule } from '../../catalog/ignitionProbes';
 import { decodeAscii } from '../../protocol/bytes';
 import { readOptional } from '../../protocol/errors';
-import type { ModuleAddress } from '../../protocol/moduleAddress';
+import {
+  decodeReadDataByLocalIdentifier,
+  encodeReadDataByLocalIdentifier,
+} from '../../protocol/kwp/readDataByLocalIdentifier';
 import {
   decodeReportedVin,
   encodeVehicleInformationRequest,
@@ -14,7 +18,7 @@ import {
   decodeReadDataByIdentifier,
   encodeReadDataByIdentifier,
 } from '../../protocol/uds/readDataByIdentifier';
-import { parseReportedVin } from '../../protocol/vin';
+import { parseReportedVin, VIN_LENGTH } from '../../protocol/vin';
 import type { DetectedVehicle } from './detectVehicle';
 
 const VIN_DID = 0xf190;
@@ -23,7 +27,7 @@ const VIN_DID = 0xf190;
 async function readObdVin(driver: AdapterDriver): Promise<string | null> {
   const request = encodeVehicleInformationRequest(INFO_TYPES.vin);
   const responses = (await driver.sendObdRequest(request))
-    .filter(({ payload }) => getResponseCode(payload) === null)
+    .filter(isPositiveResponse)
     .sort((left, right) => left.sourceId - right.sourceId);
   for (const sourceId of new Set(responses.map((response) => response.sourceId))) {
     const moduleResponses = responses.filter((response) => response.sourceId === sourceId);
@@ -33,28 +37,32 @@ async function readObdVin(driver: AdapterDriver): Promise<string | null> {
   return null;
 }
 
-async function readUdsVin(driver: AdapterDriver, address: ModuleAddress): Promise<string | null> {
-  const response = await driver.sendRequest(address, encodeReadDataByIdentifier(VIN_DID));
-  return parseReportedVin(decodeAscii(decodeReadDataByIdentifier(response, VIN_DID)));
+async function readVinRecord(driver: AdapterDriver, module: ProbeModule): Promise<Uint8Array> {
+  const { vinLocalId } = module;
+  if (vinLocalId === undefined) {
+    return decodeReadDataByIdentifier(
+      await driver.sendRequest(module, encodeReadDataByIdentifier(VIN_DID)),
+      VIN_DID,
+    );
+  }
+  const response = await driver.sendRequest(module, encodeReadDataByLocalIdentifier(vinLocalId));
+  return decodeReadDataByLocalIdentifier(response, vinLocalId);
 }
 
-function getUdsVinAddress({
-  protocol,
-  firstBitmaps,
-  probe,
-}: DetectedVehicle): ModuleAddress | null {
+function getVinModule({ protocol, firstBitmaps, probe }: DetectedVehicle): ProbeModule | null {
   if (!isCanProtocol(protocol) || firstBitmaps.length === 0) return probe.address;
   return getEmissionModuleAddress(Math.min(...firstBitmaps.map(({ sourceId }) => sourceId)));
 }
 
-/** Reads the VIN through OBD-II, else through UDS. Resolves to null when the car reports none. */
+/** Reads the VIN through OBD-II, else from one module. Resolves to null when the car reports none. */
 export async function readVin(
   driver: AdapterDriver,
   vehicle: DetectedVehicle,
 ): Promise<string | null> {
   const hasObd = vehicle.probe.address === null;
   const obdVin = hasObd ? await readOptional(() => readObdVin(driver)) : null;
-  const address = getUdsVinAddress(vehicle);
-  if (obdVin || !address) return obdVin;
-  return readOptional(() => readUdsVin(driver, address));
+  const module = getVinModule(vehicle);
+  if (obdVin || !module) return obdVin;
+  const record = await readOptional(() => readVinRecord(driver, module));
+  return record && parseReportedVin(decodeAscii(record.subarray(0, VIN_LENGTH)));
 }
