@@ -1,0 +1,19 @@
+import { CONFORMANCE_SUITES } from './suites';
+
+const MAX_PRINTED_MISMATCH_COUNT = 20;
+
+async function runSuites(dataDirectory: string | undefined): Promise<void> {
+  if (!dataDirectory) throw new Error('Usage: npm run conformance -- <data directory>');
+  for (const suite of CONFORMANCE_SUITES) {
+    const { caseCount, mismatches } = await suite.runCases(dataDirectory);
+    console.log(`${suite.name}: ${caseCount - mismatches.length} of ${caseCount} match`);
+    for (const mismatch of mismatches.slice(0, MAX_PRINTED_MISMATCH_COUNT))
+      console.log(`  ${mismatch}`);
+    if (caseCount === 0 || mismatches.length > 0) process.exitCode = 1;
+  }
+}
+
+runSuites(process.argv[2]).catch((error: unknown) => {
+  console.error(String(error));
+  process.exitCode = 1;
+});

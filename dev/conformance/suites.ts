@@ -1,0 +1,5 @@
+import { fieldCaseSuite } from './fieldCaseSuite';
+import { recordingSuite } from './recordingSuite';
+import type { ConformanceSuite } from './suite';
+
+export const CONFORMANCE_SUITES: readonly ConformanceSuite[] = [recordingSuite, fieldCaseSuite];
