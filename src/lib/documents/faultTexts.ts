@@ -1,0 +1,65 @@
+import { describeFault } from '../catalog/dtc/describeFault';
+import { getFaultGuidance } from '../catalog/dtc/faultGuidance';
+import type { FreezeFrame } from '../db/faults';
+import type { ModuleIdentification, ModuleLocation } from '../db/modules';
+import type { Scan } from '../db/scans';
+import type { Localizer } from '../i18n/localizer';
+import { getFaultIdentity, type LocatedFault } from '../operations/diagnostics/faultRules';
+
+// Texts of a scan that screens, exports and the obd command share.
+
+export function formatModuleName(
+  { formatMessage }: Pick<Localizer, 'formatMessage'>,
+  { kind, address }: Pick<ModuleLocation, 'kind' | 'address'>,
+): string {
+  return kind === 'unidentified'
+    ? formatMessage('diagnostics.module.unidentified', { address })
+    : formatMessage(`modules.${kind}`);
+}
+
+/** A code without a description says so and names its system. */
+export function formatFaultTitle(
+  { formatMessage, language }: Pick<Localizer, 'formatMessage' | 'language'>,
+  scan: Pick<Scan, 'family'>,
+  { module, fault }: LocatedFault,
+): string {
+  const identity = getFaultIdentity(scan, fault);
+  const systemName = formatMessage(getFaultGuidance(identity, module.kind).systemKey);
+  return (
+    describeFault(identity, language) ??
+    formatMessage('diagnostics.fault.undescribed', { systemName })
+  );
+}
+
+/** "04L906026BK · software 4410", or an empty string when neither is known. */
+export function formatIdentificationSummary(
+  { formatMessage }: Localizer,
+  { partNumber, softwareVersion }: ModuleIdentification,
+): string {
+  const software =
+    softwareVersion && formatMessage('diagnostics.module.software', { version: softwareVersion });
+  return [partNumber, software].filter(Boolean).join(' · ');
+}
+
+export function formatFreezeFrame(
+  { formatMessage, formatMeasurement }: Localizer,
+  { values, mileageKm, occurrenceCount }: FreezeFrame,
+): { label: string; value: string }[] {
+  const items = values.map((value) => ({
+    label: formatMessage(`diagnostics.freezeFrame.fields.${value.id}`),
+    value: formatMeasurement(value),
+  }));
+  if (mileageKm !== undefined) {
+    items.push({
+      label: formatMessage('diagnostics.freezeFrame.mileage'),
+      value: formatMeasurement({ value: mileageKm, unit: 'km' }),
+    });
+  }
+  if (occurrenceCount) {
+    items.push({
+      label: formatMessage('diagnostics.freezeFrame.seen'),
+      value: formatMessage('diagnostics.freezeFrame.times', { count: occurrenceCount }),
+    });
+  }
+  return items;
+}

@@ -1,0 +1,65 @@
+import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import type { ModuleIdentification, ModuleLocation } from '@/lib/db/modules';
+import type { Vehicle } from '@/lib/db/vehicles';
+import { KNOWN_MODULES_QUERY_KEY } from '@/lib/hooks/useScans';
+import { useServices } from '@/lib/hooks/useServices';
+import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
+import {
+  readAdvancedDiagnostics,
+  readAsBuiltData,
+  type AdvancedDiagnostics,
+  type AdvancedRequest,
+} from '@/lib/operations/diagnostics/readAdvancedDiagnostics';
+import { refreshIdentification } from '@/lib/operations/diagnostics/readScanDetails';
+import type { ModuleAddress } from '@/lib/protocol/moduleAddress';
+
+/** The car is read once when a screen opens, and again only when the user asks. */
+const CAR_QUERY_OPTIONS = { gcTime: 0, refetchOnWindowFocus: false, refetchOnReconnect: false };
+
+/** Reads and stores the identification of one module. Idle while `connection` is null. */
+export function useModuleIdentification(
+  vehicle: Vehicle,
+  connection: VehicleConnection | null,
+  location: ModuleLocation,
+): UseQueryResult<ModuleIdentification> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useQuery({
+    ...CAR_QUERY_OPTIONS,
+    queryKey: ['moduleIdentification', vehicle.id, location.address],
+    queryFn: connection
+      ? async () => {
+          const identification = await refreshIdentification(
+            services,
+            { connection, vehicle },
+            location,
+          );
+          await queryClient.invalidateQueries({ queryKey: KNOWN_MODULES_QUERY_KEY });
+          return identification;
+        }
+      : skipToken,
+  });
+}
+
+export function useAdvancedDiagnostics(
+  request: AdvancedRequest,
+  locations: readonly ModuleLocation[],
+): UseQueryResult<AdvancedDiagnostics> {
+  return useQuery({
+    ...CAR_QUERY_OPTIONS,
+    queryKey: ['advancedDiagnostics', request.connection.vin],
+    queryFn: ({ signal }) => readAdvancedDiagnostics({ ...request, signal }, locations),
+  });
+}
+
+export function useAsBuiltData(
+  request: AdvancedRequest,
+  address: ModuleAddress,
+): UseQueryResult<string[]> {
+  return useQuery({
+    ...CAR_QUERY_OPTIONS,
+    queryKey: ['asBuiltData', request.connection.vin, address],
+    queryFn: ({ signal }) => readAsBuiltData({ ...request, signal }, address),
+  });
+}

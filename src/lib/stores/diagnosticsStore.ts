@@ -1,0 +1,72 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
+import type { ScanProgress } from '@/lib/operations/diagnostics/readAllModules';
+import { createTaskQueue } from '@/lib/taskQueue';
+
+export interface DiagnosticsTask {
+  kind: 'scan' | 'clear' | 'retry' | 'details';
+  vehicleId: string;
+  /** The module that a `retry` reads. */
+  address?: string;
+  progress?: ScanProgress;
+}
+
+export interface TaskControls {
+  signal: AbortSignal;
+  updateTask: (changes: Partial<DiagnosticsTask>) => void;
+}
+
+export interface DiagnosticsState {
+  task: DiagnosticsTask | null;
+  /** The failure of the last task. It is shown only while `connection` is the current one. */
+  failure: { vehicleId: string; connection: VehicleConnection; error: unknown } | null;
+  /** Aborts the current task and runs `run` after it has ended. Never rejects. */
+  startTask: (
+    task: DiagnosticsTask,
+    connection: VehicleConnection,
+    run: (controls: TaskControls) => Promise<void>,
+  ) => Promise<void>;
+  cancelTask: () => void;
+}
+
+export type DiagnosticsStore = StoreApi<DiagnosticsState>;
+
+/** Holds the running scan, so that it outlives the screen that started it. */
+export function createDiagnosticsStore(): DiagnosticsStore {
+  // Tasks update the same stored scan, so they never overlap.
+  const queue = createTaskQueue();
+  let currentController: AbortController | null = null;
+
+  return createStore<DiagnosticsState>()((setState, getState) => ({
+    task: null,
+    failure: null,
+    cancelTask: () => currentController?.abort(),
+    async startTask(task, connection, run) {
+      // A clear cannot be aborted, and a second press must not queue another one.
+      if (getState().task?.kind === 'clear') return;
+      currentController?.abort();
+      const controller = new AbortController();
+      currentController = controller;
+      const setOwnState = (state: Partial<DiagnosticsState>): void => {
+        if (currentController === controller) setState(state);
+      };
+      const updateTask: TaskControls['updateTask'] = (changes) =>
+        setOwnState({ task: { ...task, ...changes } });
+      // Requests of a scan must not come between those of a write or a procedure.
+      const removeListener = connection.addStateListener(({ activity }) => {
+        if (activity === 'write' || activity === 'procedure') controller.abort();
+      });
+
+      setState({ task, failure: null });
+      try {
+        await queue.enqueueTask(() => run({ signal: controller.signal, updateTask }));
+      } catch (error) {
+        setOwnState({ failure: { vehicleId: task.vehicleId, connection, error } });
+      } finally {
+        removeListener();
+        setOwnState({ task: null });
+      }
+    },
+  }));
+}
