@@ -1,6 +1,7 @@
 import { common } from './common';
 import { compatibility } from './compatibility';
 import { connection } from './connection';
+import { diagnostics } from './diagnostics';
 import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
@@ -13,6 +14,7 @@ export const englishMessages = {
   common,
   compatibility,
   connection,
+  diagnostics,
   errors,
   faultGuidance,
   formats,

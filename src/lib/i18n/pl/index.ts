@@ -3,6 +3,7 @@ import type { PolishMessages } from '../messageTypes';
 import { common } from './common';
 import { compatibility } from './compatibility';
 import { connection } from './connection';
+import { diagnostics } from './diagnostics';
 import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
@@ -15,6 +16,7 @@ export const polishMessages: PolishMessages<typeof englishMessages> = {
   common,
   compatibility,
   connection,
+  diagnostics,
   errors,
   faultGuidance,
   formats,
