@@ -62,7 +62,11 @@ export class CommandChannel {
   }
 
   async sendAtCommand(command: string, isExpectedReply = hasText): Promise<string[]> {
-    const lines = await this.sendCommand(command, COMMAND_TIMEOUT_MS, isExpectedReply);
+    const sendOnce = (): Promise<string[]> =>
+      this.sendCommand(command, COMMAND_TIMEOUT_MS, isExpectedReply);
+    let lines = await sendOnce();
+    // A command that interrupts a running operation is not executed.
+    if (lines.includes(STOPPED_REPLY)) lines = await sendOnce();
     if (lines.includes(STOPPED_REPLY)) {
       throw new LinkError('adapterTimeout', `The adapter was busy and ignored command ${command}`);
     }

@@ -40,9 +40,8 @@ function isRequestAccepted({ responses, incompleteMessage, isPending }: ParsedRe
 }
 
 function isDamaged(reply: ParsedReply): boolean {
-  const isUnrelated = reply.hasUnrelatedMessage && !reply.isPending;
-  const isCorrupt = isUnrelated || reply.errorCode === 'malformedResponse';
-  return reply.incompleteMessage !== null || (isCorrupt && !isComplete(reply));
+  const isUnrelated = reply.hasUnrelatedMessage && !reply.isPending && !isComplete(reply);
+  return isUnrelated || reply.incompleteMessage !== null || reply.errorCode === 'malformedResponse';
 }
 
 /**
@@ -143,7 +142,7 @@ export class ReadExecutor {
   private async runAttempt(plan: ExchangePlan, previousReply?: ParsedReply): Promise<ParsedReply> {
     const runPlan = (): Promise<ParsedReply> => runExchange(this.link, plan);
     let reply = await this.repeatWhileBusy(runPlan);
-    if (!previousReply?.incompleteMessage && !previousReply?.isPending) return reply;
+    if (!previousReply || !isRequestAccepted(previousReply)) return reply;
     if (isSilent(reply)) {
       await waitForDelay(this.link.clock, FLOW_CONTROL_EXPIRY_MS);
       reply = await this.repeatWhileBusy(runPlan);
