@@ -1,6 +1,7 @@
 import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ModuleIdentification, ModuleLocation } from '@/lib/db/modules';
+import type { Scan } from '@/lib/db/scans';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { KNOWN_MODULES_QUERY_KEY } from '@/lib/hooks/useScans';
 import { useServices } from '@/lib/hooks/useServices';
@@ -11,6 +12,7 @@ import {
   type AdvancedDiagnostics,
   type AdvancedRequest,
 } from '@/lib/operations/diagnostics/readAdvancedDiagnostics';
+import { readReadiness } from '@/lib/operations/diagnostics/readEmissionFaults';
 import { refreshIdentification } from '@/lib/operations/diagnostics/readScanDetails';
 import type { ModuleAddress } from '@/lib/protocol/moduleAddress';
 
@@ -40,6 +42,21 @@ export function useModuleIdentification(
         }
       : skipToken,
   });
+}
+
+/** Asks the car itself, and again after each scan or clear. Waits while `latestScan` is loading. */
+export function useIsEngineLightOn(
+  connection: VehicleConnection,
+  latestScan: Scan | null | undefined,
+): boolean {
+  const { data } = useQuery({
+    ...CAR_QUERY_OPTIONS,
+    queryKey: ['engineLight', connection.vin, latestScan?.id],
+    queryFn: async () =>
+      [...(await readReadiness(connection)).values()].some(({ isMilOn }) => isMilOn),
+    enabled: latestScan !== undefined,
+  });
+  return data ?? false;
 }
 
 export function useAdvancedDiagnostics(

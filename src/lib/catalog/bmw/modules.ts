@@ -71,4 +71,5 @@ export const BMW_MODULES: readonly ModuleDefinition[] = [
   { kind: 'lighting', address: createBmwAddress(0x72) },
   { kind: 'display', address: createBmwAddress(0x73) },
   { kind: 'suspension', address: createBmwAddress(0x76) },
+  { kind: 'unidentified', address: createBmwAddress(0x92) },
 ];

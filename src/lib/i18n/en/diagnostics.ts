@@ -193,6 +193,7 @@ export const diagnostics = {
   },
   lights: {
     title: 'Warning lights',
+    lit: 'On',
     banner: 'Engine light is on. See why',
     faults: 'Faults behind it',
     on: {
@@ -327,7 +328,7 @@ export const diagnostics = {
     cylinder: 'Cylinder %{cylinderNumber}',
     average: 'Average of 10 drives: %{value}',
     misfireTotal: 'Engine’s own misfire counter',
-    notReported: 'The car reported none',
+    notReported: 'The car gave no data',
     monitors: 'Self-test results',
     testSummary: '%{passedCount} passed · %{failedCount} failed · %{notRunCount} not run',
     testLabel: 'Monitor %{monitorId}, test %{testId}',

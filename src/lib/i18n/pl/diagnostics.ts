@@ -217,6 +217,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
   },
   lights: {
     title: 'Kontrolki',
+    lit: 'Świeci',
     banner: 'Świeci kontrolka silnika. Sprawdź dlaczego',
     faults: 'Powiązane usterki',
     on: {

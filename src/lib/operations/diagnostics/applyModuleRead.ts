@@ -16,7 +16,7 @@ function updateRemainingFault(fault: Fault, earlierModule: ScanModule): Fault {
   const updatedFault = { ...fault, freezeFrame: earlierFault.freezeFrame };
   const hasReturned = earlierModule.clearAttempt?.outcome === 'accepted' && !isPermanentOnly(fault);
   return hasReturned
-    ? { ...updatedFault, status: 'active', hasReturnedAfterClear: true }
+    ? { ...updatedFault, status: 'active', isStatusReported: true, hasReturnedAfterClear: true }
     : updatedFault;
 }
 

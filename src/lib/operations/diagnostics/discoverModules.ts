@@ -135,7 +135,7 @@ async function locateEmissionModules(
   for (const module of car.connection.emissionModules) {
     const obdLocation = locateObdInterface(car, module);
     const candidates = selectNewLocations(listCatalogLocations(car), aliasAddresses).filter(
-      ({ kind }) => kind === obdLocation.kind,
+      ({ kind }) => kind === obdLocation.kind && kind !== 'unidentified',
     );
     const location = (await probeCandidates(car, candidates)) ?? obdLocation;
     expectedLocations.push({ ...location, emissionSourceId: module.sourceId });

@@ -1,6 +1,6 @@
 import type { FaultIdentity } from '../../catalog/dtc/faultIdentity';
 import type { Fault } from '../../db/faults';
-import type { Scan, ScanModule } from '../../db/scans';
+import type { ClearOutcome, Scan, ScanModule } from '../../db/scans';
 import { formatHexNumber } from '../../protocol/hex';
 
 export interface LocatedFault {
@@ -54,6 +54,14 @@ export function listClearedFaults(module: ScanModule): Fault[] {
 
 export function listClearableFaults(module: ScanModule): Fault[] {
   return listCountedFaults(module).filter((fault) => !isPermanentOnly(fault));
+}
+
+/** Why a clear did not provably work. Null after a success, and when none was attempted. */
+export function getClearProblem(module: ScanModule): Exclude<ClearOutcome, 'accepted'> | null {
+  const outcome = module.clearAttempt?.outcome;
+  if (outcome === 'accepted') return module.readFailure ? 'unconfirmed' : null;
+  if (outcome === 'unconfirmed' && listClearableFaults(module).length === 0) return null;
+  return outcome ?? null;
 }
 
 /** Applies `listFaults` to every module of `scan`. */

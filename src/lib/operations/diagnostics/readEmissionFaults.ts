@@ -60,20 +60,32 @@ async function requestCodeLists({ driver }: VehicleConnection): Promise<CodeResp
   };
 }
 
+/** Reads the lamp state and monitors of each emission module. The key is its `sourceId`. */
+export async function readReadiness({
+  driver,
+}: VehicleConnection): Promise<Map<number, Readiness>> {
+  const responses = await readOptional(() =>
+    driver.sendObdRequest(encodeCurrentDataRequest(READINESS_PID)),
+  );
+  const readinessBySourceId = new Map<number, Readiness>();
+  for (const { sourceId, payload } of responses ?? []) {
+    const readiness = decodeOptional(() =>
+      decodeReadiness(decodeCurrentData(payload, READINESS_PID)),
+    );
+    if (readiness) readinessBySourceId.set(sourceId, readiness);
+  }
+  return readinessBySourceId;
+}
+
 /** Reads the codes and readiness of all emission modules at once. The key is their `sourceId`. */
 export async function readEmissionFaults(
   connection: VehicleConnection,
 ): Promise<Map<number, EmissionReport>> {
   const codeResponses = await readOptional(() => requestCodeLists(connection));
-  const readinessResponses = await readOptional(() =>
-    connection.driver.sendObdRequest(encodeCurrentDataRequest(READINESS_PID)),
-  );
+  const readinessBySourceId = await readReadiness(connection);
 
   function createReport(sourceId: number): EmissionReport {
-    const [payload] = selectPositivePayloads(readinessResponses ?? [], sourceId);
-    const readiness = payload
-      ? decodeOptional(() => decodeReadiness(decodeCurrentData(payload, READINESS_PID)))
-      : null;
+    const readiness = readinessBySourceId.get(sourceId) ?? null;
     if (!codeResponses) return { readiness, faults: null };
 
     // Some K-line and J1850 modules do not answer mode 03 when they have no code.

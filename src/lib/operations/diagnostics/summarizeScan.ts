@@ -7,7 +7,7 @@ import { listCountedFaults, listPresentFaults } from './faultRules';
 /** `partial` is a module of a supported make that gave its OBD-II codes but not its own memory. */
 export type ModuleStatus = 'ok' | 'faults' | 'partial' | 'noResponse' | 'notRead';
 
-function isFullyRead(scan: Scan, module: ScanModule): boolean {
+export function isFullyRead(scan: Scan, module: ScanModule): boolean {
   return (
     module.readFailure === null &&
     (module.faultService !== null || scan.family === null || module.canAddress === null)

@@ -10,16 +10,24 @@ export interface WarningLightState {
   faults: LocatedFault[];
 }
 
+/** The light of the fault's system, and the engine light where the code is a reason for it. */
+export function listFaultLights(scan: Scan, { module, fault }: LocatedFault): WarningLight[] {
+  const systemLight = getWarningLight(getFaultIdentity(scan, fault), module.kind);
+  const lights = new Set(systemLight ? [systemLight] : []);
+  if (module.readiness?.isMilOn && fault.obdLists.includes('confirmed')) lights.add('engine');
+  return [...lights];
+}
+
+/** A lamp bit does not name its lamp. On an emission module it can mean the engine light. */
+function isOwnLampRequested({ module, fault }: LocatedFault): boolean {
+  return fault.isLampRequested && module.emissionSourceId === null;
+}
+
 export function getWarningLightState(scan: Scan, light: WarningLight): WarningLightState {
-  const faults = locateFaults(scan, listCountedFaults).filter(
-    ({ module, fault }) => getWarningLight(getFaultIdentity(scan, fault), module.kind) === light,
+  const faults = locateFaults(scan, listCountedFaults).filter((fault) =>
+    listFaultLights(scan, fault).includes(light),
   );
-  // OBD-II reports the engine light itself. A fault's lamp bit does not name its lamp.
-  const milStates =
-    light === 'engine' ? scan.modules.flatMap(({ readiness }) => readiness?.isMilOn ?? []) : [];
-  const isReportedOn =
-    milStates.length > 0
-      ? milStates.includes(true)
-      : faults.some(({ fault }) => fault.isLampRequested);
+  const isMilOn = scan.modules.some(({ readiness }) => readiness?.isMilOn);
+  const isReportedOn = light === 'engine' ? isMilOn : faults.some(isOwnLampRequested);
   return { light, isReportedOn, faults };
 }

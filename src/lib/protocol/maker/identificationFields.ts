@@ -1,3 +1,6 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
 import { decodeAscii, readUnsigned } from '../bytes';
 import { splitCountedRecords, splitRecords } from '../dtcRecords';
 import { formatHex } from '../hex';
@@ -34,10 +37,11 @@ export function decodeBcdNumber(record: Uint8Array): string | null {
 
 /** Decodes `YY MM DD` or `YYYY MM DD` to an ISO 8601 date. */
 export function decodeBcdDate(record: Uint8Array): string | null {
-  const match = /^(19|20)?(\d\d)(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])$/.exec(formatHex(record));
+  const match = /^(19|20)?(\d\d)(\d\d)(\d\d)$/.exec(formatHex(record));
   if (!match) return null;
   const [, century = '20', ...dateParts] = match;
-  return century + dateParts.join('-');
+  const isoDate = century + dateParts.join('-');
+  return isValid(parseISO(isoDate)) ? isoDate : null;
 }
 
 /** 48 bits: equipment (21), importer (10), workshop (17). Shown in the reverse order. */
