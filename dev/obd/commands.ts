@@ -1,4 +1,5 @@
 import { connectCommand } from './connectCommand';
 import type { ObdCommand } from './obdCommand';
+import { scanCommand } from './scanCommand';
 
-export const OBD_COMMANDS: readonly ObdCommand[] = [connectCommand];
+export const OBD_COMMANDS: readonly ObdCommand[] = [connectCommand, scanCommand];
