@@ -2,8 +2,10 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { Suspense, use, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { App } from '@/App';
+import { colors } from '@/constants/theme';
 
 import { createDevServices } from './createDevServices';
 import { AutomaticEngine } from './scenario/AutomaticEngine';
@@ -18,11 +20,11 @@ const testPreparation = globalThis.prepareTelltale?.();
 function DevApp(): ReactElement {
   if (testPreparation) use(testPreparation);
   return (
-    <>
+<View style={styles.page}><View style={styles.phone}>
       {!testPreparation && <ScenarioPanel services={services} scenarioStore={scenarioStore} />}
       <App services={services} />
       <AutomaticEngine scenarioStore={scenarioStore} />
-    </>
+</View></View>
   );
 }
 
@@ -31,3 +33,9 @@ registerRootComponent(() => (
     <DevApp />
   </Suspense>
 ));
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.surface },
+  // Keeps the layout of a phone in a desktop browser.
+  phone: { flex: 1, width: '100%', maxWidth: 440, overflow: 'hidden' },
+});

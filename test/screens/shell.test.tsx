@@ -132,14 +132,14 @@ describe('confirmation dialog', () => {
   });
 
   test('hides while another route covers its screen', async () => {
-    act(() => router.push('/history'));
+    act(() => router.push('/garage'));
     await advanceTime(500);
 
     expect(screen.queryByText('Are you sure?')).toBeNull();
   });
 
   test('returns when the covering route closes', async () => {
-    act(() => router.push('/history'));
+    act(() => router.push('/garage'));
     act(() => router.back());
 
     expect(await screen.findByText('Are you sure?')).toBeOnTheScreen();
