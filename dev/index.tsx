@@ -20,11 +20,13 @@ const testPreparation = globalThis.prepareTelltale?.();
 function DevApp(): ReactElement {
   if (testPreparation) use(testPreparation);
   return (
-<View style={styles.page}><View style={styles.phone}>
-      {!testPreparation && <ScenarioPanel services={services} scenarioStore={scenarioStore} />}
-      <App services={services} />
-      <AutomaticEngine scenarioStore={scenarioStore} />
-</View></View>
+    <View style={styles.page}>
+      <View style={styles.phone}>
+        {!testPreparation && <ScenarioPanel services={services} scenarioStore={scenarioStore} />}
+        <App services={services} />
+        <AutomaticEngine scenarioStore={scenarioStore} />
+      </View>
+    </View>
   );
 }
 

@@ -18,4 +18,10 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 // renderApp waits for the call of `hide`.
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
+// The bottom sheet warns at each opening, because the test renderer has no native node handles.
+const printWarning = console.warn;
+console.warn = (...values: unknown[]) => {
+  if (values[0] !== "Couldn't find the scrollable node handle id!") printWarning(...values);
+};
+
 beforeEach(() => AsyncStorage.clear());

@@ -20,8 +20,10 @@ export const SCENARIO_APPLIERS: Readonly<Record<keyof Scenario, ScenarioApplier>
   faults({ transport: { car } }, { faults }) {
     for (const ecu of car.ecus) {
       ecu.faults = faults === 'none' ? [] : [...(ecu.definition.faults ?? [])];
+      if (faults === 'persistent' && ecu.definition.name === 'engine') {
+        ecu.faults.push(PERSISTENT_P0420);
+      }
     }
-    if (faults === 'persistent') car.getEcu('engine').faults.push(PERSISTENT_P0420);
   },
   writes({ transport }, { writes }) {
     for (const ecu of transport.car.ecus) {

@@ -35,14 +35,21 @@ describe('measurements', () => {
   test('parts are in the preferred unit', () => {
     const british = createLocalizer({ language: 'en', units: getRegionalUnits('GB'), clock });
 
-    expect(british.formatMeasurementParts({ value: 16093.44, unit: 'km' })).toEqual({ value: '10,000', unit: 'mi' });
+    expect(british.formatMeasurementParts({ value: 16093.44, unit: 'km' })).toEqual({
+      value: '10,000',
+      unit: 'mi',
+    });
   });
 
   test('a count has no unit', () => {
     expect(english.formatMeasurement({ value: 7, unit: 'count' })).toBe('7');
   });
 
-  test.each([[1, 'dzień'], [-1, 'dzień'], [142, 'dni']])('the Polish unit of %d days is "%s"', (value, expectedUnit) => {
+  test.each([
+    [1, 'dzień'],
+    [-1, 'dzień'],
+    [142, 'dni'],
+  ])('the Polish unit of %d days is "%s"', (value, expectedUnit) => {
     expect(polish.formatMeasurementParts({ value, unit: 'days' }).unit).toBe(expectedUnit);
   });
 });
@@ -78,7 +85,12 @@ describe('dates', () => {
 });
 
 describe('durations', () => {
-  test.each([[45_000, '45 s'], [59_600, '1 min'], [3_590_000, '1 h'], [3_900_000, '1 h 5 min']])('%d ms is "%s"', (durationMs, expectedText) => {
+  test.each([
+    [45_000, '45 s'],
+    [59_600, '1 min'],
+    [3_590_000, '1 h'],
+    [3_900_000, '1 h 5 min'],
+  ])('%d ms is "%s"', (durationMs, expectedText) => {
     expect(english.formatDuration(durationMs)).toBe(expectedText);
   });
 

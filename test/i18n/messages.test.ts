@@ -18,7 +18,9 @@ function listMessages(tree: MessageTree, keyPrefix = ''): [string, string][] {
 }
 
 function getPlaceholdersByKey(tree: MessageTree) {
-  return Object.fromEntries(listMessages(tree).map(([key, text]) => [key, new Set(text.match(/%\{\w+\}/g))]));
+  return Object.fromEntries(
+    listMessages(tree).map(([key, text]) => [key, new Set(text.match(/%\{\w+\}/g))]),
+  );
 }
 
 const allMessages = [...listMessages(englishMessages), ...listMessages(polishMessages)];
@@ -37,6 +39,13 @@ test('no placeholder has the name of an i18n-js option', () => {
   expect(allMessages.filter(([, text]) => reservedPlaceholder.test(text))).toEqual([]);
 });
 
-test.each([[0, '0 usterek'], [1, '1 usterka'], [2, '2 usterki'], [5, '5 usterek'], [12, '12 usterek'], [22, '22 usterki']])('the Polish plural for %d is "%s"', (count, expectedText) => {
-  expect(createMessageFormatter('pl')('KEY', { count })).toBe(expectedText);
+test.each([
+  [0, '0 usterek'],
+  [1, '1 usterka'],
+  [2, '2 usterki'],
+  [5, '5 usterek'],
+  [12, '12 usterek'],
+  [22, '22 usterki'],
+])('the Polish plural for %d is "%s"', (count, expectedText) => {
+  expect(createMessageFormatter('pl')('garage.scan.faults', { count })).toBe(expectedText);
 });

@@ -1,7 +1,10 @@
 import { matchesSearchQuery, normalizeSearchText } from '@/lib/i18n/normalizeSearchText';
 import { parseDecimal } from '@/lib/i18n/parseDecimal';
 
-test.each([['  ŠKODA   Octavia ', 'skoda octavia'], ['ZAŻÓŁĆ gęślą jaźń', 'zazolc gesla jazn']])('"%s" is normalized to "%s"', (text, expectedText) => {
+test.each([
+  ['  ŠKODA   Octavia ', 'skoda octavia'],
+  ['ZAŻÓŁĆ gęślą jaźń', 'zazolc gesla jazn'],
+])('"%s" is normalized to "%s"', (text, expectedText) => {
   expect(normalizeSearchText(text)).toBe(expectedText);
 });
 
@@ -13,7 +16,12 @@ test('a query does not match when one of its words is missing', () => {
   expect(matchesSearchQuery('Lap timer', 'lap lights')).toBe(false);
 });
 
-test.each([['12.5', 12.5], [' 12,5 ', 12.5], ['15 000', 15000], ['-,5', -0.5]])('"%s" is parsed as %d', (text, expectedValue) => {
+test.each([
+  ['12.5', 12.5],
+  [' 12,5 ', 12.5],
+  ['15 000', 15000],
+  ['-,5', -0.5],
+])('"%s" is parsed as %d', (text, expectedValue) => {
   expect(parseDecimal(text)).toBe(expectedValue);
 });
 

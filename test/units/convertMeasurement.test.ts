@@ -17,7 +17,10 @@ test.each([
 });
 
 test('220 kPa is 2.2 bar', () => {
-  expect(convertMeasurement({ value: 220, unit: 'kPa' }, METRIC_UNITS)).toEqual({ value: 2.2, unit: 'bar' });
+  expect(convertMeasurement({ value: 220, unit: 'kPa' }, METRIC_UNITS)).toEqual({
+    value: 2.2,
+    unit: 'bar',
+  });
 });
 
 test.each(['V', 'hPa', 'rpm'] as const)('%s is not converted', (unit) => {
