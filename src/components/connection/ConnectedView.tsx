@@ -22,7 +22,7 @@ function CreateVehicleButton({ vin, variant }: { vin: string; variant?: 'text' }
     <Button
       variant={variant}
       label={formatMessage('connection.match.createFromVin')}
-      onPress={() => router.push({ pathname: '/vehicle-form', params: { vin } })}
+      onPress={() => router.navigate({ pathname: '/vehicle-form', params: { vin } })}
     />
   );
 }

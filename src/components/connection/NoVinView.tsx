@@ -6,6 +6,7 @@ import { useFinishConnect } from '@/components/connection/useFinishConnect';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -39,7 +40,7 @@ export function NoVinView({ connection }: ConnectionProps): ReactElement {
         <Button
           variant={vehicles.length > 0 ? 'secondary' : 'primary'}
           label={formatMessage('connection.actions.addVehicle')}
-          onPress={() => router.push({ pathname: '/vehicle-form', params: { source: 'connect' } })}
+          onPress={() => router.navigate('/vehicle-form')}
         />
       }
     >
@@ -50,7 +51,7 @@ export function NoVinView({ connection }: ConnectionProps): ReactElement {
               key={vehicle.id}
               icon="vehicle"
               title={vehicle.nickname}
-              subtitle={`${vehicle.model} · ${vehicle.year}`}
+              subtitle={formatVehicleModel(vehicle)}
               onPress={() => selectVehicle(vehicle)}
             />
           ))}
