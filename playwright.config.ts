@@ -1,19 +1,7 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
 import { APP_PORT } from './e2e/support/appPort';
-
-const CHROMIUM_EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-/** Undefined makes Playwright use the browser from `npx playwright install`. */
-function findChromiumOnPath(): string | undefined {
-  return (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
-    .find((executablePath) => existsSync(executablePath));
-}
+import { CHROMIUM_OPTIONS } from './e2e/support/chromiumOptions';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -30,10 +18,7 @@ export default defineConfig({
     isMobile: true,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromiumOnPath(),
-      args: ['--disable-background-networking', '--disable-component-update', '--no-pings'],
-    },
+    launchOptions: CHROMIUM_OPTIONS,
   },
   webServer: [
     {
