@@ -95,8 +95,6 @@ export interface DiagnosticProfile {
   identificationRecords: readonly IdentificationRecord[];
   /** Where the modules are that every car has, when they do not answer on CAN. */
   unreachableBus: 'tp20' | 'kLine' | 'secondCanBus' | 'genericObd';
-  /** Modules that send "response pending" before their fault list. It only affects speed. */
-  pendingKinds?: readonly ModuleKind[];
   gatewayList?: GatewayList;
   functionalAddressing?: {
     requestId: number;

@@ -32,7 +32,6 @@ function getResponderAddress(responseId: number): ModuleAddress | null {
 
 export const VAG_DIAGNOSTICS: DiagnosticProfile = {
   unreachableBus: 'tp20',
-  pendingKinds: ['engine', 'brakes', 'airbag', 'instruments'],
   gatewayList: {
     address: VAG_GATEWAY,
     did: 0x04a3,

@@ -1,4 +1,4 @@
-import type { AdapterDriver, RequestOptions } from '../../adapter/adapterDriver';
+import type { AdapterDriver } from '../../adapter/adapterDriver';
 import type { ManufacturerSession } from '../../catalog/diagnosticProfile';
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import { NegativeResponseError, readOptional } from '../../protocol/errors';
@@ -51,10 +51,9 @@ export async function runInSession<Result>(
 export async function sendReadRequest(
   channel: ModuleChannel,
   request: Uint8Array,
-  options?: RequestOptions,
 ): Promise<Uint8Array> {
   const sendRequest = (): Promise<Uint8Array> =>
-    channel.driver.sendRequest(channel.address, request, options);
+    channel.driver.sendRequest(channel.address, request);
   try {
     return await sendRequest();
   } catch (error) {

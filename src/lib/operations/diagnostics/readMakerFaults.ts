@@ -41,9 +41,6 @@ const READ_FAILURES: Partial<Record<LinkErrorCode, ReadFailure>> = {
   adapterUnsupported: 'adapterUnsupported',
 };
 
-/** Most modules have no fault, and then answer in one frame. */
-const EMPTY_RESPONSE_LENGTH = 3;
-
 export type MakerFaultReport =
   | { readFailure: null; faultService: FaultService; faults: Fault[] }
   | { readFailure: ReadFailure; faultService: null; faults: [] };
@@ -87,8 +84,7 @@ async function readRecords(channel: ModuleChannel, protocol: FaultProtocol): Pro
   const errors: unknown[] = [];
   for (const parameters of protocol.readParameters) {
     try {
-      const options = { expectedResponseLength: EMPTY_RESPONSE_LENGTH };
-      recordLists.push(decode(await sendReadRequest(channel, encode(parameters), options)));
+      recordLists.push(decode(await sendReadRequest(channel, encode(parameters))));
     } catch (error) {
       if (!isListAbsent(error)) throw error;
       errors.push(error);

@@ -1,0 +1,157 @@
+import { findLatestScan } from '@/lib/db/scans';
+import {
+  getClearProblem,
+  listClearedFaults,
+  listCountedFaults,
+} from '@/lib/operations/diagnostics/faultRules';
+
+import { PERSISTENT_P0420 } from '../../simulator/cars/obdData';
+import type { SimulatedCar } from '../../simulator/simulatedCar';
+import { getModule, prepareDiagnosis } from '../../support/diagnosedCar';
+
+function listClearRequests(car: SimulatedCar) {
+  return car.ecus.flatMap((ecu) =>
+    ecu.requestLog.filter((requestHex) => /^[01]4/.test(requestHex)),
+  );
+}
+
+test.each([
+  ['golf', '713', '14FFFFFF'],
+  ['prius', '7E2', '04'],
+  ['corolla', '700', '14FFFFFF'],
+  ['bmwE90', '6F1/12', '14FFFF'],
+  ['bmwG31', '6F1/12', '14FFFFFF'],
+  ['pathfinder', '7E1', '14FF00'],
+  ['rogue', '18DA2DF1', '14FFFFFF'],
+  ['f150', '726', '14FFFFFF'],
+  ['can29Bit', '18DA11F1', '04'],
+  ['iso9141', '10', '04'],
+] as const)(
+  '%s module %s is cleared with the single request %s',
+  async (carId, address, expectedRequest) => {
+    const { car, runScan, runClear } = await prepareDiagnosis({ car: carId });
+    const module = getModule(await runClear(await runScan(), [address]), address);
+    expect(listClearRequests(car)).toEqual([expectedRequest]);
+    expect(listCountedFaults(module)).toEqual([]);
+    expect(listClearedFaults(module)).not.toEqual([]);
+  },
+);
+
+describe('preconditions', () => {
+  test('requires Pro', async () => {
+    const { car, runScan, runClear } = await prepareDiagnosis();
+    const pendingClear = runClear(await runScan(), ['7E0'], { entitlement: { pro: false } });
+    await expect(pendingClear).rejects.toMatchObject({ code: 'proRequired' });
+    expect(listClearRequests(car)).toEqual([]);
+  });
+
+  test('refuses a moving car, whatever the user confirms', async () => {
+    const { car, runScan, runClear } = await prepareDiagnosis({ carState: { speedKmh: 5 } });
+    const pendingClear = runClear(await runScan(), ['713'], { isParkedConfirmed: true });
+    await expect(pendingClear).rejects.toMatchObject({ code: 'vehicleMoving' });
+    expect(listClearRequests(car)).toEqual([]);
+  });
+
+  test('a car that reports no speed needs the confirmation that it is parked', async () => {
+    const { car, runScan, runClear } = await prepareDiagnosis({ car: 'leaf' });
+    const scan = await runScan();
+    await expect(runClear(scan, ['79B'])).rejects.toMatchObject({ code: 'speedUnknown' });
+    await runClear(scan, ['79B'], { isParkedConfirmed: true });
+    expect(listClearRequests(car)).toEqual(['14FFFFFF']);
+  });
+
+  test('refuses while a write holds the lock', async () => {
+    const { connection, runScan, runClear } = await prepareDiagnosis();
+    const scan = await runScan();
+    await expect(
+      connection.runExclusive('write', () => runClear(scan, ['7E0'])),
+    ).rejects.toMatchObject({ code: 'connectionBusy' });
+  });
+
+  test('an unknown adapter sends mode 04 only', async () => {
+    const { car, runScan, runClear } = await prepareDiagnosis({ adapterModel: 'formatsRawFrames' });
+    const scan = await runClear(await runScan(), ['7E0', '713']);
+    expect(listClearRequests(car)).toEqual(['04']);
+    expect(getClearProblem(getModule(scan, '713'))).toBe('unknownAdapter');
+  });
+});
+
+describe('results', () => {
+  test('a fault that is still present is active and has returned', async () => {
+    const { car, runScan, runClear } = await prepareDiagnosis();
+    car.getEcu('engine').faults.push(PERSISTENT_P0420);
+    const scan = await runClear(await runScan(), ['7E0']);
+    expect(listCountedFaults(getModule(scan, '7E0'))).toMatchObject([
+      { code: 'P0420', status: 'active', hasReturnedAfterClear: true },
+    ]);
+  });
+
+  test('a cleared fault that the next scan finds has returned', async () => {
+    const { car, runScan, runClear } = await prepareDiagnosis();
+    await runClear(await runScan(), ['713']);
+    car.getEcu('brakes').faults.push({ maker: { code: '004011', status: 0x09 } });
+    expect(getModule(await runScan(), '713').faults).toMatchObject([
+      { hasReturnedAfterClear: true },
+    ]);
+  });
+
+  test('a permanent code that remains has not returned', async () => {
+    const { car, runScan, runClear } = await prepareDiagnosis();
+    car.getEcu('engine').permanentCodes.push('P0401');
+    const scan = await runClear(await runScan(), ['7E0']);
+    expect(listCountedFaults(getModule(scan, '7E0'))).toMatchObject([
+      { code: 'P0401', status: 'stored', hasReturnedAfterClear: false },
+    ]);
+  });
+
+  test('a refusal gives its reason and marks no fault as returned', async () => {
+    const { runScan, runClear } = await prepareDiagnosis({ carState: { isEngineRunning: true } });
+    const engine = getModule(await runClear(await runScan(), ['7E0']), '7E0');
+    expect(getClearProblem(engine)).toBe('conditionsNotMet');
+    expect(engine.faults.map((fault) => fault.hasReturnedAfterClear)).toEqual([false, false]);
+  });
+
+  test('an emission module that does not support service 14 gets mode 04', async () => {
+    const { car, runScan, runClear } = await prepareDiagnosis();
+    car.getEcu('engine').forceResponse('14', 0x11);
+    await runClear(await runScan(), ['7E0']);
+    expect(listClearRequests(car)).toEqual(['14FFFFFF', '04']);
+  });
+
+  test('an unanswered clear is not sent again', async () => {
+    const { car, runScan, runClear } = await prepareDiagnosis();
+    car.getEcu('engine').forceResponse('14', null);
+    const scan = await runClear(await runScan(), ['7E0']);
+    expect(listClearRequests(car)).toEqual(['14FFFFFF']);
+    expect(getClearProblem(getModule(scan, '7E0'))).toBe('unconfirmed');
+  });
+
+  test('a fault of a module that is silent in the rescan is not cleared', async () => {
+    const { car, runScan, runClear } = await prepareDiagnosis();
+    const scan = await runClear(await runScan(), ['713'], {
+      onProgress() {
+        car.getEcu('brakes').isSilent = true;
+      },
+    });
+    expect(getModule(scan, '713').faults).toMatchObject([{ code: '16401', clearedAt: null }]);
+  });
+
+  test('freeze frames are stored before the clear request is sent', async () => {
+    const { database, vehicle, transport, runScan, runClear } = await prepareDiagnosis();
+    const scan = await runScan();
+    transport.injectFault({ kind: 'dropLink', commandPattern: /^14FFFFFF/ });
+    await expect(runClear(scan, ['713'])).rejects.toMatchObject({ code: 'connectionLost' });
+    const storedScan = await findLatestScan(database, vehicle.id);
+    expect(storedScan && getModule(storedScan, '713').faults).toMatchObject([
+      { freezeFrame: { mileageKm: 37_651 } },
+    ]);
+  });
+
+  test('nothing is cleared when the faults cannot be stored', async () => {
+    const { car, database, runScan, runClear } = await prepareDiagnosis();
+    const scan = await runScan();
+    await database.executeScript('PRAGMA query_only = ON');
+    await expect(runClear(scan, ['713'])).rejects.toThrow('readonly');
+    expect(listClearRequests(car)).toEqual([]);
+  });
+});
