@@ -118,7 +118,7 @@ describe('Vehicle form', () => {
     await fillProfile('Volkswagen', ' golf ', '2018');
     await pressButton('Save');
 
-    expect(await screen.findByText('Volkswagen Golf · 2018')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Volkswagen Golf · 2018/ })).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/garage');
   });
 
@@ -214,7 +214,7 @@ describe('Compatibility check', () => {
     await pressButton('Add this vehicle');
     await pressButton('Save');
 
-    expect(await screen.findByText('Ford F-150 · 2017')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Ford F-150 · 2017/ })).toBeOnTheScreen();
   });
 
   it('confirms nothing before a scan', async () => {
