@@ -127,6 +127,12 @@ describe('connect', () => {
     },
   );
 
+  it('starts no native attempt when cancelled during the state query', async () => {
+    const { bleClient, transport } = createTestTransport();
+    await Promise.allSettled([transport.connect(ADAPTER_ID), transport.disconnect()]);
+    expect(bleClient.connectToDevice).not.toHaveBeenCalled();
+  });
+
   it('rejects a device without serial characteristics with handshakeFailed', async () => {
     const { bleClient, transport } = createTestTransport();
     bleClient.characteristicSpecs = [['180f', '2a19', 'notify']];

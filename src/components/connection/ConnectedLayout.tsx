@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ResultChecklist } from '@/components/connection/ConnectChecklist';
 import { ConnectLayout, type ConnectLayoutProps } from '@/components/connection/ConnectLayout';
 import { UnknownAdapterWarning } from '@/components/connection/UnknownAdapterBanner';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TechnicalDetails } from '@/components/ui/TechnicalDetails';
@@ -44,6 +45,7 @@ function DisconnectRow(): ReactElement {
         title={formatMessage('connection.actions.disconnect')}
         isDestructive
         hasChevron={false}
+        trailing={<Icon name="disconnected" tone="danger" />}
         isDisabled={isBusy}
         onPress={() => void disconnect()}
       />

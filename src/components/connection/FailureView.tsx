@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { ConnectLayout } from '@/components/connection/ConnectLayout';
 import { ErrorBanner } from '@/components/connection/ErrorBanner';
@@ -24,10 +25,20 @@ interface FailureDefinition {
 const DEFAULT_FAILURE: FailureDefinition = { icon: 'error', tone: 'danger' };
 
 const FAILURES: Readonly<Partial<Record<ErrorKind, FailureDefinition>>> = {
-  permissionDenied: { icon: 'lock', tone: 'accent', settingsPage: 'app' },
-  bluetoothOff: { icon: 'bluetoothOff', tone: 'accent', settingsPage: 'bluetooth' },
+  permissionDenied: {
+    icon: 'lock',
+    tone: 'accent',
+    settingsPage: 'app',
+    tipIds: [Platform.OS === 'ios' ? 'iosPermission' : 'androidPermission'],
+  },
+  bluetoothOff: {
+    icon: 'bluetoothOff',
+    tone: 'accent',
+    settingsPage: 'bluetooth',
+    tipIds: [Platform.OS === 'ios' ? 'iosBluetooth' : 'androidBluetooth'],
+  },
   bluetoothUnsupported: { icon: 'bluetoothOff', tone: 'danger' },
-  locationOff: { icon: 'location', tone: 'accent', settingsPage: 'location' },
+  locationOff: { icon: 'location', tone: 'accent', settingsPage: 'location', tipIds: ['location'] },
   connectionFailed: { icon: 'disconnected', tone: 'danger', tipIds: ['replug', 'otherApps'] },
   connectionLost: { icon: 'disconnected', tone: 'danger', tipIds: ['plugIn', 'otherApps'] },
   handshakeFailed: { icon: 'fault', tone: 'danger', tipIds: ['replug', 'genuineAdapter'] },

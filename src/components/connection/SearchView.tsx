@@ -54,7 +54,9 @@ export function SearchView({ search, onSelect }: SearchViewProps): ReactElement 
     >
       {isSearching && likelyAdapters.length === 0 && <SkeletonRows rowCount={2} />}
       <AdapterList
-        title={formatMessage('connection.search.adapters')}
+        title={formatMessage(
+          phase === 'found' ? 'connection.search.adapters' : 'connection.search.lastAdapter',
+        )}
         adapters={likelyAdapters}
         isHighlighted={() => true}
         onSelect={onSelect}

@@ -16,6 +16,11 @@ const TIP_ICONS = {
   lowEnergyOnly: 'bluetooth',
   genuineAdapter: 'shield',
   ignition: 'key',
+  iosPermission: 'settings',
+  androidPermission: 'settings',
+  iosBluetooth: 'settings',
+  androidBluetooth: 'settings',
+  location: 'settings',
 } as const satisfies Record<string, IconName>;
 
 export type TipId = keyof typeof TIP_ICONS;

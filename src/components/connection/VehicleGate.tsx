@@ -1,15 +1,12 @@
-import { router } from 'expo-router';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 
-import { DescribedErrorState } from '@/components/connection/DescribedErrorState';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { GarageQueryState } from '@/components/garage/GarageQueryState';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonRows } from '@/components/ui/Skeleton';
+import { NoVehicleState } from '@/components/vehicle/NoVehicleState';
 import type { FeatureGroup } from '@/lib/catalog/vehicleProfile';
 import type { GarageVehicle } from '@/lib/db/vehicles';
-import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useToolAccess, type ToolAccess } from '@/lib/hooks/useToolAccess';
-import { useActiveVehicle, useVehicles } from '@/lib/hooks/useVehicles';
+import { useActiveVehicle } from '@/lib/hooks/useVehicles';
 
 export interface GateProps<Context> {
   /** The navigation bar title of the screens that the gate shows instead of `children`. */
@@ -18,28 +15,6 @@ export interface GateProps<Context> {
   featureGroup?: FeatureGroup;
   /** Renders the tool's own `Screen`. */
   children: (context: Context) => ReactNode;
-}
-
-function NoVehicleContent(): ReactElement {
-  const { formatMessage } = useLocalizer();
-  const { isPending, error, refetch } = useVehicles();
-  if (isPending) return <SkeletonRows />;
-  if (error) return <DescribedErrorState error={error} onRetry={() => void refetch()} />;
-  return (
-    <EmptyState
-      icon="vehicle"
-      title={formatMessage('connection.gate.noVehicleTitle')}
-      message={formatMessage('connection.gate.noVehicleMessage')}
-      action={{
-        label: formatMessage('connection.actions.connect'),
-        onPress: () => router.navigate('/connect'),
-      }}
-      secondaryAction={{
-        label: formatMessage('connection.actions.addVehicle'),
-        onPress: () => router.navigate('/vehicle-form'),
-      }}
-    />
-  );
 }
 
 /**
@@ -56,7 +31,9 @@ export function VehicleGate({
   if (vehicle) return <Fragment key={vehicle.id}>{children({ vehicle, ...access })}</Fragment>;
   return (
     <Screen title={title}>
-      <NoVehicleContent />
+      <GarageQueryState>
+        <NoVehicleState />
+      </GarageQueryState>
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export function useToolAccess(vehicle: Vehicle | null, featureGroup?: FeatureGro
   if (!connection) {
     return { connection: null, blockReason: isAnyCarConnected ? 'otherCar' : 'disconnected' };
   }
-  const requiresMakerAdapter = featureGroup && platform?.adapterRequired?.includes(featureGroup);
+  const requiresMakerAdapter = featureGroup && platform?.adapterRequired.includes(featureGroup);
   return requiresMakerAdapter && connection.adapter.kind !== 'maker'
     ? { connection: null, blockReason: 'adapterLocked' }
     : { connection, blockReason: null };

@@ -31,6 +31,7 @@ export const connection = {
     emptyTitle: 'No adapter found',
     emptyMessage: 'Check these, then search again.',
     adapters: 'Nearby adapters',
+    lastAdapter: 'Your last adapter',
     otherDevices: 'Other devices',
     lastUsed: 'Last used %{date}',
     paired: 'Paired with this phone',
@@ -60,10 +61,10 @@ export const connection = {
   },
   details: { firmware: 'Adapter firmware', transport: 'Adapter link', protocol: 'Protocol' },
   match: {
-    otherVehicleTitle: 'This is %{name}',
+    otherVehicleTitle: 'This is your %{name}',
     otherVehicleMessage: 'The adapter is plugged into another vehicle from your garage.',
     switchVehicle: 'Switch to %{name}',
-    adoptTitle: 'Is this %{name}?',
+    adoptTitle: 'Is this your %{name}?',
     adoptMessage: 'Confirm once, and Telltale will know this car by its VIN from now on.',
     adopt: 'Yes, this is the car',
     newVinTitle: 'A new car',
@@ -79,6 +80,13 @@ export const connection = {
     title: 'What to try',
     plugIn:
       'Push the adapter firmly into the socket under the dashboard. Its light should come on.',
+    iosPermission: 'In Telltale’s settings, switch Bluetooth on, then come back here.',
+    androidPermission:
+      'Under Permissions, allow “Nearby devices” (“Location” on Android 11 or older), then come back here.',
+    iosBluetooth:
+      'Go to the first page of Settings, tap Bluetooth and switch it on, then come back here.',
+    androidBluetooth: 'Switch on “Use Bluetooth” in the settings, then come back here.',
+    location: 'Switch on “Use location” in the settings, then come back here.',
     replug: 'Unplug the adapter, wait five seconds and plug it in again.',
     otherApps: 'Close other car apps. An adapter talks to one app at a time.',
     pairFirst:
@@ -94,9 +102,10 @@ export const connection = {
     noVehicleTitle: 'No vehicle selected',
     noVehicleMessage: 'Connect to a car and Telltale will identify it, or add one yourself.',
     disconnectedTitle: 'Connect to your car',
-    disconnectedMessage: 'Plug the adapter into %{name} and switch the ignition on.',
+    disconnectedMessage: 'Plug the adapter into your %{name} and switch the ignition on.',
     otherCarTitle: 'Connected to a different car',
-    otherCarMessage: 'The car that the adapter is plugged into has not been identified as %{name}.',
+    otherCarMessage:
+      'The car that the adapter is plugged into has not been identified as your %{name}.',
     lockedTitle: "Requires the maker's adapter",
     lockedMessage: 'On this car, this tool works only with the Telltale Link adapter.',
   },

@@ -33,6 +33,7 @@ export const connection: PolishMessages<typeof englishConnection> = {
     emptyTitle: 'Nie znaleziono adaptera',
     emptyMessage: 'Sprawdź poniższe punkty i poszukaj ponownie.',
     adapters: 'Adaptery w pobliżu',
+    lastAdapter: 'Twój ostatni adapter',
     otherDevices: 'Inne urządzenia',
     lastUsed: 'Ostatnio użyty %{date}',
     paired: 'Sparowano z tym telefonem',
@@ -85,6 +86,12 @@ export const connection: PolishMessages<typeof englishConnection> = {
     title: 'Co możesz zrobić',
     plugIn:
       'Wciśnij adapter do oporu w gniazdo pod deską rozdzielczą. Jego dioda powinna się zaświecić.',
+    iosPermission: 'W ustawieniach Telltale włącz Bluetooth i wróć tutaj.',
+    androidPermission:
+      'W Uprawnieniach zezwól na „Urządzenia w pobliżu” (w Androidzie 11 i starszych na „Lokalizację”) i wróć tutaj.',
+    iosBluetooth: 'Na głównej stronie Ustawień stuknij w Bluetooth, włącz go i wróć tutaj.',
+    androidBluetooth: 'Włącz w ustawieniach „Używaj Bluetootha” i wróć tutaj.',
+    location: 'Włącz w ustawieniach „Używaj lokalizacji” i wróć tutaj.',
     replug: 'Wyjmij adapter, odczekaj pięć sekund i wepnij go z powrotem.',
     otherApps: 'Zamknij inne aplikacje samochodowe. Adapter obsługuje jedną naraz.',
     pairFirst: 'Starsze adaptery sparuj najpierw w ustawieniach Bluetooth. PIN to zwykle 1234.',

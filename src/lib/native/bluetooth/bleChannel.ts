@@ -93,6 +93,8 @@ function createChannel(
 
 export async function openBleChannel(options: BleChannelOptions): Promise<SerialChannel> {
   const { client, clock, deviceId, signal } = options;
+  // On Android the library starts connecting asynchronously and misses an immediate cancellation.
+  if (signal.aborted) throw new Error('BLE connect was cancelled');
   const limits = { clock, timeoutMs: CONNECT_TIMEOUT_MS, signal };
   try {
     await waitForResult(client.connectToDevice(deviceId), {

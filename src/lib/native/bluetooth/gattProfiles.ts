@@ -14,7 +14,10 @@ interface GattProfile {
 
 const BASE_UUID_PATTERN = /^0000([0-9a-f]{4})-0000-1000-8000-00805f9b34fb$/;
 
-/** In order of preference. Sources: uholeschak/ediabaslib, kkonteh97/SwiftOBD2, AlveeeRahman/OpenCarMind. */
+/**
+ * In order of preference.
+ * Sources: uholeschak/ediabaslib, kkonteh97/SwiftOBD2, AlveeeRahman/OpenCarMind.
+ */
 const KNOWN_PROFILES: readonly GattProfile[] = [
   // OBDLink CX, Veepeak, Carista
   { service: 'fff0', notify: 'fff1', write: 'fff2' },
