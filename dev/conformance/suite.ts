@@ -12,13 +12,15 @@ export interface ConformanceSuite {
 /** Runs `checkCase` on each of `cases`. A case fails by throwing. */
 export async function checkCases<Case extends { id: string }>(
   cases: readonly Case[],
-  checkCase: (testCase: Case) => Promise<void>,
+  checkCase: (testCase: Case) => Promise<void> | void,
 ): Promise<SuiteResult> {
   const mismatches: string[] = [];
   for (const testCase of cases) {
-    await checkCase(testCase).catch((error: unknown) =>
-      mismatches.push(`${testCase.id}: ${String(error)}`),
-    );
+    try {
+      await checkCase(testCase);
+    } catch (error) {
+      mismatches.push(`${testCase.id}: ${String(error)}`);
+    }
   }
   return { caseCount: cases.length, mismatches };
 }

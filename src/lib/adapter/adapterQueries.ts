@@ -5,7 +5,7 @@ import { isAcknowledgement } from './adapterSettings';
 import type { AdapterLink } from './exchangePlan';
 import { parseProtocolNumber, PROTOCOL_NUMBERS } from './protocolNumbers';
 import { assertNoErrorText } from './replyErrors';
-import { findErrorCode } from './replyLines';
+import { ACCEPTED_REPLY, findErrorCode } from './replyLines';
 
 /** Also covers the initialization of a K-line bus, which takes up to 3 s. */
 export const PROTOCOL_SEARCH_TIMEOUT_MS = 15_000;
@@ -16,7 +16,13 @@ const PLAUSIBLE_VOLTS = { min: 6, max: 32 };
 /** Sends an AT command that returns a value, and resolves to the last line of the reply. */
 export async function queryAdapter(link: AdapterLink, command: string): Promise<string> {
   await link.settings.restoreReplyFormat();
-  return (await link.channel.sendAtCommand(command)).pop() ?? '';
+  let lines = await link.channel.sendAtCommand(command);
+  // `OK` is a late reply to an earlier command or, when it recurs, a clone's reply to any command.
+  if (lines.includes(ACCEPTED_REPLY)) {
+    await link.channel.drainReplies();
+    lines = await link.channel.sendAtCommand(command);
+  }
+  return lines.pop() ?? '';
 }
 
 export async function querySupplyVoltage(link: AdapterLink): Promise<number | null> {

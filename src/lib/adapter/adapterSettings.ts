@@ -1,6 +1,6 @@
 import { LinkError } from '../protocol/errors';
 import { type CommandChannel, RESET_COMMAND } from './commandChannel';
-import { ACCEPTED_REPLY, parseFirmwareVersion, REJECTED_REPLY } from './replyLines';
+import { ACCEPTED_REPLY, isResetLine, parseFirmwareVersion, REJECTED_REPLY } from './replyLines';
 
 /** Every setting that the driver changes. None of them outlasts a reset. */
 const SETTING_COMMANDS = {
@@ -43,6 +43,11 @@ export function isAcknowledgement(lines: readonly string[]): boolean {
   return lines.some((line) => line.endsWith(ACCEPTED_REPLY) || line === REJECTED_REPLY);
 }
 
+/** An `OK` without a version banner is the late reply to an earlier command. */
+function isResetReply(lines: readonly string[]): boolean {
+  return lines.some(isResetLine) || (lines.length > 0 && !lines.includes(ACCEPTED_REPLY));
+}
+
 /** Mirrors the adapter's settings, so that a command that would change nothing is not sent. */
 export class AdapterSettings {
   /** Null marks a setting that was changed but whose value is no longer certain. */
@@ -55,9 +60,10 @@ export class AdapterSettings {
   /** Restarts the adapter, sets the reply format and returns the version banner. */
   async resetAdapter(): Promise<string> {
     this.isInitialized = false;
-    let lines = await this.channel.sendAtCommand(RESET_COMMAND);
+    let lines = await this.channel.sendAtCommand(RESET_COMMAND, isResetReply);
     // Characters left in the adapter's input buffer make it reject the first command.
-    if (lines.includes(REJECTED_REPLY)) lines = await this.channel.sendAtCommand(RESET_COMMAND);
+    if (lines.includes(REJECTED_REPLY))
+      lines = await this.channel.sendAtCommand(RESET_COMMAND, isResetReply);
     this.values = new Map(VALUES_AFTER_RESET);
     this.rejectedCommands.clear();
     await this.applyOptional('echo', OFF);
@@ -67,9 +73,10 @@ export class AdapterSettings {
     return lines.find((line) => parseFirmwareVersion(line) !== null) ?? lines.join(' ');
   }
 
-  /** Precedes every exchange. Sends nothing unless a reset or `requestCheckpoint` came before. */
+  /** Precedes every exchange. Sends nothing except after a reset, timeout or checkpoint request. */
   async restoreReplyFormat(): Promise<void> {
     if (!this.isInitialized || this.channel.hasDetectedReset()) await this.resetAdapter();
+    if (this.channel.mayHaveStaleReply()) this.requestCheckpoint();
     await this.applyRequired('headers', ON);
   }
 

@@ -55,6 +55,11 @@ export class CommandChannel {
     return this.isResetDetected;
   }
 
+  /** Whether the reply to an earlier command can still arrive. */
+  mayHaveStaleReply(): boolean {
+    return !this.isSynchronized;
+  }
+
   assertNoReset(): void {
     if (this.isResetDetected) {
       throw new LinkError('adapterReset', 'The adapter restarted and lost its settings');
@@ -93,6 +98,13 @@ export class CommandChannel {
     } finally {
       cancelInterrupt();
     }
+  }
+
+  /** Stops the adapter and discards the replies that it has yet to deliver. */
+  async drainReplies(): Promise<void> {
+    this.interruptAdapter();
+    await waitForDelay(this.clock, DRAIN_DELAY_MS);
+    this.isSynchronized = true;
   }
 
   /** Rejects the command in flight and all later ones with `connectionLost`. */
@@ -136,12 +148,6 @@ export class CommandChannel {
       this.isSynchronized = false;
       reject(new LinkError('adapterTimeout', message));
     });
-  }
-
-  private async drainReplies(): Promise<void> {
-    this.interruptAdapter();
-    await waitForDelay(this.clock, DRAIN_DELAY_MS);
-    this.isSynchronized = true;
   }
 
   private interruptAdapter(): void {

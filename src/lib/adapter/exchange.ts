@@ -40,18 +40,12 @@ async function transferMessages(link: AdapterLink, plan: ExchangePlan): Promise<
 
 /** Rejects when the adapter timed out, restarted or was interrupted before a complete response. */
 async function transmitRequest(link: AdapterLink, plan: ExchangePlan): Promise<ParsedReply> {
-  try {
-    const reply = await transferMessages(link, plan);
-    if (reply.responses.length > 0) return reply;
-    link.channel.assertNoReset();
-    if (reply.hasUnrelatedMessage) link.settings.requestCheckpoint();
-    if (reply.errorCode === 'adapterTimeout') assertNoErrorText(reply.lines);
-    return reply;
-  } catch (error) {
-    // The reply can still arrive, and must not be taken for that of the next request.
-    link.settings.requestCheckpoint();
-    throw error;
-  }
+  const reply = await transferMessages(link, plan);
+  if (reply.responses.length > 0) return reply;
+  link.channel.assertNoReset();
+  if (reply.errorCode === 'adapterTimeout') assertNoErrorText(reply.lines);
+  if (reply.hasUnrelatedMessage) link.settings.requestCheckpoint();
+  return reply;
 }
 
 /** Adapters before version 2.1 return to the prompt while a response is still pending. */

@@ -5,6 +5,7 @@ import { parseHex } from '@/lib/protocol/hex';
 
 import { BMW_CLUSTER, ENGINE } from '../../adapter/driverFixtures';
 import { type CarId, CARS } from '../../simulator/cars';
+import type { LinkFault } from '../../simulator/linkFaults';
 import { connectSimulatedCar, createSimulation } from '../../support/connectSimulatedCar';
 import { createMemoryDatabase } from '../../support/memoryDatabase';
 
@@ -50,21 +51,23 @@ describe('connecting', () => {
     await expect(connect()).rejects.toMatchObject({ code: 'connectionLost' });
   });
 
-  it.each(['reset', 'noReply', 'lateReply'] as const)(
-    'has the same result with fault %s at any command',
-    async (kind) => {
-      const {
-        connection: expected,
-        transport: { commandLog },
-      } = await connectSimulatedCar({ adapterModel: 'telltaleLink' });
-      const { adapter, vin, batteryVoltage, emissionModules } = expected;
-      for (const commandIndex of commandLog.keys()) {
-        const { connect, transport } = createSimulation({ adapterModel: 'telltaleLink' });
-        transport.injectFault({ kind, commandIndex });
-        expect(await connect()).toMatchObject({ adapter, vin, batteryVoltage, emissionModules });
-      }
-    },
-  );
+  it.each<LinkFault>([
+    { kind: 'reset' },
+    { kind: 'noReply' },
+    { kind: 'lateReply' },
+    { kind: 'lateReply', delayMs: 3220 },
+  ])('has the same result with fault %j at any command', async (fault) => {
+    const {
+      connection: expected,
+      transport: { commandLog },
+    } = await connectSimulatedCar({ adapterModel: 'telltaleLink' });
+    const { adapter, vin, batteryVoltage, emissionModules } = expected;
+    for (const commandIndex of commandLog.keys()) {
+      const { connect, transport } = createSimulation({ adapterModel: 'telltaleLink' });
+      transport.injectFault({ ...fault, commandIndex });
+      expect(await connect()).toMatchObject({ adapter, vin, batteryVoltage, emissionModules });
+    }
+  });
 
   it.each([10, 500, 3000])('ends at once when aborted after %i ms', async (delayMs) => {
     const { connect, transport, clock } = createSimulation();
