@@ -3,6 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import type { BillingDependencies } from '@/lib/billing/backendBilling';
 import { PurchaseError, type BillingService, type PlanOffer } from '@/lib/billing/billingService';
 import { isTrialOffered, TRIAL_MONTH_COUNT, type TrialEligibility } from '@/lib/billing/trial';
+import { getMakerAdapterSeen } from '@/lib/db/adapters';
 import { waitForDelay, type Clock } from '@/lib/device/clock';
 
 import {
@@ -13,8 +14,7 @@ import {
 } from '../contract/billing';
 
 /** `delay` succeeds after `PURCHASE_DELAY_MS`. */
-export const PURCHASE_OUTCOMES = ['succeed', 'cancel', 'refuse', 'delay'] as const;
-export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
+export type PurchaseOutcome = 'succeed' | 'cancel' | 'refuse' | 'delay';
 
 export const PURCHASE_DELAY_MS = 8_000;
 

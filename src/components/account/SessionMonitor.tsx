@@ -1,0 +1,44 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+
+import { openSignIn } from '@/components/account/SignInButton';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useAccountSync } from '@/lib/hooks/useAccountSync';
+import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useServices } from '@/lib/hooks/useServices';
+import { useSession } from '@/lib/hooks/useSession';
+
+/** These routes ask for the sign-in themselves. */
+const SIGN_IN_PATHS = ['/welcome', '/sign-in-code', '/sign-in', '/paywall'];
+
+/** Keeps the account current. Asks once for a sign-in when it expires, but never during a write. */
+export function SessionMonitor(): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const { apiClient } = useServices();
+  const pathname = usePathname();
+  const sessionStatus = useSession().data?.status;
+  const isCarBusy = useConnectionStore(({ activity }) => activity !== null);
+  const [isPromptPending, setIsPromptPending] = useState(false);
+  useAccountSync();
+
+  const handleExpiry = useEffectEvent(() => {
+    if (sessionStatus !== 'expired') setIsPromptPending(!SIGN_IN_PATHS.includes(pathname));
+  });
+  useEffect(() => apiClient.addSessionExpiryListener(() => handleExpiry()), [apiClient]);
+
+  return (
+    <ConfirmDialog
+      isVisible={isPromptPending && sessionStatus === 'expired' && !isCarBusy}
+      title={formatMessage('account.expired.title')}
+      message={formatMessage('account.expired.message')}
+      confirmLabel={formatMessage('account.signIn.action')}
+      cancelLabel={formatMessage('account.expired.later')}
+      onCancel={() => setIsPromptPending(false)}
+      onConfirm={() => {
+        setIsPromptPending(false);
+        openSignIn();
+      }}
+    />
+  );
+}

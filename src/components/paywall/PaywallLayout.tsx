@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { ProBenefits } from '@/components/paywall/ProBenefits';
+import { useRestoreAction } from '@/components/paywall/useRestoreAction';
+import { AppText } from '@/components/ui/AppText';
+import { Hero } from '@/components/ui/Hero';
+import { Screen } from '@/components/ui/Screen';
+import { getBodyStyle } from '@/lib/catalog/models';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useBlockedFeature } from '@/lib/hooks/useProGate';
+import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+
+/** In a lower window the hero would push the plans out of view. */
+const MIN_WINDOW_HEIGHT_FOR_HERO = 740;
+
+interface PaywallLayoutProps {
+  isPurchasing?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function PaywallLayout(props: PaywallLayoutProps): ReactElement {
+  const { isPurchasing = false, footer, children } = props;
+  const { formatMessage } = useLocalizer();
+  const { isRestoring, restorePurchases } = useRestoreAction();
+  const feature = useBlockedFeature();
+  const vehicle = useActiveVehicle();
+  const hasHero = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_HERO;
+  const headerAction = {
+    label: formatMessage('paywall.restore.action'),
+    isDisabled: isRestoring || isPurchasing,
+    onPress: restorePurchases,
+  };
+  return (
+    <Screen variant="modal" headerAction={headerAction} footer={footer}>
+      {hasHero && (
+        <Hero bodyStyle={vehicle ? getBodyStyle(vehicle) : 'hatchback'} artworkWidth="66%" />
+      )}
+      <AppText variant="title" isCentered style={styles.title}>
+        {formatMessage(`paywall.titles.${feature ?? 'general'}`)}
+      </AppText>
+      <ProBenefits />
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ title: { fontSize: 26, lineHeight: 32 } });

@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { RequestErrorBanner } from '@/components/account/RequestErrorBanner';
+import { SignInButton } from '@/components/account/SignInButton';
+import { DiscardChangesDialog } from '@/components/garage/DiscardChangesDialog';
+import { SupportPreview } from '@/components/settings/SupportPreview';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useServices } from '@/lib/hooks/useServices';
+import { useAccount } from '@/lib/hooks/useSession';
+import {
+  useContactSupport,
+  useMailAppAvailability,
+  useSupportDetails,
+  useTrafficLogSnapshot,
+} from '@/lib/hooks/useSupport';
+import { showToast } from '@/lib/toast';
+
+import { MAX_SUPPORT_MESSAGE_LENGTH, supportRequestSchema } from '../../../contract/support';
+
+const messageSchema = supportRequestSchema.pick({ message: true });
+
+function NoMailAppNotice(): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const address = useServices().supportAddress;
+  return (
+    <>
+      <Banner message={formatMessage('settings.support.noMailApp', { address })} />
+      <SignInButton />
+    </>
+  );
+}
+
+export function SupportScreen(): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const details = useSupportDetails();
+  const log = useTrafficLogSnapshot();
+  const [isLogAttached, setIsLogAttached] = useState(true);
+  const mailApp = useMailAppAvailability();
+  const hasMailApp = mailApp.data ?? mailApp.isPending;
+  const email = useAccount()?.email;
+  const contact = useContactSupport(hasMailApp);
+  const form = useForm({ resolver: zodResolver(messageSchema), defaultValues: { message: '' } });
+  const { field, fieldState } = useController({ control: form.control, name: 'message' });
+
+  const submitForm = form.handleSubmit(({ message }) => {
+    const request = {
+      message,
+      details: details.map(({ label, value }) => `${label}: ${value}`).join('\n'),
+      log: isLogAttached ? log : '',
+    };
+    contact.mutate(request, {
+      onSuccess() {
+        // The user may have discarded the draft, so its text stays in the field.
+        form.reset({ message: hasMailApp ? message : '' });
+        if (!hasMailApp) showToast(formatMessage('settings.support.sent'), 'success');
+      },
+    });
+  });
+
+  const sendAction = (
+    <>
+      <RequestErrorBanner error={contact.error} />
+      <Button
+        label={formatMessage(hasMailApp ? 'settings.support.openDraft' : 'settings.support.send')}
+        isLoading={contact.isPending}
+        onPress={() => void submitForm()}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={formatMessage('settings.support.title')}
+      footer={hasMailApp || email ? sendAction : <NoMailAppNotice />}
+    >
+      <TextField
+        multiline
+        label={formatMessage('settings.support.messageLabel')}
+        placeholder={formatMessage('settings.support.messagePlaceholder')}
+        hint={email && !hasMailApp ? formatMessage('settings.support.replyNotice', { email }) : ''}
+        error={fieldState.error && formatMessage('settings.support.messageRequired')}
+        maxLength={MAX_SUPPORT_MESSAGE_LENGTH}
+        value={field.value}
+        onChangeText={field.onChange}
+      />
+      <SupportPreview
+        details={details}
+        log={log}
+        isLogAttached={isLogAttached}
+        onToggleLog={() => setIsLogAttached(!isLogAttached)}
+      />
+      <DiscardChangesDialog hasChanges={fieldState.isDirty} />
+    </Screen>
+  );
+}
