@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
+import { getBackendPorts } from './dev/ports';
 import { APP_PORT } from './e2e/support/appPort';
 import { CHROMIUM_OPTIONS } from './e2e/support/chromiumOptions';
 
@@ -21,6 +22,11 @@ export default defineConfig({
     launchOptions: CHROMIUM_OPTIONS,
   },
   webServer: [
+    {
+      command: 'node --import tsx e2e/support/serveBackend.ts',
+      port: getBackendPorts(APP_PORT).apiPort,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
+    },
     {
       command: 'npm run -s preview:export && tsx e2e/support/servePreview.ts',
       port: APP_PORT,

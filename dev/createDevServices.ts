@@ -5,6 +5,7 @@ import { systemClock } from '@/lib/device/clock';
 import { openSqliteConnection } from '@/lib/native/sqliteConnection';
 import type { Services } from '@/lib/services';
 
+import { API_URL } from './backendUrls';
 import { createStandIns, type StandIns } from './standIns/createStandIns';
 
 export type DevServices = Services & StandIns;
@@ -13,9 +14,9 @@ export type DevServices = Services & StandIns;
 const DATABASE_FILE_NAME = 'telltale-dev.db';
 
 export function createDevServices(): DevServices {
+  const database = createDatabase(() => openSqliteConnection(DATABASE_FILE_NAME));
   return {
-    ...createStandIns(systemClock),
-    database: createDatabase(() => openSqliteConnection(DATABASE_FILE_NAME)),
+    ...createStandIns({ clock: systemClock, database, backend: { baseUrl: API_URL } }),
     createUuid: randomUUID,
   };
 }

@@ -4,6 +4,7 @@ import type { BluetoothObstacle } from '../../test/fakeAdapter';
 import type { AdapterModelId } from '../../test/simulator/adapterModels';
 import type { CarId } from '../../test/simulator/cars';
 import type { LinkModelId } from '../../test/simulator/linkModel';
+import type { PurchaseOutcome } from '../fakeBilling';
 
 /** The state of the stand-ins. It is plain JSON, so Playwright can pass it into the page. */
 export interface Scenario {
@@ -26,6 +27,7 @@ export interface Scenario {
   permission: PermissionStatus;
   isOnline: boolean;
   hasMailApp: boolean;
+  purchaseOutcome: PurchaseOutcome;
 }
 
 export const DEFAULT_SCENARIO: Scenario = {
@@ -44,4 +46,5 @@ export const DEFAULT_SCENARIO: Scenario = {
   permission: 'granted',
   isOnline: true,
   hasMailApp: true,
+  purchaseOutcome: 'succeed',
 };

@@ -50,4 +50,6 @@ export const SCENARIO_APPLIERS: Readonly<Record<keyof Scenario, ScenarioApplier>
   hasMailApp({ mail }, { hasMailApp }) {
     mail.hasMailApp = hasMailApp;
   },
+  purchaseOutcome: ({ billing }, { purchaseOutcome }) =>
+    billing.setPurchaseOutcome(purchaseOutcome),
 };

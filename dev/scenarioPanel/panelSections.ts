@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { DevEnvironment } from '../devEnvironment';
+import { AccountSection } from './AccountSection';
 import { AdapterSection } from './AdapterSection';
 import { CarSection } from './CarSection';
 import { OutboxSection } from './OutboxSection';
@@ -8,6 +9,7 @@ import { PhoneSection } from './PhoneSection';
 
 /** Each section mounts when the panel opens. */
 export const PANEL_SECTIONS: readonly ComponentType<DevEnvironment>[] = [
+  AccountSection,
   CarSection,
   AdapterSection,
   PhoneSection,

@@ -1,8 +1,13 @@
+import type { AxiosAdapter } from 'axios';
+
+import { ApiClient } from '@/lib/api/apiClient';
+import type { Database } from '@/lib/db/database';
 import type { Clock } from '@/lib/device/clock';
 import type { TokenStore } from '@/lib/device/tokenStore';
 import type { AppInfo } from '@/lib/services';
 
 import { FakeAdapter } from '../../test/fakeAdapter';
+import { FakeBilling } from '../fakeBilling';
 import { FakeFileService } from './fakeFileService';
 import { FakeMailService } from './fakeMailService';
 import { FakeNetworkStatus } from './fakeNetworkStatus';
@@ -12,24 +17,40 @@ import { fakeTokenStore } from './fakeTokenStore';
 /** The services that the dev entry and the screen tests have in common. */
 export interface StandIns {
   clock: Clock;
+  database: Database;
   transport: FakeAdapter;
   permissions: FakePermissions;
   tokenStore: TokenStore;
+  apiClient: ApiClient;
+  billing: FakeBilling;
+  supportAddress: string;
   mail: FakeMailService;
   files: FakeFileService;
   networkStatus: FakeNetworkStatus;
   appInfo: AppInfo;
 }
 
-export function createStandIns(clock: Clock): StandIns {
+interface StandInOptions {
+  clock: Clock;
+  database: Database;
+  backend: { baseUrl: string; adapter?: AxiosAdapter };
+}
+
+export function createStandIns({ clock, database, backend }: StandInOptions): StandIns {
+  const networkStatus = new FakeNetworkStatus();
+  const apiClient = new ApiClient({ ...backend, tokenStore: fakeTokenStore, networkStatus });
   return {
     clock,
+    database,
     transport: new FakeAdapter({ clock }),
     permissions: new FakePermissions(),
     tokenStore: fakeTokenStore,
     mail: new FakeMailService(),
     files: new FakeFileService(),
-    networkStatus: new FakeNetworkStatus(),
+    networkStatus,
+    apiClient,
+    billing: new FakeBilling({ apiClient, clock, database, networkStatus }),
+    supportAddress: 'support@telltale.example',
     appInfo: { version: '1.0.0', buildNumber: 'dev', systemName: 'Simulated phone' },
   };
 }

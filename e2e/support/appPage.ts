@@ -16,6 +16,7 @@ import {
   insertInitialRows,
   type InitialState,
 } from '../../test/support/initialState';
+import { createSession, purchasePro } from './account';
 import { createPageDatabase } from './pageDatabase';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -47,6 +48,8 @@ export class AppPage {
 
     let seeding: Promise<void> | undefined;
     await page.exposeFunction('prepareTelltale', async () => {
+      if (initialState.account && !seeding) await createSession(page);
+      if (initialState.account === 'pro') await purchasePro(page);
       await this.setScenario(initialState.scenario ?? {});
       seeding ??= insertInitialRows(createPageDatabase(page), initialState);
       await seeding;

@@ -1,4 +1,6 @@
 import type { AdapterTransport } from './adapter/adapterTransport';
+import type { ApiClient } from './api/apiClient';
+import type { BillingService } from './billing/billingService';
 import type { BluetoothPermissions } from './device/bluetoothPermissions';
 import type { FileService } from './device/fileService';
 import type { MailService } from './device/mailService';
@@ -18,6 +20,9 @@ export interface Services extends OperationContext {
   transport: AdapterTransport;
   permissions: BluetoothPermissions;
   tokenStore: TokenStore;
+  apiClient: ApiClient;
+  billing: BillingService;
+  supportAddress: string;
   mail: MailService;
   files: FileService;
   networkStatus: NetworkStatus;

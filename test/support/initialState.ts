@@ -11,6 +11,8 @@ export interface InitialState {
   /** Defaults to `/`. */
   url?: string;
   language?: Language;
+  /** Starts signed in. By default the user has skipped the sign-in. */
+  account?: 'free' | 'pro';
   /** The first one is the active vehicle. */
   vehicles?: readonly Vehicle[];
   /** By default Welcome is completed and units are metric. */

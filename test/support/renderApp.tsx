@@ -14,6 +14,7 @@ import type { AppStores } from '@/lib/stores/appStores';
 import type { Scenario } from '../../dev/scenario/scenario';
 import { createScenarioStore } from '../../dev/scenario/scenarioStore';
 import { createStandIns } from '../../dev/standIns/createStandIns';
+import { FakeBackend, PRO_ENTITLEMENT, TEST_EMAIL } from '../fakeBackend';
 import { createPreferencesEntry, insertInitialRows, type InitialState } from './initialState';
 import { createMemoryDatabase } from './memoryDatabase';
 
@@ -24,6 +25,9 @@ interface RenderAppOptions extends InitialState {
 }
 
 const QUERY_CACHE_THROTTLE_MS = 1000;
+
+/** The entitlement query starts one timer tick after the session query has resolved. */
+const ACCOUNT_LOAD_DURATION_MS = 10;
 
 // This is fake time, which `findBy` and `waitFor` advance.
 configure({ asyncUtilTimeout: 10_000 });
@@ -77,10 +81,14 @@ async function startApp(
  * `expo-router/testing-library`.
  */
 export async function renderApp(options: RenderAppOptions = {}) {
-  const standIns = createStandIns(options.services?.clock ?? systemClock);
+  const backend = new FakeBackend();
+  const standIns = createStandIns({
+    clock: options.services?.clock ?? systemClock,
+    database: options.services?.database ?? (await createMemoryDatabase()),
+    backend: { baseUrl: 'http://backend.invalid', adapter: backend.adapter },
+  });
   const services: Services = {
     ...standIns,
-    database: await createMemoryDatabase(),
     createUuid: randomUUID,
     ...options.services,
   };
@@ -89,10 +97,16 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const { key, value } = createPreferencesEntry(options);
   await AsyncStorage.setItem(key, value);
   await insertInitialRows(services.database, options);
+  if (options.account) {
+    const entitlement = options.account === 'pro' ? PRO_ENTITLEMENT : undefined;
+    await standIns.tokenStore.setToken(backend.createSession(TEST_EMAIL, entitlement).token);
+  }
   let app = await startApp(services, options.url ?? '/', options.routes);
+  if (options.account) await advanceTime(ACCOUNT_LOAD_DURATION_MS);
 
   return {
     services,
+    backend,
     standIns,
     adapter: standIns.transport,
     getStores: () => app.getStores(),

@@ -3,6 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
 
+import { ApiClient } from '../api/apiClient';
+import { createBackendBilling } from '../billing/backendBilling';
 import { createDatabase } from '../db/database';
 import { systemClock } from '../device/clock';
 import type { AppInfo, Services } from '../services';
@@ -24,16 +26,30 @@ function readAppInfo(): AppInfo {
   };
 }
 
-export function createNativeServices(): Services {
+interface BuildSettings {
+  apiUrl: string;
+  supportAddress: string;
+}
+
+export function createNativeServices({ apiUrl, supportAddress }: BuildSettings): Services {
+  const database = createDatabase(openSqliteConnection);
+  const networkStatus = createNativeNetworkStatus({
+    addNetworkStateListener,
+    getNetworkStateAsync,
+  });
+  const apiClient = new ApiClient({ baseUrl: apiUrl, tokenStore: secureTokenStore, networkStatus });
   return {
     ...createBluetoothServices(systemClock),
     clock: systemClock,
-    database: createDatabase(openSqliteConnection),
+    database,
     createUuid: randomUUID,
     tokenStore: secureTokenStore,
     mail: nativeMailService,
     files: nativeFileService,
-    networkStatus: createNativeNetworkStatus({ addNetworkStateListener, getNetworkStateAsync }),
+    networkStatus,
+    apiClient,
+    billing: createBackendBilling({ apiClient, database, networkStatus }),
+    supportAddress,
     appInfo: readAppInfo(),
   };
 }

@@ -2,10 +2,12 @@ import type { Services } from '@/lib/services';
 import { createConnectionStore, type ConnectionStore } from '@/lib/stores/connectionStore';
 import { createDiagnosticsStore, type DiagnosticsStore } from '@/lib/stores/diagnosticsStore';
 import { createPreferencesStore, type PreferencesStore } from '@/lib/stores/preferencesStore';
+import { createProGateStore, type ProGateStore } from '@/lib/stores/proGateStore';
 
 export interface AppStores {
   preferences: PreferencesStore;
   connection: ConnectionStore;
+  proGate: ProGateStore;
   diagnostics: DiagnosticsStore;
 }
 
@@ -13,6 +15,7 @@ export interface AppStores {
 export function createAppStores(services: Services): AppStores {
   return {
     preferences: createPreferencesStore(),
+    proGate: createProGateStore(),
     connection: createConnectionStore(services),
     diagnostics: createDiagnosticsStore(),
   };

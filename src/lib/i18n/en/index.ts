@@ -1,3 +1,4 @@
+import { account } from './account';
 import { common } from './common';
 import { compatibility } from './compatibility';
 import { connection } from './connection';
@@ -7,10 +8,13 @@ import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
 import { garage } from './garage';
 import { modules } from './modules';
+import { paywall } from './paywall';
+import { settings } from './settings';
 import { shell } from './shell';
 import { vehicle } from './vehicle';
 
 export const englishMessages = {
+  account,
   common,
   compatibility,
   connection,
@@ -20,6 +24,8 @@ export const englishMessages = {
   formats,
   garage,
   modules,
+  paywall,
+  settings,
   shell,
   vehicle,
 };

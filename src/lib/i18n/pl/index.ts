@@ -1,5 +1,6 @@
 import type { englishMessages } from '../en';
 import type { PolishMessages } from '../messageTypes';
+import { account } from './account';
 import { common } from './common';
 import { compatibility } from './compatibility';
 import { connection } from './connection';
@@ -9,10 +10,13 @@ import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
 import { garage } from './garage';
 import { modules } from './modules';
+import { paywall } from './paywall';
+import { settings } from './settings';
 import { shell } from './shell';
 import { vehicle } from './vehicle';
 
 export const polishMessages: PolishMessages<typeof englishMessages> = {
+  account,
   common,
   compatibility,
   connection,
@@ -22,6 +26,8 @@ export const polishMessages: PolishMessages<typeof englishMessages> = {
   formats,
   garage,
   modules,
+  paywall,
+  settings,
   shell,
   vehicle,
 };
