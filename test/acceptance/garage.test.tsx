@@ -36,7 +36,7 @@ async function requestGolfDeletion() {
 
 describe('Garage', () => {
   it('acceptance 1: a fresh install shows the empty state with "Add vehicle"', async () => {
-    await renderApp();
+    await renderApp({ account: 'free' });
 
     expect(await screen.findByText('No vehicles yet')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add vehicle' })).toBeOnTheScreen();
