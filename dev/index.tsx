@@ -23,8 +23,9 @@ function DevApp(): ReactElement {
     <View style={styles.page}>
       <View style={styles.phone}>
         {!testPreparation && <ScenarioPanel services={services} scenarioStore={scenarioStore} />}
-        <App services={services} />
-        <AutomaticEngine scenarioStore={scenarioStore} />
+        <App services={services}>
+          <AutomaticEngine scenarioStore={scenarioStore} />
+        </App>
       </View>
     </View>
   );

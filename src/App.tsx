@@ -1,6 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import type { Services } from '@/lib/services';
@@ -10,10 +10,17 @@ const routeContext = require.context('./app', true, /\.tsx$/);
 // StartupGate hides the splash screen.
 void SplashScreen.preventAutoHideAsync();
 
-export function App({ services }: { services: Services }): ReactElement {
+interface AppProps {
+  services: Services;
+  /** Mounted together with the router, so they can observe the current route. */
+  children?: ReactNode;
+}
+
+export function App({ services, children }: AppProps): ReactElement {
   return (
     <AppProviders services={services}>
       <ExpoRoot context={routeContext} />
+      {children}
     </AppProviders>
   );
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -130,6 +131,15 @@ describe('confirmation dialog', () => {
 
     expect(screen.queryByText('Are you sure?')).toBeNull();
   });
+
+  if (Platform.OS === 'android') {
+    test('closes on the back button', async () => {
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await advanceTime(500);
+
+      expect(screen.queryByText('Are you sure?')).toBeNull();
+    });
+  }
 
   test('hides while another route covers its screen', async () => {
     act(() => router.push('/garage'));

@@ -1,4 +1,6 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useIsRestoring, useMutation } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
@@ -13,6 +15,8 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   const { formatMessage } = useLocalizer();
   const arePreferencesHydrated = usePreferences((preferences) => preferences.isHydrated);
   const isQueryCacheRestoring = useIsRestoring();
+  // Starts loading the icon font behind the splash screen. Startup does not wait for it.
+  useFonts(MaterialCommunityIcons.font);
   // The first statement opens and migrates the database. A query would rerun on a cache reset.
   const {
     mutate: openDatabase,

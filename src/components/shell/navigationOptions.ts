@@ -21,5 +21,10 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   headerShadowVisible: false,
   headerTintColor: colors.primaryAction,
   headerTitleAlign: 'center',
-  headerTitleStyle: { color: colors.primaryText, fontSize: 17, fontWeight: '600' },
+  headerTitleStyle: {
+    color: colors.primaryText,
+    fontFamily: 'System',
+    fontSize: 17,
+    fontWeight: '600',
+  },
 };

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  rowCell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  rowCell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

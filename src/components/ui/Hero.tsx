@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Svg, { Circle, Defs, Pattern, RadialGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, Ellipse, Pattern, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
 import type { ArtworkBodyStyle } from '@/components/ui/vehicleShapes';
@@ -28,7 +28,7 @@ export function HeroBackdrop(): ReactElement {
             <Circle cx={10} cy={10} r={1} fill={colors.primaryAction} fillOpacity={0.14} />
           </Pattern>
         </Defs>
-        <Rect x="-25%" width="150%" height="100%" fill={`url(#${idPrefix}glow)`} />
+        <Ellipse cx="50%" cy="50%" rx="75%" ry="50%" fill={`url(#${idPrefix}glow)`} />
         <Rect width="100%" height="100%" fill={`url(#${idPrefix}dots)`} />
       </Svg>
     </View>

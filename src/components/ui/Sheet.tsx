@@ -12,11 +12,13 @@ import {
   useEffectEvent,
   useLayoutEffect,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { IsOnSurfaceContext } from '@/components/ui/Surface';
@@ -24,17 +26,19 @@ import { WindowOverlay } from '@/components/ui/WindowOverlay';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
-interface SheetContentProps {
+interface PresentedSheetProps {
   title: string;
   message?: string;
   children: ReactNode;
-}
-
-interface PresentedSheetProps extends SheetContentProps {
   /** Called when the user dismisses the sheet. It must make `isVisible` false. */
   onClose: () => void;
   /** False while work that must not be interrupted is running. */
   isDismissible?: boolean;
+}
+
+interface SheetContentProps extends Pick<PresentedSheetProps, 'title' | 'message' | 'children'> {
+  /** A store, because the library stops updating these props during the closing animation. */
+  isClosingStore: StoreApi<boolean>;
 }
 
 function SheetHandle(): ReactElement {
@@ -50,14 +54,21 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
 }
 
-function SheetContent({ title, message, children }: SheetContentProps): ReactElement {
+function SheetContent({
+  title,
+  message,
+  isClosingStore,
+  children,
+}: SheetContentProps): ReactElement {
+  const isClosing = useStore(isClosingStore);
   const paddingBottom = useSafeAreaInsets().bottom + spacing.gap;
   return (
     <View
       role="dialog"
       aria-label={title}
       testID="sheet"
-      style={[styles.content, { paddingBottom }]}
+      aria-hidden={isClosing}
+      style={[styles.content, { paddingBottom }, isClosing && styles.closing]}
     >
       <View style={styles.header}>
         <AppText variant="heading">{title}</AppText>
@@ -89,13 +100,23 @@ function PresentedSheet({
   const { formatMessage } = useLocalizer();
   const topInset = useSafeAreaInsets().top + spacing.large;
   const sheetRef = useRef<BottomSheetModal>(null);
+  const [isClosingStore] = useState(() => createStore(() => false));
 
   useLayoutEffect(() => {
     const sheet = sheetRef.current;
     Keyboard.dismiss();
+    isClosingStore.setState(false);
     sheet?.present();
-    return () => sheet?.dismiss();
-  }, []);
+    return () => {
+      isClosingStore.setState(true);
+      sheet?.dismiss();
+    };
+  }, [isClosingStore]);
+
+  const { title } = contentProps;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   function requestClose(): void {
     if (isDismissible) onClose();
@@ -136,7 +157,7 @@ function PresentedSheet({
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView onAccessibilityEscape={requestClose}>
-        <SheetContent {...contentProps} />
+        <SheetContent {...contentProps} isClosingStore={isClosingStore} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -166,5 +187,7 @@ const styles = StyleSheet.create({
   handle: { alignItems: 'center', paddingVertical: 10 },
   grabber: { width: 38, height: 5, borderRadius: radii.pill, backgroundColor: colors.inactiveIcon },
   content: { gap: spacing.gap, paddingHorizontal: spacing.screen },
+  // A second tap on a button of a closing sheet must not repeat its action.
+  closing: { pointerEvents: 'none' },
   header: { gap: spacing.tiny, marginBottom: spacing.tiny },
 });

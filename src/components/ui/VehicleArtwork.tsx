@@ -76,17 +76,17 @@ export const VehicleArtwork = memo(function VehicleArtwork({
   const shape = VEHICLE_SHAPES[bodyStyle];
   const { rearX, frontX, radius } = shape.wheels;
   const archRadius = radius + WHEEL_ARCH_CLEARANCE;
+  const underbody = {
+    ...shape.underbody,
+    x: rearX - archRadius,
+    width: frontX - rearX + 2 * archRadius,
+  };
   return (
     <View aria-hidden style={[styles.frame, { width }]}>
       <Svg viewBox="0 0 640 240" width="100%" height="100%">
         <Gradients idPrefix={idPrefix} />
         <Ellipse cx={320} cy={GROUND_Y} rx={320} ry={14} fill={`url(#${idPrefix}shadow)`} />
-        <Rect
-          {...shape.underbody}
-          x={rearX - archRadius}
-          width={frontX - rearX + 2 * archRadius}
-          fill={artworkColors.shadow}
-        />
+        <Rect {...underbody} fill={artworkColors.shadow} />
         <G strokeWidth={1.5} strokeLinejoin="round" strokeLinecap="round">
           <Path
             d={shape.body}
