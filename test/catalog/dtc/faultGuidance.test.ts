@@ -131,4 +131,8 @@ describe('getWarningLight', () => {
   it('uses the light of the silent module where the reporting module has none', () => {
     expect(getWarningLight(createSaeFault('U0121'), 'instruments')).toBe('abs');
   });
+
+  it('uses the light of a safety-critical module where the code has none', () => {
+    expect(getWarningLight(createSaeFault('C0226'), 'brakes')).toBe('abs');
+  });
 });

@@ -15,6 +15,8 @@ import { findMakerFault } from './makerFaults';
 import { MODULE_CATEGORIES } from './moduleCategories';
 import type { WarningLight } from './warningLights';
 
+const NETWORK_CODE_PREFIX = 'U0';
+
 export interface FaultGuidance {
   urgency: Urgency;
   systemKey: MessageKey;
@@ -79,7 +81,8 @@ export function getFaultGuidance(fault: FaultIdentity, moduleKind: ModuleKind): 
 /** The dashboard light that the fault relates to. Whether it is lit is known only from the car. */
 export function getWarningLight(fault: FaultIdentity, moduleKind: ModuleKind): WarningLight | null {
   const { light } = selectGuidanceRule(fault, moduleKind);
+  const moduleRule = getModuleRule(moduleKind);
   // A network code names another module, but it is the reporting module that loses a function.
-  const isNetworkCode = fault.code.startsWith('U0');
-  return isNetworkCode ? (getModuleRule(moduleKind).light ?? light) : light;
+  if (fault.code.startsWith(NETWORK_CODE_PREFIX)) return moduleRule.light ?? light;
+  return isUrgent(moduleRule) ? (light ?? moduleRule.light) : light;
 }

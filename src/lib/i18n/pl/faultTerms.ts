@@ -467,7 +467,7 @@ export const faultTerms: PolishMessages<typeof englishFaultTerms> = {
     downshiftSwitch: 'Przełącznik redukcji biegu',
     manualGearChangeSwitch: 'Przełącznik ręcznej zmiany biegów',
     parkAndNeutralSwitch: 'Czujnik położeń P i N',
-    drivePositionSwitch: 'Czujnik położenia D',
+    drivePositionSwitch: 'Czujnik położenia do jazdy w przód',
     driveDisconnectSwitch: 'Przełącznik odłączania napędu',
     gearLeverSensor: 'Czujnik dźwigni zmiany biegów',
     gearLeverPushPullSwitch: 'Czujnik nacisku na dźwignię zmiany biegów',
