@@ -1,5 +1,12 @@
+import { faultDescriptionSuite } from './faultDescriptionSuite';
+import { faultUrgencySuite } from './faultUrgencySuite';
 import { fieldCaseSuite } from './fieldCaseSuite';
 import { recordingSuite } from './recordingSuite';
 import type { ConformanceSuite } from './suite';
 
-export const CONFORMANCE_SUITES: readonly ConformanceSuite[] = [recordingSuite, fieldCaseSuite];
+export const CONFORMANCE_SUITES: readonly ConformanceSuite[] = [
+  recordingSuite,
+  fieldCaseSuite,
+  faultDescriptionSuite,
+  faultUrgencySuite,
+];
