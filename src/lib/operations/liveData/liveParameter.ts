@@ -1,0 +1,16 @@
+import type { RecordService } from '../../catalog/parameterDefinition';
+import type { Quantity, QuantityId } from '../../catalog/quantities';
+import type { ModuleLocation } from '../../db/modules';
+import type { Signal, SignalValue } from '../../protocol/signal';
+
+/** One source of one quantity on the connected car. */
+export interface LiveParameter extends Quantity, Signal {
+  id: string;
+  quantity: QuantityId;
+  module: ModuleLocation;
+  service: RecordService;
+  identifier: number;
+}
+
+/** `value` and `resolution` are in `unit`, so a reading is also a `Measurement`. */
+export interface ParameterReading extends LiveParameter, SignalValue {}

@@ -1,0 +1,28 @@
+import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import type { ModuleLocation } from '../../db/modules';
+import { NoResponseError } from '../../protocol/errors';
+import type { ConnectedCar } from '../diagnostics/connectedCar';
+import { createChannel } from '../diagnostics/moduleSession';
+import { readMakerFaults } from '../diagnostics/readMakerFaults';
+
+const MAX_FAULT_COUNT = 0xff;
+
+/**
+ * Resolves to the record of the `faultSummary` service. The lamp byte is absent when there are
+ * faults but none requests the lamp, because many modules never set that status bit.
+ */
+export async function readFaultSummary(
+  car: ConnectedCar,
+  { address, canAddress }: ModuleLocation,
+): Promise<Uint8Array> {
+  const { faultProtocols } = getDiagnosticProfile(car.vehicle);
+  const report =
+    canAddress && (await readMakerFaults(createChannel(car, canAddress), faultProtocols, false));
+  if (!report || report.readFailure)
+    throw new NoResponseError(`Module ${address} sent no fault list`);
+
+  const faultCount = Math.min(report.faults.length, MAX_FAULT_COUNT);
+  if (report.faults.some(({ isLampRequested }) => isLampRequested))
+    return Uint8Array.of(faultCount, 1);
+  return faultCount === 0 ? Uint8Array.of(0, 0) : Uint8Array.of(faultCount);
+}

@@ -1,0 +1,114 @@
+import { listModules } from '../../catalog/modules';
+import { FULL_SCALE_OVERRIDES } from '../../catalog/obd/parameters';
+import type { EngineType, ParameterDefinition } from '../../catalog/parameterDefinition';
+import { getProfileEngineType, listParameterDefinitions } from '../../catalog/parameters';
+import { QUANTITIES } from '../../catalog/quantities';
+import type { ModuleLocation } from '../../db/modules';
+import { groupBy } from '../../groupBy';
+import { formatHexNumber } from '../../protocol/hex';
+import { formatModuleAddress } from '../../protocol/moduleAddress';
+import { isCanProtocol } from '../../protocol/obdProtocol';
+import { getByteCount } from '../../protocol/signal';
+import { readUnlessSilent } from '../connection/detectVehicle';
+import { readPids } from '../connection/readPids';
+import type { ConnectedCar } from '../diagnostics/connectedCar';
+import type { LiveParameter } from './liveParameter';
+
+const MONITOR_STATUS_PID = 0x01;
+const COMPRESSION_IGNITION_BIT = 0x08;
+/** Diesels built before Euro 5 can leave the compression ignition bit clear. */
+const FIRST_YEAR_WITH_IGNITION_TYPE = 2011;
+
+/** Repeats the read once, because an isolated `NO DATA` also occurs on a supported PID. */
+async function readPid({ connection }: ConnectedCar, pid: number): Promise<Uint8Array | undefined> {
+  const readOnce = async (): Promise<Uint8Array | undefined> =>
+    (await readUnlessSilent(() => readPids(connection, [pid])))?.get(pid);
+  return (await readOnce()) ?? readOnce();
+}
+
+/** The engine's own report wins over the fuel that the user entered. */
+async function readEngineType(car: ConnectedCar): Promise<EngineType | null> {
+  const profileEngineType = getProfileEngineType(car.vehicle);
+  const monitorFlags = (await readPid(car, MONITOR_STATUS_PID))?.[1];
+  if (monitorFlags === undefined) return profileEngineType;
+  if (monitorFlags & COMPRESSION_IGNITION_BIT) return 'diesel';
+  return car.vehicle.year < FIRST_YEAR_WITH_IGNITION_TYPE ? profileEngineType : 'petrol';
+}
+
+async function filterByEngineType(
+  car: ConnectedCar,
+  definitions: ParameterDefinition[],
+): Promise<ParameterDefinition[]> {
+  if (definitions.every(({ engineType }) => !engineType)) return definitions;
+  const carEngineType = await readEngineType(car);
+  return definitions.filter(({ engineType }) => !engineType || engineType === carEngineType);
+}
+
+/** Applies the scale that the car declares in PID 4F or 50, where it declares one. */
+async function applyFullScale(car: ConnectedCar, parameter: LiveParameter): Promise<LiveParameter> {
+  const override = FULL_SCALE_OVERRIDES.find(({ parameterIds }) =>
+    parameterIds.includes(parameter.id),
+  );
+  const rawFullScale = override && (await readPid(car, override.pid))?.[override.byteOffset];
+  if (!rawFullScale) return parameter;
+  const layouts = parameter.layouts.map((layout) => ({
+    ...layout,
+    scale: (rawFullScale * override.scale) / (256 ** getByteCount(layout.format) - 1),
+  }));
+  return { ...parameter, layouts };
+}
+
+/** Returns null when no module of this car can have `definition`. */
+function locateModule(
+  { connection, vehicle }: ConnectedCar,
+  { address, identifier }: ParameterDefinition,
+): ModuleLocation | null {
+  const { emissionModules, protocol } = connection;
+  const emissionModule = emissionModules.find(({ sourceId, supportedPids }) =>
+    address ? sourceId === address.responseId : supportedPids.includes(identifier),
+  );
+  if (address ? !isCanProtocol(protocol) : !emissionModule) return null;
+
+  const canAddress = address ?? emissionModule?.address ?? null;
+  const emissionSourceId = emissionModule?.sourceId ?? null;
+  const addressText = canAddress
+    ? formatModuleAddress(canAddress)
+    : formatHexNumber(emissionSourceId ?? 0);
+  const listedKind = listModules(vehicle).find(
+    (module) => formatModuleAddress(module.address) === addressText,
+  )?.kind;
+  const isEngine = emissionModule !== undefined && emissionModule === emissionModules[0];
+  const kind = listedKind ?? (isEngine ? 'engine' : 'unidentified');
+  return { address: addressText, kind, canAddress, emissionSourceId };
+}
+
+/**
+ * Selects the catalog's parameters that can apply to this car and that `isIncluded` accepts. It
+ * reads the engine type and scales from the car only where an included parameter depends on them.
+ */
+export async function resolveParameters(
+  car: ConnectedCar,
+  isIncluded: (definition: ParameterDefinition) => boolean = () => true,
+): Promise<LiveParameter[]> {
+  const definitions = await filterByEngineType(
+    car,
+    listParameterDefinitions(car.vehicle).filter(isIncluded),
+  );
+  const parameters: LiveParameter[] = [];
+  for (const layouts of groupBy(definitions, ({ id }) => id)) {
+    const module = locateModule(car, layouts[0]);
+    if (!module) continue;
+    const { id, quantity, service, identifier } = layouts[0];
+    const parameter = {
+      ...QUANTITIES[quantity],
+      id,
+      quantity,
+      module,
+      service,
+      identifier,
+      layouts,
+    };
+    parameters.push(await applyFullScale(car, parameter));
+  }
+  return parameters;
+}
