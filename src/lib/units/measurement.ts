@@ -7,6 +7,7 @@ export type Unit =
   | 'hPa'
   | 'V'
   | 'A'
+  | 'mA'
   | 'Ah'
   | 'mΩ'
   | '%'

@@ -71,6 +71,8 @@ export const DIESEL_PIDS: RecordTable = {
   0x23: (car) => encodeInteger(car.isEngineRunning ? 2800 + 12_000 * car.throttleRatio : 0, 2),
   0x2c: (car) => encodePercent(car.isEngineRunning ? 45 - 60 * car.throttleRatio : 0),
   0x51: '04',
+  0x70: ({ manifoldPressureKpa }) =>
+    `03 ${encodeInteger((manifoldPressureKpa + 2) * 32, 2)} ${encodeInteger(manifoldPressureKpa * 32, 2)} 0000 0000 00`,
   0x78: (car) => `01 ${encodeExhaustTemperature(car.exhaustTemperatureC)} 0000 0000 0000`,
   0x7a: (car) => `01 ${encodeInteger(car.airFlowGramsPerSecond * 9, 2)} 0000 0000`,
   0x8b: (car) => {

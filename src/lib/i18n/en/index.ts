@@ -9,6 +9,7 @@ import { formats } from './formats';
 import { garage } from './garage';
 import { modules } from './modules';
 import { paywall } from './paywall';
+import { quantities } from './quantities';
 import { settings } from './settings';
 import { shell } from './shell';
 import { vehicle } from './vehicle';
@@ -25,6 +26,7 @@ export const englishMessages = {
   garage,
   modules,
   paywall,
+  quantities,
   settings,
   shell,
   vehicle,

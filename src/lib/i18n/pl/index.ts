@@ -11,6 +11,7 @@ import { formats } from './formats';
 import { garage } from './garage';
 import { modules } from './modules';
 import { paywall } from './paywall';
+import { quantities } from './quantities';
 import { settings } from './settings';
 import { shell } from './shell';
 import { vehicle } from './vehicle';
@@ -27,6 +28,7 @@ export const polishMessages: PolishMessages<typeof englishMessages> = {
   garage,
   modules,
   paywall,
+  quantities,
   settings,
   shell,
   vehicle,

@@ -5,8 +5,8 @@ import { RecordStore } from '../../ecu/recordStore';
 import { ResponseCode } from '../../ecu/responseCodes';
 
 const MEASUREMENT_BLOCK = 0x10;
-/** 2.15 bar and 57 °C, with a target of 2.375 bar. */
-const TYRE_RECORD = '0000000000 0866 39 0947';
+/** 2.15 bar, with a target of 2.375 bar. Records are padded with zeros to their recorded length. */
+const TYRE_RECORD = '0000000000 0866 39 0947' + '00'.repeat(14);
 
 const readOdometer = (({ odometerKm }) => encodeInteger(odometerKm, 4)) satisfies RecordValue;
 
@@ -37,9 +37,10 @@ export const ENGINE_VALUES: RecordTable = {
   0x402b: (car) =>
     '00DC' +
     encodeInteger((car.voltage - 6) * 4000, 2) +
-    encodeInteger((car.batteryCurrentA + 200) / 0.08, 2),
-  0x40a9: '5A',
-  0x40ad: '5200 5300 5100 5400 5500 5300',
+    encodeInteger((car.batteryCurrentA + 200) / 0.08, 2) +
+    '00'.repeat(22),
+  0x40a9: '5A 00 5A' + '00'.repeat(6),
+  0x40ad: '5200 5300 5100 5400 5500 5300' + '00'.repeat(14),
   0x4425: (car) => encodeInteger(car.oilTemperatureC * 10, 2),
   0x558e: readOdometer,
   0x586f: (car) => encodeInteger(car.engineSpeedRpm * 1.6, 2),
@@ -53,7 +54,7 @@ export const GEARBOX_VALUES: RecordTable = {
 };
 
 export const BRAKE_VALUES: RecordTable = {
-  0xdbe4: (car) => encodeInteger(car.speedKmh * 100, 2).repeat(4),
+  0xdbe4: (car) => encodeInteger(car.speedKmh * 100, 2).repeat(4) + '00'.repeat(11),
   0xdc98: TYRE_RECORD,
   0xdc99: TYRE_RECORD,
   0xdc9a: TYRE_RECORD,

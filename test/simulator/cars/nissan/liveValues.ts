@@ -32,7 +32,8 @@ export const BRAKE_29_BIT_VALUES: RecordTable = {
 };
 
 export const GEARBOX_29_BIT_VALUES: RecordTable = {
-  0x2170: (car) => '00'.repeat(29) + encodeInteger(car.oilTemperatureC - 20 + 40, 1),
+  0x2170: (car) =>
+    '00'.repeat(29) + encodeInteger(car.oilTemperatureC - 20 + 40, 1) + '00'.repeat(34),
 };
 
 /** Local identifiers. Only the odometer's offset is sourced; the other bytes are zero. */

@@ -19,6 +19,7 @@ export const DIESEL_ENGINE_VALUES: RecordTable = {
 };
 
 export const GEARBOX_VALUES: RecordTable = {
+  0x2104: (car) => `${encodeInteger(car.oilTemperatureC - 14, 1)} 00`,
   0x3841: (car) => encodeInteger((car.odometerKm - 1) * 10, 4),
 };
 
