@@ -58,7 +58,7 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.primaryAction}
           keyboardAppearance="dark"
-          style={styles.input}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  multilineInput: { minHeight: 132, paddingVertical: spacing.gap, textAlignVertical: 'top' },
   error: { flexDirection: 'row', gap: 6, marginHorizontal: spacing.tiny },
   errorMessage: { flex: 1 },
 });
