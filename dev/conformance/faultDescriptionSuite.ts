@@ -46,7 +46,7 @@ function checkDescription({ fault, title }: FaultTitle, language: Language): voi
   assert.ok(description, `No description in language ${language}`);
   const message = `"${description}" does not match the title "${title}"`;
   for (const patterns of VALUE_PATTERNS) {
-    const values = new Set(description.match(patterns[language]));
+    const values: Set<string> = new Set(description.match(patterns[language]));
     assert.deepEqual(values, new Set(title.match(patterns.title)), message);
   }
   for (const patterns of TERM_PATTERNS) {

@@ -2,7 +2,7 @@ import type { faultGuidance } from '../../i18n/en/faultGuidance';
 
 export type CauseId = keyof typeof faultGuidance.causes;
 
-/** Causes of frequent generic codes, in the order in which a technician would check them. */
+/** Model-written causes of frequent generic codes, the most likely first. */
 export const COMMON_CAUSES: Readonly<Record<string, readonly CauseId[]>> = {
   B0001: ['clockSpring', 'wiring'],
   B0002: ['clockSpring', 'wiring'],
