@@ -38,7 +38,7 @@ registerRootComponent(() => (
 ));
 
 const styles = StyleSheet.create({
-  page: { flex: 1, alignItems: 'center', backgroundColor: colors.surface },
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.surfaceRaised },
   // Keeps the layout of a phone in a desktop browser.
   phone: { flex: 1, width: '100%', maxWidth: 440, overflow: 'hidden' },
 });

@@ -27,7 +27,7 @@ interface ScreenProps {
   headerAction?: HeaderAction;
   /** Shown to the right of a tab's title. */
   titleAccessory?: ReactNode;
-  /** Removes the back or close button and the dismiss gesture. */
+  /** Removes the back button and the iOS back swipe. Android's back button still works. */
   isBackHidden?: boolean;
   /** False when `children` is a `ScreenList`, which scrolls and pads itself. */
   isScrollable?: boolean;
