@@ -3,6 +3,9 @@ import type { AppPage } from './appPage';
 const SWIPE_STEP_COUNT = 10;
 const SWIPE_STEP_PIXELS = 16;
 
+/** Without this delay Chromium starts a fling, and uses the next tap only to cancel it. */
+const RELEASE_DELAY_MS = 300;
+
 /** Fills the make, model and year of the vehicle form or the compatibility check. */
 export async function fillProfile(app: AppPage, makeName: string, model: string, year: string) {
   await app.getByRole('button', 'garage.form.chooseMake').click();
@@ -23,5 +26,6 @@ export async function swipeCard({ page }: AppPage, nickname: string) {
     const type = stepIndex === 0 ? 'touchStart' : 'touchMove';
     await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
   }
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
