@@ -1,26 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Scan } from '@/lib/db/scans';
-import type { Vehicle } from '@/lib/db/vehicles';
 import { clearFaults, type ClearRequest } from '@/lib/operations/diagnostics/clearFaults';
 import { scanModules, type ScanRequest } from '@/lib/operations/diagnostics/scanModules';
 
+import type { CarId } from '../simulator/cars';
 import { createVehicleForCar } from './connectedState';
 import { connectSimulatedCar, type SimulationOptions } from './connectSimulatedCar';
 import { createMemoryDatabase } from './memoryDatabase';
 import { insertTestVehicle } from './vehicleFixtures';
 
 /** A saved vehicle that is connected to its simulated car, with scan and clear on virtual time. */
-export async function prepareDiagnosis(
-  options: SimulationOptions & { vehicle?: Partial<Vehicle> } = {},
-) {
+export async function prepareDiagnosis(options: SimulationOptions & { car?: CarId } = {}) {
   const simulation = await connectSimulatedCar(options);
   const { clock, connection } = simulation;
   const database = await createMemoryDatabase();
-  const vehicle = await insertTestVehicle(database, {
-    ...createVehicleForCar(options.car ?? 'golf'),
-    ...options.vehicle,
-  });
+  const vehicle = await insertTestVehicle(database, createVehicleForCar(options.car ?? 'golf'));
   const context = { database, clock, createUuid: randomUUID };
   const request = { connection, vehicle };
 

@@ -258,8 +258,7 @@ export const diagnostics = {
     readinessResets:
       'Emissions readiness resets, and needs a few days of driving before an inspection',
     conditions: 'Park with the ignition on and the engine off',
-    parked: 'The car is parked',
-    parkedHint: 'This car does not report its speed',
+    confirmParked: 'It is parked. Clear codes',
     resultTitle: 'Result of clearing',
     vehicleMoving: {
       title: 'Stop the car first',

@@ -284,8 +284,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     readinessResets:
       'Gotowość testów emisji się wyzeruje: przed przeglądem trzeba pojeździć kilka dni',
     conditions: 'Zaparkuj, zgaś silnik i zostaw włączony zapłon',
-    parked: 'Samochód jest zaparkowany',
-    parkedHint: 'Ten samochód nie podaje prędkości',
+    confirmParked: 'Auto stoi. Skasuj kody',
     resultTitle: 'Wynik kasowania',
     vehicleMoving: {
       title: 'Najpierw zatrzymaj samochód',

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { DiagnoseScreen } from '@/components/diagnostics/DiagnoseScreen';
+
+export default function DiagnoseRoute(): ReactElement {
+  return <DiagnoseScreen />;
+}

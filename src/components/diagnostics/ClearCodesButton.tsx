@@ -1,0 +1,99 @@
+import { router, usePathname } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import type { ConnectedVehicle } from '@/components/connection/ConnectionGate';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import type { Scan, ScanModule } from '@/lib/db/scans';
+import { formatModuleName } from '@/lib/documents/faultTexts';
+import { useDiagnosticsActions } from '@/lib/hooks/useDiagnostics';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useProGate } from '@/lib/hooks/useProGate';
+import { canReportSpeed, listAffectedModules } from '@/lib/operations/diagnostics/clearFaults';
+import { listClearableFaults } from '@/lib/operations/diagnostics/faultRules';
+import type { ProAccess } from '@/lib/operations/proAccess';
+
+interface ClearCodesProps extends ConnectedVehicle {
+  scan: Scan;
+  modules: readonly ScanModule[];
+}
+
+function ClearCodesDialog({
+  vehicle,
+  connection,
+  scan,
+  modules,
+  onClose,
+}: ClearCodesProps & { onClose: () => void }): ReactElement {
+  const localizer = useLocalizer();
+  const { formatMessage } = localizer;
+  const runWithPro = useProGate();
+  const pathname = usePathname();
+  const { startClear } = useDiagnosticsActions(vehicle, connection);
+  const addresses = modules.map(({ address }) => address);
+  const affectedModules = listAffectedModules({ connection, scan, addresses });
+  const moduleNames = affectedModules
+    .map((module) => formatModuleName(localizer, module))
+    .join(', ');
+  const needsParkedConfirmation = !canReportSpeed(connection);
+
+  function confirmClear(entitlement: ProAccess): void {
+    onClose();
+    startClear({ scan, addresses, entitlement, isParkedConfirmed: needsParkedConfirmation });
+    if (pathname !== '/diagnose') router.dismissTo('/diagnose');
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible
+      title={formatMessage('diagnostics.clear.confirmTitle', {
+        count: affectedModules.flatMap(listClearableFaults).length,
+      })}
+      message={formatMessage('diagnostics.clear.confirmMessage', { moduleNames })}
+      confirmLabel={formatMessage(
+        needsParkedConfirmation ? 'diagnostics.clear.confirmParked' : 'diagnostics.actions.clear',
+      )}
+      onConfirm={() => runWithPro('clearCodes', confirmClear)}
+      onCancel={onClose}
+    >
+      <RowGroup>
+        <ListRow
+          icon="key"
+          iconTone="neutral"
+          title={formatMessage('diagnostics.clear.conditions')}
+        />
+        <ListRow
+          icon="freezeFrame"
+          iconTone="success"
+          title={formatMessage('diagnostics.clear.savedFirst')}
+        />
+        {affectedModules.some(({ emissionSourceId }) => emissionSourceId !== null) && (
+          <ListRow
+            icon="warning"
+            iconTone="warning"
+            title={formatMessage('diagnostics.clear.readinessResets')}
+          />
+        )}
+      </RowGroup>
+    </ConfirmDialog>
+  );
+}
+
+/** Asks for Pro, then for confirmation. Progress and the result are shown on the Diagnose screen. */
+export function ClearCodesButton(props: ClearCodesProps): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const runWithPro = useProGate();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={formatMessage('diagnostics.actions.clear')}
+        onPress={() => runWithPro('clearCodes', () => setIsConfirming(true))}
+      />
+      {isConfirming && <ClearCodesDialog {...props} onClose={() => setIsConfirming(false)} />}
+    </>
+  );
+}

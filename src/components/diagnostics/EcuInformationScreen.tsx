@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { BlockedToolScreen } from '@/components/connection/BlockedToolScreen';
+import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { VehicleGate } from '@/components/connection/VehicleGate';
+import { ModuleInformationRow } from '@/components/diagnostics/ModuleInformationRow';
+import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
+import { ScanButton } from '@/components/diagnostics/ScanButton';
+import { ScanningScreen } from '@/components/diagnostics/ScanningScreen';
+import { TaskErrorBanner } from '@/components/diagnostics/TaskErrorBanner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import type { GarageVehicle } from '@/lib/db/vehicles';
+import { useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useKnownModules } from '@/lib/hooks/useScans';
+import type { ToolAccess } from '@/lib/hooks/useToolAccess';
+
+function ModuleList({
+  title,
+  vehicle,
+  connection,
+  blockReason,
+}: { title: string; vehicle: GarageVehicle } & ToolAccess): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const modulesQuery = useKnownModules(vehicle);
+  const task = useDiagnosticsTask(vehicle.id);
+  const modules = modulesQuery.data;
+
+  if (task?.kind === 'scan') return <ScanningScreen title={title} task={task} />;
+  if (!modules) return <QueryStateScreen title={title} query={modulesQuery} />;
+  if (modules.length > 0) {
+    return (
+      <Screen title={title}>
+        <ConnectionBanner vehicle={vehicle} featureGroup="diagnostics" />
+        <RowGroup title={formatMessage('diagnostics.ecu.subtitle')}>
+          {modules.map((module) => (
+            <ModuleInformationRow key={module.location.address} {...module} />
+          ))}
+        </RowGroup>
+      </Screen>
+    );
+  }
+  if (!connection)
+    return <BlockedToolScreen title={title} vehicle={vehicle} blockReason={blockReason} />;
+  return (
+    <Screen title={title} footer={<ScanButton vehicle={vehicle} connection={connection} />}>
+      <TaskErrorBanner vehicle={vehicle} connection={connection} />
+      <EmptyState
+        icon="module"
+        title={formatMessage('diagnostics.ecu.emptyTitle')}
+        message={formatMessage('diagnostics.ecu.emptyMessage')}
+      />
+    </Screen>
+  );
+}
+
+export function EcuInformationScreen(): ReactElement {
+  const title = useLocalizer().formatMessage('diagnostics.ecu.title');
+  return (
+    <VehicleGate title={title} featureGroup="diagnostics">
+      {(access) => <ModuleList title={title} {...access} />}
+    </VehicleGate>
+  );
+}

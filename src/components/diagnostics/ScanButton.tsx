@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import type { ConnectedVehicle } from '@/components/connection/ConnectionGate';
+import { Button } from '@/components/ui/Button';
+import { useDiagnosticsActions } from '@/lib/hooks/useDiagnostics';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+
+export function ScanButton({
+  vehicle,
+  connection,
+  isRepeat = false,
+}: ConnectedVehicle & { isRepeat?: boolean }): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const { startScan } = useDiagnosticsActions(vehicle, connection);
+  const label = formatMessage(
+    isRepeat ? 'diagnostics.actions.scanAgain' : 'diagnostics.actions.scan',
+  );
+  return <Button label={label} onPress={startScan} />;
+}

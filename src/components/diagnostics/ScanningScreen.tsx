@@ -1,0 +1,138 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getModuleIcon } from '@/components/diagnostics/appearance';
+import { FaultCountBadge } from '@/components/diagnostics/ModuleRow';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';
+import { FadeInView } from '@/components/ui/FadeInView';
+import { IconHalo } from '@/components/ui/IconHalo';
+import { ListRow } from '@/components/ui/ListRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { spacing } from '@/constants/theme';
+import type { ScanModule } from '@/lib/db/scans';
+import { formatModuleName } from '@/lib/documents/faultTexts';
+import { useAppStores } from '@/lib/hooks/useAppStores';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { findScanModule, listCountedFaults } from '@/lib/operations/diagnostics/faultRules';
+import type { DiagnosticsTask } from '@/lib/stores/diagnosticsStore';
+
+function getCheckStatus({ readFailure }: ScanModule): CheckStatus {
+  if (readFailure === null) return 'passed';
+  return readFailure === 'skipped' ? 'pending' : 'unknown';
+}
+
+function ProgressRow({
+  module,
+  isCurrent,
+}: {
+  module: ScanModule;
+  isCurrent: boolean;
+}): ReactElement {
+  const row = { title: formatModuleName(useLocalizer(), module), icon: getModuleIcon(module.kind) };
+  const hasFaults = !module.readFailure && listCountedFaults(module).length > 0;
+  return (
+    <FadeInView>
+      {hasFaults ? (
+        <ListRow
+          {...row}
+          iconTone="neutral"
+          trailing={
+            <FadeInView>
+              <FaultCountBadge module={module} />
+            </FadeInView>
+          }
+        />
+      ) : (
+        <ChecklistRow {...row} status={isCurrent ? 'running' : getCheckStatus(module)} />
+      )}
+    </FadeInView>
+  );
+}
+
+function ProgressCard({ task: { kind, progress } }: { task: DiagnosticsTask }): ReactElement {
+  const localizer = useLocalizer();
+  const { formatMessage } = localizer;
+  const clearTitleId = progress ? 'rescanTitle' : 'clearTitle';
+
+  function formatStep(): string {
+    if (!progress)
+      return formatMessage(`diagnostics.progress.${kind === 'clear' ? 'clearing' : 'starting'}`);
+    const module = findScanModule(progress.scan, progress.currentAddress);
+    if (!module) return formatMessage('diagnostics.progress.searching');
+    return formatMessage('diagnostics.progress.reading', {
+      moduleName: formatModuleName(localizer, module),
+    });
+  }
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <IconHalo icon={kind === 'clear' ? 'erase' : 'diagnose'} size={80} isPulsing />
+        <View style={styles.texts}>
+          <AppText variant="heading">
+            {formatMessage(`diagnostics.progress.${kind === 'clear' ? clearTitleId : 'scanTitle'}`)}
+          </AppText>
+          <AppText variant="secondary">{formatStep()}</AppText>
+        </View>
+      </View>
+      <ProgressBar
+        progress={progress?.fraction ?? 0}
+        label={formatMessage('diagnostics.progress.label')}
+      />
+    </Card>
+  );
+}
+
+export function ScanningScreen({
+  title,
+  task,
+}: {
+  title: string;
+  task: DiagnosticsTask;
+}): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const { cancelTask } = useAppStores().diagnostics.getState();
+  const modules = task.progress?.scan.modules ?? [];
+  const readCount = modules.filter((module) => module.readFailure === null).length;
+  const footer = task.kind === 'scan' && (
+    <Button
+      variant="secondary"
+      label={formatMessage('diagnostics.actions.stop')}
+      onPress={cancelTask}
+    />
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <ProgressCard task={task} />
+      {modules.length === 0 ? (
+        <SkeletonRows rowCount={6} />
+      ) : (
+        <RowGroup title={formatMessage('diagnostics.progress.modulesRead', { count: readCount })}>
+          {modules.map((module) => (
+            <ProgressRow
+              key={module.address}
+              module={module}
+              isCurrent={module.address === task.progress?.currentAddress}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.card,
+    marginBottom: spacing.tiny,
+  },
+  texts: { flex: 1 },
+});
