@@ -1,6 +1,6 @@
-import { LinkError, NegativeResponseError } from '../protocol/errors';
+import { NegativeResponseError, type LinkErrorCode } from '../protocol/errors';
 import { RESPONSE_CODES } from '../protocol/uds/responseCodes';
-import type { errors } from './en/errors';
+import { errors } from './en/errors';
 import type { MessageKey } from './messageFormatter';
 
 /** An entry of the `errors` namespace. It does not depend on the language, so a row can store it. */
@@ -26,21 +26,21 @@ const KINDS_BY_RESPONSE_CODE: Readonly<Record<number, ErrorKind>> = {
   [RESPONSE_CODES.generalProgrammingFailure]: 'moduleWriteFailed',
 };
 
-/** The `code` values of errors from `operations/`, which this layer cannot import. */
-const OPERATION_ERROR_CODES = ['connectionBusy', 'proRequired'] as const;
-
 /** SQLITE_FULL, ENOSPC and Cocoa error 640. Expo modules pass them on only as message text. */
 const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|No space left|out of space|enough space/i;
+
+/** The `code` of a `LinkError` or of an operation's error selects the entry with that name. */
+function isErrorKind(code: unknown): code is ErrorKind {
+  return typeof code === 'string' && code in (errors satisfies Record<LinkErrorCode, unknown>);
+}
 
 function getErrorKind(error: unknown): ErrorKind {
   if (error instanceof NegativeResponseError) {
     return KINDS_BY_RESPONSE_CODE[error.responseCode] ?? error.code;
   }
-  if (error instanceof LinkError) return error.code;
   if (!(error instanceof Error)) return 'unexpected';
-  if (STORAGE_FULL_PATTERN.test(error.message)) return 'storageFull';
-  const errorCode = 'code' in error ? error.code : null;
-  return OPERATION_ERROR_CODES.find((code) => code === errorCode) ?? 'unexpected';
+  if ('code' in error && isErrorKind(error.code)) return error.code;
+  return STORAGE_FULL_PATTERN.test(error.message) ? 'storageFull' : 'unexpected';
 }
 
 /** Maps any thrown value to what happened and what to do next, in a driver's words. */

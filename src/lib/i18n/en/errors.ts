@@ -1,4 +1,7 @@
+import { writeErrors } from './writeErrors';
+
 export const errors = {
+  ...writeErrors,
   permissionDenied: {
     title: 'Bluetooth permission needed',
     nextStep:

@@ -1,7 +1,9 @@
 import type { errors as englishErrors } from '../en/errors';
 import type { PolishMessages } from '../messageTypes';
+import { writeErrors } from './writeErrors';
 
 export const errors: PolishMessages<typeof englishErrors> = {
+  ...writeErrors,
   permissionDenied: {
     title: 'Potrzebna zgoda na Bluetooth',
     nextStep:
