@@ -54,6 +54,15 @@ describe('the response count', () => {
     expect(transport.listDataCommands()).toEqual(['010C1', '010C', '010C']);
   });
 
+  it('is dropped for good when the adapter rejects it for some requests only', async () => {
+    const { sendHex, transport } = await startDriver({
+      '010C1': [ENGINE_SPEED_REPLY, formatReply('?')],
+      '010C': ENGINE_SPEED_REPLY,
+    });
+    for (let readCount = 0; readCount < 3; readCount += 1) await sendHex(ENGINE, '010C', ONE_FRAME);
+    expect(transport.listDataCommands()).toEqual(['010C1', '010C1', '010C', '010C']);
+  });
+
   it('is raised when a pending frame uses it up', async () => {
     const { sendHex } = await startDriver({
       '010C1': formatReply('7E8037F0178'),

@@ -95,6 +95,7 @@ describe('a reply without a complete response', () => {
     ['malformedResponse', ['7E8046212345A <DATA ERROR']],
     ['malformedResponse', ['7E8037F3B23']],
     ['malformedResponse', ['7E81010621234010203']],
+    ['malformedResponse', ['7E8100862123401', '7E8210405AAAAAAAAAA']],
     ['malformedResponse', ['7E8100A621234010203', '7E82204050607080910']],
     ['malformedResponse', ['7E8100E621234010203', '7E8210405', '7E82211AAAAAAAAAAAA']],
     ['malformedResponse', ['7E81010621234010203', '7E82104BUFFER FULL']],

@@ -1,6 +1,7 @@
 import { LinkError } from '../protocol/errors';
 import { type CommandChannel, RESET_COMMAND } from './commandChannel';
 import { ACCEPTED_REPLY, isResetLine, parseFirmwareVersion, REJECTED_REPLY } from './replyLines';
+import { hasErrorCode } from './requestPolicy';
 
 /** Every setting that the driver changes. None of them outlasts a reset. */
 const SETTING_COMMANDS = {
@@ -59,18 +60,13 @@ export class AdapterSettings {
 
   /** Restarts the adapter, sets the reply format and returns the version banner. */
   async resetAdapter(): Promise<string> {
-    this.isInitialized = false;
-    let lines = await this.channel.sendAtCommand(RESET_COMMAND, isResetReply);
-    // Characters left in the adapter's input buffer make it reject the first command.
-    if (lines.includes(REJECTED_REPLY))
-      lines = await this.channel.sendAtCommand(RESET_COMMAND, isResetReply);
-    this.values = new Map(VALUES_AFTER_RESET);
-    this.rejectedCommands.clear();
-    await this.applyOptional('echo', OFF);
-    await this.applyOptional('spaces', OFF);
-    await this.applyRequired('headers', ON);
-    this.isInitialized = true;
-    return lines.find((line) => parseFirmwareVersion(line) !== null) ?? lines.join(' ');
+    try {
+      return await this.runResetSequence();
+    } catch (error) {
+      // When a boot banner was taken for the reply to ATZ, the real reply looks like another reset.
+      if (!hasErrorCode(error, ['adapterReset'])) throw error;
+      return this.runResetSequence();
+    }
   }
 
   /** Precedes every exchange. Sends nothing except after a reset, timeout or checkpoint request. */
@@ -127,5 +123,20 @@ export class AdapterSettings {
       'adapterUnsupported',
       `The adapter rejected command ${SETTING_COMMANDS[name]}${value}`,
     );
+  }
+
+  private async runResetSequence(): Promise<string> {
+    this.isInitialized = false;
+    let lines = await this.channel.sendAtCommand(RESET_COMMAND, isResetReply);
+    // Characters left in the adapter's input buffer make it reject the first command.
+    if (lines.includes(REJECTED_REPLY))
+      lines = await this.channel.sendAtCommand(RESET_COMMAND, isResetReply);
+    this.values = new Map(VALUES_AFTER_RESET);
+    this.rejectedCommands.clear();
+    await this.applyOptional('echo', OFF);
+    await this.applyOptional('spaces', OFF);
+    await this.applyRequired('headers', ON);
+    this.isInitialized = true;
+    return lines.find((line) => parseFirmwareVersion(line) !== null) ?? lines.join(' ');
   }
 }

@@ -3,6 +3,8 @@ import { LinkError } from '../protocol/errors';
 import type { AdapterTransport } from './adapterTransport';
 import {
   ACCEPTED_REPLY,
+  findErrorCode,
+  hasBusText,
   isResetLine,
   REJECTED_REPLY,
   removeSpaces,
@@ -29,7 +31,7 @@ interface PendingCommand {
 }
 
 const hasText: ReplyPredicate = (lines) => lines.length > 0;
-const isBusReply: ReplyPredicate = (lines) => lines.some((line) => line !== ACCEPTED_REPLY);
+const isBusReply: ReplyPredicate = (lines) => hasBusText(lines) || findErrorCode(lines) !== null;
 
 /**
  * Pairs one command at a time with its reply, and detects adapter resets. After a reset it refuses

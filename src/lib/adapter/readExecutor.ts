@@ -119,6 +119,7 @@ export class ReadExecutor {
         ? await this.probeResponseCount(optimizedPlan)
         : await this.runAttempt(optimizedPlan, reply);
       if (isComplete(reply) || isSilent(reply) || reply.errorCode === 'busError') return reply;
+      if (reply.errorCode === 'adapterUnsupported') this.responseCountSupport = 'unsupported';
       estimate = raiseEstimate(estimate, measureResponse(route, reply));
     }
     return this.runAttempt(plan, reply);

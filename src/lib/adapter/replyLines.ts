@@ -42,6 +42,11 @@ export function isResetLine(line: string): boolean {
   return RESET_PATTERN.test(line) || VERSION_PATTERN.test(line);
 }
 
+/** Whether `lines` holds a frame or reports that none came. */
+export function hasBusText(lines: readonly string[]): boolean {
+  return lines.some((line) => line === NO_DATA_REPLY || /^[0-9a-f]{4}/i.test(removeSpaces(line)));
+}
+
 /** Classifies the adapter's error text in `lines`. `NO DATA` is not an error of the adapter. */
 export function findErrorCode(lines: readonly string[]): LinkErrorCode | null {
   const entry = ERROR_PATTERNS.find(([pattern]) => lines.some((line) => pattern.test(line)));

@@ -51,11 +51,17 @@ function startMessage(canId: number, declaredLength: number, data: Uint8Array): 
   return { canId, declaredLength, bytes: [...data.subarray(0, declaredLength)], frameCount: 1 };
 }
 
-/** Only the last consecutive frame of a message may be shorter than `frameCapacity`. */
 function isNextFrame(message: IsoTpMessage, frameData: Uint8Array, frameCapacity: number): boolean {
-  const requiredLength = Math.min(frameCapacity, countMissingBytes(message) + 1);
-  const sequenceNumber = message.frameCount % SEQUENCE_NUMBER_MODULUS;
-  return decodePci(frameData).parameter === sequenceNumber && frameData.length >= requiredLength;
+  const { bytes, frameCount } = message;
+  if (decodePci(frameData).parameter !== frameCount % SEQUENCE_NUMBER_MODULUS) return false;
+
+  const isFullFrame = frameData.length === frameCapacity;
+  const surplusLength = frameData.length - 1 - countMissingBytes(message);
+  if (surplusLength < 0) return isFullFrame;
+  // Some modules send a short first frame. If it was truncated instead, padding would pass for
+  // data, so such a message must end in a frame that is visibly unpadded.
+  const hasShortFirstFrame = bytes.length < frameCount * (frameCapacity - 1) - 1;
+  return !hasShortFirstFrame || (surplusLength === 0 && !isFullFrame);
 }
 
 function appendData(message: IsoTpMessage, data: Uint8Array): void {
