@@ -2,22 +2,20 @@ import { englishMessages } from '@/lib/i18n/en';
 import { createMessageFormatter } from '@/lib/i18n/messageFormatter';
 import { polishMessages } from '@/lib/i18n/pl';
 
-interface MessageTree {
-  [key: string]: string | MessageTree;
-}
-
 /** Each message's dotted key and text. The forms of a plural are joined into one text. */
-function listMessages(tree: MessageTree, keyPrefix = ''): [string, string][] {
-  return Object.entries(tree).flatMap(([name, node]): [string, string][] => {
-    const key = keyPrefix + name;
-    if (typeof node === 'string') return [[key, node]];
-    const entries = listMessages(node, `${key}.`);
-    const isPlural = 'one' in node && 'other' in node;
-    return isPlural ? [[key, entries.map(([, text]) => text).join(' ')]] : entries;
-  });
+function listMessages(tree: object, keyPrefix = ''): [string, string][] {
+  return Object.entries(tree).flatMap(
+    ([name, node]: [string, string | object]): [string, string][] => {
+      const key = keyPrefix + name;
+      if (typeof node === 'string') return [[key, node]];
+      const entries = listMessages(node, `${key}.`);
+      const isPlural = 'one' in node && 'other' in node;
+      return isPlural ? [[key, entries.map(([, text]) => text).join(' ')]] : entries;
+    },
+  );
 }
 
-function getPlaceholdersByKey(tree: MessageTree) {
+function getPlaceholdersByKey(tree: object) {
   return Object.fromEntries(
     listMessages(tree).map(([key, text]) => [key, new Set(text.match(/%\{\w+\}/g))]),
   );
