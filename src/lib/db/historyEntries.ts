@@ -1,3 +1,4 @@
+import type { SnapshotSummary } from './snapshots';
 import type { SqlExecutor } from './sqlExecutor';
 
 export interface ScanSummary {
@@ -11,6 +12,7 @@ export interface ScanSummary {
 /** What a History row shows for each kind, so that the list reads one table only. */
 export interface HistorySummaries {
   scan: ScanSummary;
+  snapshot: SnapshotSummary;
 }
 
 export type HistoryKind = keyof HistorySummaries;

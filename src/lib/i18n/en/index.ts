@@ -7,6 +7,7 @@ import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
 import { garage } from './garage';
+import { liveData } from './liveData';
 import { modules } from './modules';
 import { paywall } from './paywall';
 import { quantities } from './quantities';
@@ -24,6 +25,7 @@ export const englishMessages = {
   faultGuidance,
   formats,
   garage,
+  liveData,
   modules,
   paywall,
   quantities,

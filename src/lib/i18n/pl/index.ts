@@ -9,6 +9,7 @@ import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
 import { garage } from './garage';
+import { liveData } from './liveData';
 import { modules } from './modules';
 import { paywall } from './paywall';
 import { quantities } from './quantities';
@@ -26,6 +27,7 @@ export const polishMessages: PolishMessages<typeof englishMessages> = {
   faultGuidance,
   formats,
   garage,
+  liveData,
   modules,
   paywall,
   quantities,
