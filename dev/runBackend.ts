@@ -27,12 +27,12 @@ async function waitForDatabase(): Promise<string> {
 }
 
 async function runBackend(): Promise<void> {
-  const { SMTP_URL, RCT_METRO_PORT } = process.env;
+  const smtpUrl = process.env.SMTP_URL;
   const server = await startLocalBackend({
-    appPort: Number(RCT_METRO_PORT ?? DEFAULT_METRO_PORT),
+    appPort: Number(process.env.RCT_METRO_PORT ?? DEFAULT_METRO_PORT),
     databaseUrl: await waitForDatabase(),
     // The API listens on every interface, as Metro does, so that a phone can reach it.
-    environment: { HOST: '0.0.0.0', ...(SMTP_URL !== undefined && { SMTP_URL }) },
+    environment: { HOST: '0.0.0.0', ...(smtpUrl !== undefined && { SMTP_URL: smtpUrl }) },
     printLine: console.log,
   });
   console.log(`Telltale server: ${server.url}`);

@@ -31,6 +31,11 @@ function isCodeRejected(error: Error | null): boolean {
   return errorCode === 'invalidCode' || errorCode === 'addressLocked';
 }
 
+function isLockout(error: Error | null): boolean {
+  const failure = getApiFailure(error);
+  return failure?.code === 'addressLocked' || failure?.remainingAttemptCount === 0;
+}
+
 /** Submits the code at its last digit, and returns to the previous route after the sign-in. */
 export function CodeEntryScreen(props: CodeEntryScreenProps): ReactElement {
   const { variant, email, onChangeEmail } = props;
@@ -74,7 +79,10 @@ export function CodeEntryScreen(props: CodeEntryScreenProps): ReactElement {
       onPress={() => enterCode(code)}
     />
   );
-  const resendKey = remainingSeconds > 0 ? 'account.code.resendIn' : 'account.code.resend';
+  const requestError = signIn.error ?? codeRequest.error;
+  const isLockedOut = isLockout(requestError);
+  const resendKey =
+    remainingSeconds > 0 && !isLockedOut ? 'account.code.resendIn' : 'account.code.resend';
   return (
     <Screen variant={variant} footer={footer}>
       <ScreenIntroduction
@@ -90,10 +98,12 @@ export function CodeEntryScreen(props: CodeEntryScreenProps): ReactElement {
         isInvalid={isCodeRejected(signIn.error) && code === ''}
         onChange={enterCode}
       />
-      <RequestErrorBanner error={signIn.error ?? codeRequest.error} />
-      <AppText variant="secondary" isCentered>
-        {formatMessage('account.code.hint', { minuteCount: SIGN_IN_CODE_LIFETIME_MINUTES })}
-      </AppText>
+      <RequestErrorBanner error={requestError} />
+      {!isLockedOut && (
+        <AppText variant="secondary" isCentered>
+          {formatMessage('account.code.hint', { minuteCount: SIGN_IN_CODE_LIFETIME_MINUTES })}
+        </AppText>
+      )}
       <View>
         <Button
           variant="text"

@@ -16,12 +16,14 @@ const MIN_WINDOW_HEIGHT_FOR_HERO = 740;
 
 interface PaywallLayoutProps {
   isPurchasing?: boolean;
+  /** Gives the hero the space of the plans, where there are none to show. */
+  isHeroExpanded?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 export function PaywallLayout(props: PaywallLayoutProps): ReactElement {
-  const { isPurchasing = false, footer, children } = props;
+  const { isPurchasing = false, isHeroExpanded = false, footer, children } = props;
   const { formatMessage } = useLocalizer();
   const { isRestoring, restorePurchases } = useRestoreAction();
   const feature = useBlockedFeature();
@@ -35,7 +37,11 @@ export function PaywallLayout(props: PaywallLayoutProps): ReactElement {
   return (
     <Screen variant="modal" headerAction={headerAction} footer={footer}>
       {hasHero && (
-        <Hero bodyStyle={vehicle ? getBodyStyle(vehicle) : 'hatchback'} artworkWidth="66%" />
+        <Hero
+          bodyStyle={vehicle ? getBodyStyle(vehicle) : 'hatchback'}
+          artworkWidth={isHeroExpanded ? '88%' : '66%'}
+          style={isHeroExpanded && styles.expandedHero}
+        />
       )}
       <AppText variant="title" isCentered style={styles.title}>
         {formatMessage(`paywall.titles.${feature ?? 'general'}`)}
@@ -46,4 +52,7 @@ export function PaywallLayout(props: PaywallLayoutProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ title: { fontSize: 26, lineHeight: 32 } });
+const styles = StyleSheet.create({
+  expandedHero: { flexGrow: 1, justifyContent: 'center' },
+  title: { fontSize: 26, lineHeight: 32 },
+});

@@ -45,7 +45,7 @@ function SignedOutPaywall(): ReactElement {
     </>
   );
   return (
-    <PaywallLayout footer={footer}>
+    <PaywallLayout isHeroExpanded footer={footer}>
       <Banner icon="account" message={formatMessage('paywall.signInRequired')} />
       {!isOnline && <OfflineBanner />}
     </PaywallLayout>
@@ -77,7 +77,10 @@ export function PaywallScreen(): ReactElement {
     );
   }
   return (
-    <PaywallLayout footer={<Button label={formatMessage('common.retry')} onPress={retryLoading} />}>
+    <PaywallLayout
+      isHeroExpanded
+      footer={<Button label={formatMessage('common.retry')} onPress={retryLoading} />}
+    >
       {isRefreshRequired && <RefreshRequiredBanner />}
       <RequestErrorBanner error={loadError} />
     </PaywallLayout>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -23,6 +24,7 @@ export function SupportPreview(props: SupportPreviewProps): ReactElement {
   const { details, log, isLogAttached, onToggleLog } = props;
   const { formatMessage } = useLocalizer();
   const [isLogVisible, setIsLogVisible] = useState(false);
+  const closeLog = (): void => setIsLogVisible(false);
   const logTitle = formatMessage('settings.support.log');
   return (
     <>
@@ -48,7 +50,8 @@ export function SupportPreview(props: SupportPreviewProps): ReactElement {
           />
         )}
       </RowGroup>
-      <Sheet isVisible={isLogVisible} title={logTitle} onClose={() => setIsLogVisible(false)}>
+      <Sheet isVisible={isLogVisible} title={logTitle} onClose={closeLog}>
+        <Button variant="secondary" label={formatMessage('common.close')} onPress={closeLog} />
         {log.match(LOG_BLOCK_PATTERN)?.map((block, index) => (
           <AppText key={index} variant="secondary">
             {block}

@@ -97,8 +97,8 @@ export const settings = {
     vehicleDataTerms: 'CC BY-SA 4.0, provided without warranty. Filtered, sampled and reformatted.',
     licence: 'CC BY-SA 4.0 licence',
     licenceTerms: 'The terms for the vehicle data',
-    faultData: 'Fault descriptions from Wal33D/dtc-database',
-    faultDataTerms: '© 2024 Wal33D (Waleed Judah), MIT licence.',
+    faultData: 'Fault descriptions',
+    faultDataTerms: 'From Wal33D/dtc-database. © 2024 Wal33D (Waleed Judah), MIT licence.',
     trademarks:
       'Make and model names belong to their owners. Telltale is not affiliated with any car maker.',
     linkFailed: "Couldn't open the link",

@@ -36,7 +36,7 @@ export const settings: PolishMessages<typeof englishSettings> = {
   language: {
     title: 'Język',
     names: { en: 'English', pl: 'Polski' },
-    footnote: 'Zmiana działa od razu, także w historii i naszych e-mailach.',
+    footnote: 'Zmiana działa od razu, także w historii i wiadomościach od nas.',
   },
   units: {
     title: 'Jednostki',
@@ -100,8 +100,8 @@ export const settings: PolishMessages<typeof englishSettings> = {
       'CC BY-SA 4.0, bez gwarancji. Dane przefiltrowane, wybrane i przeformatowane.',
     licence: 'Licencja CC BY-SA 4.0',
     licenceTerms: 'Warunki korzystania z danych pojazdów',
-    faultData: 'Opisy usterek z Wal33D/dtc-database',
-    faultDataTerms: '© 2024 Wal33D (Waleed Judah), licencja MIT.',
+    faultData: 'Opisy usterek',
+    faultDataTerms: 'Z Wal33D/dtc-database. © 2024 Wal33D (Waleed Judah), licencja MIT.',
     trademarks:
       'Nazwy marek i modeli należą do ich właścicieli. Telltale nie jest powiązane z żadnym producentem aut.',
     linkFailed: 'Nie udało się otworzyć linku',
