@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ConnectButton } from '@/components/connection/ConnectButton';
 import { ConnectionBadge } from '@/components/connection/ConnectionBadge';
 import { UnknownAdapterBanner } from '@/components/connection/UnknownAdapterBanner';
+import { EngineLightBanner } from '@/components/diagnostics/EngineLightBanner';
 import { GarageQueryState } from '@/components/garage/GarageQueryState';
 import { Screen } from '@/components/ui/Screen';
 import { NoVehicleState } from '@/components/vehicle/NoVehicleState';
@@ -24,6 +25,7 @@ function VehicleHome({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
       <VehicleStats vehicle={vehicle} />
       <VehicleHero vehicle={vehicle} badge={<ConnectionBadge vehicle={vehicle} />} />
       <UnknownAdapterBanner vehicle={vehicle} />
+      <EngineLightBanner vehicle={vehicle} />
       <ToolGrid vehicle={vehicle} />
       <VehicleActions vehicle={vehicle} />
     </Screen>
