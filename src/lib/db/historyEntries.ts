@@ -1,5 +1,6 @@
 import type { SnapshotSummary } from './snapshots';
 import type { SqlExecutor } from './sqlExecutor';
+import type { WriteSummary } from './writeJournal';
 
 export interface ScanSummary {
   faultCount: number;
@@ -12,6 +13,7 @@ export interface ScanSummary {
 /** What a History row shows for each kind, so that the list reads one table only. */
 export interface HistorySummaries {
   scan: ScanSummary;
+  write: WriteSummary;
   snapshot: SnapshotSummary;
 }
 

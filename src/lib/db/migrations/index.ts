@@ -1,3 +1,4 @@
+import { CODING_MIGRATION } from './coding';
 import { CONNECTION_CACHE_MIGRATION } from './connectionCache';
 import { DIAGNOSTICS_MIGRATION } from './diagnostics';
 import { GARAGE_MIGRATION } from './garage';
@@ -9,4 +10,5 @@ export const MIGRATIONS: readonly string[] = [
   CONNECTION_CACHE_MIGRATION,
   DIAGNOSTICS_MIGRATION,
   LIVE_DATA_MIGRATION,
+  CODING_MIGRATION,
 ];

@@ -1,4 +1,5 @@
 import { account } from './account';
+import { carSettings, settingValues } from './carSettings';
 import { common } from './common';
 import { compatibility } from './compatibility';
 import { connection } from './connection';
@@ -17,6 +18,7 @@ import { vehicle } from './vehicle';
 
 export const englishMessages = {
   account,
+  carSettings,
   common,
   compatibility,
   connection,
@@ -30,6 +32,7 @@ export const englishMessages = {
   paywall,
   quantities,
   settings,
+  settingValues,
   shell,
   vehicle,
 };

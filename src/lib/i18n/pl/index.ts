@@ -1,6 +1,7 @@
 import type { englishMessages } from '../en';
 import type { PolishMessages } from '../messageTypes';
 import { account } from './account';
+import { carSettings, settingValues } from './carSettings';
 import { common } from './common';
 import { compatibility } from './compatibility';
 import { connection } from './connection';
@@ -19,6 +20,7 @@ import { vehicle } from './vehicle';
 
 export const polishMessages: PolishMessages<typeof englishMessages> = {
   account,
+  carSettings,
   common,
   compatibility,
   connection,
@@ -32,6 +34,7 @@ export const polishMessages: PolishMessages<typeof englishMessages> = {
   paywall,
   quantities,
   settings,
+  settingValues,
   shell,
   vehicle,
 };

@@ -54,6 +54,6 @@ export const BODY_SETTINGS = createSettingsInterface('201E2400 E0000A40016400 94
   0x47: { byteIndex: 11, highBit: 7, bitCount: 1 },
 });
 
-export const SEAT_SETTINGS = createSettingsInterface('01', {
+export const SEAT_SETTINGS = createSettingsInterface('010000', {
   0x01: { byteIndex: 0, highBit: 0, bitCount: 1 },
 });

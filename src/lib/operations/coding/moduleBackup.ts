@@ -1,0 +1,100 @@
+import {
+  hasExpectedLength,
+  getRecordLocation,
+  matchesIdentityGuard,
+  type RecordLocation,
+} from '../../catalog/recordDefinition';
+import { listSettingRecords, listSettings } from '../../catalog/settings';
+import type { VehicleProfile } from '../../catalog/vehicleProfile';
+import {
+  insertBackup,
+  listBackups,
+  type Backup,
+  type BackupReason,
+  type StoredRecord,
+} from '../../db/backups';
+import { getKnownRecords, saveKnownRecord } from '../../db/knownRecords';
+import type { ModuleIdentification } from '../../db/modules';
+import type { SqlExecutor } from '../../db/sqlExecutor';
+import { listOpenRows } from '../../db/writeJournal';
+import { areBytesEqual } from '../../protocol/bytes';
+import { readOptional } from '../../protocol/errors';
+import { formatHex } from '../../protocol/hex';
+import { formatModuleAddress } from '../../protocol/moduleAddress';
+import type { ModuleChannel } from '../diagnostics/moduleSession';
+import { isSameIdentity } from './moduleIdentity';
+import { readRecordBytes } from './protocols/writeProtocols';
+import { WriteRefusedError } from './writeRefusedError';
+
+type ModuleSnapshot = Omit<Backup, 'reason'>;
+
+/** Reads `record` twice, because the link to the adapter has no checksum. */
+export async function readStableBytes(
+  channel: ModuleChannel,
+  record: RecordLocation,
+): Promise<Uint8Array> {
+  const firstBytes = await readRecordBytes(channel, record.protocol);
+  const secondBytes = await readRecordBytes(channel, record.protocol);
+  if (areBytesEqual(firstBytes, secondBytes)) return firstBytes;
+  throw new WriteRefusedError(
+    'unstableRecord',
+    `Record ${record.id} was read as ${formatHex(firstBytes)} and ${formatHex(secondBytes)}`,
+  );
+}
+
+/**
+ * Reads the module's other settings records for its backup. One that cannot be read is left out,
+ * and gets a backup before its own first write.
+ */
+export async function readOtherRecords(
+  channel: ModuleChannel,
+  { vehicle, record }: { vehicle: VehicleProfile; record: RecordLocation },
+  fields: ModuleIdentification,
+): Promise<StoredRecord[]> {
+  const otherRecords = listSettingRecords(listSettings(vehicle)).filter(
+    (otherRecord) =>
+      otherRecord.id !== record.id &&
+      formatModuleAddress(otherRecord.address) === formatModuleAddress(record.address) &&
+      matchesIdentityGuard(otherRecord, fields),
+  );
+  const storedRecords: StoredRecord[] = [];
+  for (const otherRecord of otherRecords) {
+    const bytes = await readOptional(() => readStableBytes(channel, otherRecord));
+    if (!bytes || !hasExpectedLength(otherRecord, bytes)) continue;
+    storedRecords.push({ record: getRecordLocation(otherRecord), rawHex: formatHex(bytes) });
+  }
+  return storedRecords;
+}
+
+async function findBackupReason(
+  executor: SqlExecutor,
+  { vehicleId, moduleAddress, identity, records }: ModuleSnapshot,
+): Promise<BackupReason | null> {
+  const backups = await listBackups(executor, vehicleId);
+  const lastBackup = backups.find((backup) => backup.moduleAddress === moduleAddress);
+  if (!lastBackup) return 'firstWrite';
+  if (!isSameIdentity(identity, lastBackup.identity)) return 'moduleChanged';
+
+  const knownHexById = await getKnownRecords(executor, vehicleId);
+  const changedIds = records
+    .filter(({ record, rawHex }) => knownHexById.get(record.id) !== rawHex)
+    .map(({ record }) => record.id);
+  if (changedIds.length === 0) return null;
+  const openRows = await listOpenRows(executor, vehicleId);
+  return openRows.some(({ record }) => changedIds.includes(record.id))
+    ? 'unfinishedWrite'
+    : 'valuesChanged';
+}
+
+/** Adds a backup if the module has none, or if `snapshot` differs from its last known state. */
+export async function saveBackupIfChanged(
+  executor: SqlExecutor,
+  snapshot: ModuleSnapshot,
+): Promise<void> {
+  const reason = await findBackupReason(executor, snapshot);
+  if (!reason) return;
+  await insertBackup(executor, { ...snapshot, reason });
+  for (const { record, rawHex } of snapshot.records) {
+    await saveKnownRecord(executor, snapshot.vehicleId, record.id, rawHex);
+  }
+}

@@ -1,0 +1,32 @@
+import {
+  NISSAN_DEFAULT_SESSION,
+  NISSAN_MANUFACTURER_SESSION,
+} from '../../../catalog/nissan/modules';
+import type { WriteProtocolParameters } from '../../../catalog/recordDefinition';
+import { copyBitField, readBitField } from '../../../protocol/bitField';
+import { areBytesEqual, encodeUnsigned } from '../../../protocol/bytes';
+import { formatHex } from '../../../protocol/hex';
+import { encodeWriteDataByLocalIdentifier } from '../../../protocol/kwp/writeDataByLocalIdentifier';
+import { KWP_PROTOCOL } from './kwp';
+import type { ProtocolFunctions } from './protocolFunctions';
+
+export const KWP_FIELDS_PROTOCOL: ProtocolFunctions<WriteProtocolParameters['kwpFields']> = {
+  session: { sessionType: NISSAN_MANUFACTURER_SESSION, defaultSessionType: NISSAN_DEFAULT_SESSION },
+  readBytes: KWP_PROTOCOL.readBytes,
+  async writeBytes({ driver, address }, { fields }, { oldBytes, newBytes }) {
+    const changedField = fields.find(({ field }) =>
+      areBytesEqual(copyBitField(newBytes, oldBytes, field), newBytes),
+    );
+    if (!changedField) {
+      throw new RangeError(
+        `newBytes ${formatHex(newBytes)} and oldBytes ${formatHex(oldBytes)} must differ in one field`,
+      );
+    }
+    const value = encodeUnsigned(readBitField(newBytes, changedField.field), 1);
+    await driver.sendRequest(
+      address,
+      encodeWriteDataByLocalIdentifier(changedField.writeId, value),
+    );
+  },
+  listWritableFields: ({ fields }) => fields.map(({ field }) => field),
+};

@@ -1,0 +1,88 @@
+import { MODULE_KINDS, type ModuleKind } from '../../catalog/moduleKinds';
+import {
+  hasExpectedLength,
+  matchesIdentityGuard,
+  type RecordDefinition,
+} from '../../catalog/recordDefinition';
+import {
+  decodeSetting,
+  type SettingDefinition,
+  type SettingValue,
+} from '../../catalog/settingDefinition';
+import { listSettingRecords, listSettings } from '../../catalog/settings';
+import type { ModuleIdentification } from '../../db/modules';
+import { describeError } from '../../i18n/describeError';
+import { isModuleError } from '../../protocol/errors';
+import type { ConnectedCar } from '../diagnostics/connectedCar';
+import { createChannel } from '../diagnostics/moduleSession';
+import { listGuardFieldIds, readModuleFields } from './moduleIdentity';
+import { readRecordBytes } from './protocols/writeProtocols';
+
+export type SettingUnavailability =
+  'notRead' | 'unknownModuleVersion' | 'unknownCurrentValue' | 'moduleLocked';
+
+export type SettingReading =
+  | { setting: SettingDefinition; value: SettingValue; unavailability: null }
+  | { setting: SettingDefinition; value: null; unavailability: SettingUnavailability };
+
+export interface ModuleSettings {
+  moduleKind: ModuleKind;
+  readings: SettingReading[];
+}
+
+type RecordReading = Uint8Array | SettingUnavailability;
+
+async function readRecord(car: ConnectedCar, record: RecordDefinition): Promise<RecordReading> {
+  try {
+    const bytes = await readRecordBytes(createChannel(car, record.address), record.protocol);
+    return hasExpectedLength(record, bytes) ? bytes : 'unknownModuleVersion';
+  } catch (error) {
+    if (!isModuleError(error)) throw error;
+    const { kind } = describeError(error);
+    if (kind === 'requestUnsupported') return 'unknownModuleVersion';
+    return kind === 'moduleLocked' ? kind : 'notRead';
+  }
+}
+
+function createReading(setting: SettingDefinition, recordReading: RecordReading): SettingReading {
+  if (typeof recordReading === 'string')
+    return { setting, value: null, unavailability: recordReading };
+  if (setting.valueGuard?.(recordReading) === false)
+    return createReading(setting, 'unknownModuleVersion');
+  const value = decodeSetting(setting, recordReading);
+  return value
+    ? { setting, value, unavailability: null }
+    : createReading(setting, 'unknownCurrentValue');
+}
+
+/** Reads each record once, and the identity once, after the module has shown that it answers. */
+async function readModuleSettings(
+  car: ConnectedCar,
+  settings: readonly SettingDefinition[],
+): Promise<SettingReading[]> {
+  const readingsByRecord = new Map<RecordDefinition, RecordReading>();
+  let fields: ModuleIdentification | undefined;
+  for (const record of listSettingRecords(settings)) {
+    let reading = await readRecord(car, record);
+    if (typeof reading !== 'string') {
+      fields ??= await readModuleFields(car, record, listGuardFieldIds(record.identityGuard));
+      if (!matchesIdentityGuard(record, fields)) reading = 'unknownModuleVersion';
+    }
+    readingsByRecord.set(record, reading);
+  }
+  return settings.map((setting) =>
+    createReading(setting, readingsByRecord.get(setting.record) ?? 'notRead'),
+  );
+}
+
+/** Reads every setting that the catalog has for the car, grouped by module in display order. */
+export async function readSettings(car: ConnectedCar): Promise<ModuleSettings[]> {
+  const settings = listSettings(car.vehicle);
+  const modules: ModuleSettings[] = [];
+  for (const moduleKind of MODULE_KINDS) {
+    const moduleSettings = settings.filter(({ record }) => record.moduleKind === moduleKind);
+    if (moduleSettings.length === 0) continue;
+    modules.push({ moduleKind, readings: await readModuleSettings(car, moduleSettings) });
+  }
+  return modules;
+}

@@ -1,0 +1,127 @@
+import type { RecordLocation } from '../../catalog/recordDefinition';
+import { getSettingId, type SettingDefinition } from '../../catalog/settingDefinition';
+import type { ModuleIdentity, StoredRecord } from '../../db/backups';
+import type { WriteOrigin } from '../../db/writeJournal';
+import { describeError, type ErrorKind } from '../../i18n/describeError';
+import { copyBitField, type BitField } from '../../protocol/bitField';
+import { formatHex, parseHex } from '../../protocol/hex';
+import type { OperationContext } from '../operationContext';
+import { commitAfterWrite, supersedeOpenRows } from './journal';
+import { listWritableFields } from './protocols/writeProtocols';
+import { readMatchingRecords } from './readMatchingRecords';
+import type { RecordDifference } from './recordChanges';
+import { writeRecord } from './writeRecord';
+import { WriteRefusedError } from './writeRefusedError';
+import type { ConnectedVehicle, WriteRequest, WriteResult } from './writeRequest';
+
+/** Stored bytes to put back into one module. It needs neither Pro nor a known current value. */
+export interface Recovery {
+  action: 'restore' | 'undo';
+  vehicleId: string;
+  identity: ModuleIdentity;
+  targets: readonly StoredRecord[];
+  /** When set, only the bits of this setting go back. */
+  setting: SettingDefinition | null;
+}
+
+/** `interrupted`: some records went back, and the others are as they were. */
+export type RecoveryResult = WriteResult | { outcome: 'interrupted'; failure: ErrorKind };
+
+/** One write request. With a null `field` it replaces the whole record. */
+interface RecoveryStep extends RecordDifference {
+  field: BitField | null;
+}
+
+function applyTarget(
+  targetHex: string,
+  currentBytes: Uint8Array,
+  field: BitField | null,
+): Uint8Array {
+  const targetBytes = parseHex(targetHex);
+  return field ? copyBitField(targetBytes, currentBytes, field) : targetBytes;
+}
+
+function listStepFields({ setting }: Recovery, { protocol }: RecordLocation): (BitField | null)[] {
+  return setting ? [setting.field] : (listWritableFields(protocol) ?? [null]);
+}
+
+/** Reads the module and lists the writes that `recovery` needs. It changes nothing. */
+export async function planRecovery(
+  car: ConnectedVehicle,
+  recovery: Recovery,
+): Promise<RecoveryStep[]> {
+  if (recovery.vehicleId !== car.vehicle.id) {
+    throw new WriteRefusedError('otherCar', `The bytes belong to vehicle ${recovery.vehicleId}`);
+  }
+  const targets = await readMatchingRecords(car, recovery.identity, recovery.targets);
+  const steps = targets.flatMap(({ record, rawHex, currentBytes }) =>
+    listStepFields(recovery, record).map((field) => ({
+      record,
+      field,
+      beforeHex: formatHex(currentBytes),
+      afterHex: formatHex(applyTarget(rawHex, currentBytes, field)),
+    })),
+  );
+  return steps.filter(({ beforeHex, afterHex }) => beforeHex !== afterHex);
+}
+
+function writeStep(
+  context: OperationContext,
+  request: WriteRequest & { origin: WriteOrigin; expectedIdentity: ModuleIdentity },
+  { record, field, afterHex }: RecoveryStep,
+): Promise<WriteResult> {
+  const byteCount = parseHex(afterHex).length;
+  return writeRecord(context, {
+    ...request,
+    // `expectedIdentity` is stricter than any identity guard.
+    record: { ...record, identityGuard: {}, length: { min: byteCount, max: byteCount } },
+    createBytes: (currentBytes) => applyTarget(afterHex, currentBytes, field),
+  });
+}
+
+async function writeSteps(
+  context: OperationContext,
+  request: WriteRequest,
+  recovery: Recovery,
+): Promise<RecoveryResult> {
+  const [firstStep, ...laterSteps] = await planRecovery(request, recovery);
+  if (!firstStep) return { outcome: 'unchanged', failure: null };
+  const origin: WriteOrigin = {
+    writeId: context.createUuid(),
+    action: recovery.action,
+    settingId: recovery.setting && getSettingId(recovery.setting),
+    stepCount: 1 + laterSteps.length,
+  };
+  const stepRequest = { ...request, origin, expectedIdentity: recovery.identity };
+
+  const firstResult = await writeStep(context, stepRequest, firstStep);
+  if (firstResult.failure) return firstResult;
+  for (const step of laterSteps) {
+    const { outcome, failure } = await writeStep(context, stepRequest, step).catch(
+      (error: unknown): WriteResult => ({ outcome: 'failed', failure: describeError(error).kind }),
+    );
+    if (failure) return { outcome: outcome === 'unfinished' ? outcome : 'interrupted', failure };
+  }
+  return { outcome: 'verified', failure: null };
+}
+
+/**
+ * Writes each record that differs, and stops at the first write that is not verified. A rejection
+ * means that no state-changing request was sent.
+ */
+export function runRecovery(
+  context: OperationContext,
+  request: WriteRequest,
+  recovery: Recovery,
+): Promise<RecoveryResult> {
+  return request.connection.runExclusive('write', async () => {
+    const result = await writeSteps(context, request, recovery);
+    if (result.failure || recovery.setting) return result;
+    await commitAfterWrite(context.database, async (transaction) => {
+      for (const { record } of recovery.targets) {
+        await supersedeOpenRows(transaction, recovery.vehicleId, record.id);
+      }
+    });
+    return result;
+  });
+}

@@ -1,0 +1,30 @@
+import { findSetting } from '../../catalog/settings';
+import { listWriteRows, type JournalRow } from '../../db/writeJournal';
+import type { OperationContext } from '../operationContext';
+import { runRecovery, type Recovery, type RecoveryResult } from './recovery';
+import type { WriteRequest } from './writeRequest';
+
+/**
+ * A verified write of a setting is undone in that setting's bits only, which keeps later changes.
+ * Any other write is undone in whole records. Returns null when `rows` changed nothing.
+ */
+export function createUndo(rows: readonly JournalRow[]): Recovery | null {
+  const appliedRows = rows.filter(({ state }) => state !== 'failed');
+  const [firstRow] = appliedRows;
+  if (!firstRow) return null;
+  const { vehicleId, identity, settingId, state } = firstRow;
+  const targets = appliedRows
+    .filter((row) => row === appliedRows.find(({ record }) => record.id === row.record.id))
+    .map(({ record, beforeHex }) => ({ record, rawHex: beforeHex }));
+  const setting = state === 'verified' ? findSetting(settingId) : null;
+  return { action: 'undo', vehicleId, identity, targets, setting: setting ?? null };
+}
+
+/** Puts back what the write with `writeId` replaced, also when that write is unfinished. */
+export async function undoWrite(
+  context: OperationContext,
+  request: WriteRequest & { writeId: string },
+): Promise<RecoveryResult> {
+  const undo = createUndo(await listWriteRows(context.database, request.writeId));
+  return undo ? runRecovery(context, request, undo) : { outcome: 'unchanged', failure: null };
+}

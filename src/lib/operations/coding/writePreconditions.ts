@@ -1,0 +1,80 @@
+import { readVehicleState, type VehicleState } from '../connection/readVehicleState';
+import { WriteRefusedError, type WriteRefusalCode } from './writeRefusedError';
+import type { ConnectedVehicle, WriteConfirmation, WriteRequest } from './writeRequest';
+
+export const MIN_WRITE_VOLTS = 12;
+
+const ENGINE_SPEED_PID = 0x0c;
+const VEHICLE_SPEED_PID = 0x0d;
+
+const REFUSALS_BY_CONFIRMATION: Record<WriteConfirmation, WriteRefusalCode> = {
+  notReady: 'readyUnconfirmed',
+  sameCar: 'carUnconfirmed',
+};
+
+/** A car of unknown fuel can be a hybrid too. */
+function mayHaveElectricDrive({ vehicle }: ConnectedVehicle): boolean {
+  return vehicle.fuel !== 'petrol' && vehicle.fuel !== 'diesel';
+}
+
+export function listRequiredConfirmations(car: ConnectedVehicle): WriteConfirmation[] {
+  const confirmations: WriteConfirmation[] = [];
+  if (car.connection.vin === null) confirmations.push('sameCar');
+  if (mayHaveElectricDrive(car)) confirmations.push('notReady');
+  return confirmations;
+}
+
+/** An electric car can lack `pid`. The user's `notReady` confirmation then stands in for it. */
+function isReadingRequired(car: ConnectedVehicle, pid: number): boolean {
+  return (
+    !mayHaveElectricDrive(car) ||
+    car.connection.emissionModules.some(({ supportedPids }) => supportedPids.includes(pid))
+  );
+}
+
+/** The first precondition that `state` fails, or null. */
+export function findStateRefusal(
+  car: ConnectedVehicle,
+  { isIgnitionOn, engineSpeedRpm, vehicleSpeedKmh, batteryVoltage }: VehicleState,
+): WriteRefusalCode | null {
+  if (!isIgnitionOn) return 'ignitionOff';
+  if (vehicleSpeedKmh) return 'vehicleMoving';
+  if (engineSpeedRpm) return 'engineRunning';
+  if (
+    (vehicleSpeedKmh === null && isReadingRequired(car, VEHICLE_SPEED_PID)) ||
+    (engineSpeedRpm === null && isReadingRequired(car, ENGINE_SPEED_PID))
+  ) {
+    return 'vehicleStateUnreadable';
+  }
+  if (batteryVoltage === null) return 'voltageUnreadable';
+  return batteryVoltage < MIN_WRITE_VOLTS ? 'lowBattery' : null;
+}
+
+function assertConfirmed(request: WriteRequest): void {
+  for (const confirmation of listRequiredConfirmations(request)) {
+    if (request.confirmations.includes(confirmation)) continue;
+    throw new WriteRefusedError(
+      REFUSALS_BY_CONFIRMATION[confirmation],
+      `confirmations does not include "${confirmation}"`,
+    );
+  }
+}
+
+/** Checks the car's identity, its state and the adapter. Sends reads only. */
+export async function assertWritePreconditions(request: WriteRequest): Promise<void> {
+  const { connection, vehicle } = request;
+  if (connection.vin !== null && connection.vin !== vehicle.vin) {
+    throw new WriteRefusedError('otherCar', `connection.vin is not that of vehicle ${vehicle.id}`);
+  }
+  assertConfirmed(request);
+
+  // The adapter test needs a module that answers, so the ignition is checked before it.
+  const state = await readVehicleState(connection);
+  const refusalCode = findStateRefusal(request, state);
+  if (refusalCode) {
+    throw new WriteRefusedError(refusalCode, `No write is allowed in ${JSON.stringify(state)}`);
+  }
+  if ((await connection.verifyAdapter()) === 'unknown') {
+    throw new WriteRefusedError('adapterNotGenuine', 'The adapter failed the genuineness test');
+  }
+}
