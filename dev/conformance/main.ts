@@ -5,10 +5,10 @@ const MAX_PRINTED_MISMATCH_COUNT = 20;
 async function runSuites(dataDirectory: string | undefined): Promise<void> {
   if (!dataDirectory) throw new Error('Usage: npm run conformance -- <data directory>');
   for (const suite of CONFORMANCE_SUITES) {
-    const { caseCount, mismatches } = await suite.runCases(dataDirectory);
+    const { caseCount, mismatches, notes = [] } = await suite.runCases(dataDirectory);
     console.log(`${suite.name}: ${caseCount - mismatches.length} of ${caseCount} match`);
-    for (const mismatch of mismatches.slice(0, MAX_PRINTED_MISMATCH_COUNT))
-      console.log(`  ${mismatch}`);
+    const details = [...notes, ...mismatches.slice(0, MAX_PRINTED_MISMATCH_COUNT)];
+    for (const detail of details) console.log(`  ${detail}`);
     if (caseCount === 0 || mismatches.length > 0) process.exitCode = 1;
   }
 }

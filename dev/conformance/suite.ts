@@ -2,6 +2,8 @@ export interface SuiteResult {
   caseCount: number;
   /** One description for each case that failed. */
   mismatches: string[];
+  /** Further lines for the report, which do not fail the suite. */
+  notes?: string[];
 }
 
 export interface ConformanceSuite {

@@ -8,6 +8,7 @@ const READ_ONLY_PREFIXES = Object.values({
   obdReads: ['01', '02', '03', '06', '07', '09', '0A'],
   kwpReads: ['12', '13', '17', '18', '1A', '21'],
   udsReads: ['19', '22'],
+  bmwMeasurementRead: ['2C10'],
   routineResults: ['3103'],
   testerPresent: ['3E'],
   sessionsNeededForReading: ['1001', '1003', '1081', '10C0'],

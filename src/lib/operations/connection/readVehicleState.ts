@@ -36,7 +36,7 @@ async function readWithRetries<Value>(read: () => Promise<Value | null>): Promis
   return null;
 }
 
-async function detectIgnition({ driver, emissionModules }: ObdConnection): Promise<boolean> {
+export async function detectIgnition({ driver, emissionModules }: ObdConnection): Promise<boolean> {
   const responder = await readWithRetries(async () => {
     if (emissionModules.length === 0) return findRespondingModule(driver);
     return (await probeEmissionModules(driver))[0] ?? null;
