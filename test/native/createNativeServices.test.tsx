@@ -12,6 +12,8 @@ jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-ble-plx', () => ({ BleManager: jest.fn() }));
 
 describe('createNativeServices', () => {
+  const buildSettings = { apiUrl: 'https://api.example', supportAddress: 'support@example.com' };
+
   beforeEach(() => {
     jest
       .mocked(BleManager)
@@ -21,12 +23,12 @@ describe('createNativeServices', () => {
 
   // Jest links no Bluetooth Classic module, so a call into it would throw, as on iOS.
   it('does not access Bluetooth at launch', () => {
-    createNativeServices();
+    createNativeServices(buildSettings);
     expect(BleManager).not.toHaveBeenCalled();
   });
 
   it('creates one BLE manager for all connections', async () => {
-    const { transport } = createNativeServices();
+    const { transport } = createNativeServices(buildSettings);
     await transport.connect('ble:AA:01');
     await transport.connect('ble:AA:02');
     expect(BleManager).toHaveBeenCalledTimes(1);

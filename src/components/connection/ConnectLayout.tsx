@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { ScreenIntroduction } from '@/components/account/ScreenIntroduction';
 import { IconHalo } from '@/components/ui/IconHalo';
 import type { IconName } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
@@ -35,12 +35,7 @@ export function ConnectLayout({
     <Screen variant="modal" title={formatMessage('connection.title')} footer={footer}>
       <IconHalo size={isCompact ? HALO_SIZES.compact : HALO_SIZES.regular} {...haloProps} />
       <View aria-live="polite" style={styles.texts}>
-        <AppText variant="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText tone="neutral" isCentered>
-          {message}
-        </AppText>
+        <ScreenIntroduction title={title} message={message} />
       </View>
       {children}
     </Screen>
@@ -48,5 +43,5 @@ export function ConnectLayout({
 }
 
 const styles = StyleSheet.create({
-  texts: { gap: spacing.tiny, marginHorizontal: spacing.small, marginBottom: spacing.small },
+  texts: { marginTop: -spacing.small },
 });

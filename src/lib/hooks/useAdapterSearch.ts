@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { DiscoveredAdapter } from '@/lib/adapter/adapterTransport';
-import { findLastAdapter } from '@/lib/db/adapters';
+import { findLastAdapter, type StoredAdapter } from '@/lib/db/adapters';
 import { useServices } from '@/lib/hooks/useServices';
 import {
   listAdapterChoices,
@@ -26,15 +26,22 @@ export interface AdapterSearch extends Pick<SearchState, 'status' | 'error'> {
 
 const INITIAL_STATE: SearchState = { status: 'searching', adapters: [] };
 
+/** Null until loaded, and when no adapter has been connected. */
+export function useLastAdapter(): StoredAdapter | null {
+  const { database } = useServices();
+  const { data: lastAdapter = null } = useQuery({
+    queryKey: [...ADAPTERS_QUERY_KEY, 'last'],
+    queryFn: () => findLastAdapter(database),
+  });
+  return lastAdapter;
+}
+
 /** Starts a search whenever `isEnabled` becomes true, and keeps its result while it is false. */
 export function useAdapterSearch(isEnabled: boolean): AdapterSearch {
   const services = useServices();
   const [{ status, adapters, error }, setState] = useState(INITIAL_STATE);
   const [restartCount, setRestartCount] = useState(0);
-  const { data: lastAdapter = null } = useQuery({
-    queryKey: [...ADAPTERS_QUERY_KEY, 'last'],
-    queryFn: () => findLastAdapter(services.database),
-  });
+  const lastAdapter = useLastAdapter();
 
   useEffect(() => {
     if (!isEnabled) return;
