@@ -33,6 +33,14 @@ await test('a PostgreSQL outage in the middle of a request returns 503', async (
   assert.equal((await pendingResponse).status, 503);
 });
 
+await test('a stalled PostgreSQL connection returns 503 and is not reused', async (context) => {
+  const backend = await startTestBackend(context);
+  const code = await backend.obtainCode();
+  backend.postgresProxy.stallConnections();
+  assert.equal((await backend.verifyCode(code)).status, 503);
+  assert.equal((await backend.verifyCode(code)).status, 200);
+});
+
 await test('code requests during an SMTP outage return 503 and are not counted', async (context) => {
   const backend = await startTestBackend(context);
   backend.smtpProxy.startOutage();

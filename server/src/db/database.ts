@@ -1,3 +1,5 @@
+import { clearTimeout, setTimeout } from 'node:timers';
+
 import { type Generated, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
@@ -32,14 +34,27 @@ const DATABASE_TIMEOUT_MS = 5_000;
 const OUTAGE_CODE_PATTERN = /^(E[A-Z]+|EAI_AGAIN|(08|53|57)\w{3})$/;
 
 /** node-postgres reports these connection failures without a code. */
-const OUTAGE_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded|Query read timeout|Client .* not queryable)/;
+const OUTAGE_MESSAGE_PATTERN = /^(Connection terminated|timeout exceeded|Client .* not queryable)/;
+
+/**
+ * Closes a connection that stays checked out beyond the timeout, which rejects its query. The
+ * `query_timeout` option would return it to the pool, possibly inside an open transaction.
+ */
+function limitCheckoutDuration(pool: pg.Pool): void {
+  const timers = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', (client) => {
+    timers.set(
+      client,
+      setTimeout(() => void client.end(), DATABASE_TIMEOUT_MS),
+    );
+  });
+  pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
+}
 
 export function createDatabase(connectionString: string): Database {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
-    query_timeout: DATABASE_TIMEOUT_MS,
     statement_timeout: DATABASE_TIMEOUT_MS,
     keepAlive: true,
   });
@@ -48,6 +63,7 @@ export function createDatabase(connectionString: string): Database {
   const ignoreConnectionError = (): void => undefined;
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  limitCheckoutDuration(pool);
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 

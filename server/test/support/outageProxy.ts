@@ -30,6 +30,10 @@ export async function startOutageProxy(targetUrl: string) {
   return {
     url: proxyUrl.href,
     startOutage,
+    /** Keeps the open connections open, but forwards nothing more from their clients. */
+    stallConnections: () => {
+      for (const socket of sockets) socket.unpipe();
+    },
     endOutage: () => {
       isAvailable = true;
     },
