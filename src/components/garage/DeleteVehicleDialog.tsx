@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { RecoveryDataNotice } from '@/components/coding/RecoveryDataNotice';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import type { Vehicle } from '@/lib/db/vehicles';
@@ -44,6 +45,7 @@ export function DeleteVehicleDialog({
       onConfirm={handleConfirm}
       onCancel={onCancel}
     >
+      <RecoveryDataNotice vehicleId={vehicle.id} />
       {error && <Banner tone="danger" message={formatMessage(`garage.deletion.${errorName}`)} />}
     </ConfirmDialog>
   );

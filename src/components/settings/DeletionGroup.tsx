@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { RequestErrorBanner } from '@/components/account/RequestErrorBanner';
+import { RecoveryDataNotice } from '@/components/coding/RecoveryDataNotice';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
@@ -51,6 +52,7 @@ export function DeletionGroup(): ReactElement {
         onCancel={() => setIsConfirming(false)}
       >
         <Banner tone="warning" message={formatMessage('settings.deletion.backupWarning')} />
+        <RecoveryDataNotice vehicleId={null} />
         {sessionStatus !== 'signedOut' && (
           <Banner icon="account" message={formatMessage(`settings.deletion.${scope}Notice`)} />
         )}

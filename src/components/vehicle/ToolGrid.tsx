@@ -15,6 +15,7 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useToolAccess } from '@/lib/hooks/useToolAccess';
 
 const TOOL_ROUTES: Partial<Record<FeatureGroup, Href>> = {
+  customizations: '/customize',
   diagnostics: '/diagnose',
 };
 

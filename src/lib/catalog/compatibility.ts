@@ -1,6 +1,7 @@
 import type { MessageKey } from '../i18n/messageFormatter';
 import { getPlatform } from './models';
 import { listModules } from './modules';
+import { listSettings } from './settings';
 import type { FeatureGroup, VehicleProfile } from './vehicleProfile';
 
 /** Every supported car has an engine module that answers OBD-II. */
@@ -51,6 +52,7 @@ export function getCompatibility(
   const coverage = getCoverage(profile);
   const adapterRequired = getPlatform(profile)?.adapterRequired ?? [];
   const itemCounts: Partial<Record<FeatureGroup, number>> = {
+    customizations: listSettings(profile).length,
     diagnostics: isGenericObdOnly(coverage) ? GENERIC_MODULE_COUNT : countModuleKinds(profile),
     service: procedures.filter(({ isAvailable }) => isAvailable).length,
   };

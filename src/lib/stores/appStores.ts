@@ -3,12 +3,14 @@ import { createConnectionStore, type ConnectionStore } from '@/lib/stores/connec
 import { createDiagnosticsStore, type DiagnosticsStore } from '@/lib/stores/diagnosticsStore';
 import { createPreferencesStore, type PreferencesStore } from '@/lib/stores/preferencesStore';
 import { createProGateStore, type ProGateStore } from '@/lib/stores/proGateStore';
+import { createWriteStore, type WriteStore } from '@/lib/stores/writeStore';
 
 export interface AppStores {
   preferences: PreferencesStore;
   connection: ConnectionStore;
   proGate: ProGateStore;
   diagnostics: DiagnosticsStore;
+  write: WriteStore;
 }
 
 /** Each `App` creates its own stores, so a test can restart the app without leftover state. */
@@ -18,5 +20,6 @@ export function createAppStores(services: Services): AppStores {
     proGate: createProGateStore(),
     connection: createConnectionStore(services),
     diagnostics: createDiagnosticsStore(),
+    write: createWriteStore(),
   };
 }

@@ -3,6 +3,7 @@ import { carSettings, settingValues } from './carSettings';
 import { common } from './common';
 import { compatibility } from './compatibility';
 import { connection } from './connection';
+import { customize } from './customize';
 import { diagnostics } from './diagnostics';
 import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
@@ -22,6 +23,7 @@ export const englishMessages = {
   common,
   compatibility,
   connection,
+  customize,
   diagnostics,
   errors,
   faultGuidance,

@@ -5,6 +5,7 @@ import { carSettings, settingValues } from './carSettings';
 import { common } from './common';
 import { compatibility } from './compatibility';
 import { connection } from './connection';
+import { customize } from './customize';
 import { diagnostics } from './diagnostics';
 import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
@@ -24,6 +25,7 @@ export const polishMessages: PolishMessages<typeof englishMessages> = {
   common,
   compatibility,
   connection,
+  customize,
   diagnostics,
   errors,
   faultGuidance,

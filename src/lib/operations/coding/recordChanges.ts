@@ -56,3 +56,10 @@ export function listChanges(differences: readonly RecordDifference[]): ChangeLis
     hasOtherChanges: changeLists.some(({ hasOtherChanges }) => hasOtherChanges),
   };
 }
+
+export function disablesSafetyReminder({
+  setting,
+  newValue,
+}: Omit<SettingChange, 'oldValue'>): boolean {
+  return setting.isSafetyReminder === true && newValue === 'off';
+}

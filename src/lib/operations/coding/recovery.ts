@@ -100,7 +100,8 @@ async function writeSteps(
     const { outcome, failure } = await writeStep(context, stepRequest, step).catch(
       (error: unknown): WriteResult => ({ outcome: 'failed', failure: describeError(error).kind }),
     );
-    if (failure) return { outcome: outcome === 'unfinished' ? outcome : 'interrupted', failure };
+    if (outcome === 'unfinished') return { outcome, failure };
+    if (outcome === 'failed') return { outcome: 'interrupted', failure };
   }
   return { outcome: 'verified', failure: null };
 }

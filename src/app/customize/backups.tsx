@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { BackupListScreen } from '@/components/coding/BackupListScreen';
+
+export default function BackupListRoute(): ReactElement {
+  return <BackupListScreen />;
+}

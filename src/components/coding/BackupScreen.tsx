@@ -1,0 +1,135 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { BackupRow } from '@/components/coding/BackupRow';
+import { PlannedChanges } from '@/components/coding/ChangeList';
+import { StoredBytesDetails } from '@/components/coding/StoredBytesDetails';
+import { UnloadedEntryScreen } from '@/components/coding/UnloadedEntryScreen';
+import { ConnectButton } from '@/components/connection/ConnectButton';
+import { VehicleGate } from '@/components/connection/VehicleGate';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { decodeSetting } from '@/lib/catalog/settingDefinition';
+import { listRecordSettings } from '@/lib/catalog/settings';
+import type { Backup } from '@/lib/db/backups';
+import type { Vehicle } from '@/lib/db/vehicles';
+import { formatSettingValue } from '@/lib/documents/writeTexts';
+import { useBackups } from '@/lib/hooks/useBackups';
+import { useRecoveryPlan } from '@/lib/hooks/useCodingReads';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import type { ToolAccess } from '@/lib/hooks/useToolAccess';
+import { useIsWriting, useWriteActions } from '@/lib/hooks/useWriteFlow';
+import { createRestore } from '@/lib/operations/coding/restoreBackup';
+import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import { parseHex } from '@/lib/protocol/hex';
+
+function SavedValues({ backup }: { backup: Backup }): ReactElement | null {
+  const { formatMessage } = useLocalizer();
+  const rows = backup.records.flatMap(({ record, rawHex }) => {
+    const bytes = parseHex(rawHex);
+    return listRecordSettings(record.id, bytes).map((setting) => (
+      <ListRow
+        key={setting.name}
+        title={formatMessage(`carSettings.${setting.name}.title`)}
+        value={formatSettingValue(decodeSetting(setting, bytes), formatMessage)}
+      />
+    ));
+  });
+  if (rows.length === 0) return null;
+  return <RowGroup title={formatMessage('customize.backups.savedValues')}>{rows}</RowGroup>;
+}
+
+interface BackupLayoutProps {
+  backup: Backup;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+function BackupLayout({ backup, footer, children }: BackupLayoutProps): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const { moduleAddress, identity, records, reason } = backup;
+  return (
+    <Screen
+      title={formatMessage('customize.backups.detailTitle')}
+      isBackHidden={useIsWriting()}
+      footer={footer}
+    >
+      <RowGroup>
+        <BackupRow backup={backup} />
+      </RowGroup>
+      {reason === 'unfinishedWrite' && (
+        <Banner tone="warning" message={formatMessage('customize.backups.doubtful')} />
+      )}
+      {children}
+      <SavedValues backup={backup} />
+      {records.some(({ record }) => !record.isRestorable) && (
+        <Banner message={formatMessage('customize.backups.notRestorable')} />
+      )}
+      <StoredBytesDetails
+        address={moduleAddress}
+        identity={identity}
+        records={records.map(({ record, rawHex }) => ({ label: record.id, hex: rawHex }))}
+      />
+    </Screen>
+  );
+}
+
+function RestorableBackup({
+  car,
+  backup,
+}: {
+  car: ConnectedVehicle;
+  backup: Backup;
+}): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const plan = useRecoveryPlan(car, createRestore(backup));
+  const { startRestore } = useWriteActions(car);
+  const differences = plan.isSuccess && !plan.isFetching ? plan.data : [];
+  const restoreButton = (
+    <Button
+      icon="restore"
+      label={formatMessage('customize.backups.restore')}
+      isDisabled={differences.length === 0}
+      onPress={() => startRestore(backup, differences)}
+    />
+  );
+  return (
+    <BackupLayout backup={backup} footer={restoreButton}>
+      <PlannedChanges plan={plan} />
+    </BackupLayout>
+  );
+}
+
+function BackupView({
+  backupId,
+  vehicle,
+  connection,
+  blockReason,
+}: { backupId: string; vehicle: Vehicle } & ToolAccess): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const query = useBackups(vehicle.id);
+  const backup = query.data?.find(({ id }) => id === backupId);
+  if (!backup)
+    return (
+      <UnloadedEntryScreen title={formatMessage('customize.backups.detailTitle')} query={query} />
+    );
+  if (createRestore(backup).targets.length === 0) return <BackupLayout backup={backup} />;
+  if (connection) return <RestorableBackup car={{ vehicle, connection }} backup={backup} />;
+  return (
+    <BackupLayout
+      backup={backup}
+      footer={<ConnectButton vehicle={vehicle} blockReason={blockReason} />}
+    />
+  );
+}
+
+export function BackupScreen({ backupId }: { backupId: string }): ReactElement {
+  const title = useLocalizer().formatMessage('customize.backups.detailTitle');
+  return (
+    <VehicleGate title={title}>
+      {(access) => <BackupView backupId={backupId} {...access} />}
+    </VehicleGate>
+  );
+}

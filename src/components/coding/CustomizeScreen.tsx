@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { SettingList } from '@/components/coding/SettingList';
+import { UnfinishedWriteBanners } from '@/components/coding/UnfinishedWriteBanners';
+import { ConnectButton } from '@/components/connection/ConnectButton';
+import { UnknownAdapterBanner } from '@/components/connection/UnknownAdapterBanner';
+import { useBlockNotice, type BlockNoticeProps } from '@/components/connection/useBlockNotice';
+import { VehicleGate } from '@/components/connection/VehicleGate';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { listSettings } from '@/lib/catalog/settings';
+import type { Vehicle } from '@/lib/db/vehicles';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import type { ToolAccess } from '@/lib/hooks/useToolAccess';
+import { useIsWriting } from '@/lib/hooks/useWriteFlow';
+
+function BlockedState(props: BlockNoticeProps): ReactElement {
+  const { icon, tone, title, message } = useBlockNotice(props);
+  return <EmptyState icon={icon} tone={tone} title={title} message={message} />;
+}
+
+/** The backups stay reachable without a connection, and for a car that has no settings. */
+function CustomizeView({
+  vehicle,
+  connection,
+  blockReason,
+}: { vehicle: Vehicle } & ToolAccess): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const hasSettings = listSettings(vehicle).length > 0;
+  return (
+    <Screen
+      title={formatMessage('customize.title')}
+      isBackHidden={useIsWriting()}
+      headerAction={{
+        icon: 'restore',
+        label: formatMessage('customize.backups.title'),
+        onPress: () => router.navigate('/customize/backups'),
+      }}
+      footer={
+        hasSettings && blockReason && <ConnectButton vehicle={vehicle} blockReason={blockReason} />
+      }
+    >
+      <UnfinishedWriteBanners vehicleId={vehicle.id} />
+      <UnknownAdapterBanner vehicle={vehicle} />
+      {!hasSettings && (
+        <EmptyState
+          icon="customize"
+          title={formatMessage('customize.noSettings.title')}
+          message={formatMessage('customize.noSettings.message')}
+        />
+      )}
+      {hasSettings && blockReason && <BlockedState vehicle={vehicle} blockReason={blockReason} />}
+      {hasSettings && connection && <SettingList car={{ vehicle, connection }} />}
+    </Screen>
+  );
+}
+
+export function CustomizeScreen(): ReactElement {
+  const { formatMessage } = useLocalizer();
+  return (
+    <VehicleGate title={formatMessage('customize.title')} featureGroup="customizations">
+      {(access) => <CustomizeView {...access} />}
+    </VehicleGate>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+
+import { ChangeList } from '@/components/coding/ChangeList';
+import { UndoDialog } from '@/components/coding/UndoDialog';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useWriteRows } from '@/lib/hooks/useBackups';
+import { useInterruptedWriteIds } from '@/lib/hooks/useCodingReads';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
+import { useVehicles } from '@/lib/hooks/useVehicles';
+import { useWriteStore } from '@/lib/hooks/useWriteFlow';
+import { getWriteOutcome } from '@/lib/operations/coding/journal';
+import { createUndo } from '@/lib/operations/coding/undoWrite';
+import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import { selectVehicleStatus } from '@/lib/stores/connectionStore';
+
+interface PromptSheetProps {
+  car: ConnectedVehicle;
+  writeId: string;
+  onClose: () => void;
+}
+
+function PromptSheet({ car, writeId, onClose }: PromptSheetProps): ReactElement | null {
+  const { formatMessage } = useLocalizer();
+  const { data: rows } = useWriteRows(writeId);
+  if (!rows) return null;
+  const outcome = getWriteOutcome(rows);
+  const undo = createUndo(rows);
+  const sheetProps = {
+    title: formatMessage('customize.prompt.title'),
+    message: formatMessage(`customize.prompt.${outcome}`, { vehicle: car.vehicle.nickname }),
+    onClose,
+  };
+  if (!undo) {
+    return (
+      <Sheet isVisible {...sheetProps}>
+        <ChangeList status="attempted" differences={rows} />
+        <Button label={formatMessage('common.close')} onPress={onClose} />
+      </Sheet>
+    );
+  }
+  const cancelLabel = formatMessage(
+    `customize.prompt.${outcome === 'unfinished' ? 'later' : 'keep'}`,
+  );
+  return (
+    <UndoDialog {...sheetProps} car={car} writeId={writeId} undo={undo} cancelLabel={cancelLabel} />
+  );
+}
+
+/** Mounted for the life of one connection. It asks about one write at a time. */
+function PromptQueue({ car }: { car: ConnectedVehicle }): ReactElement | null {
+  const [answeredCount, setAnsweredCount] = useState(0);
+  const writeId = useInterruptedWriteIds(car)[answeredCount];
+  const isFlowOpen = useWriteStore(({ flow }) => flow !== null);
+  if (!writeId || isFlowOpen) return null;
+  return (
+    <PromptSheet
+      key={writeId}
+      car={car}
+      writeId={writeId}
+      onClose={() => setAnsweredCount(answeredCount + 1)}
+    />
+  );
+}
+
+/** On any screen, offers a restore when a car with an open journal row is connected. */
+export function RestorePrompt(): ReactElement | null {
+  const { data: vehicles } = useVehicles();
+  const vehicle = useConnectionStore((state) =>
+    vehicles?.find((candidate) => selectVehicleStatus(state, candidate) === 'connected'),
+  );
+  const connection = useVehicleConnection(vehicle);
+  if (!vehicle || !connection) return null;
+  return <PromptQueue key={vehicle.id} car={{ vehicle, connection }} />;
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ChangeList } from '@/components/coding/ChangeList';
+import { FailureBanner } from '@/components/coding/FailureBanner';
+import { StoredBytesDetails } from '@/components/coding/StoredBytesDetails';
+import { UndoActions } from '@/components/coding/UndoActions';
+import { UnloadedEntryScreen } from '@/components/coding/UnloadedEntryScreen';
+import { WriteOutcomeBadge } from '@/components/coding/WriteOutcomeBadge';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import type { HeaderAction } from '@/components/ui/HeaderButton';
+import { Screen } from '@/components/ui/Screen';
+import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
+import { formatWriteTitle } from '@/lib/documents/writeTexts';
+import { useWriteRows } from '@/lib/hooks/useBackups';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useVehicles } from '@/lib/hooks/useVehicles';
+import { useIsWriting } from '@/lib/hooks/useWriteFlow';
+import { getWriteOutcome } from '@/lib/operations/coding/journal';
+import { createUndo } from '@/lib/operations/coding/undoWrite';
+import { formatModuleAddress } from '@/lib/protocol/moduleAddress';
+
+interface WriteDetailScreenProps {
+  /** Also the id of the write's history entry. */
+  writeId: string;
+  headerAction?: HeaderAction;
+}
+
+/** One write, restore or undo of any vehicle. */
+export function WriteDetailScreen({ writeId, headerAction }: WriteDetailScreenProps): ReactElement {
+  const { formatMessage, formatDateTime } = useLocalizer();
+  const isWriting = useIsWriting();
+  const query = useWriteRows(writeId);
+  const rows = query.data ?? [];
+  const lastRow = rows.at(-1);
+  const vehicle = useVehicles().data?.find(({ id }) => id === lastRow?.vehicleId);
+  const title = formatMessage('customize.write.title');
+  if (!lastRow) return <UnloadedEntryScreen title={title} query={query} />;
+
+  const outcome = getWriteOutcome(rows);
+  const isUnfinished = outcome === 'unfinished';
+  const undo = createUndo(rows);
+  const records = rows.flatMap(({ record, beforeHex, afterHex }) => [
+    { label: formatMessage('customize.details.before', { record: record.id }), hex: beforeHex },
+    { label: formatMessage('customize.details.after', { record: record.id }), hex: afterHex },
+  ]);
+  return (
+    <Screen
+      title={title}
+      headerAction={headerAction}
+      isBackHidden={isWriting}
+      footer={
+        vehicle &&
+        undo && (
+          <UndoActions
+            vehicle={vehicle}
+            writeId={writeId}
+            undo={undo}
+            isUnfinished={isUnfinished}
+          />
+        )
+      }
+    >
+      <BadgeRow>
+        <WriteOutcomeBadge outcome={outcome} />
+        <StatusBadge icon="module" label={formatMessage(`modules.${lastRow.record.moduleKind}`)} />
+      </BadgeRow>
+      <View>
+        <AppText variant="heading">{formatWriteTitle(lastRow, formatMessage)}</AppText>
+        <AppText variant="secondary">
+          {[vehicle?.nickname, formatDateTime(lastRow.createdAt)].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      {isUnfinished && (
+        <Banner tone="danger" message={formatMessage('customize.unfinished.advice')} />
+      )}
+      {outcome === 'failed' && <FailureBanner failure={lastRow.failure} tone="warning" />}
+      <ChangeList status={outcome === 'verified' ? 'made' : 'attempted'} differences={rows} />
+      <StoredBytesDetails
+        address={formatModuleAddress(lastRow.record.address)}
+        identity={lastRow.identity}
+        records={records}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+
+import { WriteResultView } from '@/components/coding/WriteResultView';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
+import type { Vehicle } from '@/lib/db/vehicles';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useScreenAwake } from '@/lib/hooks/useScreenAwake';
+import { useIsWriting, useWriteStore } from '@/lib/hooks/useWriteFlow';
+import type { MessageKey } from '@/lib/i18n/messageFormatter';
+import { WRITE_STAGES, type WriteStage } from '@/lib/operations/coding/writeRequest';
+import type { WriteFlow, WriteQuestion } from '@/lib/stores/writeStore';
+
+function getHeaderKeys(flow: WriteFlow): [titleKey: MessageKey, messageKey: MessageKey] {
+  const { action } = flow.job;
+  if (flow.phase === 'running')
+    return [`customize.progress.${action}`, 'customize.progress.message'];
+  if (flow.phase === 'confirming') {
+    const prefix = `customize.confirmations.${flow.question}` as const;
+    return [`${prefix}.title`, `${prefix}.message`];
+  }
+  const { outcome } = flow.result;
+  const name = outcome === 'verified' && action !== 'setting' ? 'restored' : outcome;
+  return [`customize.results.${name}.title`, `customize.results.${name}.message`];
+}
+
+function QuestionView({
+  question,
+  vehicle,
+}: {
+  question: WriteQuestion;
+  vehicle: Vehicle;
+}): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const { confirmQuestion, closeFlow } = useWriteStore((state) => state);
+  return (
+    <>
+      {question === 'sameCar' && (
+        <RowGroup>
+          <ListRow icon="vehicle" title={vehicle.nickname} subtitle={formatVehicleModel(vehicle)} />
+        </RowGroup>
+      )}
+      <ButtonRow>
+        <Button variant="secondary" label={formatMessage('common.cancel')} onPress={closeFlow} />
+        <Button
+          variant={question === 'safetyReminder' ? 'destructive' : 'primary'}
+          label={formatMessage(`customize.confirmations.${question}.confirm`)}
+          onPress={() => confirmQuestion(question)}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+function getStageStatus(stage: WriteStage, currentStage: WriteStage): CheckStatus {
+  if (stage === currentStage) return 'running';
+  return WRITE_STAGES.indexOf(stage) < WRITE_STAGES.indexOf(currentStage) ? 'passed' : 'pending';
+}
+
+function ProgressView({ currentStage }: { currentStage: WriteStage }): ReactElement {
+  const { formatMessage } = useLocalizer();
+  return (
+    <RowGroup>
+      {WRITE_STAGES.map((stage) => (
+        <ChecklistRow
+          key={stage}
+          title={formatMessage(`customize.progress.stages.${stage}`)}
+          status={getStageStatus(stage, currentStage)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+/**
+ * Confirms, follows and reports a write above every route. While the write runs, it keeps the screen
+ * awake and consumes touches and the Android back button.
+ */
+export function WriteFlowSheet(): ReactElement | null {
+  const { formatMessage } = useLocalizer();
+  const { flow, closeFlow } = useWriteStore((state) => state);
+  const isWriting = useIsWriting();
+  useScreenAwake(isWriting);
+  if (!flow) return null;
+  const [titleKey, messageKey] = getHeaderKeys(flow);
+  return (
+    <Sheet
+      isVisible
+      isDismissible={!isWriting}
+      title={formatMessage(titleKey)}
+      message={formatMessage(messageKey)}
+      onClose={closeFlow}
+    >
+      {flow.phase === 'confirming' && (
+        <QuestionView key={flow.question} question={flow.question} vehicle={flow.job.car.vehicle} />
+      )}
+      {flow.phase === 'running' && <ProgressView currentStage={flow.stage} />}
+      {flow.phase === 'finished' && <WriteResultView job={flow.job} result={flow.result} />}
+    </Sheet>
+  );
+}
