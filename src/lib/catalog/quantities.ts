@@ -41,8 +41,8 @@ const AIR_PRESSURE: Dimension = { unit: 'kPa', min: 1, max: 450 };
 const LOW_PRESSURE: Dimension = { unit: 'kPa', min: -20, max: 1500 };
 const HYDRAULIC_PRESSURE: Dimension = { unit: 'kPa', min: -50, max: 7000 };
 const RAIL_PRESSURE: Dimension = { unit: 'kPa', min: 0, max: 300_000, fractionDigits: 0 };
-/** A missing sensor reads 0, 630 kPa on a BMW and 150 psi on a Ford. */
-const TIRE_PRESSURE: Dimension = { unit: 'kPa', min: 1, max: 625 };
+/** A missing sensor reads near 0, 630 kPa on a BMW and 150 psi on a Ford. */
+const TIRE_PRESSURE: Dimension = { unit: 'kPa', min: 15, max: 625 };
 const MASS_FLOW: Dimension = { unit: 'g/s', min: 0, max: 650 };
 const THROTTLE_ANGLE: Dimension = { unit: '°', min: 0, max: 100 };
 const TIMING_ANGLE: Dimension = { unit: '°', min: -90, max: 90 };
@@ -81,9 +81,9 @@ function defineGroup<Id extends string>(
 /** What a parameter measures on any make, in display order. Its label is `quantities.<id>`. */
 export const QUANTITIES = {
   ...defineGroup('engine', {
-    engineSpeed: ROTATION,
+    engineSpeed: { ...ROTATION, max: 10_000 },
     coolantTemperature: TEMPERATURE,
-    oilTemperature: TEMPERATURE,
+    oilTemperature: { ...TEMPERATURE, max: 170 },
     oilPressure: LOW_PRESSURE,
     oilPressureTarget: LOW_PRESSURE,
     engineLoad: PERCENTAGE,

@@ -68,7 +68,7 @@ const PETROL_ENGINE_ROWS: readonly ParameterRow[] = [
   [0x4a49, 'ignitionAdvance', 's16', 0.1],
   [0x58db, 'misfireCount', 'u16'],
   [0x5816, 'lambdaTarget', 'u16', 1 / 4096],
-  [0x5889, 'lambdaBank1', 'u16', 1 / 4096],
+  [0x5889, 'lambdaBank1', 'u16', 1 / 4096, 0, { sentinels: [0xffff] }],
   [0x582f, 'catalystTemperatureBank1', 'u16', 0.1, -273.15],
   [0x558f, 'engineHours', 'u32', 1 / 2],
   [0x5655, 'alternatorVoltageTarget', 'u16', 0.1],

@@ -81,6 +81,7 @@ const TRANSMISSION_ROWS: readonly ParameterRow[] = [
   // The byte order varies by gearbox. There is a value only where one order alone is plausible.
   [0x3841, 'odometer', 'u32', 0.1],
   [0x3841, 'odometer', 'u32le', 0.1],
+  [0x101a, 'odometer', 'u32'],
   [0x101a, 'odometer', 'u32le'],
   [0x103d, 'odometer', 'u24'],
   [0x2102, 'transmissionInputSpeed', 'u16', 1 / 4],

@@ -2,7 +2,7 @@ import type { QuantityId } from '../../catalog/quantities';
 import { decodeSignal } from '../../protocol/signal';
 import type { ConnectedCar } from '../diagnostics/connectedCar';
 import type { LiveParameter, ParameterReading } from './liveParameter';
-import { RecordReader, type RecordResult } from './recordReader';
+import { RecordReader, type Batch, type RecordResult } from './recordReader';
 import { getServiceKey, listRecordRequests, type RecordRequest } from './recordRequests';
 import { resolveParameters } from './resolveParameters';
 
@@ -14,8 +14,8 @@ export interface ReadOptions {
   isExhaustive?: boolean;
   /** An abort resolves to the readings so far. */
   signal?: AbortSignal;
-  /** Receives the completed share of the requests, from 0 to 1. */
-  onProgress?: (progress: number) => void;
+  /** Receives the completed share of the requests, from 0 to 1, and the readings so far. */
+  onProgress?: (progress: number, readings: readonly ParameterReading[]) => void;
 }
 
 function decodeReadings({ parameters }: RecordRequest, result: RecordResult): ParameterReading[] {
@@ -37,29 +37,33 @@ export async function readParameters(
 ): Promise<ParameterReading[]> {
   const reader = new RecordReader(car);
   const requests = listRecordRequests(parameters);
-  const hasServiceAnswered = new Map<string, boolean>();
-
-  async function readUnlessAbsent(request: RecordRequest): Promise<RecordResult> {
-    const hasAnswered = hasServiceAnswered.get(getServiceKey(request));
-    const isAbsent = hasAnswered === false && request.module.emissionSourceId === null;
-    if (isAbsent && !isExhaustive) return 'silent';
-    const result = await reader.readRecord(request);
-    hasServiceAnswered.set(getServiceKey(request), hasAnswered === true || result !== 'silent');
-    // The module has declared the PID as supported, so silence is a lost frame.
-    return result === 'silent' && request.service === 'pid' ? reader.readRecord(request) : result;
-  }
+  const answeringServices = new Set<string>();
+  const absentServices = new Set<string>();
+  // Only PIDs are batched, because the car has declared which of them it supports.
+  const batches = [
+    ...reader.planBatches(requests.filter(({ service }) => service === 'pid')),
+    ...requests.filter(({ service }) => service !== 'pid').map((request): Batch => [request]),
+  ];
 
   const readings: ParameterReading[] = [];
-  for (const [index, request] of requests.entries()) {
-    if (signal?.aborted) break;
-    readings.push(...decodeReadings(request, await readUnlessAbsent(request)));
-    onProgress?.((index + 1) / requests.length);
+  for (const [index, batch] of batches.entries()) {
+    const serviceKey = getServiceKey(batch[0]);
+    if (signal?.aborted || absentServices.has(serviceKey)) continue;
+    for (const [request, result] of await reader.readBatch(batch, () => !signal?.aborted)) {
+      readings.push(...decodeReadings(request, result));
+      if (result !== 'silent') answeringServices.add(serviceKey);
+    }
+    const isPresent =
+      answeringServices.has(serviceKey) || batch[0].module.emissionSourceId !== null;
+    if (!isPresent && !isExhaustive) absentServices.add(serviceKey);
+    onProgress?.((index + 1) / batches.length, readings);
   }
   await reader.closeSessions();
-  return readings;
+  const ids = parameters.map(({ id }) => id);
+  return readings.sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
 }
 
-/** Reads every source of `quantities` on this car once. The engine's sources come first. */
+/** Reads every source of `quantities` on this car once. Standard PIDs come first. */
 export async function readQuantities(
   car: ConnectedCar,
   quantities: readonly QuantityId[],

@@ -12,6 +12,7 @@ import { getByteCount } from '../../protocol/signal';
 import { readUnlessSilent } from '../connection/detectVehicle';
 import { readPids } from '../connection/readPids';
 import type { ConnectedCar } from '../diagnostics/connectedCar';
+import { assertIgnitionOn } from './assertIgnitionOn';
 import type { LiveParameter } from './liveParameter';
 
 const MONITOR_STATUS_PID = 0x01;
@@ -23,7 +24,13 @@ const FIRST_YEAR_WITH_IGNITION_TYPE = 2011;
 async function readPid({ connection }: ConnectedCar, pid: number): Promise<Uint8Array | undefined> {
   const readOnce = async (): Promise<Uint8Array | undefined> =>
     (await readUnlessSilent(() => readPids(connection, [pid])))?.get(pid);
-  return (await readOnce()) ?? readOnce();
+  const data = await readOnce();
+  const isSupported = connection.emissionModules.some(({ supportedPids }) =>
+    supportedPids.includes(pid),
+  );
+  if (data || !isSupported) return data;
+  await assertIgnitionOn(connection);
+  return readOnce();
 }
 
 /** The engine's own report wins over the fuel that the user entered. */
@@ -84,7 +91,8 @@ function locateModule(
 
 /**
  * Selects the catalog's parameters that can apply to this car and that `isIncluded` accepts. It
- * reads the engine type and scales from the car only where an included parameter depends on them.
+ * reads the engine type and scales from the car only where an included parameter depends on them,
+ * and then rejects with `ignitionOff` if the car is switched off.
  */
 export async function resolveParameters(
   car: ConnectedCar,
@@ -111,4 +119,13 @@ export async function resolveParameters(
     parameters.push(await applyFullScale(car, parameter));
   }
   return parameters;
+}
+
+/** In the order of `ids`, without those that cannot apply to this car. */
+export async function resolveParameterIds(
+  car: ConnectedCar,
+  ids: readonly string[],
+): Promise<LiveParameter[]> {
+  const parameters = await resolveParameters(car, ({ id }) => ids.includes(id));
+  return parameters.sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
 }

@@ -1,0 +1,104 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+
+import { hasErrorCode } from '@/lib/adapter/requestPolicy';
+import { findSelectedIds, saveSelectedIds, type ParameterSummary } from '@/lib/db/liveParameters';
+import { useIsScreenActive } from '@/lib/hooks/useIsScreenActive';
+import { useServices } from '@/lib/hooks/useServices';
+import {
+  discoverParameters,
+  loadSupportedParameters,
+  summarizeParameter,
+} from '@/lib/operations/liveData/discoverParameters';
+import type { LiveCar, LiveParameter } from '@/lib/operations/liveData/liveParameter';
+import { loadSelectedIds } from '@/lib/operations/liveData/parameterSelection';
+import { resolveParameterIds } from '@/lib/operations/liveData/resolveParameters';
+
+const IGNITION_RETRY_INTERVAL_MS = 2000;
+
+/** A result lasts as long as its screen. A read that found the ignition off repeats by itself. */
+const LIVE_QUERY_OPTIONS = {
+  gcTime: 0,
+  staleTime: Infinity,
+  retry: (_: number, error: Error) => hasErrorCode(error, ['ignitionOff']),
+  retryDelay: IGNITION_RETRY_INTERVAL_MS,
+};
+
+/** The parameters to poll. A changed selection is resolved when the caller's screen is active again. */
+export function useSelectedParameters(car: LiveCar): UseQueryResult<LiveParameter[]> {
+  const { database } = useServices();
+  return useQuery({
+    ...LIVE_QUERY_OPTIONS,
+    queryKey: ['selectedParameters', car.vehicle.id],
+    queryFn: async () => resolveParameterIds(car, await loadSelectedIds(database, car)),
+    enabled: useIsScreenActive(),
+  });
+}
+
+export function useStoredSelection(vehicleId: string): UseQueryResult<string[]> {
+  const { database } = useServices();
+  return useQuery({
+    ...LIVE_QUERY_OPTIONS,
+    queryKey: ['storedSelection', vehicleId],
+    queryFn: async () => (await findSelectedIds(database, vehicleId)) ?? [],
+  });
+}
+
+export function useSaveSelection(
+  vehicleId: string,
+): UseMutationResult<void, Error, readonly string[]> {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (ids) => saveSelectedIds(database, vehicleId, ids),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['selectedParameters', vehicleId] }),
+  });
+}
+
+export interface Discovery {
+  /** While `progress` is set, the parameters found so far. */
+  parameters: readonly ParameterSummary[];
+  /** From 0 to 1 while the car is being asked, otherwise null. */
+  progress: number | null;
+  error: Error | null;
+  isComplete: boolean;
+  /** Asks the car again, including the modules that were silent. */
+  refresh: () => void;
+}
+
+export function useSupportedParameters(car: LiveCar): Discovery {
+  const { database } = useServices();
+  const isRefreshRef = useRef(false);
+  const [partialResult, setPartialResult] = useState<Pick<Discovery, 'parameters' | 'progress'>>({
+    parameters: [],
+    progress: 0,
+  });
+  const query = useQuery({
+    ...LIVE_QUERY_OPTIONS,
+    queryKey: ['supportedParameters', car.vehicle.id],
+    queryFn: ({ signal }) =>
+      (isRefreshRef.current ? discoverParameters : loadSupportedParameters)(database, car, {
+        signal,
+        isExhaustive: isRefreshRef.current,
+        onProgress: (progress, readings) =>
+          setPartialResult({ progress, parameters: readings.map(summarizeParameter) }),
+      }),
+  });
+  return {
+    parameters: query.data ?? partialResult.parameters,
+    progress: query.isFetching ? partialResult.progress : null,
+    error: query.failureReason,
+    isComplete: query.isSuccess && !query.isFetching,
+    refresh() {
+      isRefreshRef.current = query.data !== undefined;
+      setPartialResult({ parameters: [], progress: 0 });
+      void query.refetch();
+    },
+  };
+}

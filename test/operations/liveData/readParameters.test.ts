@@ -1,0 +1,104 @@
+import { readVehicleStats } from '@/lib/operations/liveData/readVehicleStats';
+
+import { CARS, type CarId } from '../../simulator/cars';
+import { connectLiveCar } from '../../support/liveCar';
+
+test.each(Object.keys(CARS) as CarId[])(
+  'every speed read from the %s equals the simulated one',
+  async (car) => {
+    const { readAll } = await connectLiveCar({ car, carState: { speedKmh: 64 } });
+    const speeds = (await readAll())
+      .filter(({ unit }) => unit === 'km/h')
+      .map(({ value }) => value);
+    expect(new Set(speeds)).toEqual(new Set([64]));
+  },
+);
+
+test('reads every source of a quantity with its module and resolution', async () => {
+  const { readQuantities } = await connectLiveCar({ car: 'bmwG31' });
+  expect(await readQuantities(['odometer'])).toMatchObject([
+    { module: { kind: 'engine' }, value: 159_744, unit: 'km', resolution: 1 },
+    { module: { kind: 'transmission' }, value: 159_744, resolution: 8 },
+    { module: { kind: 'instruments' } },
+    { module: { kind: 'body' } },
+  ]);
+});
+
+test('a silent module is sent one request', async () => {
+  const { car, transport, readQuantities } = await connectLiveCar();
+  car.getEcu('airbag').isSilent = true;
+  await readQuantities(['engineSpeed', 'crashCountFront', 'crashCountRear', 'crashCountRollover']);
+  expect(transport.commandLog.filter((command) => command.startsWith('2223'))).toHaveLength(1);
+});
+
+test('an exhaustive read finds a module that ignores unsupported identifiers', async () => {
+  const { car, readQuantities } = await connectLiveCar();
+  car.getEcu('airbag').forceResponse('222353', null);
+  const readings = await readQuantities(['crashCountFront', 'crashCountRear'], {
+    isExhaustive: true,
+  });
+  expect(readings).toMatchObject([{ quantity: 'crashCountRear' }]);
+});
+
+test('a petrol engine has no soot mass, even when the vehicle is saved as a diesel', async () => {
+  const { car, readQuantities } = await connectLiveCar({ car: 'fabia' }, { fuel: 'diesel' });
+  car.getEcu('engine').dataIdentifiers.set(0x114f, '0801');
+  expect(await readQuantities(['sootMass'])).toEqual([]);
+});
+
+test('a diesel engine is recognised without a saved fuel', async () => {
+  const { readQuantities } = await connectLiveCar({}, { fuel: null });
+  expect(await readQuantities(['sootMass'])).toMatchObject([{ value: 20.49 }]);
+});
+
+test('manifold pressure uses the full scale that PID 4F declares', async () => {
+  const { car, connection, readQuantities } = await connectLiveCar();
+  const [engine] = connection.emissionModules;
+  if (engine) engine.supportedPids = [...engine.supportedPids, 0x4f];
+  car.getEcu('engine').pids.set(0x4f, '00 00 00 33');
+  car.getEcu('engine').pids.set(0x0b, '64');
+  expect(await readQuantities(['manifoldPressure'])).toMatchObject([{ value: 200 }]);
+});
+
+test('a Nissan module is read in its session and then returned to the default one', async () => {
+  const { transport, readQuantities } = await connectLiveCar({ car: 'pathfinder' });
+  expect(await readQuantities(['odometer'])).toMatchObject([{ value: 183_772 }]);
+  expect(transport.commandLog.at(-1)).toMatch(/^1081/);
+});
+
+describe('airbag status', () => {
+  async function readAirbagValues(statusBytes: number[]) {
+    const { car, readQuantities } = await connectLiveCar();
+    car.getEcu('airbag').faults = statusBytes.map((status) => ({
+      maker: { code: '900101', status },
+    }));
+    return (await readQuantities(['airbagFaultCount', 'airbagLamp'])).map(({ value }) => value);
+  }
+
+  test('without faults the lamp is off', async () => {
+    expect(await readAirbagValues([])).toEqual([0, 0]);
+  });
+
+  test('a fault can request the lamp', async () => {
+    expect(await readAirbagValues([0x89])).toEqual([1, 1]);
+  });
+
+  test('a fault without the lamp bit leaves the lamp state unknown', async () => {
+    expect(await readAirbagValues([0x09])).toEqual([1]);
+  });
+});
+
+test('a lost link rejects instead of giving no readings', async () => {
+  const { transport, readQuantities } = await connectLiveCar();
+  transport.dropLink();
+  await expect(readQuantities(['odometer'])).rejects.toMatchObject({ code: 'connectionLost' });
+});
+
+test.each<[CarId, object | null]>([
+  ['golf', { kind: 'remaining', value: 25, unit: 'days' }],
+  ['f150', { kind: 'oilLife', value: 92, unit: '%' }],
+  ['iso9141', null],
+])('the service stat of the %s is %j', async (car, service) => {
+  const { clock, liveCar } = await connectLiveCar({ car });
+  expect((await clock.runUntilSettled(readVehicleStats(liveCar))).service).toEqual(service);
+});
