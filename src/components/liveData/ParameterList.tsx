@@ -1,0 +1,113 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorBanner } from '@/components/connection/ErrorBanner';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { RowGroupItem, SectionTitle } from '@/components/ui/RowGroup';
+import { ScreenList } from '@/components/ui/Screen';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { spacing } from '@/constants/theme';
+import { QUANTITIES } from '@/lib/catalog/quantities';
+import type { ParameterSummary } from '@/lib/db/liveParameters';
+import type { Discovery } from '@/lib/hooks/useLiveParameters';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+
+/** Progress or failure of a discovery. Nothing once it has finished. */
+export function DiscoveryStatus({ discovery }: { discovery: Discovery }): ReactElement | null {
+  const { formatMessage } = useLocalizer();
+  const { progress, error, refresh } = discovery;
+  if (error) return <ErrorBanner error={error} onRetry={progress === null ? refresh : undefined} />;
+  if (progress === null) return null;
+  const title = formatMessage('liveData.picker.checking');
+  return (
+    <Card>
+      <AppText variant="label">{title}</AppText>
+      <ProgressBar progress={progress} label={title} />
+    </Card>
+  );
+}
+
+interface ParameterListProps {
+  choices: readonly ParameterSummary[];
+  selectedIds: readonly string[];
+  onToggle: (id: string) => void;
+  discovery: Discovery;
+  isSearching: boolean;
+  header: ReactNode;
+}
+
+export function ParameterList({
+  choices,
+  selectedIds,
+  onToggle,
+  discovery,
+  isSearching,
+  header,
+}: ParameterListProps): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const groups = choices.map(({ quantity }) => QUANTITIES[quantity].group);
+  const { isComplete } = discovery;
+  const emptyKey = isSearching ? 'noMatch' : 'none';
+
+  function renderChoice({ item, index }: { item: ParameterSummary; index: number }): ReactElement {
+    const { group } = QUANTITIES[item.quantity];
+    const isFirst = groups[index - 1] !== group;
+    return (
+      <>
+        {isFirst && <SectionTitle isInList title={formatMessage(`liveData.groups.${group}`)} />}
+        <RowGroupItem isFirst={isFirst} isLast={groups[index + 1] !== group}>
+          <OptionRow
+            role="checkbox"
+            title={formatMessage(`quantities.${item.quantity}`)}
+            subtitle={formatMessage(`modules.${item.moduleKind}`)}
+            isSelected={selectedIds.includes(item.id)}
+            onPress={() => onToggle(item.id)}
+          />
+        </RowGroupItem>
+      </>
+    );
+  }
+
+  return (
+    <ScreenList
+      data={choices}
+      keyExtractor={({ id }) => id}
+      renderItem={renderChoice}
+      ListHeaderComponent={<>{header}</>}
+      ListEmptyComponent={
+        isComplete ? (
+          <EmptyState
+            icon={isSearching ? 'search' : 'unavailable'}
+            title={formatMessage(`liveData.picker.${emptyKey}Title`)}
+            message={formatMessage(`liveData.picker.${emptyKey}Message`)}
+          />
+        ) : null
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {discovery.progress !== null && <SkeletonRows />}
+          {isComplete && choices.length > 0 && (
+            <AppText variant="secondary" isCentered>
+              {formatMessage('liveData.picker.footnote')}
+            </AppText>
+          )}
+          {isComplete && (
+            <Button
+              variant="text"
+              icon="refresh"
+              label={formatMessage('liveData.picker.checkAgain')}
+              onPress={discovery.refresh}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { marginTop: spacing.screen, gap: spacing.tiny } });
