@@ -34,7 +34,7 @@ async function readPid({ connection }: ConnectedCar, pid: number): Promise<Uint8
 }
 
 /** The engine's own report wins over the fuel that the user entered. */
-async function readEngineType(car: ConnectedCar): Promise<EngineType | null> {
+export async function readEngineType(car: ConnectedCar): Promise<EngineType | null> {
   const profileEngineType = getProfileEngineType(car.vehicle);
   const monitorFlags = (await readPid(car, MONITOR_STATUS_PID))?.[1];
   if (monitorFlags === undefined) return profileEngineType;
