@@ -1,5 +1,11 @@
 import { connectCommand } from './connectCommand';
 import type { ObdCommand } from './obdCommand';
 import { scanCommand } from './scanCommand';
+import { pollParametersCommand, readParametersCommand } from './parameterCommands';
 
-export const OBD_COMMANDS: readonly ObdCommand[] = [connectCommand, scanCommand];
+export const OBD_COMMANDS: readonly ObdCommand[] = [
+  connectCommand,
+  scanCommand,
+  readParametersCommand,
+  pollParametersCommand,
+];

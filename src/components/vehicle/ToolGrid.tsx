@@ -17,6 +17,7 @@ import { useToolAccess } from '@/lib/hooks/useToolAccess';
 const TOOL_ROUTES: Partial<Record<FeatureGroup, Href>> = {
   customizations: '/customize',
   diagnostics: '/diagnose',
+  liveData: '/live-data',
 };
 
 interface FeatureTileProps {

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { createMileageStat, createServiceStat, NO_READING } from '@/components/liveData/liveStats';
 import { StatStrip, type Stat } from '@/components/ui/StatStrip';
 import type { GarageVehicle, LastScan } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
+import { useVehicleStats } from '@/lib/hooks/useVehicleStats';
 import type { Localizer } from '@/lib/i18n/localizer';
 
 const LOW_BATTERY_VOLTAGE = 12;
-const NO_READING = { value: '–', tone: 'neutral' } as const;
 
 function createBatteryStat(voltage: number | null, localizer: Localizer): Stat {
   const stat = {
@@ -32,10 +33,14 @@ function createFaultStat(lastScan: LastScan | null, { formatMessage }: Localizer
 
 export function VehicleStats({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
   const localizer = useLocalizer();
-  const voltage = useVehicleConnection(vehicle)?.batteryVoltage ?? null;
+  const connection = useVehicleConnection(vehicle);
+  const carStats = useVehicleStats(vehicle);
+  const voltage = carStats?.batteryVoltage ?? connection?.batteryVoltage ?? null;
   const stats = [
     createBatteryStat(voltage, localizer),
     createFaultStat(vehicle.lastScan, localizer),
+    createMileageStat(carStats?.odometer ?? null, localizer),
+    createServiceStat(carStats?.service ?? null, localizer),
   ];
   return <StatStrip stats={stats} />;
 }

@@ -1,6 +1,7 @@
 import type { MessageKey } from '../i18n/messageFormatter';
 import { getPlatform } from './models';
 import { listModules } from './modules';
+import { countQuantities } from './parameters';
 import { listSettings } from './settings';
 import type { FeatureGroup, VehicleProfile } from './vehicleProfile';
 
@@ -54,6 +55,7 @@ export function getCompatibility(
   const itemCounts: Partial<Record<FeatureGroup, number>> = {
     customizations: listSettings(profile).length,
     diagnostics: isGenericObdOnly(coverage) ? GENERIC_MODULE_COUNT : countModuleKinds(profile),
+    liveData: countQuantities(profile, isGenericObdOnly(coverage)),
     service: procedures.filter(({ isAvailable }) => isAvailable).length,
   };
   const describeGroup = (group: FeatureGroup): GroupCompatibility => ({
