@@ -1,5 +1,6 @@
 import type { SnapshotSummary } from './snapshots';
 import type { SqlExecutor } from './sqlExecutor';
+import type { UsedCarReportSummary } from './usedCarReports';
 import type { WriteSummary } from './writeJournal';
 
 export interface ScanSummary {
@@ -15,6 +16,7 @@ export interface HistorySummaries {
   scan: ScanSummary;
   write: WriteSummary;
   snapshot: SnapshotSummary;
+  usedCarCheck: UsedCarReportSummary;
 }
 
 export type HistoryKind = keyof HistorySummaries;

@@ -3,6 +3,7 @@ import { CONNECTION_CACHE_MIGRATION } from './connectionCache';
 import { DIAGNOSTICS_MIGRATION } from './diagnostics';
 import { GARAGE_MIGRATION } from './garage';
 import { LIVE_DATA_MIGRATION } from './liveData';
+import { USED_CAR_REPORTS_MIGRATION } from './usedCarReports';
 
 /** The script at index N produces schema version N + 1. Append only: never edit a released one. */
 export const MIGRATIONS: readonly string[] = [
@@ -11,4 +12,5 @@ export const MIGRATIONS: readonly string[] = [
   DIAGNOSTICS_MIGRATION,
   LIVE_DATA_MIGRATION,
   CODING_MIGRATION,
+  USED_CAR_REPORTS_MIGRATION,
 ];
