@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BlockedToolScreen } from '@/components/connection/BlockedToolScreen';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { VehicleGate } from '@/components/connection/VehicleGate';
 import { ModuleInformationRow } from '@/components/diagnostics/ModuleInformationRow';
 import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
@@ -14,8 +15,16 @@ import { Screen } from '@/components/ui/Screen';
 import type { GarageVehicle } from '@/lib/db/vehicles';
 import { useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { usePartNumberRead } from '@/lib/hooks/useModuleReads';
 import { useKnownModules } from '@/lib/hooks/useScans';
 import type { ToolAccess } from '@/lib/hooks/useToolAccess';
+
+function PartNumberReader({
+  vehicle,
+  connection,
+}: { vehicle: GarageVehicle } & Pick<ToolAccess, 'connection'>): ReactElement {
+  return <ErrorBanner error={usePartNumberRead(vehicle, connection)} />;
+}
 
 function ModuleList({
   title,
@@ -34,6 +43,7 @@ function ModuleList({
     return (
       <Screen title={title}>
         <ConnectionBanner vehicle={vehicle} featureGroup="diagnostics" />
+        <PartNumberReader vehicle={vehicle} connection={connection} />
         <RowGroup title={formatMessage('diagnostics.ecu.subtitle')}>
           {modules.map((module) => (
             <ModuleInformationRow key={module.location.address} {...module} />

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { getDiagnosticProfile } from '@/lib/catalog/diagnostics';
 import type { Scan } from '@/lib/db/scans';
+import { formatScanChanges } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useScan } from '@/lib/hooks/useScans';
 import { useActiveVehicle } from '@/lib/hooks/useVehicles';
@@ -27,10 +28,7 @@ export function ScanLinks({ scan }: { scan: Scan }): ReactElement | null {
         <ListRow
           icon="history"
           title={formatMessage('diagnostics.changes.title')}
-          subtitle={formatMessage('diagnostics.changes.summary', {
-            newCount: changes.newFaults.length,
-            goneCount: changes.goneFaults.length,
-          })}
+          subtitle={formatScanChanges({ formatMessage }, changes)}
           onPress={() => router.navigate({ pathname: '/diagnose/changes', params })}
         />
       )}

@@ -9,8 +9,10 @@ import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import type { Scan, ScanModule } from '@/lib/db/scans';
+import { formatScanChanges } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useScan } from '@/lib/hooks/useScans';
+import { compareScans } from '@/lib/operations/diagnostics/compareScans';
 import { listCountedFaults } from '@/lib/operations/diagnostics/faultRules';
 import {
   getModuleStatus,
@@ -49,6 +51,7 @@ function ModuleSection({
 
 function ScanSummaryCard({ scan }: { scan: Scan }): ReactElement {
   const { formatMessage, formatNumber, formatDayAndTime } = useLocalizer();
+  const previousScan = useScan(scan.previousScanId).data;
   const { faultCount, isComplete } = summarizeScan(scan, null);
   const faultyModuleCount = scan.modules.filter(
     (module) => listCountedFaults(module).length > 0,
@@ -64,6 +67,10 @@ function ScanSummaryCard({ scan }: { scan: Scan }): ReactElement {
       dayAndTime.charAt(0).toUpperCase() + dayAndTime.slice(1),
     ],
   };
+  const changes = previousScan && compareScans(previousScan, scan);
+  if (changes && changes.newFaults.length + changes.goneFaults.length > 0) {
+    card.details.push(formatScanChanges({ formatMessage }, changes));
+  }
   if (faultCount > 0) {
     const inModules = formatMessage('diagnostics.result.inModules', { count: faultyModuleCount });
     return (

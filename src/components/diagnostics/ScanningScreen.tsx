@@ -19,6 +19,7 @@ import type { ScanModule } from '@/lib/db/scans';
 import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useAppStores } from '@/lib/hooks/useAppStores';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useScreenAwake } from '@/lib/hooks/useScreenAwake';
 import { findScanModule, listCountedFaults } from '@/lib/operations/diagnostics/faultRules';
 import type { DiagnosticsTask } from '@/lib/stores/diagnosticsStore';
 
@@ -98,6 +99,7 @@ export function ScanningScreen({
 }): ReactElement {
   const { formatMessage } = useLocalizer();
   const { cancelTask } = useAppStores().diagnostics.getState();
+  useScreenAwake(true);
   const modules = task.progress?.scan.modules ?? [];
   const readCount = modules.filter((module) => module.readFailure === null).length;
   const footer = task.kind === 'scan' && (

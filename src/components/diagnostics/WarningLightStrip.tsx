@@ -20,6 +20,13 @@ import {
 const MIN_LIGHT_COUNT = 5;
 const SYMBOL_SIZE = 52;
 
+/** Only a light that the car reports as on looks lit. */
+const SYMBOL_COLORS = {
+  on: colors.statusDanger,
+  related: colors.primaryText,
+  unrelated: colors.inactiveIcon,
+};
+
 function WarningLightButton({
   scanId,
   state,
@@ -41,12 +48,7 @@ function WarningLightButton({
       style={styles.light}
     >
       <View style={[styles.symbol, styles[appearance]]}>
-        <Icon
-          name={LIGHT_ICONS[light]}
-          size={26}
-          tone={appearance === 'unrelated' ? undefined : tone}
-          color={colors.inactiveIcon}
-        />
+        <Icon name={LIGHT_ICONS[light]} size={26} color={SYMBOL_COLORS[appearance]} />
       </View>
       <AppText variant="secondary" style={styles.name}>
         {formatMessage(`faultGuidance.lights.${light}`)}
@@ -97,6 +99,7 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.gap,
+    paddingBottom: spacing.tiny,
   },
   light: { alignItems: 'center' },
   symbol: {
@@ -111,7 +114,11 @@ const styles = StyleSheet.create({
     backgroundColor: toneColors.danger.background,
     boxShadow: `0 0 12px ${toneColors.danger.border}`,
   },
-  related: { backgroundColor: toneColors.warning.background },
+  related: {
+    backgroundColor: colors.surface,
+    borderWidth: 1.5,
+    borderColor: toneColors.warning.border,
+  },
   unrelated: { backgroundColor: colors.surface },
   name: { fontSize: 12 },
 });

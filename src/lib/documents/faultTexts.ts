@@ -4,6 +4,7 @@ import type { FreezeFrame } from '../db/faults';
 import type { ModuleIdentification, ModuleLocation } from '../db/modules';
 import type { Scan } from '../db/scans';
 import type { Localizer } from '../i18n/localizer';
+import type { ScanChanges } from '../operations/diagnostics/compareScans';
 import { getFaultIdentity, type LocatedFault } from '../operations/diagnostics/faultRules';
 
 // Texts of a scan that screens, exports and the obd command share.
@@ -62,4 +63,14 @@ export function formatFreezeFrame(
     });
   }
   return items;
+}
+
+export function formatScanChanges(
+  { formatMessage }: Pick<Localizer, 'formatMessage'>,
+  { newFaults, goneFaults }: ScanChanges,
+): string {
+  return formatMessage('diagnostics.changes.summary', {
+    newCount: newFaults.length,
+    goneCount: goneFaults.length,
+  });
 }

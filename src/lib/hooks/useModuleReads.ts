@@ -13,7 +13,10 @@ import {
   type AdvancedRequest,
 } from '@/lib/operations/diagnostics/readAdvancedDiagnostics';
 import { readReadiness } from '@/lib/operations/diagnostics/readEmissionFaults';
-import { refreshIdentification } from '@/lib/operations/diagnostics/readScanDetails';
+import {
+  identifyNewModules,
+  refreshIdentification,
+} from '@/lib/operations/diagnostics/readScanDetails';
 import type { ModuleAddress } from '@/lib/protocol/moduleAddress';
 
 /** The car is read once when a screen opens, and again only when the user asks. */
@@ -42,6 +45,26 @@ export function useModuleIdentification(
         }
       : skipToken,
   });
+}
+
+/** Fills in the part numbers of `useKnownModules` one by one, and returns the error if that fails. */
+export function usePartNumberRead(
+  vehicle: Vehicle,
+  connection: VehicleConnection | null,
+): Error | null {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const refreshModules = (): void =>
+    void queryClient.invalidateQueries({ queryKey: KNOWN_MODULES_QUERY_KEY });
+  return useQuery({
+    ...CAR_QUERY_OPTIONS,
+    queryKey: ['partNumbers', vehicle.id, connection !== null],
+    async queryFn({ signal }) {
+      if (connection)
+        await identifyNewModules(services, { connection, vehicle, signal }, refreshModules);
+      return null;
+    },
+  }).error;
 }
 
 /** Asks the car itself, and again after each scan or clear. Waits while `latestScan` is loading. */

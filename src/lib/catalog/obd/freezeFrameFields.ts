@@ -1,33 +1,42 @@
-import type { Unit } from '../../units/measurement';
+import { getByteCount } from '../../protocol/signal';
+import { QUANTITIES, type QuantityId } from '../quantities';
+import { FULL_SCALE_OVERRIDES, STANDARD_PARAMETERS } from './parameters';
 
-// Sources: SAE J1979 as implemented by brendan-w/python-OBD; uholeschak/ediabaslib (17xx);
-// OBDb/Ford-F-150 (DD01, F4xx).
+// Sources: uholeschak/ediabaslib (17xx), OBDb/Ford-F-150 (DD01, F4xx).
 
-interface FreezeFrameField {
-  id: string;
-  pid: number;
-  byteCount: number;
-  scale: number;
-  offset: number;
-  unit: Unit;
-}
+const FIELD_IDS = [
+  'engineSpeed',
+  'vehicleSpeed',
+  'coolantTemperature',
+  'engineLoad',
+  'throttlePosition',
+  'manifoldPressure',
+  'intakeTemperature',
+  'airFlow',
+  'shortTermFuelTrimBank1',
+  'longTermFuelTrimBank1',
+  'batteryVoltage',
+] as const satisfies readonly QuantityId[];
 
-/** The values shown in a freeze frame, in display order. */
-export const FREEZE_FRAME_FIELDS = [
-  { id: 'engineSpeed', pid: 0x0c, byteCount: 2, scale: 0.25, offset: 0, unit: 'rpm' },
-  { id: 'vehicleSpeed', pid: 0x0d, byteCount: 1, scale: 1, offset: 0, unit: 'km/h' },
-  { id: 'coolantTemperature', pid: 0x05, byteCount: 1, scale: 1, offset: -40, unit: '°C' },
-  { id: 'engineLoad', pid: 0x04, byteCount: 1, scale: 100 / 255, offset: 0, unit: '%' },
-  { id: 'throttlePosition', pid: 0x11, byteCount: 1, scale: 100 / 255, offset: 0, unit: '%' },
-  { id: 'manifoldPressure', pid: 0x0b, byteCount: 1, scale: 1, offset: 0, unit: 'kPa' },
-  { id: 'intakeTemperature', pid: 0x0f, byteCount: 1, scale: 1, offset: -40, unit: '°C' },
-  { id: 'airFlow', pid: 0x10, byteCount: 2, scale: 0.01, offset: 0, unit: 'g/s' },
-  { id: 'shortTermFuelTrim', pid: 0x06, byteCount: 1, scale: 100 / 128, offset: -100, unit: '%' },
-  { id: 'longTermFuelTrim', pid: 0x07, byteCount: 1, scale: 100 / 128, offset: -100, unit: '%' },
-  { id: 'moduleVoltage', pid: 0x42, byteCount: 2, scale: 0.001, offset: 0, unit: 'V' },
-] as const satisfies readonly FreezeFrameField[];
+export type FreezeFrameFieldId = (typeof FIELD_IDS)[number];
 
-export type FreezeFrameFieldId = (typeof FREEZE_FRAME_FIELDS)[number]['id'];
+/** The values shown in a freeze frame, in display order, each with its lowest standard PID. */
+export const FREEZE_FRAME_FIELDS = FIELD_IDS.flatMap((id) => {
+  const definition = STANDARD_PARAMETERS.find(({ quantity }) => quantity === id);
+  if (!definition) return [];
+  return {
+    id,
+    pid: definition.identifier,
+    byteCount: getByteCount(definition.format),
+    unit: QUANTITIES[id].unit,
+    // No plausibility range applies: a reading of -40 °C is often the evidence for the fault.
+    signal: { layouts: [definition], min: -Infinity, max: Infinity },
+    /** A module that supports this PID can use its own scale for the value. */
+    fullScalePid: FULL_SCALE_OVERRIDES.find(({ parameterIds }) =>
+      parameterIds.includes(definition.id),
+    )?.pid,
+  };
+});
 
 /** In a UDS snapshot, DID F4xx holds OBD-II PID xx. */
 export const PID_MIRROR_BASE_DID = 0xf400;

@@ -85,16 +85,16 @@ export const diagnostics = {
     },
     statusCounts: {
       active: {
-        one: '%{count} active',
-        other: '%{count} active',
+        one: '%{count}\u00a0active',
+        other: '%{count}\u00a0active',
       },
       stored: {
-        one: '%{count} stored',
-        other: '%{count} stored',
+        one: '%{count}\u00a0stored',
+        other: '%{count}\u00a0stored',
       },
       pending: {
-        one: '%{count} pending',
-        other: '%{count} pending',
+        one: '%{count}\u00a0pending',
+        other: '%{count}\u00a0pending',
       },
     },
     noFaults: 'No faults',
@@ -158,7 +158,7 @@ export const diagnostics = {
       cleared:
         'The code has gone, but the car has not tested this part again. Scan after a few drives to be sure.',
     },
-    undescribed: '%{systemName}: no description',
+    undescribed: '%{systemName}: fault with no description',
     noDescription:
       'Telltale has no description for this code. A web search for it with your make usually finds one.',
     searchWeb: 'Search the web',
@@ -186,9 +186,9 @@ export const diagnostics = {
       manifoldPressure: 'Manifold',
       intakeTemperature: 'Intake air',
       airFlow: 'Air flow',
-      shortTermFuelTrim: 'Short trim',
-      longTermFuelTrim: 'Long trim',
-      moduleVoltage: 'Voltage',
+      shortTermFuelTrimBank1: 'Short trim',
+      longTermFuelTrimBank1: 'Long trim',
+      batteryVoltage: 'Voltage',
     },
   },
   lights: {
@@ -253,7 +253,7 @@ export const diagnostics = {
       other: 'Clear %{count} codes?',
     },
     confirmMessage:
-      'Every code is erased in: %{moduleNames}. Clearing repairs nothing, so a fault that is still there will return.',
+      '%{moduleNames}: every code will be erased. Clearing repairs nothing, so a fault that is still there will return.',
     savedFirst: 'Codes and freeze frames are saved to History first',
     readinessResets:
       'Emissions readiness resets, and needs a few days of driving before an inspection',

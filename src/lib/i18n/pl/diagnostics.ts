@@ -98,22 +98,22 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     },
     statusCounts: {
       active: {
-        one: '%{count} aktywna',
-        few: '%{count} aktywne',
-        many: '%{count} aktywnych',
-        other: '%{count} aktywnej',
+        one: '%{count}\u00a0aktywna',
+        few: '%{count}\u00a0aktywne',
+        many: '%{count}\u00a0aktywnych',
+        other: '%{count}\u00a0aktywnej',
       },
       stored: {
-        one: '%{count} zapisana',
-        few: '%{count} zapisane',
-        many: '%{count} zapisanych',
-        other: '%{count} zapisanej',
+        one: '%{count}\u00a0zapisana',
+        few: '%{count}\u00a0zapisane',
+        many: '%{count}\u00a0zapisanych',
+        other: '%{count}\u00a0zapisanej',
       },
       pending: {
-        one: '%{count} oczekująca',
-        few: '%{count} oczekujące',
-        many: '%{count} oczekujących',
-        other: '%{count} oczekującej',
+        one: '%{count}\u00a0oczekująca',
+        few: '%{count}\u00a0oczekujące',
+        many: '%{count}\u00a0oczekujących',
+        other: '%{count}\u00a0oczekującej',
       },
     },
     noFaults: 'Brak usterek',
@@ -180,7 +180,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
       cleared:
         'Kod zniknął, ale samochód jeszcze nie sprawdził tej części. Dla pewności zeskanuj go po kilku jazdach.',
     },
-    undescribed: '%{systemName}: brak opisu',
+    undescribed: '%{systemName}: usterka bez opisu',
     noDescription:
       'Telltale nie ma opisu tego kodu. Zwykle można go znaleźć w internecie, podając kod i markę.',
     searchWeb: 'Szukaj w internecie',
@@ -210,9 +210,9 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
       manifoldPressure: 'Kolektor',
       intakeTemperature: 'Dolot',
       airFlow: 'Przepływ',
-      shortTermFuelTrim: 'Korekta krótka',
-      longTermFuelTrim: 'Korekta długa',
-      moduleVoltage: 'Napięcie',
+      shortTermFuelTrimBank1: 'Korekta krótka',
+      longTermFuelTrimBank1: 'Korekta długa',
+      batteryVoltage: 'Napięcie',
     },
   },
   lights: {
@@ -279,7 +279,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
       other: 'Skasować %{count} kodu?',
     },
     confirmMessage:
-      'Wszystkie kody znikną z modułów: %{moduleNames}. Kasowanie niczego nie naprawia, więc nieusunięta usterka wróci.',
+      '%{moduleNames}: wszystkie kody zostaną skasowane. Kasowanie niczego nie naprawia, więc nieusunięta usterka wróci.',
     savedFirst: 'Kody i zamrożone ramki najpierw trafią do Historii',
     readinessResets:
       'Gotowość testów emisji się wyzeruje: przed przeglądem trzeba pojeździć kilka dni',

@@ -27,6 +27,7 @@ import {
   encodeFreezeFrameRequest,
   FREEZE_FRAME_CODE_PID,
 } from '../../protocol/obd/freezeFrameData';
+import { decodeSignal } from '../../protocol/signal';
 import {
   decodeReadDtcDetail,
   decodeSnapshotRecord,
@@ -58,10 +59,10 @@ export async function readDtcDetail(
 function decodeValues(
   getPidData: (pid: number) => Uint8Array | null | undefined,
 ): FreezeFrameValue[] {
-  return FREEZE_FRAME_FIELDS.flatMap(({ id, pid, byteCount, scale, offset, unit }) => {
+  return FREEZE_FRAME_FIELDS.flatMap(({ id, pid, unit, signal }) => {
     const data = getPidData(pid);
-    if (data?.length !== byteCount) return [];
-    return [{ id, unit, value: readUnsigned(data, 0, byteCount) * scale + offset }];
+    const signalValue = data && decodeSignal(signal, data);
+    return signalValue ? { id, unit, value: signalValue.value } : [];
   });
 }
 
@@ -92,7 +93,7 @@ const DETAIL_READERS: Record<FaultDetailSource, DetailReader> = {
 };
 
 /** Reads the mileage, date, count and values that the manufacturer's memory holds for `fault`. */
-export async function readMakerFreezeFrame(
+async function readMakerFreezeFrame(
   car: ConnectedCar,
   module: ScanModule,
   fault: Fault,
@@ -134,7 +135,8 @@ async function readObdFreezeFrames(
     if (code === null || valuesByCode.has(code)) continue;
 
     const dataByPid = new Map<number, Uint8Array | null>();
-    for (const { pid } of FREEZE_FRAME_FIELDS) {
+    for (const { pid, fullScalePid } of FREEZE_FRAME_FIELDS) {
+      if (fullScalePid !== undefined && supportedPids.includes(fullScalePid)) continue;
       if (supportedPids.includes(pid)) dataByPid.set(pid, await readOptional(() => readPid(pid)));
     }
     valuesByCode.set(

@@ -39,6 +39,23 @@ export async function refreshIdentification(
   return identification;
 }
 
+/** Reads the part number and software of each known module that has no stored identification. */
+export async function identifyNewModules(
+  context: OperationContext,
+  request: ScanRequest,
+  onModuleRead: () => void,
+): Promise<void> {
+  for (const { location, identification } of await listKnownModules(
+    context.database,
+    request.vehicle,
+  )) {
+    if (request.signal?.aborted) return;
+    if (Object.keys(identification).length > 0) continue;
+    await refreshIdentification(context, request, location, SUMMARY_FIELD_IDS);
+    onModuleRead();
+  }
+}
+
 /** Adds freeze frames and part numbers for each module of `scan` that has faults, and stores them. */
 export async function readScanDetails(
   context: OperationContext,
