@@ -67,3 +67,9 @@ test('picker', async ({ app }) => {
   await expect(app.getText('liveData.empty.title')).toBeVisible();
   await app.saveScreenshot('live-empty');
 });
+
+test('locked without the maker adapter', async ({ app }) => {
+  await openConnectedApp(app, { url: URL, scenario: { car: 'bmwE90', adapter: 'genuine' } });
+  await expect(app.getText('connection.gate.lockedTitle')).toBeVisible();
+  await app.saveScreenshot('live-locked');
+});

@@ -49,11 +49,10 @@ test('the first visit shows an overview of real values', async () => {
 
 test('values follow the unit preferences', async () => {
   const app = await openLiveData();
-  act(
-    () =>
-      void app
-        .getStores()
-        .preferences.setState({ units: { distance: 'mi', temperature: '°F', pressure: 'psi' } }),
+  act(() =>
+    app
+      .getStores()
+      .preferences.setState({ units: { distance: 'mi', temperature: '°F', pressure: 'psi' } }),
   );
   expect(screen.getByLabelText('Coolant temperature: 190 °F')).toBeOnTheScreen();
 });
@@ -126,10 +125,10 @@ test('the screen stays awake only while polling', async () => {
 
 test('opened with the ignition off, the screen starts by itself once it is on', async () => {
   const app = await renderConnectedApp();
-  await app.setScenario({ isIgnitionOn: false });
+  app.setScenario({ isIgnitionOn: false });
   act(() => router.push('/live-data'));
   await screen.findByText('The ignition is off');
-  await app.setScenario({ isIgnitionOn: true });
+  app.setScenario({ isIgnitionOn: true });
   expect(await screen.findByLabelText(COOLANT_TILE)).toBeOnTheScreen();
 });
 
@@ -160,6 +159,13 @@ test('a preset is remembered after a restart', async () => {
   await app.restartApp('/live-data');
   await connectApp(app);
   expect(await screen.findByLabelText('Battery charge: 82 %')).toBeOnTheScreen();
+});
+
+test('the Chosen filter lists only the selected values', async () => {
+  await openLiveData();
+  await openPicker();
+  fireEvent.press(screen.getByText('Chosen'));
+  expect(screen.getAllByRole('checkbox')).toHaveLength(5);
 });
 
 test('a ninth value is refused with an explanation', async () => {

@@ -37,7 +37,7 @@ interface ParameterListProps {
   selectedIds: readonly string[];
   onToggle: (id: string) => void;
   discovery: Discovery;
-  isSearching: boolean;
+  emptyReason: 'noMatch' | 'noneChosen' | 'none';
   header: ReactNode;
 }
 
@@ -46,13 +46,12 @@ export function ParameterList({
   selectedIds,
   onToggle,
   discovery,
-  isSearching,
+  emptyReason,
   header,
 }: ParameterListProps): ReactElement {
   const { formatMessage } = useLocalizer();
   const groups = choices.map(({ quantity }) => QUANTITIES[quantity].group);
   const { isComplete } = discovery;
-  const emptyKey = isSearching ? 'noMatch' : 'none';
 
   function renderChoice({ item, index }: { item: ParameterSummary; index: number }): ReactElement {
     const { group } = QUANTITIES[item.quantity];
@@ -82,9 +81,9 @@ export function ParameterList({
       ListEmptyComponent={
         isComplete ? (
           <EmptyState
-            icon={isSearching ? 'search' : 'unavailable'}
-            title={formatMessage(`liveData.picker.${emptyKey}Title`)}
-            message={formatMessage(`liveData.picker.${emptyKey}Message`)}
+            icon={emptyReason === 'noMatch' ? 'search' : 'liveData'}
+            title={formatMessage(`liveData.picker.${emptyReason}Title`)}
+            message={formatMessage(`liveData.picker.${emptyReason}Message`)}
           />
         ) : null
       }

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import { PARAMETER_GROUPS, QUANTITIES } from '@/lib/catalog/quantities';
+import type { ParameterSummary } from '@/lib/db/liveParameters';
 import { searchParameters } from '@/lib/documents/parameterTexts';
 import { useSaveSelection, useSupportedParameters } from '@/lib/hooks/useLiveParameters';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -18,7 +19,7 @@ import { listParameterChoices } from '@/lib/operations/liveData/parameterSelecti
 import { MAX_POLLED_PARAMETER_COUNT } from '@/lib/operations/liveData/pollParameters';
 import { showToast } from '@/lib/toast';
 
-const GROUP_FILTERS = ['all', ...PARAMETER_GROUPS] as const;
+const GROUP_FILTERS = ['all', 'chosen', ...PARAMETER_GROUPS] as const;
 
 interface ParameterPickerProps {
   car: LiveCar;
@@ -48,12 +49,16 @@ export function ParameterPicker({
   const selectedIds = chosenIds.filter(
     (id) => !isComplete || parameters.some((parameter) => parameter.id === id),
   );
+  const filterEmptyReason = groupFilter === 'chosen' ? 'noneChosen' : 'none';
   const allChoices = listParameterChoices(parameters, selectedIds);
   const choices = isSearching
     ? searchParameters(localizer, allChoices, searchText)
-    : allChoices.filter(
-        ({ quantity }) => groupFilter === 'all' || QUANTITIES[quantity].group === groupFilter,
-      );
+    : allChoices.filter(matchesGroupFilter);
+
+  function matchesGroupFilter({ id, quantity }: ParameterSummary): boolean {
+    if (groupFilter === 'chosen') return selectedIds.includes(id);
+    return groupFilter === 'all' || QUANTITIES[quantity].group === groupFilter;
+  }
 
   function selectIds(ids: readonly string[]): void {
     setChosenIds(ids);
@@ -119,7 +124,7 @@ export function ParameterPicker({
         selectedIds={selectedIds}
         onToggle={toggleParameter}
         discovery={discovery}
-        isSearching={isSearching}
+        emptyReason={isSearching ? 'noMatch' : filterEmptyReason}
         header={
           isComplete &&
           !isSearching &&

@@ -5,17 +5,21 @@ import { useIsScreenActive } from '@/lib/hooks/useIsScreenActive';
 import { useToolAccess } from '@/lib/hooks/useToolAccess';
 import { readVehicleStats, type VehicleStats } from '@/lib/operations/liveData/readVehicleStats';
 
-/** Reads the car each time that the screen becomes active. Null while it is not connected. */
+/** Reads the car each time that the screen becomes active. Null until this connection has read it. */
 export function useVehicleStats(vehicle: Vehicle): VehicleStats | null {
   const { connection } = useToolAccess(vehicle, 'liveData');
   const { data } = useQuery({
-    queryKey: ['vehicleStats', vehicle.id, connection !== null],
+    queryKey: ['vehicleStats', vehicle.id],
     queryFn: connection
-      ? ({ signal }) => readVehicleStats({ connection, vehicle }, signal)
+      ? async ({ signal }) => ({
+          connection,
+          stats: await readVehicleStats({ connection, vehicle }, signal),
+        })
       : skipToken,
-    enabled: () => connection?.getState().activity === null,
+    structuralSharing: false,
+    enabled: connection?.getState().activity === null,
     // Unsubscribing aborts a running read, which leaves the link to the tool that was opened.
     subscribed: useIsScreenActive(),
   });
-  return data ?? null;
+  return data?.connection === connection ? data.stats : null;
 }

@@ -1,4 +1,5 @@
 import { readVehicleStats } from '@/lib/operations/liveData/readVehicleStats';
+import { NoResponseError } from '@/lib/protocol/errors';
 
 import { CARS, type CarId } from '../../simulator/cars';
 import { connectLiveCar } from '../../support/liveCar';
@@ -38,6 +39,12 @@ test('an exhaustive read finds a module that ignores unsupported identifiers', a
     isExhaustive: true,
   });
   expect(readings).toMatchObject([{ quantity: 'crashCountRear' }]);
+});
+
+test('an engine that ignores physical mode 01 requests is read functionally', async () => {
+  const { connection, readQuantities } = await connectLiveCar();
+  jest.spyOn(connection.driver, 'sendRequest').mockRejectedValue(new NoResponseError('NO DATA'));
+  expect(await readQuantities(['coolantTemperature'])).toMatchObject([{ value: 88 }]);
 });
 
 test('a petrol engine has no soot mass, even when the vehicle is saved as a diesel', async () => {

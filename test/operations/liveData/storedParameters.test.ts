@@ -1,6 +1,7 @@
 import { findSelectedIds, saveSelectedIds } from '@/lib/db/liveParameters';
 import { findSnapshot } from '@/lib/db/snapshots';
-import { deleteVehicle } from '@/lib/db/vehicles';
+import { deleteVehicle, listVehicles } from '@/lib/db/vehicles';
+import { listConfirmedGroups } from '@/lib/operations/garage/listConfirmedGroups';
 import { loadSupportedParameters } from '@/lib/operations/liveData/discoverParameters';
 import {
   listParameterChoices,
@@ -72,6 +73,12 @@ describe('selection', () => {
       'obd.05.coolantTemperature',
       '7E0.114F.sootMass',
     ]);
+  });
+
+  test('a selection confirms live data in the compatibility check', async () => {
+    const { database, loadSelected } = await connectSavedCar();
+    await loadSelected();
+    expect((await listVehicles(database)).map(listConfirmedGroups)).toEqual([['liveData']]);
   });
 
   test('an emptied selection stays empty', async () => {

@@ -10,6 +10,7 @@ export const liveData = {
   groupLabel: 'Group of values',
   groups: {
     all: 'All',
+    chosen: 'Chosen',
     engine: 'Engine',
     turbo: 'Turbo',
     battery: 'Battery',
@@ -62,6 +63,8 @@ export const liveData = {
       'Only values that this car reports are listed. Some appear only with the engine running or after a drive.',
     noMatchTitle: 'No value matches',
     noMatchMessage: 'Try another word, such as oil, battery or pressure.',
+    noneChosenTitle: 'Nothing chosen yet',
+    noneChosenMessage: 'Open a group and tick the values that you want to watch.',
     noneTitle: 'This car reports nothing here',
     noneMessage: 'Try another group, or check again with the engine running.',
     saveFailed: 'Your choice could not be saved. Try again.',

@@ -13,6 +13,7 @@ export const liveData: PolishMessages<typeof englishLiveData> = {
   groupLabel: 'Grupa parametrów',
   groups: {
     all: 'Wszystkie',
+    chosen: 'Wybrane',
     engine: 'Silnik',
     turbo: 'Turbo',
     battery: 'Akumulator',
@@ -67,6 +68,8 @@ export const liveData: PolishMessages<typeof englishLiveData> = {
       'Lista zawiera tylko parametry, które podaje ten samochód. Niektóre pojawiają się dopiero przy pracującym silniku lub po jeździe.',
     noMatchTitle: 'Nic nie znaleziono',
     noMatchMessage: 'Wpisz inne słowo, np. olej, akumulator lub ciśnienie.',
+    noneChosenTitle: 'Nic jeszcze nie wybrano',
+    noneChosenMessage: 'Otwórz grupę i zaznacz parametry, które chcesz śledzić.',
     noneTitle: 'Ten samochód nic tu nie podaje',
     noneMessage: 'Wybierz inną grupę albo sprawdź ponownie przy pracującym silniku.',
     saveFailed: 'Nie udało się zapisać wyboru. Spróbuj ponownie.',

@@ -104,8 +104,9 @@ class Poller {
   }
 
   private async checkIgnition(): Promise<void> {
-    if (await detectIgnition(this.car.connection)) return this.setStatus('live');
-    this.setStatus('ignitionOff');
+    const isIgnitionOn = await detectIgnition(this.car.connection);
+    this.setStatus(isIgnitionOn ? 'live' : 'ignitionOff');
+    if (isIgnitionOn) return;
     this.failureCounts.clear();
     this.dueTimesMs.clear();
     await this.waitUntil(this.getTimeMs() + IGNITION_PROBE_INTERVAL_MS);

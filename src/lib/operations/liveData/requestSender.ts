@@ -1,3 +1,4 @@
+import { isPositiveResponse } from '../../adapter/responseMatching';
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import type { ModuleLocation } from '../../db/modules';
 import { NegativeResponseError, NoResponseError, readOptional } from '../../protocol/errors';
@@ -34,6 +35,7 @@ export class RequestSender {
     // A physical request returns sooner, but OBD-II obliges a module to answer functional ones only.
     const physicalResponse = await readOptional(sendPhysically);
     const response = physicalResponse ?? (await this.sendFunctionally(module, payload));
+    // The first physical request can have failed for a reason that has since passed.
     const isPhysical = (physicalResponse ?? (await readOptional(sendPhysically))) !== null;
     this.pidAddressing.set(address, isPhysical ? 'physical' : 'functional');
     return response;
@@ -51,8 +53,10 @@ export class RequestSender {
 
   private async sendFunctionally(module: ModuleLocation, payload: Uint8Array): Promise<Uint8Array> {
     const responses = await this.car.connection.driver.sendObdRequest(payload);
-    const response = responses.find(({ sourceId }) => sourceId === module.emissionSourceId);
-    if (!response) throw new NoResponseError(`Module ${module.address} did not answer mode 01`);
+    const response = responses
+      .filter(isPositiveResponse)
+      .find(({ sourceId }) => sourceId === module.emissionSourceId);
+    if (!response) throw new NoResponseError(`Module ${module.address} sent no data for mode 01`);
     return response.payload;
   }
 
