@@ -8,7 +8,9 @@ describe('vehicles', () => {
     const database = await createMemoryDatabase();
     const vehicle = await insertTestVehicle(database, { nickname: "Dad's'); DROP TABLE vehicles" });
 
-    expect(await listVehicles(database)).toEqual([{ ...vehicle, lastScan: null }]);
+    expect(await listVehicles(database)).toEqual([
+      { ...vehicle, lastScan: null, hasLiveData: false },
+    ]);
   });
 
   it('lists the most recently added vehicle first', async () => {

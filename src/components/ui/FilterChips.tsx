@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+  type ViewProps,
+} from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
@@ -8,7 +14,7 @@ import type { IconName } from '@/components/ui/icons';
 import { Surface } from '@/components/ui/Surface';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
-interface ChipProps extends AccessibilityProps {
+interface ChipProps extends AccessibilityProps, Pick<ViewProps, 'onLayout'> {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
@@ -20,11 +26,11 @@ export function Chip({
   onPress,
   isSelected = false,
   trailingIcon,
-  ...accessibilityProps
+  ...pressableProps
 }: ChipProps): ReactElement {
   const color = isSelected ? colors.screenBackground : colors.primaryText;
   return (
-    <HapticPressable onPress={onPress} style={styles.touchTarget} {...accessibilityProps}>
+    <HapticPressable onPress={onPress} style={styles.touchTarget} {...pressableProps}>
       <Surface style={[styles.chip, isSelected && styles.selectedChip]}>
         <AppText variant="secondary" numberOfLines={1} style={[styles.label, { color }]}>
           {label}
@@ -51,6 +57,16 @@ export function FilterChips<Value extends string | number>({
   layout = 'scroll',
   accessibilityLabel,
 }: FilterChipsProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [chipCenters, setChipCenters] = useState<Partial<Record<Value, number>>>({});
+  const selectedCenter = selectedValue === null ? undefined : chipCenters[selectedValue];
+
+  useEffect(() => {
+    if (selectedCenter === undefined || viewportWidth === 0) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - viewportWidth / 2) });
+  }, [selectedCenter, viewportWidth]);
+
   const chips = (
     <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.row, styles[layout]]}>
       {options.map(({ value, label }) => (
@@ -61,6 +77,9 @@ export function FilterChips<Value extends string | number>({
           label={label}
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
+          onLayout={({ nativeEvent: { layout: frame } }) =>
+            setChipCenters((centers) => ({ ...centers, [value]: frame.x + frame.width / 2 }))
+          }
         />
       ))}
     </View>
@@ -68,7 +87,9 @@ export function FilterChips<Value extends string | number>({
   if (layout === 'wrap') return chips;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
+      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}

@@ -21,18 +21,25 @@ export interface LastScan {
 
 export interface GarageVehicle extends Vehicle {
   lastScan: LastScan | null;
+  /** Whether the car has answered a live data request. */
+  hasLiveData: boolean;
 }
 
 interface GarageVehicleRow extends Vehicle {
   scanCreatedAt: number | null;
   scanSummaryJson: string | null;
+  hasLiveData: number;
 }
 
 /** The subquery is one seek in `history_entries_by_kind` per vehicle. */
 const SELECT_VEHICLES = `
   SELECT vehicles.id, nickname, make, model, year, engine, fuel, registration, vin,
     vehicles.created_at AS createdAt,
-    scan.created_at AS scanCreatedAt, scan.summary_json AS scanSummaryJson
+    scan.created_at AS scanCreatedAt, scan.summary_json AS scanSummaryJson,
+    EXISTS (
+      SELECT 1 FROM live_parameters
+      WHERE vehicle_id = vehicles.id AND (selected_ids_json <> '[]' OR supported_json <> '[]')
+    ) AS hasLiveData
   FROM vehicles
   LEFT JOIN history_entries AS scan ON scan.id = (
     SELECT id FROM history_entries
@@ -41,7 +48,8 @@ const SELECT_VEHICLES = `
   )`;
 
 function parseVehicleRow(row: GarageVehicleRow): GarageVehicle {
-  const { scanCreatedAt, scanSummaryJson, ...vehicle } = row;
+  const { scanCreatedAt, scanSummaryJson, ...columns } = row;
+  const vehicle = { ...columns, hasLiveData: row.hasLiveData === 1 };
   if (scanCreatedAt === null || scanSummaryJson === null) return { ...vehicle, lastScan: null };
   const summary = JSON.parse(scanSummaryJson) as ScanSummary;
   return { ...vehicle, lastScan: { createdAt: scanCreatedAt, summary } };

@@ -14,7 +14,7 @@ export const compatibility = {
   itemCounts: {
     customizations: { one: '%{count} setting', other: '%{count} settings' },
     diagnostics: { one: 'Looks for %{count} module', other: 'Looks for %{count} modules' },
-    liveData: { one: '%{count} parameter', other: '%{count} parameters' },
+    liveData: { one: '%{count} value', other: 'Up to %{count} values' },
     service: { one: '%{count} procedure', other: '%{count} procedures' },
   },
   genericDiagnostics: 'Engine and emission faults',

@@ -29,8 +29,8 @@ export const compatibility: PolishMessages<typeof englishCompatibility> = {
     },
     liveData: {
       one: '%{count} parametr',
-      few: '%{count} parametry',
-      many: '%{count} parametrów',
+      few: 'Do %{count} parametrów',
+      many: 'Do %{count} parametrów',
       other: '%{count} parametru',
     },
     service: {
