@@ -8,6 +8,7 @@ import { App } from '@/App';
 import { colors } from '@/constants/theme';
 
 import { createDevServices } from './createDevServices';
+import { AutomaticDriver } from './scenario/AutomaticDriver';
 import { AutomaticEngine } from './scenario/AutomaticEngine';
 import { createScenarioStore } from './scenario/scenarioStore';
 import { ScenarioPanel } from './scenarioPanel/ScenarioPanel';
@@ -25,6 +26,7 @@ function DevApp(): ReactElement {
         {!testPreparation && <ScenarioPanel services={services} scenarioStore={scenarioStore} />}
         <App services={services}>
           <AutomaticEngine scenarioStore={scenarioStore} />
+          <AutomaticDriver services={services} scenarioStore={scenarioStore} />
         </App>
       </View>
     </View>

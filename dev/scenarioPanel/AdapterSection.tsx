@@ -1,12 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 
 import type { FakeAdapter } from '../../test/fakeAdapter';
 import type { DevEnvironment } from '../devEnvironment';
 import { ScenarioChoice } from './ScenarioChoice';
+import { ScenarioEvents } from './ScenarioEvents';
 
 const ADAPTERS_BY_LABEL = {
   "Maker's and genuine": 'default',
@@ -30,7 +29,6 @@ const EVENTS_BY_LABEL: Readonly<Record<string, (adapter: FakeAdapter) => void>> 
 };
 
 export function AdapterSection({ services, scenarioStore: store }: DevEnvironment): ReactElement {
-  const [lastEventLabel, setLastEventLabel] = useState<string | null>(null);
   return (
     <Card icon="bluetooth" title="Adapter">
       <ScenarioChoice
@@ -51,20 +49,11 @@ export function AdapterSection({ services, scenarioStore: store }: DevEnvironmen
         title="Replies"
         valuesByLabel={{ Normal: false, Silent: true }}
       />
-      <RowGroup title="Events">
-        {Object.entries(EVENTS_BY_LABEL).map(([label, triggerEvent]) => (
-          <ListRow
-            key={label}
-            title={label}
-            value={label === lastEventLabel ? 'Applied' : undefined}
-            hasChevron={false}
-            onPress={() => {
-              triggerEvent(services.transport);
-              setLastEventLabel(label);
-            }}
-          />
-        ))}
-      </RowGroup>
+      <ScenarioEvents
+        title="Events"
+        eventsByLabel={EVENTS_BY_LABEL}
+        getTarget={() => services.transport}
+      />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
 import { ApiClient } from '@/lib/api/apiClient';
+import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
 import type { Database } from '@/lib/db/database';
 import type { Clock } from '@/lib/device/clock';
 import type { TokenStore } from '@/lib/device/tokenStore';
@@ -8,6 +9,7 @@ import type { AppInfo } from '@/lib/services';
 
 import { FakeAdapter } from '../../test/fakeAdapter';
 import { FakeBilling } from '../fakeBilling';
+import { DEV_PROCEDURE_BINDINGS } from '../fakeProcedureBindings';
 import { FakeFileService } from './fakeFileService';
 import { FakeMailService } from './fakeMailService';
 import { FakeNetworkStatus } from './fakeNetworkStatus';
@@ -28,6 +30,7 @@ export interface StandIns {
   files: FakeFileService;
   networkStatus: FakeNetworkStatus;
   appInfo: AppInfo;
+  procedureBindings: readonly ProcedureBinding[];
 }
 
 interface StandInOptions {
@@ -52,5 +55,6 @@ export function createStandIns({ clock, database, backend }: StandInOptions): St
     billing: new FakeBilling({ apiClient, clock, database, networkStatus }),
     supportAddress: 'support@telltale.example',
     appInfo: { version: '1.0.0', buildNumber: 'dev', systemName: 'Simulated phone' },
+    procedureBindings: DEV_PROCEDURE_BINDINGS,
   };
 }

@@ -1,6 +1,7 @@
 import type { AdapterTransport } from './adapter/adapterTransport';
 import type { ApiClient } from './api/apiClient';
 import type { BillingService } from './billing/billingService';
+import type { ProcedureBinding } from './catalog/procedureBinding';
 import type { BluetoothPermissions } from './device/bluetoothPermissions';
 import type { FileService } from './device/fileService';
 import type { MailService } from './device/mailService';
@@ -27,4 +28,5 @@ export interface Services extends OperationContext {
   files: FileService;
   networkStatus: NetworkStatus;
   appInfo: AppInfo;
+  procedureBindings: readonly ProcedureBinding[];
 }

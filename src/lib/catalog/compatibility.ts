@@ -2,6 +2,9 @@ import type { MessageKey } from '../i18n/messageFormatter';
 import { getPlatform } from './models';
 import { listModules } from './modules';
 import { countQuantities } from './parameters';
+import type { ProcedureBinding } from './procedureBinding';
+import { PROCEDURE_FLOWS } from './procedureFlows';
+import { listProcedures } from './procedures';
 import { listSettings } from './settings';
 import type { FeatureGroup, VehicleProfile } from './vehicleProfile';
 
@@ -21,6 +24,7 @@ export interface ProcedureCompatibility {
   nameKey: MessageKey;
   /** False for a procedure that applies to the car but has no binding. */
   isAvailable: boolean;
+  requiresPro: boolean;
 }
 
 export interface Compatibility {
@@ -45,11 +49,28 @@ function countModuleKinds(profile: VehicleProfile): number {
   return new Set(listModules(profile).map(({ kind }) => kind)).size;
 }
 
+/** Reading ECU information needs no binding and works on every make. */
+function describeProcedures(
+  profile: VehicleProfile,
+  bindings: readonly ProcedureBinding[],
+): ProcedureCompatibility[] {
+  const procedures = listProcedures(profile, bindings).map(({ procedure, binding }) => ({
+    nameKey: `procedures.flows.${procedure}.name` as const,
+    isAvailable: binding !== null,
+    requiresPro: !PROCEDURE_FLOWS[procedure].isFree,
+  }));
+  return [
+    ...procedures,
+    { nameKey: 'procedures.ecuInformation.name', isAvailable: true, requiresPro: false },
+  ];
+}
+
 /** What the catalog holds for `profile`. It is an expectation until the car has responded. */
 export function getCompatibility(
   profile: VehicleProfile,
-  procedures: readonly ProcedureCompatibility[] = [],
+  bindings: readonly ProcedureBinding[],
 ): Compatibility {
+  const procedures = describeProcedures(profile, bindings);
   const coverage = getCoverage(profile);
   const adapterRequired = getPlatform(profile)?.adapterRequired ?? [];
   const itemCounts: Partial<Record<FeatureGroup, number>> = {

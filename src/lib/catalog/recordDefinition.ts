@@ -12,6 +12,13 @@ export interface WriteProtocolParameters {
   kwp: { localId: number };
   /** Service 21 reads the whole record, and service 3B writes one field under its own identifier. */
   kwpFields: { localId: number; fields: readonly { writeId: number; field: BitField }[] };
+  /** The record is all tyre sensor IDs. Service 21 reads each, and one 3B request writes them all. */
+  toyotaSensorIds: {
+    countLocalId: number;
+    firstSensorLocalId: number;
+    sessionType: number;
+    writeLocalId: number;
+  };
 }
 
 export type WriteProtocolKind = keyof WriteProtocolParameters;

@@ -1,3 +1,4 @@
+import type { ProcedureSummary } from './procedureRuns';
 import type { SnapshotSummary } from './snapshots';
 import type { SqlExecutor } from './sqlExecutor';
 import type { UsedCarReportSummary } from './usedCarReports';
@@ -15,6 +16,7 @@ export interface ScanSummary {
 export interface HistorySummaries {
   scan: ScanSummary;
   write: WriteSummary;
+  procedure: ProcedureSummary;
   snapshot: SnapshotSummary;
   usedCarCheck: UsedCarReportSummary;
 }

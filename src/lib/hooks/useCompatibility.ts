@@ -2,10 +2,12 @@ import { useMemo } from 'react';
 
 import { getCompatibility, type Compatibility } from '@/lib/catalog/compatibility';
 import type { VehicleProfile } from '@/lib/catalog/vehicleProfile';
+import { useServices } from '@/lib/hooks/useServices';
 
 export function useCompatibility({ make, model, year, fuel, vin }: VehicleProfile): Compatibility {
+  const { procedureBindings } = useServices();
   return useMemo(
-    () => getCompatibility({ make, model, year, fuel, vin }),
-    [make, model, year, fuel, vin],
+    () => getCompatibility({ make, model, year, fuel, vin }, procedureBindings),
+    [make, model, year, fuel, vin, procedureBindings],
   );
 }

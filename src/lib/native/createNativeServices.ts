@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { ApiClient } from '../api/apiClient';
 import { createBackendBilling } from '../billing/backendBilling';
+import { PROCEDURE_BINDINGS } from '../catalog/procedures';
 import { createDatabase } from '../db/database';
 import { systemClock } from '../device/clock';
 import type { AppInfo, Services } from '../services';
@@ -51,5 +52,6 @@ export function createNativeServices({ apiUrl, supportAddress }: BuildSettings):
     billing: createBackendBilling({ apiClient, database, networkStatus }),
     supportAddress,
     appInfo: readAppInfo(),
+    procedureBindings: PROCEDURE_BINDINGS,
   };
 }

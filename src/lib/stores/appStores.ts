@@ -2,6 +2,7 @@ import type { Services } from '@/lib/services';
 import { createConnectionStore, type ConnectionStore } from '@/lib/stores/connectionStore';
 import { createDiagnosticsStore, type DiagnosticsStore } from '@/lib/stores/diagnosticsStore';
 import { createPreferencesStore, type PreferencesStore } from '@/lib/stores/preferencesStore';
+import { createProcedureStore, type ProcedureStore } from '@/lib/stores/procedureStore';
 import { createProGateStore, type ProGateStore } from '@/lib/stores/proGateStore';
 import { createWriteStore, type WriteStore } from '@/lib/stores/writeStore';
 
@@ -11,6 +12,7 @@ export interface AppStores {
   proGate: ProGateStore;
   diagnostics: DiagnosticsStore;
   write: WriteStore;
+  procedure: ProcedureStore;
 }
 
 /** Each `App` creates its own stores, so a test can restart the app without leftover state. */
@@ -21,5 +23,6 @@ export function createAppStores(services: Services): AppStores {
     connection: createConnectionStore(services),
     diagnostics: createDiagnosticsStore(),
     write: createWriteStore(),
+    procedure: createProcedureStore(services),
   };
 }

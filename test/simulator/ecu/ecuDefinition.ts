@@ -76,6 +76,8 @@ export interface EcuDefinition {
   localIdentifiers?: RecordTable;
   /** Service 1A. */
   identificationOptions?: RecordTable;
+  /** Service 31. Each ECU creates its own handlers, which hold the state of a routine. */
+  routines?: Readonly<Record<number, (ecu: SimulatedEcu) => RoutineHandler>>;
   /** How many data identifiers one request may hold. The default is 1. */
   maxIdentifierCount?: number;
   faults?: readonly SimulatedFault[];

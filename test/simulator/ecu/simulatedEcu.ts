@@ -90,6 +90,9 @@ export class SimulatedEcu {
     this.maxIdentifierCount = definition.maxIdentifierCount ?? 1;
     this.responseDelayMs = definition.responseDelayMs ?? ECU_RESPONSE_MS;
     this.pendingServices = definition.pendingServices ?? [];
+    for (const [routineId, createHandler] of Object.entries(definition.routines ?? {})) {
+      this.routines.set(Number(routineId), createHandler(this));
+    }
   }
 
   /**

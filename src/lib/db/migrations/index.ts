@@ -3,6 +3,7 @@ import { CONNECTION_CACHE_MIGRATION } from './connectionCache';
 import { DIAGNOSTICS_MIGRATION } from './diagnostics';
 import { GARAGE_MIGRATION } from './garage';
 import { LIVE_DATA_MIGRATION } from './liveData';
+import { PROCEDURES_MIGRATION } from './procedures';
 import { USED_CAR_REPORTS_MIGRATION } from './usedCarReports';
 
 /** The script at index N produces schema version N + 1. Append only: never edit a released one. */
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   LIVE_DATA_MIGRATION,
   CODING_MIGRATION,
   USED_CAR_REPORTS_MIGRATION,
+  PROCEDURES_MIGRATION,
 ];

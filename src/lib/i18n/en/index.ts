@@ -12,7 +12,9 @@ import { garage } from './garage';
 import { liveData } from './liveData';
 import { modules } from './modules';
 import { paywall } from './paywall';
+import { procedures } from './procedures';
 import { quantities } from './quantities';
+import { service } from './service';
 import { settings } from './settings';
 import { shell } from './shell';
 import { vehicle } from './vehicle';
@@ -32,7 +34,9 @@ export const englishMessages = {
   liveData,
   modules,
   paywall,
+  procedures,
   quantities,
+  service,
   settings,
   settingValues,
   shell,

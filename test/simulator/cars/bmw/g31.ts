@@ -2,6 +2,7 @@
 import { encodeInteger, encodeText, formatBytes } from '../../bytes';
 import { CAN_11_BIT_PROTOCOL } from '../carDefinition';
 import type { CarDefinition } from '../carDefinition';
+import * as invented from '../inventedProcedures';
 import { createVehicleInformation, DIESEL_PIDS } from '../obdData';
 import { createUdsModule } from './createBmwModule';
 import type { BmwModule } from './createBmwModule';
@@ -16,10 +17,13 @@ const MODULES: BmwModule[] = [
     name: 'engine',
     address: 0x12,
     pids: DIESEL_PIDS,
+    routines: invented.REGENERATION_ROUTINES,
+    writeRules: { identifiers: [invented.BATTERY_IDENTIFIER] },
     vehicleInformation: createVehicleInformation(VIN, '00002C4D0A0105'),
     dataIdentifiers: {
       ...liveValues.ENGINE_VALUES,
       ...ENGINE_SERVICE_RECORDS,
+      ...invented.BATTERY_RECORDS,
       0xf150: '0F 1F F0',
       0xf190: encodeText(VIN),
     },
@@ -48,6 +52,7 @@ const MODULES: BmwModule[] = [
   {
     name: 'brakes',
     address: 0x29,
+    routines: invented.PARKING_BRAKE_ROUTINES,
     dataIdentifiers: { ...liveValues.BRAKE_VALUES, ...BRAKE_SERVICE_RECORDS },
   },
   { name: 'airbag', address: 0x01 },

@@ -3,6 +3,7 @@
 import { encodeText } from '../../bytes';
 import { CAN_11_BIT_PROTOCOL } from '../carDefinition';
 import type { CarDefinition } from '../carDefinition';
+import * as invented from '../inventedProcedures';
 import { createVehicleInformation, DIESEL_PIDS, GEARBOX_PIDS } from '../obdData';
 import { GOLF_CODING } from './coding';
 import { createVagModule } from './createVagModule';
@@ -29,6 +30,7 @@ const MODULES: VagModule[] = [
     pids: DIESEL_PIDS,
     vehicleInformation: createVehicleInformation(VIN, '04L906026BK 4410'),
     dataIdentifiers: { ...liveValues.DIESEL_ENGINE_VALUES, 0xf1ad: encodeText('CRLB') },
+    routines: invented.REGENERATION_ROUTINES,
     faults: GOLF_ENGINE_FAULTS,
     pendingServices: [0x14, 0x19],
   },
@@ -52,6 +54,7 @@ const MODULES: VagModule[] = [
     loginCode: 20103,
     requiresLogin: true,
     dataIdentifiers: liveValues.BRAKE_VALUES,
+    routines: invented.PARKING_BRAKE_ROUTINES,
     faults: GOLF_BRAKE_FAULTS,
     pendingServices: [0x14, 0x19],
   },
@@ -69,6 +72,8 @@ const MODULES: VagModule[] = [
     odx: ['EV_BCMMQB', '018001'],
     vin: VIN,
     coding: GOLF_CODING.body,
+    adaptations: [invented.BATTERY_IDENTIFIER],
+    dataIdentifiers: invented.BATTERY_RECORDS,
     loginCode: 31347,
     requiresLogin: true,
   },

@@ -8,6 +8,7 @@ import type { ModuleChannel } from '../../diagnostics/moduleSession';
 import { KWP_PROTOCOL } from './kwp';
 import { KWP_FIELDS_PROTOCOL } from './kwpFields';
 import type { ProtocolFunctions, RecordChange } from './protocolFunctions';
+import { TOYOTA_SENSOR_IDS_PROTOCOL } from './toyotaSensorIds';
 import { UDS_PROTOCOL } from './uds';
 import { VAG_UDS_PROTOCOL } from './vagUds';
 
@@ -18,6 +19,7 @@ export const WRITE_PROTOCOLS: {
   vagUds: VAG_UDS_PROTOCOL,
   kwp: KWP_PROTOCOL,
   kwpFields: KWP_FIELDS_PROTOCOL,
+  toyotaSensorIds: TOYOTA_SENSOR_IDS_PROTOCOL,
 };
 
 export function readRecordBytes<Kind extends WriteProtocolKind>(

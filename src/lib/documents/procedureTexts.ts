@@ -1,0 +1,219 @@
+import {
+  PROCEDURE_FLOWS,
+  type PreconditionId,
+  type ProcedureCode,
+} from '../catalog/procedureFlows';
+import { QUANTITIES, type QuantityId } from '../catalog/quantities';
+import {
+  getRunDurationMs,
+  isRunActive,
+  type PreconditionCheck,
+  type ProcedureRun,
+  type Readings,
+  type RunReason,
+} from '../db/procedureRuns';
+import type { Localizer } from '../i18n/localizer';
+import { PRECONDITION_LIMITS } from '../operations/procedures/preconditions';
+import { getMeasurement } from '../operations/procedures/readings';
+import type { Measurement } from '../units/measurement';
+
+export interface OutcomeText {
+  title: string;
+  nextStep: string;
+}
+
+interface LabeledText {
+  label: string;
+  value: string;
+}
+
+const LIMITS: Partial<Record<PreconditionId, Measurement>> = PRECONDITION_LIMITS;
+
+/** The preconditions that a driver arranges. The checklist shows the others too. */
+const SUMMARIZED_IDS: readonly PreconditionId[] = [
+  'ignitionOn',
+  'engineOff',
+  'engineRunning',
+  'parked',
+  'routineVoltage',
+  'writeVoltage',
+  'engineWarm',
+  'fuelLevel',
+];
+
+/** These change from moment to moment, so comparing them says nothing about the result. */
+const MOMENTARY_QUANTITY_PATTERN = /Speed|^steeringAngle$|^exhaustTemperature/;
+
+export function formatPrecondition(id: PreconditionId, localizer: Localizer): string {
+  const limit = LIMITS[id];
+  return localizer.formatMessage(`procedures.preconditions.${id}.label`, {
+    limit: limit ? localizer.formatMeasurement(limit) : '',
+  });
+}
+
+function lowerFirstLetter(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+/** Such as "Engine running, parked, battery over 12.2 V". */
+export function summarizePreconditions(procedure: ProcedureCode, localizer: Localizer): string {
+  return PROCEDURE_FLOWS[procedure].preconditions
+    .filter((id) => SUMMARIZED_IDS.includes(id))
+    .map((id) => formatPrecondition(id, localizer))
+    .map((label, index) => (index === 0 ? label : lowerFirstLetter(label)))
+    .join(', ');
+}
+
+function describeCheck(check: PreconditionCheck, localizer: Localizer): OutcomeText {
+  const { formatMessage, formatMeasurement } = localizer;
+  const { id, status, measurement } = check;
+  if (status === 'unknown') {
+    const condition = lowerFirstLetter(formatPrecondition(id, localizer));
+    return {
+      title: formatMessage('procedures.unreadable.title', { condition }),
+      nextStep: formatMessage('procedures.unreadable.nextStep'),
+    };
+  }
+  const value = measurement ? formatMeasurement(measurement) : '';
+  return {
+    title: formatMessage(`procedures.preconditions.${id}.failure`, { value }),
+    nextStep: formatMessage(`procedures.preconditions.${id}.advice`),
+  };
+}
+
+export function describeRunReason(reason: RunReason, localizer: Localizer): OutcomeText {
+  if (reason.kind === 'precondition') return describeCheck(reason.check, localizer);
+  const prefix =
+    reason.kind === 'error'
+      ? (`errors.${reason.code}` as const)
+      : (`procedures.outcomes.${reason.code}` as const);
+  return {
+    title: localizer.formatMessage(`${prefix}.title`),
+    nextStep: localizer.formatMessage(`${prefix}.nextStep`),
+  };
+}
+
+export function describeRunOutcome(run: ProcedureRun, localizer: Localizer): OutcomeText {
+  const { formatMessage } = localizer;
+  if (run.reason) return describeRunReason(run.reason, localizer);
+  const isActive = isRunActive(run);
+  return {
+    title: formatMessage(isActive ? 'service.states.running' : 'service.result.success'),
+    nextStep: formatMessage(
+      isActive ? 'service.result.activeNextStep' : `procedures.flows.${run.procedure}.success`,
+    ),
+  };
+}
+
+export function formatReading(
+  readings: Readings,
+  quantity: QuantityId,
+  { formatMeasurement }: Localizer,
+): string | undefined {
+  const measurement = getMeasurement(readings, quantity);
+  return measurement && formatMeasurement(measurement, QUANTITIES[quantity].fractionDigits);
+}
+
+/** One row for each reading, as "before → after" where the two differ. */
+export function listReadingChanges(
+  run: Pick<ProcedureRun, 'procedure' | 'readingsBefore' | 'readingsAfter'>,
+  localizer: Localizer,
+): LabeledText[] {
+  const { formatMessage } = localizer;
+  return PROCEDURE_FLOWS[run.procedure].quantities
+    .filter(
+      (quantity) => !QUANTITIES[quantity].isFlag && !MOMENTARY_QUANTITY_PATTERN.test(quantity),
+    )
+    .flatMap((quantity) => {
+      const before = formatReading(run.readingsBefore, quantity, localizer);
+      if (before === undefined) return [];
+      const after = formatReading(run.readingsAfter, quantity, localizer) ?? before;
+      return {
+        label: formatMessage(`quantities.${quantity}`),
+        value:
+          after === before ? before : formatMessage('service.result.change', { before, after }),
+      };
+    });
+}
+
+function listEnteredValues(
+  { input, sensorIds }: ProcedureRun,
+  localizer: Localizer,
+): LabeledText[] {
+  const { formatMessage, formatMeasurement } = localizer;
+  const listIds = (ids: readonly string[], labelId: 'id' | 'newId'): LabeledText[] =>
+    ids.map((value, index) => ({
+      label: formatMessage(`service.sensors.${labelId}`, { number: index + 1 }),
+      value,
+    }));
+  if (!input.battery)
+    return [...listIds(sensorIds, 'id'), ...listIds(input.sensorIds ?? [], 'newId')];
+
+  const { capacityAh, technology, serialNumber } = input.battery;
+  return [
+    {
+      label: formatMessage('service.battery.capacity'),
+      value: formatMeasurement({ value: capacityAh, unit: 'Ah' }),
+    },
+    {
+      label: formatMessage('service.battery.technology'),
+      value: formatMessage(`service.battery.technologies.${technology}`),
+    },
+    { label: formatMessage('service.battery.serialNumber'), value: serialNumber },
+  ];
+}
+
+function listZeroPoints({ zeroPoints }: ProcedureRun, localizer: Localizer): LabeledText[] {
+  if (!zeroPoints) return [];
+  const { formatMessage, formatNumber } = localizer;
+  return [
+    ...zeroPoints.accelerationsG.map((value, index) => ({
+      label: formatMessage('service.result.accelerationZeroPoint', { number: index + 1 }),
+      value: `${formatNumber(value, 2)} g`,
+    })),
+    {
+      label: formatMessage('service.result.yawRateZeroPoint'),
+      value: `${formatNumber(zeroPoints.yawRateDegreesPerSecond)} °/s`,
+    },
+  ];
+}
+
+export function listFindings(
+  { findings }: ProcedureRun,
+  { formatMessage }: Localizer,
+): LabeledText[] {
+  return findings.map(({ id, result }) => ({
+    label: formatMessage(`procedures.findings.${id}`),
+    value: formatMessage(`procedures.findingResults.${result}`),
+  }));
+}
+
+/** Everything about `run` other than its outcome, findings and readings. */
+export function listRunDetails(run: ProcedureRun, localizer: Localizer): LabeledText[] {
+  const { formatMessage, formatDateTime, formatDuration } = localizer;
+  const durationMs = getRunDurationMs(run);
+  const details = [
+    ...listEnteredValues(run, localizer),
+    ...listZeroPoints(run, localizer),
+    {
+      label: formatMessage('service.result.method'),
+      value: formatMessage(`service.modes.${run.mode}`),
+    },
+    { label: formatMessage('service.result.started'), value: formatDateTime(run.startedAt) },
+  ];
+  if (durationMs !== null) {
+    details.push({
+      label: formatMessage('service.result.duration'),
+      value: formatDuration(durationMs),
+    });
+  }
+  if (run.isStopConfirmed !== null) {
+    details.push({
+      label: formatMessage('service.result.stopCommand'),
+      value: formatMessage(
+        `service.result.${run.isStopConfirmed ? 'stopConfirmed' : 'stopUnconfirmed'}`,
+      ),
+    });
+  }
+  return details;
+}

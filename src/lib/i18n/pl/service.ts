@@ -1,0 +1,121 @@
+import type { service as englishService } from '../en/service';
+import type { PolishMessages } from '../messageTypes';
+
+export const service: PolishMessages<typeof englishService> = {
+  title: 'Serwis',
+  list: {
+    available: 'Dla tego auta',
+    information: 'Informacje',
+    unavailableNote: 'Telltale wysyła do auta tylko polecenia, które dla niego zweryfikowano.',
+    running: 'Trwa. Dotknij, aby do niej wrócić.',
+  },
+  modes: { commanded: 'Automatycznie', guided: 'Z instrukcją', readOnly: 'Tylko odczyt' },
+  modeDescriptions: {
+    commanded: 'Polecenia do auta wysyła Telltale.',
+    guided: 'Ty wykonujesz kroki, a Telltale odczytuje wynik z auta.',
+    readOnly: 'W aucie nic się nie zmienia.',
+  },
+  duration: 'Około %{minutes} min',
+  pro: 'Pro',
+  checklist: {
+    title: 'Zanim zaczniesz',
+    liveNote: 'Odczyt na żywo z auta.',
+    notReported: 'Auto nie podało tej wartości',
+    currentValues: 'Teraz',
+  },
+  actions: {
+    start: 'Rozpocznij',
+    confirmStart: 'Potwierdź i rozpocznij',
+    checkResult: 'Gotowe, sprawdź wynik',
+    skipStep: 'Pomiń ten krok',
+  },
+  confirmationTitle: 'Potwierdź',
+  battery: {
+    title: 'Nowy akumulator',
+    capacity: 'Pojemność',
+    capacityHint: 'W Ah, tak jak na etykiecie.',
+    technology: 'Technologia',
+    technologies: { flooded: 'Zwykły', efb: 'EFB', agm: 'AGM' },
+    serialNumber: 'Numer seryjny',
+  },
+  sensors: {
+    title: 'Identyfikatory czujników',
+    note: 'Te są teraz zapisane w aucie. Zmień identyfikatory wymienionych czujników.',
+    id: 'ID czujnika %{number}',
+    newId: 'Nowe ID czujnika %{number}',
+    waiting: 'Identyfikatory pojawią się tutaj, gdy auto je poda.',
+  },
+  inputErrors: {
+    capacity: 'Wpisz liczbę całkowitą od %{minCapacityAh} do %{maxCapacityAh} Ah',
+    technology: 'Wybierz technologię podaną na etykiecie',
+    serialNumber: 'Wpisz do %{maxSerialLength} liter i cyfr',
+    sensorId: 'Wpisz %{sensorIdLength} znaków z czujnika: 0–9 i A–F',
+    duplicateSensorId: 'Inny czujnik ma już ten identyfikator',
+  },
+  run: {
+    step: 'Krok %{number} z %{total}',
+    elapsed: 'czas %{time}',
+    sootMass: 'g sadzy, było %{initial}',
+    sootShare: '% zapełnienia, było %{initial}',
+    sootRemoved: 'Wypalona sadza',
+    captions: {
+      exhaustTemperature1: 'Spaliny',
+      engineSpeed: 'Obr./min',
+      batteryVoltage: 'Napięcie',
+      vehicleSpeed: 'Prędkość',
+    },
+  },
+  cancellation: {
+    title: 'Anulować procedurę?',
+    message: 'Procedura nadal trwa. Anulowanie zatrzyma ją w tym miejscu.',
+    confirm: 'Anuluj procedurę',
+    dismiss: 'Kontynuuj',
+    blocked: 'Trwa zapis w aucie. To potrwa tylko kilka sekund.',
+  },
+  states: {
+    checking: 'Sprawdzanie',
+    running: 'W toku',
+    succeeded: 'Gotowe',
+    failed: 'Niepowodzenie',
+    aborted: 'Anulowano',
+  },
+  result: {
+    success: 'Procedura zakończona',
+    activeNextStep: 'Otwórz Serwis, aby śledzić postęp.',
+    findings: 'Wyniki kontroli',
+    readings: 'Odczyty',
+    change: '%{before} → %{after}',
+    details: 'Szczegóły',
+    started: 'Początek',
+    duration: 'Czas trwania',
+    method: 'Sposób',
+    accelerationZeroPoint: 'Punkt zerowy czujnika G %{number}',
+    yawRateZeroPoint: 'Punkt zerowy czujnika obrotu',
+    stopCommand: 'Polecenie zatrzymania',
+    stopConfirmed: 'Potwierdzone',
+    stopUnconfirmed: 'Niepotwierdzone',
+    missingTitle: 'Tej procedury nie ma już w historii',
+    missingMessage: 'Usunięto ją razem z pojazdem.',
+  },
+  unavailable: {
+    message: 'Telltale nie ma sprawdzonego sposobu, aby zrobić to w Twoim aucie.',
+    action: 'Zobacz, co jest dostępne',
+  },
+  openBrake: {
+    title: 'Hamulec postojowy jest otwarty',
+    message: 'Nie jedź. Złóż hamulce, a potem zamknij go tutaj.',
+    shortMessage: 'Nie jedź, dopóki go nie zamkniesz.',
+  },
+  interruption: {
+    title: 'Procedura nie została ukończona',
+    open: 'Otwórz Serwis',
+    stop: 'Zatrzymaj teraz',
+    dismiss: 'Rozumiem',
+  },
+  deletion: {
+    openBrake:
+      'Hamulec postojowy pojazdu %{name} jest nadal otwarty. Zamknij go, zanim cokolwiek usuniesz.',
+    unfinishedRun:
+      'Procedura „%{procedure}” w pojeździe %{name} nie została ukończona. Przypomnienie też zostanie usunięte.',
+  },
+};

@@ -1,0 +1,47 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { RunControl } from '@/lib/operations/procedures/runControl';
+import { runProcedure } from '@/lib/operations/procedures/runProcedure';
+import type { RunProgress, RunRequest } from '@/lib/operations/procedures/runRequest';
+import type { Services } from '@/lib/services';
+
+export type StartRequest = Omit<RunRequest, 'bindings' | 'control' | 'onProgress'>;
+
+export interface ProcedureStoreState {
+  /** The active run, or the last one until its result is dismissed. */
+  progress: RunProgress | null;
+  /** Set while a run is active. */
+  control: RunControl | null;
+  /** Does nothing while a run is active. Rejects as `runProcedure` does. */
+  startRun: (request: StartRequest) => Promise<void>;
+  /** Does nothing while a run is active. */
+  dismissResult: () => void;
+}
+
+export type ProcedureStore = StoreApi<ProcedureStoreState>;
+
+/** Holds the run, so that it outlives the screen that started it. */
+export function createProcedureStore(services: Services): ProcedureStore {
+  return createStore<ProcedureStoreState>()((setState, getState) => ({
+    progress: null,
+    control: null,
+    async startRun(request) {
+      if (getState().control) return;
+      const control = new RunControl(services.clock);
+      setState({ control, progress: null });
+      try {
+        await runProcedure(services, {
+          ...request,
+          bindings: services.procedureBindings,
+          control,
+          onProgress: (progress) => setState({ progress }),
+        });
+      } finally {
+        setState({ control: null });
+      }
+    },
+    dismissResult() {
+      if (!getState().control) setState({ progress: null });
+    },
+  }));
+}
