@@ -7,7 +7,7 @@ import {
 import { useState } from 'react';
 
 import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
-import { findLastAdapter } from '@/lib/db/adapters';
+import { useLastAdapter } from '@/lib/hooks/useAdapterSearch';
 import { useAppStores } from '@/lib/hooks/useAppStores';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServices } from '@/lib/hooks/useServices';
@@ -25,12 +25,9 @@ export interface SupportDetail {
 /** The app version, the active vehicle and the last adapter. It has no VIN or registration. */
 export function useSupportDetails(): SupportDetail[] {
   const { formatMessage } = useLocalizer();
-  const { appInfo, database } = useServices();
+  const { appInfo } = useServices();
   const vehicle = useActiveVehicle();
-  const { data: adapter } = useQuery({
-    queryKey: ['adapters', 'last'],
-    queryFn: () => findLastAdapter(database),
-  });
+  const adapter = useLastAdapter();
   const adapterKind = adapter && formatMessage(`connection.adapterKinds.${adapter.kind}`);
   const details = [
     ['appVersion', `${appInfo.version} (${appInfo.buildNumber}) · ${appInfo.systemName}`],
