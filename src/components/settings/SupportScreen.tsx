@@ -48,7 +48,7 @@ export function SupportScreen(): ReactElement {
   const form = useForm({ resolver: zodResolver(messageSchema), defaultValues: { message: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'message' });
 
-  const submitForm = form.handleSubmit(({ message }) => {
+  function sendMessage({ message }: { message: string }): void {
     const request = {
       message,
       details: details.map(({ label, value }) => `${label}: ${value}`).join('\n'),
@@ -61,7 +61,13 @@ export function SupportScreen(): ReactElement {
         if (!hasMailApp) showToast(formatMessage('settings.support.sent'), 'success');
       },
     });
-  });
+  }
+
+  function submitForm(): void {
+    // A draft may start empty, because the user can write in the mail app.
+    if (hasMailApp) sendMessage(form.getValues());
+    else void form.handleSubmit(sendMessage)();
+  }
 
   const sendAction = (
     <>
@@ -69,7 +75,7 @@ export function SupportScreen(): ReactElement {
       <Button
         label={formatMessage(hasMailApp ? 'settings.support.openDraft' : 'settings.support.send')}
         isLoading={contact.isPending}
-        onPress={() => void submitForm()}
+        onPress={submitForm}
       />
     </>
   );

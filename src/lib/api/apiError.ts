@@ -2,7 +2,7 @@ import { AxiosError, isAxiosError } from 'axios';
 
 import { errorResponseSchema, type ErrorResponse } from '../../../contract/errors';
 
-export interface ApiFailure extends Omit<ErrorResponse, 'code'> {
+interface ApiFailure extends Omit<ErrorResponse, 'code'> {
   code: ErrorResponse['code'] | 'offline' | 'requestTimeout' | 'invalidResponse';
 }
 
