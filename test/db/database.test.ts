@@ -60,3 +60,33 @@ describe('createDatabase', () => {
     expect(await listVehicles(database)).toEqual([]);
   });
 });
+
+describe('subscribeToWrites', () => {
+  async function createObservedDatabase() {
+    const database = await createMemoryDatabase();
+    const listener = jest.fn();
+    return { database, listener, removeListener: database.subscribeToWrites(listener) };
+  }
+
+  it('reports a transaction once', async () => {
+    const { database, listener } = await createObservedDatabase();
+    await database.runTransaction(async (transaction) => {
+      await insertTestVehicle(transaction, { id: 'first' });
+      await insertTestVehicle(transaction, { id: 'second' });
+    });
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not report a read', async () => {
+    const { database, listener } = await createObservedDatabase();
+    await listVehicles(database);
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('does not call a removed listener', async () => {
+    const { database, listener, removeListener } = await createObservedDatabase();
+    removeListener();
+    await insertTestVehicle(database);
+    expect(listener).not.toHaveBeenCalled();
+  });
+});

@@ -9,6 +9,8 @@ export interface Database extends SqlExecutor {
    * a call on the database itself waits for this transaction to end.
    */
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Calls `listener` after each committed statement or transaction. Returns its remover. */
+  subscribeToWrites(listener: () => void): () => void;
 }
 
 /**
@@ -17,6 +19,7 @@ export interface Database extends SqlExecutor {
  */
 export function createDatabase(openConnection: () => Promise<SqlExecutor>): Database {
   const queue = createTaskQueue();
+  const writeListeners = new Set<() => void>();
   let connection: SqlExecutor | null = null;
 
   async function openMigratedConnection(): Promise<SqlExecutor> {
@@ -33,10 +36,22 @@ export function createDatabase(openConnection: () => Promise<SqlExecutor>): Data
     });
   }
 
+  async function runWrite<Result>(
+    task: (executor: SqlExecutor) => Promise<Result>,
+  ): Promise<Result> {
+    const result = await runQueued(task);
+    writeListeners.forEach((listener) => listener());
+    return result;
+  }
+
   return {
     executeScript: (sql) => runQueued((executor) => executor.executeScript(sql)),
-    runStatement: (sql, values) => runQueued((executor) => executor.runStatement(sql, values)),
+    runStatement: (sql, values) => runWrite((executor) => executor.runStatement(sql, values)),
     selectRows: (sql, values) => runQueued((executor) => executor.selectRows(sql, values)),
-    runTransaction: (task) => runQueued((executor) => runInTransaction(executor, task)),
+    runTransaction: (task) => runWrite((executor) => runInTransaction(executor, task)),
+    subscribeToWrites(listener) {
+      writeListeners.add(listener);
+      return () => void writeListeners.delete(listener);
+    },
   };
 }

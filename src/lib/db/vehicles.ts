@@ -63,14 +63,25 @@ export async function listVehicles(executor: SqlExecutor): Promise<GarageVehicle
   return rows.map(parseVehicleRow);
 }
 
-export async function findVehicleByVin(
+async function findVehicleByColumn(
+  executor: SqlExecutor,
+  column: 'id' | 'vin',
+  value: string,
+): Promise<GarageVehicle | null> {
+  const sql = `${SELECT_VEHICLES} WHERE vehicles.${column} = ?`;
+  const [row] = await executor.selectRows<GarageVehicleRow>(sql, [value]);
+  return row ? parseVehicleRow(row) : null;
+}
+
+export function findVehicle(executor: SqlExecutor, id: string): Promise<GarageVehicle | null> {
+  return findVehicleByColumn(executor, 'id', id);
+}
+
+export function findVehicleByVin(
   executor: SqlExecutor,
   vin: string,
 ): Promise<GarageVehicle | null> {
-  const [row] = await executor.selectRows<GarageVehicleRow>(`${SELECT_VEHICLES} WHERE vin = ?`, [
-    vin,
-  ]);
-  return row ? parseVehicleRow(row) : null;
+  return findVehicleByColumn(executor, 'vin', vin);
 }
 
 export async function insertVehicle(executor: SqlExecutor, vehicle: Vehicle): Promise<void> {

@@ -9,6 +9,7 @@ import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
 import { garage } from './garage';
+import { history } from './history';
 import { liveData } from './liveData';
 import { modules } from './modules';
 import { paywall } from './paywall';
@@ -31,6 +32,7 @@ export const englishMessages = {
   faultGuidance,
   formats,
   garage,
+  history,
   liveData,
   modules,
   paywall,

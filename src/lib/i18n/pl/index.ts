@@ -11,6 +11,7 @@ import { errors } from './errors';
 import { faultGuidance } from './faultGuidance';
 import { formats } from './formats';
 import { garage } from './garage';
+import { history } from './history';
 import { liveData } from './liveData';
 import { modules } from './modules';
 import { paywall } from './paywall';
@@ -33,6 +34,7 @@ export const polishMessages: PolishMessages<typeof englishMessages> = {
   faultGuidance,
   formats,
   garage,
+  history,
   liveData,
   modules,
   paywall,
