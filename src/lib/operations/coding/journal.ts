@@ -10,6 +10,7 @@ import {
   type JournalState,
   type WriteOutcome,
 } from '../../db/writeJournal';
+import { WriteRefusedError } from './writeRefusedError';
 
 /** The state of `row` when its record holds `currentHex`. */
 export function getJournalState(row: JournalRow, currentHex: string): JournalState {
@@ -42,6 +43,16 @@ export async function commitJournalRow(transaction: SqlExecutor, row: JournalRow
     createdAt,
     summary: { action, moduleKind: record.moduleKind, settingId, outcome },
   });
+}
+
+/** A change of some bits keeps all the others, so it must not start from bytes that are in doubt. */
+export async function assertNoOpenRow(
+  executor: SqlExecutor,
+  vehicleId: string,
+  recordId: string,
+): Promise<void> {
+  if ((await listOpenRecordRows(executor, vehicleId, recordId)).length === 0) return;
+  throw new WriteRefusedError('unfinishedWrite', `Record ${recordId} has an open journal row`);
 }
 
 /** Closes the open rows of a record whose content is no longer in doubt. */

@@ -6,7 +6,7 @@ import { describeError, type ErrorKind } from '../../i18n/describeError';
 import { copyBitField, type BitField } from '../../protocol/bitField';
 import { formatHex, parseHex } from '../../protocol/hex';
 import type { OperationContext } from '../operationContext';
-import { commitAfterWrite, supersedeOpenRows } from './journal';
+import { assertNoOpenRow, commitAfterWrite, supersedeOpenRows } from './journal';
 import { listWritableFields } from './protocols/writeProtocols';
 import { readMatchingRecords } from './readMatchingRecords';
 import type { RecordDifference } from './recordChanges';
@@ -115,12 +115,14 @@ export function runRecovery(
   request: WriteRequest,
   recovery: Recovery,
 ): Promise<RecoveryResult> {
+  const { vehicleId, setting, targets } = recovery;
   return request.connection.runExclusive('write', async () => {
+    if (setting) await assertNoOpenRow(context.database, vehicleId, setting.record.id);
     const result = await writeSteps(context, request, recovery);
-    if (result.failure || recovery.setting) return result;
+    if (result.failure || setting) return result;
     await commitAfterWrite(context.database, async (transaction) => {
-      for (const { record } of recovery.targets) {
-        await supersedeOpenRows(transaction, recovery.vehicleId, record.id);
+      for (const { record } of targets) {
+        await supersedeOpenRows(transaction, vehicleId, record.id);
       }
     });
     return result;

@@ -6,10 +6,10 @@ import {
   type SettingValue,
 } from '../../catalog/settingDefinition';
 import { listSettings } from '../../catalog/settings';
-import { listOpenRecordRows } from '../../db/writeJournal';
 import { formatHex } from '../../protocol/hex';
 import type { OperationContext } from '../operationContext';
 import { assertProAccess, type ProAccess } from '../proAccess';
+import { assertNoOpenRow } from './journal';
 import { writeRecord } from './writeRecord';
 import { WriteRefusedError } from './writeRefusedError';
 import type { WriteRequest, WriteResult } from './writeRequest';
@@ -45,10 +45,7 @@ export async function writeSetting(
     throw new RangeError(`setting ${settingId} does not apply to vehicle ${vehicle.id}`);
   }
   return connection.runExclusive('write', async () => {
-    const openRows = await listOpenRecordRows(context.database, vehicle.id, record.id);
-    if (openRows.length > 0) {
-      throw new WriteRefusedError('unfinishedWrite', `Record ${record.id} has an open journal row`);
-    }
+    await assertNoOpenRow(context.database, vehicle.id, record.id);
     return writeRecord(context, {
       ...request,
       record,
