@@ -159,7 +159,7 @@ export const DIFFERENCES: readonly Difference[] = [
     isApplicable: expectValue(({ expected }) => ((expected - 12) * 5) / 9),
   },
   {
-    idPattern: /^7E1\.01\.transmissionTemperature/,
+    idPattern: /^7E1\.01\.(transmission|converter)Temperature/,
     reason: "Nissan ATF temperature: the offset belongs to the 106-byte record, not to a CVT's",
     isApplicable: expectNoValue(({ record }) => record.length !== 106),
   },

@@ -64,6 +64,7 @@ const TRANSMISSION_BLOCK_ROWS: readonly ParameterRow[] = [
   [0x01, 'gearRatio', 'u8', 0.01, 0, locateField(16, 78)],
   [0x01, 'linePressure', 'u8', 25, 0, locateField(35, 78)],
   [0x01, 'transmissionTemperature', 'u8', 1, -55, locateField(19, 106)],
+  [0x01, 'converterTemperature', 'u8', 1, -55, locateField(20, 106)],
   [0x03, 'cvtFluidWear', 'u32'],
 ];
 

@@ -28,6 +28,7 @@ import {
   TOYOTA_TRANSMISSION_UDS,
 } from './modules';
 
+const ALL_WHEEL_DRIVE = { requestId: 0x7b1, responseId: 0x7b9 };
 const PID_MIRROR_BASE_DID = 0x1f00;
 const UDS_TIRE_SCALE = 0.25 * KILOPASCALS_PER_PSI;
 const UDS_TIRE_OFFSET = -7.35 * KILOPASCALS_PER_PSI;
@@ -173,6 +174,7 @@ export const TOYOTA_PARAMETERS: readonly ParameterDefinition[] = [
   ...defineParameters(TOYOTA_HYBRID_CONTROL_KWP, 'localId', KWP_HYBRID_ROWS),
   ...defineParameters(TOYOTA_HYBRID_CONTROL_UDS, 'did', UDS_HYBRID_ROWS),
   ...defineParameters(TOYOTA_HIGH_VOLTAGE_BATTERY_UDS, 'did', UDS_ODOMETER_ROWS),
+  ...defineParameters(ALL_WHEEL_DRIVE, 'did', UDS_ODOMETER_ROWS),
   ...defineParameters(TOYOTA_BRAKES, 'localId', KWP_BRAKE_ROWS),
   ...defineParameters(TOYOTA_STEERING_ANGLE, 'did', [
     [0x1004, 'steeringAngle', 's16', 1.5, 0, locateField(0, 3)],
