@@ -1,11 +1,10 @@
 import { describeFault } from '@/lib/catalog/dtc/describeFault';
-import { getFamily } from '@/lib/catalog/makes';
 import type { Scan, ScanModule } from '@/lib/db/scans';
 import { formatModuleName } from '@/lib/documents/faultTexts';
 import { createMessageFormatter } from '@/lib/i18n/messageFormatter';
 import { compareModules } from '@/lib/operations/diagnostics/discoverModules';
 import { getFaultIdentity, listCountedFaults } from '@/lib/operations/diagnostics/faultRules';
-import { readAllModules, type ScanDraft } from '@/lib/operations/diagnostics/readAllModules';
+import { createScanDraft, readAllModules } from '@/lib/operations/diagnostics/readAllModules';
 import { getModuleStatus } from '@/lib/operations/diagnostics/summarizeScan';
 
 import type { ObdCommand, ObdCommandContext } from './obdCommand';
@@ -31,18 +30,7 @@ function createModuleLine(scan: Scan, module: ScanModule): object {
 
 /** Prints the modules that were read also when the link fails. */
 async function printScan({ connection, profile, printLine }: ObdCommandContext): Promise<void> {
-  const draft: ScanDraft = {
-    scan: {
-      id: '',
-      vehicleId: '',
-      startedAt: connection.clock.getTimeMs(),
-      family: getFamily(profile.make),
-      outcome: 'interrupted',
-      limitation: null,
-      previousScanId: null,
-      modules: [],
-    },
-  };
+  const draft = createScanDraft({ connection, vehicle: profile });
   try {
     await readAllModules(draft, {
       connection,

@@ -10,8 +10,10 @@ import { connectSimulatedCar, type SimulationOptions } from './connectSimulatedC
 import { createMemoryDatabase } from './memoryDatabase';
 import { insertTestVehicle } from './vehicleFixtures';
 
+export type DiagnosisOptions = Omit<SimulationOptions, 'car'> & { car?: CarId };
+
 /** A saved vehicle that is connected to its simulated car, with scan and clear on virtual time. */
-export async function prepareDiagnosis(options: SimulationOptions & { car?: CarId } = {}) {
+export async function prepareDiagnosis(options: DiagnosisOptions = {}) {
   const simulation = await connectSimulatedCar(options);
   const { clock, connection } = simulation;
   const database = await createMemoryDatabase();

@@ -20,7 +20,11 @@ import {
 import type { ModuleAddress } from '@/lib/protocol/moduleAddress';
 
 /** The car is read once when a screen opens, and again only when the user asks. */
-const CAR_QUERY_OPTIONS = { gcTime: 0, refetchOnWindowFocus: false, refetchOnReconnect: false };
+export const CAR_QUERY_OPTIONS = {
+  gcTime: 0,
+  refetchOnWindowFocus: false,
+  refetchOnReconnect: false,
+};
 
 /** Reads and stores the identification of one module. Idle while `connection` is null. */
 export function useModuleIdentification(

@@ -9,8 +9,8 @@ import { assertProAccess, type ProAccess } from '../proAccess';
 import { replaceModule } from './applyModuleRead';
 import { createModuleReader, createSkippedModule } from './moduleReader';
 import { readFreezeFrames } from './readFreezeFrames';
-import { createScan, saveScan } from './saveScan';
-import { completeScan, type ScanRequest } from './scanModules';
+import { saveScan } from './saveScan';
+import { completeScan, createScan, type ScanRequest } from './scanModules';
 import { clearCanModule, clearEmissionModules } from './sendClearRequest';
 
 const VEHICLE_SPEED_PID = 0x0d;
@@ -62,7 +62,7 @@ async function saveFaultsBeforeClear(
 ): Promise<Scan> {
   const knownModules = await listKnownModules(context.database, request.vehicle);
   let scan: Scan = {
-    ...(await createScan(context, request.vehicle)),
+    ...(await createScan(context, request)),
     limitation: request.scan.limitation,
     modules: knownModules.map(({ location }) => createSkippedModule(location)),
   };

@@ -8,7 +8,7 @@ import { formatHexNumber } from '../../protocol/hex';
 import { formatModuleAddress, type ModuleAddress } from '../../protocol/moduleAddress';
 import { isCanProtocol } from '../../protocol/obdProtocol';
 import { encodeTesterPresent } from '../../protocol/uds/testerPresent';
-import type { EmissionModule, VehicleConnection } from '../connection/vehicleConnection';
+import type { EmissionModule } from '../connection/vehicleConnection';
 import type { ConnectedCar } from './connectedCar';
 import { createChannel, readDid } from './moduleSession';
 import { readMakerFaults } from './readMakerFaults';

@@ -1,7 +1,8 @@
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import { getFamily } from '../../catalog/makes';
 import type { ModuleKind } from '../../catalog/moduleKinds';
 import type { ModuleLocation } from '../../db/modules';
-import type { Scan, ScanLimitation } from '../../db/scans';
+import type { Scan, ScanLimitation, ScanModule } from '../../db/scans';
 import { LinkError } from '../../protocol/errors';
 import { applyModuleRead } from './applyModuleRead';
 import type { ConnectedCar } from './connectedCar';
@@ -34,11 +35,29 @@ export interface ReadAllRequest extends ConnectedCar {
   shouldSearch: boolean;
   signal?: AbortSignal;
   onProgress?: (progress: ScanProgress) => void;
+  /** Runs after a module has answered, while the adapter is still set up for its address. */
+  readModuleDetails?: (module: ScanModule) => Promise<void>;
 }
 
 /** Holds the scan as it grows, so that the caller keeps what was read when the link fails. */
 export interface ScanDraft {
   scan: Scan;
+}
+
+/** A draft without identifiers or modules. It is `interrupted` until the read has ended. */
+export function createScanDraft({ connection, vehicle }: ConnectedCar): ScanDraft {
+  return {
+    scan: {
+      id: '',
+      vehicleId: '',
+      startedAt: connection.clock.getTimeMs(),
+      family: getFamily(vehicle.make),
+      outcome: 'interrupted',
+      limitation: null,
+      previousScanId: null,
+      modules: [],
+    },
+  };
 }
 
 interface ScanPass {
@@ -67,6 +86,7 @@ async function readLocations(
     } else if (module.readFailure === 'adapterUnsupported') {
       draft.scan = { ...draft.scan, limitation: 'adapter' };
     }
+    if (hasAnswered(module)) await request.readModuleDetails?.(module);
   }
 }
 

@@ -93,7 +93,7 @@ const DETAIL_READERS: Record<FaultDetailSource, DetailReader> = {
 };
 
 /** Reads the mileage, date, count and values that the manufacturer's memory holds for `fault`. */
-async function readMakerFreezeFrame(
+export async function readMakerFreezeFrame(
   car: ConnectedCar,
   module: ScanModule,
   fault: Fault,

@@ -1,12 +1,12 @@
 import { listKnownModules } from '../../db/modules';
-import type { Scan, ScanModule } from '../../db/scans';
+import { findLatestScan, type Scan, type ScanModule } from '../../db/scans';
 import type { Vehicle } from '../../db/vehicles';
 import type { VehicleConnection } from '../connection/vehicleConnection';
 import type { OperationContext } from '../operationContext';
 import { applyModuleRead } from './applyModuleRead';
 import { createModuleReader } from './moduleReader';
-import { readAllModules, type ScanProgress } from './readAllModules';
-import { createScan, saveScan } from './saveScan';
+import { createScanDraft, readAllModules, type ScanProgress } from './readAllModules';
+import { saveScan } from './saveScan';
 import { hasAnswered } from './summarizeScan';
 
 export interface ScanRequest {
@@ -14,6 +14,21 @@ export interface ScanRequest {
   vehicle: Vehicle;
   signal?: AbortSignal;
   onProgress?: (progress: ScanProgress) => void;
+}
+
+/** An empty scan that follows the latest stored one of the vehicle. */
+export async function createScan(
+  { database, createUuid }: OperationContext,
+  request: ScanRequest,
+): Promise<Scan> {
+  const vehicleId = request.vehicle.id;
+  const previousScan = await findLatestScan(database, vehicleId);
+  return {
+    ...createScanDraft(request).scan,
+    id: createUuid(),
+    vehicleId,
+    previousScanId: previousScan?.id ?? null,
+  };
 }
 
 /** Reads the car into `initialScan` and stores the result, with the rules of `scanModules`. */
@@ -44,7 +59,7 @@ export async function scanModules(context: OperationContext, request: ScanReques
   return completeScan(
     context,
     { ...request, shouldSearch: true },
-    await createScan(context, request.vehicle),
+    await createScan(context, request),
   );
 }
 
