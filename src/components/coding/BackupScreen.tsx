@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { BackupRow } from '@/components/coding/BackupRow';
 import { PlannedChanges } from '@/components/coding/ChangeList';
-import { StoredBytesDetails } from '@/components/coding/StoredBytesDetails';
 import { UnloadedEntryScreen } from '@/components/coding/UnloadedEntryScreen';
 import { ConnectButton } from '@/components/connection/ConnectButton';
 import { VehicleGate } from '@/components/connection/VehicleGate';
@@ -11,11 +10,12 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { TechnicalDetails } from '@/components/ui/TechnicalDetails';
 import { decodeSetting } from '@/lib/catalog/settingDefinition';
 import { listRecordSettings } from '@/lib/catalog/settings';
 import type { Backup } from '@/lib/db/backups';
 import type { Vehicle } from '@/lib/db/vehicles';
-import { formatSettingValue } from '@/lib/documents/writeTexts';
+import { formatSettingValue, listBackupDetails } from '@/lib/documents/writeTexts';
 import { useBackups } from '@/lib/hooks/useBackups';
 import { useRecoveryPlan } from '@/lib/hooks/useCodingReads';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -49,7 +49,7 @@ interface BackupLayoutProps {
 
 function BackupLayout({ backup, footer, children }: BackupLayoutProps): ReactElement {
   const { formatMessage } = useLocalizer();
-  const { moduleAddress, identity, records, reason } = backup;
+  const { records, reason } = backup;
   return (
     <Screen
       title={formatMessage('customize.backups.detailTitle')}
@@ -67,11 +67,7 @@ function BackupLayout({ backup, footer, children }: BackupLayoutProps): ReactEle
       {records.some(({ record }) => !record.isRestorable) && (
         <Banner message={formatMessage('customize.backups.notRestorable')} />
       )}
-      <StoredBytesDetails
-        address={moduleAddress}
-        identity={identity}
-        records={records.map(({ record, rawHex }) => ({ label: record.id, hex: rawHex }))}
-      />
+      <TechnicalDetails items={listBackupDetails(backup, formatMessage)} />
     </Screen>
   );
 }

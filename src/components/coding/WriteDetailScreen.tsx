@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { ChangeList } from '@/components/coding/ChangeList';
 import { FailureBanner } from '@/components/coding/FailureBanner';
-import { StoredBytesDetails } from '@/components/coding/StoredBytesDetails';
 import { UndoActions } from '@/components/coding/UndoActions';
 import { UnloadedEntryScreen } from '@/components/coding/UnloadedEntryScreen';
 import { WriteOutcomeBadge } from '@/components/coding/WriteOutcomeBadge';
@@ -12,14 +11,14 @@ import { Banner } from '@/components/ui/Banner';
 import type { HeaderAction } from '@/components/ui/HeaderButton';
 import { Screen } from '@/components/ui/Screen';
 import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
-import { formatWriteTitle } from '@/lib/documents/writeTexts';
+import { TechnicalDetails } from '@/components/ui/TechnicalDetails';
+import { formatWriteTitle, listWriteDetails } from '@/lib/documents/writeTexts';
 import { useWriteRows } from '@/lib/hooks/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useVehicles } from '@/lib/hooks/useVehicles';
 import { useIsWriting } from '@/lib/hooks/useWriteFlow';
 import { getWriteOutcome } from '@/lib/operations/coding/journal';
 import { createUndo } from '@/lib/operations/coding/undoWrite';
-import { formatModuleAddress } from '@/lib/protocol/moduleAddress';
 
 interface WriteDetailScreenProps {
   /** Also the id of the write's history entry. */
@@ -41,10 +40,6 @@ export function WriteDetailScreen({ writeId, headerAction }: WriteDetailScreenPr
   const outcome = getWriteOutcome(rows);
   const isUnfinished = outcome === 'unfinished';
   const undo = createUndo(rows);
-  const records = rows.flatMap(({ record, beforeHex, afterHex }) => [
-    { label: formatMessage('customize.details.before', { record: record.id }), hex: beforeHex },
-    { label: formatMessage('customize.details.after', { record: record.id }), hex: afterHex },
-  ]);
   return (
     <Screen
       title={title}
@@ -77,11 +72,7 @@ export function WriteDetailScreen({ writeId, headerAction }: WriteDetailScreenPr
       )}
       {outcome === 'failed' && <FailureBanner failure={lastRow.failure} tone="warning" />}
       <ChangeList status={outcome === 'verified' ? 'made' : 'attempted'} differences={rows} />
-      <StoredBytesDetails
-        address={formatModuleAddress(lastRow.record.address)}
-        identity={lastRow.identity}
-        records={records}
-      />
+      <TechnicalDetails items={listWriteDetails(rows, formatMessage)} />
     </Screen>
   );
 }

@@ -1,15 +1,16 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FailureBanner } from '@/components/coding/FailureBanner';
+import { useBlockNotice, type BlockNoticeProps } from '@/components/connection/useBlockNotice';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { FadeInView } from '@/components/ui/FadeInView';
 import { IconHalo } from '@/components/ui/IconHalo';
 import { playResultHaptic } from '@/lib/haptics';
 import { useOpenRows } from '@/lib/hooks/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
+import { useToolAccess } from '@/lib/hooks/useToolAccess';
 import { useWriteStore } from '@/lib/hooks/useWriteFlow';
 import type { ErrorKind } from '@/lib/i18n/describeError';
 import type { WriteJob, WriteJobResult } from '@/lib/stores/writeStore';
@@ -31,35 +32,38 @@ interface WriteResultViewProps {
   result: WriteJobResult;
 }
 
+function ReconnectButton(props: BlockNoticeProps): ReactElement {
+  const { action } = useBlockNotice(props);
+  const closeFlow = useWriteStore((state) => state.closeFlow);
+
+  function handlePress(): void {
+    closeFlow();
+    action.onPress();
+  }
+
+  return <Button label={action.label} onPress={handlePress} />;
+}
+
 /** An unfinished write is never offered again: its record has to be checked first. */
 function NextStepButton({ job, result }: WriteResultViewProps): ReactElement {
   const { formatMessage } = useLocalizer();
   const { startJob, closeFlow } = useWriteStore((state) => state);
   const { vehicle } = job.car;
-  const connection = useVehicleConnection(vehicle);
+  const { connection, blockReason } = useToolAccess(vehicle);
   const openWriteId = useOpenRows(vehicle.id).data?.at(-1)?.writeId;
 
-  function closeAndNavigate(href: Href): void {
+  function openUnfinishedWrite(): void {
     closeFlow();
-    router.navigate(href);
+    router.navigate({ pathname: '/customize/write', params: { writeId: openWriteId } });
   }
 
-  if (!connection) {
-    return (
-      <Button
-        label={formatMessage('connection.actions.reconnect')}
-        onPress={() => closeAndNavigate('/connect')}
-      />
-    );
-  }
+  if (!connection) return <ReconnectButton vehicle={vehicle} blockReason={blockReason} />;
   if (result.outcome === 'unfinished' || result.failure === 'unfinishedWrite') {
     return (
       <Button
         label={formatMessage('customize.unfinished.review')}
         isDisabled={!openWriteId}
-        onPress={() =>
-          closeAndNavigate({ pathname: '/customize/write', params: { writeId: openWriteId } })
-        }
+        onPress={openUnfinishedWrite}
       />
     );
   }

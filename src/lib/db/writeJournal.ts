@@ -1,5 +1,6 @@
 import type { ModuleKind } from '../catalog/moduleKinds';
 import type { RecordLocation } from '../catalog/recordDefinition';
+import type { SettingValue } from '../catalog/settingDefinition';
 import type { ErrorKind } from '../i18n/describeError';
 import type { ModuleIdentity } from './backups';
 import type { SqlExecutor, SqlValue } from './sqlExecutor';
@@ -44,6 +45,8 @@ export type WriteOutcome = 'verified' | 'failed' | 'unfinished' | 'interrupted';
 export interface WriteSummary extends Pick<WriteOrigin, 'action' | 'settingId'> {
   moduleKind: ModuleKind;
   outcome: WriteOutcome;
+  /** Set with `settingId`. A value is null when the definition does not know it. */
+  change: { oldValue: SettingValue | null; newValue: SettingValue | null } | null;
 }
 
 interface StoredJournalRow extends Omit<JournalRow, 'record' | 'identity'> {

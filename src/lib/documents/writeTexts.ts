@@ -1,10 +1,31 @@
 import type { SettingValue } from '../catalog/settingDefinition';
 import { findSetting } from '../catalog/settings';
-import type { WriteSummary } from '../db/writeJournal';
+import type { Backup, ModuleIdentity } from '../db/backups';
+import type { JournalRow, WriteOutcome, WriteSummary } from '../db/writeJournal';
 import type { MessageFormatter } from '../i18n/messageFormatter';
-import { listChanges, type RecordDifference } from '../operations/coding/recordChanges';
+import {
+  listChanges,
+  type RecordDifference,
+  type SettingChange,
+} from '../operations/coding/recordChanges';
+import { formatHex, parseHex } from '../protocol/hex';
+import { formatModuleAddress } from '../protocol/moduleAddress';
 
-export interface ChangeText {
+const OUTCOME_TONES = {
+  verified: 'success',
+  failed: 'danger',
+  unfinished: 'danger',
+  interrupted: 'warning',
+} as const;
+
+const MODULE_FIELD_IDS = ['address', 'vin', 'partNumber', 'softwareVersion'] as const;
+
+interface DetailItem {
+  label: string;
+  value: string;
+}
+
+interface ChangeText {
   title: string;
   /** "Off → On" */
   detail: string;
@@ -15,6 +36,34 @@ export function formatSettingValue(
   formatMessage: MessageFormatter,
 ): string {
   return formatMessage(value ? `settingValues.${value}` : 'customize.unknownValue');
+}
+
+function formatValueChange(
+  { oldValue, newValue }: Omit<SettingChange, 'setting'>,
+  formatMessage: MessageFormatter,
+): string {
+  return formatMessage('customize.changes.change', {
+    oldValue: formatSettingValue(oldValue, formatMessage),
+    newValue: formatSettingValue(newValue, formatMessage),
+  });
+}
+
+/** "Off → On", or null for a write that is not about one setting. */
+export function formatWriteChange(
+  { change }: WriteSummary,
+  formatMessage: MessageFormatter,
+): string | null {
+  return change && formatValueChange(change, formatMessage);
+}
+
+export function describeWriteOutcome(
+  outcome: WriteOutcome,
+  formatMessage: MessageFormatter,
+): { label: string; tone: (typeof OUTCOME_TONES)[WriteOutcome] } {
+  return {
+    label: formatMessage(`customize.write.outcomes.${outcome}`),
+    tone: OUTCOME_TONES[outcome],
+  };
 }
 
 /** "Lap timer", "Undo: Lap timer" or "Backup restore". */
@@ -34,14 +83,57 @@ export function listChangeTexts(
   formatMessage: MessageFormatter,
 ): ChangeText[] {
   const { settingChanges, hasOtherChanges } = listChanges(differences);
-  const texts = settingChanges.map(({ setting, oldValue, newValue }) => ({
-    title: formatMessage(`carSettings.${setting.name}.title`),
-    detail: formatMessage('customize.changes.change', {
-      oldValue: formatSettingValue(oldValue, formatMessage),
-      newValue: formatSettingValue(newValue, formatMessage),
-    }),
+  const texts = settingChanges.map((change) => ({
+    title: formatMessage(`carSettings.${change.setting.name}.title`),
+    detail: formatValueChange(change, formatMessage),
   }));
   if (!hasOtherChanges) return texts;
   const title = formatMessage('customize.changes.otherValues');
   return [...texts, { title, detail: formatMessage('customize.changes.otherValuesDetail') }];
+}
+
+function listModuleDetails(
+  address: string,
+  identity: ModuleIdentity,
+  formatMessage: MessageFormatter,
+): DetailItem[] {
+  const fields = { address, ...identity };
+  return MODULE_FIELD_IDS.flatMap((fieldId) => {
+    const value = fields[fieldId];
+    return value ? [{ label: formatMessage(`customize.details.${fieldId}`), value }] : [];
+  });
+}
+
+function createBytesItem(label: string, hex: string): DetailItem {
+  return { label, value: formatHex(parseHex(hex), ' ') };
+}
+
+/** What a garage needs to put the module of a write right with its own tool. */
+export function listWriteDetails(
+  rows: readonly JournalRow[],
+  formatMessage: MessageFormatter,
+): DetailItem[] {
+  const [firstRow] = rows;
+  if (!firstRow) return [];
+  return [
+    ...listModuleDetails(
+      formatModuleAddress(firstRow.record.address),
+      firstRow.identity,
+      formatMessage,
+    ),
+    ...rows.flatMap(({ record, beforeHex, afterHex }) => [
+      createBytesItem(formatMessage('customize.details.before', { record: record.id }), beforeHex),
+      createBytesItem(formatMessage('customize.details.after', { record: record.id }), afterHex),
+    ]),
+  ];
+}
+
+export function listBackupDetails(
+  { moduleAddress, identity, records }: Backup,
+  formatMessage: MessageFormatter,
+): DetailItem[] {
+  return [
+    ...listModuleDetails(moduleAddress, identity, formatMessage),
+    ...records.map(({ record, rawHex }) => createBytesItem(record.id, rawHex)),
+  ];
 }

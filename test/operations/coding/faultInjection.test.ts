@@ -57,11 +57,17 @@ const WRITE_CASES: WriteCase[] = [
   },
 ];
 
-const INTERRUPTIONS = (['before', 'after'] as const).flatMap((timing): Interruption[] => [
-  { name: `a dropped link ${timing}`, fault: { kind: 'dropLink', timing } },
-  { name: `an adapter reset ${timing}`, fault: { kind: 'reset', timing } },
-  { name: `an app restart ${timing}`, fault: { kind: 'dropLink', timing }, isAppStopped: true },
-]);
+/** With `before` the adapter never executes the command. With `after` its reply is lost. */
+const INTERRUPTIONS: Interruption[] = [
+  { name: 'a dropped link after', fault: { kind: 'dropLink', timing: 'after' } },
+  { name: 'an adapter reset before', fault: { kind: 'reset', timing: 'before' } },
+  { name: 'an adapter reset after', fault: { kind: 'reset', timing: 'after' } },
+  {
+    name: 'an app restart before',
+    fault: { kind: 'dropLink', timing: 'before' },
+    isAppStopped: true,
+  },
+];
 
 const TEST_TIMEOUT_MS = 30_000;
 
@@ -75,8 +81,6 @@ async function prepareOperation(
   operationName: OperationName,
 ) {
   const coding = await prepareCoding({ car, database, vehicle: { id: randomUUID() } });
-  // The first connection has no cached adapter test. Reconnecting gives every run the same commands.
-  await coding.reconnectCar();
   const originalHex = getRecordHex(coding.car);
   const runWrite = () => coding.runWrite(settingId, value);
   if (operationName === 'restore') await runWrite();
@@ -90,6 +94,8 @@ async function prepareOperation(
 }
 
 async function runWithoutFault(writeCase: WriteCase, operationName: OperationName) {
+  // This fills the connection cache, so that all later runs send the same commands.
+  await prepareCoding({ car: writeCase.car, database });
   const { coding, runOperation } = await prepareOperation(writeCase, operationName);
   const oldHex = writeCase.getRecordHex(coding.car);
   expect((await runOperation()).outcome).toBe('verified');

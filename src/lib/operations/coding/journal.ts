@@ -1,3 +1,5 @@
+import { decodeSetting } from '../../catalog/settingDefinition';
+import { findSetting } from '../../catalog/settings';
 import type { Database } from '../../db/database';
 import { saveHistoryEntry } from '../../db/historyEntries';
 import { saveKnownRecord } from '../../db/knownRecords';
@@ -9,7 +11,9 @@ import {
   type JournalRow,
   type JournalState,
   type WriteOutcome,
+  type WriteSummary,
 } from '../../db/writeJournal';
+import { parseHex } from '../../protocol/hex';
 import { WriteRefusedError } from './writeRefusedError';
 
 /** The state of `row` when its record holds `currentHex`. */
@@ -27,6 +31,15 @@ export function getWriteOutcome(rows: readonly JournalRow[]): WriteOutcome {
   return verifiedCount === rows[0]?.stepCount ? 'verified' : 'interrupted';
 }
 
+function getSettingChange({ settingId, beforeHex, afterHex }: JournalRow): WriteSummary['change'] {
+  const setting = findSetting(settingId);
+  if (!setting) return null;
+  return {
+    oldValue: decodeSetting(setting, parseHex(beforeHex)),
+    newValue: decodeSetting(setting, parseHex(afterHex)),
+  };
+}
+
 /** Saves `row` with what follows from it: the record's last known bytes and the history entry. */
 export async function commitJournalRow(transaction: SqlExecutor, row: JournalRow): Promise<void> {
   const { writeId, vehicleId, action, settingId, record, createdAt } = row;
@@ -41,7 +54,13 @@ export async function commitJournalRow(transaction: SqlExecutor, row: JournalRow
     vehicleId,
     kind: 'write',
     createdAt,
-    summary: { action, moduleKind: record.moduleKind, settingId, outcome },
+    summary: {
+      action,
+      moduleKind: record.moduleKind,
+      settingId,
+      outcome,
+      change: getSettingChange(row),
+    },
   });
 }
 
