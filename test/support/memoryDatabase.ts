@@ -39,3 +39,15 @@ export async function createMemoryDatabase() {
   const executor = createSqlJsExecutor(await openSqlJsDatabase());
   return createDatabase(() => Promise.resolve(executor));
 }
+
+/** The rows of every table by table name, in the order of creation. */
+export async function readAllTables(executor: SqlExecutor) {
+  const tables = await executor.selectRows<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY rowid",
+  );
+  const rowsByTable: Record<string, Record<string, SqlValue>[]> = {};
+  for (const { name } of tables) {
+    rowsByTable[name] = await executor.selectRows(`SELECT * FROM ${name}`);
+  }
+  return rowsByTable;
+}

@@ -1,5 +1,7 @@
+export const SUPPORT_DIRECTORY_NAME = 'support';
+
 export interface FileLocation {
-  /** A vehicle id, or `support`. Deleting a vehicle deletes the directory with its id. */
+  /** `SUPPORT_DIRECTORY_NAME`, or the id of the vehicle with which the file is deleted. */
   directoryName: string;
   fileName: string;
 }

@@ -1,9 +1,10 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
-import { deleteVehicle, type Vehicle, type VehicleDetails } from '@/lib/db/vehicles';
+import type { Vehicle, VehicleDetails } from '@/lib/db/vehicles';
 import { useAppStores } from '@/lib/hooks/useAppStores';
 import { useServices } from '@/lib/hooks/useServices';
 import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { deleteVehicleData } from '@/lib/operations/garage/deleteVehicleData';
 import { saveVehicle } from '@/lib/operations/garage/saveVehicle';
 import { selectVehicleStatus } from '@/lib/stores/connectionStore';
 
@@ -27,23 +28,17 @@ export function useSaveVehicle(
 
 /** Rejects with `ConnectionBusyError` while a clear, write or procedure runs on the vehicle. */
 export function useDeleteVehicle(): UseMutationResult<void, Error, Vehicle> {
-  const { database, files } = useServices();
+  const services = useServices();
   const stores = useAppStores();
   const queryClient = useQueryClient();
-
-  async function deleteVehicleData(vehicleId: string): Promise<void> {
-    // Files go first: after a failure the vehicle is still listed, so the user can try again.
-    await files.deleteDirectory(vehicleId);
-    await deleteVehicle(database, vehicleId);
-  }
 
   return useMutation({
     mutationFn(vehicle) {
       const state = stores.connection.getState();
       const connection =
         selectVehicleStatus(state, vehicle) === 'connected' ? state.connection : null;
-      if (!connection) return deleteVehicleData(vehicle.id);
-      return connection.runExclusive('write', () => deleteVehicleData(vehicle.id));
+      if (!connection) return deleteVehicleData(services, vehicle.id);
+      return connection.runExclusive('write', () => deleteVehicleData(services, vehicle.id));
     },
     async onSuccess() {
       await queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });

@@ -14,6 +14,10 @@ export const CONNECTION_CACHE_MIGRATION = `
   CREATE TRIGGER delete_connection_cache_of_vehicle AFTER DELETE ON vehicles BEGIN
     DELETE FROM connection_cache WHERE vin = OLD.vin;
   END;
+  CREATE TRIGGER delete_connection_cache_of_old_vin AFTER UPDATE OF vin ON vehicles
+  WHEN OLD.vin IS NOT NEW.vin BEGIN
+    DELETE FROM connection_cache WHERE vin = OLD.vin;
+  END;
   CREATE TRIGGER delete_connection_cache_of_adapter AFTER DELETE ON adapters BEGIN
     DELETE FROM connection_cache WHERE adapter_id = OLD.id;
   END;
