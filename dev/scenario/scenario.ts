@@ -4,6 +4,7 @@ import type { BluetoothObstacle } from '../../test/fakeAdapter';
 import type { AdapterModelId } from '../../test/simulator/adapterModels';
 import type { CarId } from '../../test/simulator/cars';
 import type { LinkModelId } from '../../test/simulator/linkModel';
+import type { UsedCarCondition } from '../../test/simulator/usedCarConditions';
 import type { PurchaseOutcome } from '../fakeBilling';
 
 /** The state of the stand-ins. It is plain JSON, so Playwright can pass it into the page. */
@@ -16,6 +17,8 @@ export interface Scenario {
   engine: 'automatic' | 'running' | 'off';
   doesRouteNeedEngine: boolean;
   speedKmh: number;
+  /** A condition other than `default` replaces the car's typical faults with its own. */
+  usedCarCondition: UsedCarCondition;
   /** `persistent` adds a P0420 that returns after a clear. */
   faults: 'default' | 'none' | 'persistent';
   writes: 'accepted' | 'discarded' | 'locked';
@@ -37,6 +40,7 @@ export const DEFAULT_SCENARIO: Scenario = {
   engine: 'automatic',
   doesRouteNeedEngine: false,
   speedKmh: 0,
+  usedCarCondition: 'default',
   faults: 'default',
   writes: 'accepted',
   adapter: 'default',

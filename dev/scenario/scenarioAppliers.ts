@@ -1,4 +1,5 @@
 import { PERSISTENT_P0420 } from '../../test/simulator/cars/obdData';
+import { applyUsedCarCondition } from '../../test/simulator/usedCarConditions';
 import type { StandIns } from '../standIns/createStandIns';
 import type { Scenario } from './scenario';
 
@@ -9,6 +10,16 @@ const applyEngine: ScenarioApplier = ({ transport }, { engine, doesRouteNeedEngi
   transport.car.setState({ isEngineRunning });
 };
 
+const applyFaultsAndCondition: ScenarioApplier = ({ transport: { car } }, scenario) => {
+  applyUsedCarCondition(car, scenario.usedCarCondition);
+  for (const ecu of car.ecus) {
+    if (scenario.faults === 'none') ecu.faults = [];
+    if (scenario.faults === 'persistent' && ecu.definition.name === 'engine') {
+      ecu.faults.push(PERSISTENT_P0420);
+    }
+  }
+};
+
 /** One function per field, in the order in which they run. */
 export const SCENARIO_APPLIERS: Readonly<Record<keyof Scenario, ScenarioApplier>> = {
   car: ({ transport }, { car }) => transport.setCar(car),
@@ -17,14 +28,8 @@ export const SCENARIO_APPLIERS: Readonly<Record<keyof Scenario, ScenarioApplier>
   engine: applyEngine,
   doesRouteNeedEngine: applyEngine,
   speedKmh: ({ transport }, { speedKmh }) => transport.car.setState({ speedKmh }),
-  faults({ transport: { car } }, { faults }) {
-    for (const ecu of car.ecus) {
-      ecu.faults = faults === 'none' ? [] : [...(ecu.definition.faults ?? [])];
-      if (faults === 'persistent' && ecu.definition.name === 'engine') {
-        ecu.faults.push(PERSISTENT_P0420);
-      }
-    }
-  },
+  usedCarCondition: applyFaultsAndCondition,
+  faults: applyFaultsAndCondition,
   writes({ transport }, { writes }) {
     for (const ecu of transport.car.ecus) {
       ecu.discardsWrites = writes === 'discarded';

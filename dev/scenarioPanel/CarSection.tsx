@@ -50,6 +50,19 @@ export function CarSection({ scenarioStore: store }: DevEnvironment): ReactEleme
       />
       <ScenarioChoice
         store={store}
+        field="usedCarCondition"
+        title="Used-car condition"
+        valuesByLabel={{
+          Typical: 'default',
+          Consistent: 'consistent',
+          'Odometer rollback': 'rollback',
+          'Recent clear': 'recentClear',
+          'Recorded crash': 'crash',
+          "Another car's module": 'foreignModule',
+        }}
+      />
+      <ScenarioChoice
+        store={store}
         field="writes"
         title="Writes"
         valuesByLabel={{

@@ -18,6 +18,8 @@ import { quantities } from './quantities';
 import { service } from './service';
 import { settings } from './settings';
 import { shell } from './shell';
+import { usedCar } from './usedCar';
+import { usedCarReasons } from './usedCarReasons';
 import { vehicle } from './vehicle';
 
 export const englishMessages = {
@@ -42,5 +44,7 @@ export const englishMessages = {
   settings,
   settingValues,
   shell,
+  usedCar,
+  usedCarReasons,
   vehicle,
 };

@@ -20,6 +20,8 @@ import { quantities } from './quantities';
 import { service } from './service';
 import { settings } from './settings';
 import { shell } from './shell';
+import { usedCar } from './usedCar';
+import { usedCarReasons } from './usedCarReasons';
 import { vehicle } from './vehicle';
 
 export const polishMessages: PolishMessages<typeof englishMessages> = {
@@ -44,5 +46,7 @@ export const polishMessages: PolishMessages<typeof englishMessages> = {
   settings,
   settingValues,
   shell,
+  usedCar,
+  usedCarReasons,
   vehicle,
 };

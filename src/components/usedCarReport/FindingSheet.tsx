@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
+import { getFindingTone } from '@/components/usedCarReport/appearance';
+import { EvidenceLine } from '@/components/usedCarReport/EvidenceLine';
+import { spacing } from '@/constants/theme';
+import type { Finding } from '@/lib/db/usedCarFindings';
+import { formatFinding } from '@/lib/documents/usedCarReport/reportTexts';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+
+interface FindingSheetProps {
+  finding: Finding;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function FindingSheet({ finding, ...sheetProps }: FindingSheetProps): ReactElement {
+  const localizer = useLocalizer();
+  const { title, status, summary, explanation, evidence, question } = formatFinding(
+    localizer,
+    finding,
+  );
+  const tone = getFindingTone(finding);
+  return (
+    <Sheet title={title} message={summary} {...sheetProps}>
+      <BadgeRow>
+        <StatusBadge label={status} tone={tone} />
+      </BadgeRow>
+      <AppText>{explanation}</AppText>
+      <Card edgeTone="accent">
+        <AppText variant="caption">{localizer.formatMessage('usedCar.evidence.question')}</AppText>
+        <AppText variant="label">{question}</AppText>
+      </Card>
+      {evidence.length > 0 && (
+        <RowGroup title={localizer.formatMessage('usedCar.evidence.title')}>
+          {evidence.map((item, index) => (
+            <View key={index} accessible style={styles.evidence}>
+              <EvidenceLine evidence={item} flaggedTone={tone} />
+              {item.note ? <AppText variant="secondary">{item.note}</AppText> : null}
+            </View>
+          ))}
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  evidence: { paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
+});

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { HapticPressable } from '@/components/ui/HapticPressable';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { CHECK_ICONS, getFindingTone } from '@/components/usedCarReport/appearance';
+import { EvidenceLine } from '@/components/usedCarReport/EvidenceLine';
+import { spacing } from '@/constants/theme';
+import type { Finding } from '@/lib/db/usedCarFindings';
+import { formatMileages, type MileageText } from '@/lib/documents/usedCarReport/evidenceTexts';
+import { formatFinding } from '@/lib/documents/usedCarReport/reportTexts';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { canEnterDashboard } from '@/lib/operations/usedCarReport/dashboardMileage';
+
+interface MileageCardProps {
+  reportId: string;
+  finding: Finding<'mileage'>;
+  onPress: () => void;
+}
+
+/** The first of `mileages` is the dashboard. */
+function MileageBars({ mileages }: { mileages: readonly MileageText[] }): ReactElement[] {
+  const maxKm = Math.max(1, ...mileages.map(({ mileageKm }) => mileageKm ?? 0));
+  return mileages.map((mileage, index) => {
+    const defaultTone = index === 0 ? 'accent' : 'neutral';
+    return (
+      <View key={mileage.label} style={styles.bar}>
+        <EvidenceLine evidence={mileage} flaggedTone="danger" />
+        <View aria-hidden>
+          <ProgressBar
+            label={mileage.label}
+            progress={(mileage.mileageKm ?? 0) / maxKm}
+            tone={mileage.isFlagged ? 'danger' : defaultTone}
+          />
+        </View>
+      </View>
+    );
+  });
+}
+
+export function MileageCard({ reportId, finding, onPress }: MileageCardProps): ReactElement {
+  const localizer = useLocalizer();
+  const { title, status, summary } = formatFinding(localizer, finding);
+  const badge = <StatusBadge label={status} tone={getFindingTone(finding)} />;
+  const actionId = finding.dashboardOrigin === 'entered' ? 'change' : 'enter';
+  return (
+    <>
+      <HapticPressable onPress={onPress}>
+        <Card icon={CHECK_ICONS.mileage} title={title} status={badge}>
+          <MileageBars mileages={formatMileages(localizer, finding)} />
+          {finding.result === 'notRead' && <AppText variant="secondary">{summary}</AppText>}
+        </Card>
+      </HapticPressable>
+      {canEnterDashboard(finding) && (
+        <Button
+          variant="secondary"
+          icon="edit"
+          label={localizer.formatMessage(`usedCar.dashboard.${actionId}`)}
+          onPress={() =>
+            router.navigate({ pathname: '/used-car-check/mileage', params: { reportId } })
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { gap: spacing.tiny } });

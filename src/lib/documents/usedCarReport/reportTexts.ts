@@ -1,0 +1,72 @@
+import type { Finding, FindingResult } from '../../db/usedCarFindings';
+import type { UsedCarReportSummary } from '../../db/usedCarReports';
+import type { Localizer } from '../../i18n/localizer';
+import { formatEvidence, type EvidenceText } from './evidenceTexts';
+import { formatSummaryDetail } from './summaryDetail';
+
+export interface FindingText {
+  title: string;
+  status: string;
+  /** One line. */
+  summary: string;
+  explanation: string;
+  evidence: EvidenceText[];
+  question: string;
+}
+
+export interface ReportSummaryText {
+  /** `passed` only when every check has passed. */
+  result: FindingResult;
+  numeral: string;
+  /** Continues the numeral, as in "things to ask the seller". */
+  title: string;
+  /** "3 passed · 1 could not be read". Empty when the title says it all. */
+  counts: string;
+  /** Null for a check that finished. */
+  warning: string | null;
+}
+
+export function formatFinding(localizer: Localizer, finding: Finding): FindingText {
+  const { formatMessage } = localizer;
+  const { checkId, result, reason } = finding;
+  const detail = formatSummaryDetail(localizer, finding);
+  return {
+    title: formatMessage(`usedCar.checks.${checkId}.title`),
+    status: formatMessage(`usedCar.${checkId === 'mileage' ? 'mileage' : 'results'}.${result}`),
+    summary: formatMessage(`usedCarReasons.${reason}.summary`, { detail }),
+    explanation: formatMessage(`usedCarReasons.${reason}.explanation`),
+    evidence: formatEvidence(localizer, finding),
+    question: formatMessage(
+      finding.result === 'flagged'
+        ? `usedCarReasons.${finding.reason}.question`
+        : `usedCar.checks.${checkId}.question`,
+    ),
+  };
+}
+
+/** Without a flag it leads with the passes, since "0 things to ask" would hide what was not read. */
+export function formatReportSummary(
+  { formatMessage, formatNumber }: Localizer,
+  { outcome, flaggedCount, passedCount, notReadCount }: UsedCarReportSummary,
+): ReportSummaryText {
+  const warning = outcome === 'finished' ? null : formatMessage(`usedCar.outcomes.${outcome}`);
+  const notRead =
+    notReadCount > 0 ? formatMessage('usedCar.summary.notRead', { count: notReadCount }) : '';
+  if (flaggedCount === 0) {
+    return {
+      result: notReadCount > 0 ? 'notRead' : 'passed',
+      numeral: formatNumber(passedCount),
+      title: formatMessage('usedCar.summary.passedOf', { totalCount: passedCount + notReadCount }),
+      counts: notRead,
+      warning,
+    };
+  }
+  const passed = formatMessage('usedCar.summary.passed', { count: passedCount });
+  return {
+    result: 'flagged',
+    numeral: formatNumber(flaggedCount),
+    title: formatMessage('usedCar.summary.flagged', { count: flaggedCount }),
+    counts: notRead ? `${passed} · ${notRead}` : passed,
+    warning,
+  };
+}

@@ -1,0 +1,58 @@
+import type { QuantityId } from '../../catalog/quantities';
+import type { Finding } from '../../db/usedCarFindings';
+import type { CarRecords } from './carRecords';
+import { CRASH_QUANTITIES, evaluateAirbag } from './checks/airbag';
+import { BATTERY_QUANTITIES, evaluateBattery } from './checks/battery';
+import { DPF_QUANTITIES, evaluateDpf } from './checks/dpf';
+import { evaluateFaults } from './checks/faults';
+import { evaluateMileage } from './checks/mileage';
+import { CLEAR_QUANTITIES, evaluateRecentClear } from './checks/recentClear';
+import { evaluateService, SERVICE_QUANTITIES } from './checks/service';
+import { evaluateVin } from './checks/vin';
+import { listMileageRecords, MILEAGE_QUANTITIES } from './mileageRecords';
+
+interface Check {
+  evaluateRecords: (records: CarRecords) => Finding | null;
+  quantities: readonly QuantityId[];
+  /** Whether any module can change the result, so that only a finished read can pass. */
+  needsEveryModule?: boolean;
+}
+
+/** In display order. */
+const CHECKS: readonly Check[] = [
+  {
+    evaluateRecords: (records) => evaluateMileage(listMileageRecords(records)),
+    quantities: MILEAGE_QUANTITIES,
+    needsEveryModule: true,
+  },
+  { evaluateRecords: evaluateRecentClear, quantities: CLEAR_QUANTITIES },
+  { evaluateRecords: evaluateAirbag, quantities: CRASH_QUANTITIES, needsEveryModule: true },
+  { evaluateRecords: evaluateVin, quantities: [], needsEveryModule: true },
+  { evaluateRecords: evaluateFaults, quantities: [], needsEveryModule: true },
+  { evaluateRecords: evaluateService, quantities: SERVICE_QUANTITIES },
+  { evaluateRecords: evaluateBattery, quantities: BATTERY_QUANTITIES },
+  { evaluateRecords: evaluateDpf, quantities: DPF_QUANTITIES },
+];
+
+export const CHECKED_QUANTITIES = CHECKS.flatMap(({ quantities }) => quantities);
+
+/** Partial records can justify a flag, but neither a pass nor "the car does not report it". */
+export function markUnfinished(finding: Finding): Finding {
+  return finding.result === 'flagged'
+    ? finding
+    : { ...finding, result: 'notRead', reason: 'unfinished' };
+}
+
+function hasAllRecords(check: Check, { outcome, pendingQuantities }: CarRecords): boolean {
+  if (outcome === 'finished') return true;
+  return !check.needsEveryModule && !check.quantities.some((id) => pendingQuantities.includes(id));
+}
+
+/** One finding for each check that applies to the car. */
+export function evaluateRecords(records: CarRecords): Finding[] {
+  return CHECKS.flatMap((check) => {
+    const finding = check.evaluateRecords(records);
+    if (!finding) return [];
+    return hasAllRecords(check, records) ? finding : markUnfinished(finding);
+  });
+}
