@@ -6,11 +6,10 @@ import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
-import { getFindingTone } from '@/components/usedCarReport/appearance';
 import { EvidenceLine } from '@/components/usedCarReport/EvidenceLine';
 import { spacing } from '@/constants/theme';
 import type { Finding } from '@/lib/db/usedCarFindings';
-import { formatFinding } from '@/lib/documents/usedCarReport/reportTexts';
+import { formatFinding, getFindingTone } from '@/lib/documents/usedCarReport/reportTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 interface FindingSheetProps {

@@ -8,12 +8,12 @@ import { Card } from '@/components/ui/Card';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { CHECK_ICONS, getFindingTone } from '@/components/usedCarReport/appearance';
+import { CHECK_ICONS } from '@/components/usedCarReport/appearance';
 import { EvidenceLine } from '@/components/usedCarReport/EvidenceLine';
 import { spacing } from '@/constants/theme';
 import type { Finding } from '@/lib/db/usedCarFindings';
 import { formatMileages, type MileageText } from '@/lib/documents/usedCarReport/evidenceTexts';
-import { formatFinding } from '@/lib/documents/usedCarReport/reportTexts';
+import { formatFinding, getFindingTone } from '@/lib/documents/usedCarReport/reportTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { canEnterDashboard } from '@/lib/operations/usedCarReport/dashboardMileage';
 
@@ -23,24 +23,19 @@ interface MileageCardProps {
   onPress: () => void;
 }
 
-/** The first of `mileages` is the dashboard. */
-function MileageBars({ mileages }: { mileages: readonly MileageText[] }): ReactElement[] {
-  const maxKm = Math.max(1, ...mileages.map(({ mileageKm }) => mileageKm ?? 0));
-  return mileages.map((mileage, index) => {
-    const defaultTone = index === 0 ? 'accent' : 'neutral';
-    return (
-      <View key={mileage.label} style={styles.bar}>
-        <EvidenceLine evidence={mileage} flaggedTone="danger" />
-        <View aria-hidden>
-          <ProgressBar
-            label={mileage.label}
-            progress={(mileage.mileageKm ?? 0) / maxKm}
-            tone={mileage.isFlagged ? 'danger' : defaultTone}
-          />
-        </View>
+function MileageBar({ mileage }: { mileage: MileageText }): ReactElement {
+  return (
+    <View style={styles.bar}>
+      <EvidenceLine evidence={mileage} flaggedTone="danger" />
+      <View aria-hidden>
+        <ProgressBar
+          label={mileage.label}
+          progress={mileage.bar.fraction}
+          tone={mileage.bar.tone}
+        />
       </View>
-    );
-  });
+    </View>
+  );
 }
 
 export function MileageCard({ reportId, finding, onPress }: MileageCardProps): ReactElement {
@@ -52,7 +47,9 @@ export function MileageCard({ reportId, finding, onPress }: MileageCardProps): R
     <>
       <HapticPressable onPress={onPress}>
         <Card icon={CHECK_ICONS.mileage} title={title} status={badge}>
-          <MileageBars mileages={formatMileages(localizer, finding)} />
+          {formatMileages(localizer, finding).map((mileage) => (
+            <MileageBar key={mileage.label} mileage={mileage} />
+          ))}
           {finding.result === 'notRead' && <AppText variant="secondary">{summary}</AppText>}
         </Card>
       </HapticPressable>

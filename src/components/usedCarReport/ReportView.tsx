@@ -4,13 +4,17 @@ import { Banner } from '@/components/ui/Banner';
 import { ChecklistRow } from '@/components/ui/ChecklistRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SummaryCard } from '@/components/ui/SummaryCard';
-import { CHECK_ICONS, RESULT_STATUSES, RESULT_TONES } from '@/components/usedCarReport/appearance';
+import { CHECK_ICONS, RESULT_STATUSES } from '@/components/usedCarReport/appearance';
 import { FindingSheet } from '@/components/usedCarReport/FindingSheet';
 import { MileageCard } from '@/components/usedCarReport/MileageCard';
 import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
 import type { CheckId, Finding, FindingResult } from '@/lib/db/usedCarFindings';
 import type { UsedCarReport } from '@/lib/db/usedCarReports';
-import { formatFinding, formatReportSummary } from '@/lib/documents/usedCarReport/reportTexts';
+import {
+  formatFinding,
+  formatReportSummary,
+  RESULT_TONES,
+} from '@/lib/documents/usedCarReport/reportTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useVehicle } from '@/lib/hooks/useVehicles';
 import { summarizeReport } from '@/lib/operations/usedCarReport/saveReport';

@@ -8,6 +8,7 @@ import type {
 } from '../../db/usedCarFindings';
 import type { Localizer } from '../../i18n/localizer';
 import type { MonitorState } from '../../protocol/obd/readiness';
+import type { DocumentRow } from '../exportDocument';
 import { formatModuleName } from '../faultTexts';
 
 export interface EvidenceText {
@@ -15,11 +16,11 @@ export interface EvidenceText {
   value: string;
   note?: string;
   isFlagged: boolean;
+  bar?: DocumentRow['bar'];
 }
 
 export interface MileageText extends EvidenceText {
-  /** Null for a dashboard that was not read. */
-  mileageKm: number | null;
+  bar: NonNullable<DocumentRow['bar']>;
 }
 
 export function formatEvidenceValue(localizer: Localizer, value: EvidenceValue): EvidenceText {
@@ -32,7 +33,11 @@ export function formatEvidenceValue(localizer: Localizer, value: EvidenceValue):
   };
 }
 
-function formatComparison(localizer: Localizer, comparison: MileageComparison): MileageText {
+function formatComparison(
+  localizer: Localizer,
+  comparison: MileageComparison,
+  maxKm: number,
+): MileageText {
   const { formatMessage, formatMeasurement } = localizer;
   const { module, source, mileageKm, relation } = comparison;
   return {
@@ -43,7 +48,7 @@ function formatComparison(localizer: Localizer, comparison: MileageComparison): 
     value: formatMeasurement({ value: mileageKm, unit: 'km' }),
     note: relation ? formatMessage(`usedCar.relations.${relation}`) : undefined,
     isFlagged: relation === 'higher',
-    mileageKm,
+    bar: { fraction: mileageKm / maxKm, tone: relation === 'higher' ? 'danger' : 'neutral' },
   };
 }
 
@@ -51,6 +56,7 @@ function formatComparison(localizer: Localizer, comparison: MileageComparison): 
 export function formatMileages(localizer: Localizer, finding: Finding<'mileage'>): MileageText[] {
   const { formatMessage, formatMeasurement } = localizer;
   const { dashboardKm, dashboardOrigin, comparisons } = finding;
+  const maxKm = Math.max(dashboardKm ?? 1, ...comparisons.map(({ mileageKm }) => mileageKm));
   const labelId = dashboardOrigin === 'entered' ? 'enteredDashboard' : 'dashboard';
   const dashboard: MileageText = {
     label: formatMessage(`usedCar.mileage.${labelId}`),
@@ -59,9 +65,12 @@ export function formatMileages(localizer: Localizer, finding: Finding<'mileage'>
         ? formatMessage('usedCar.results.notRead')
         : formatMeasurement({ value: dashboardKm, unit: 'km' }),
     isFlagged: false,
-    mileageKm: dashboardKm,
+    bar: { fraction: (dashboardKm ?? 0) / maxKm, tone: 'accent' },
   };
-  return [dashboard, ...comparisons.map((comparison) => formatComparison(localizer, comparison))];
+  return [
+    dashboard,
+    ...comparisons.map((comparison) => formatComparison(localizer, comparison, maxKm)),
+  ];
 }
 
 function formatFault(localizer: Localizer, fault: EvidenceFault): EvidenceText {

@@ -1,6 +1,7 @@
 import type { Finding, FindingResult } from '../../db/usedCarFindings';
 import type { UsedCarReportSummary } from '../../db/usedCarReports';
 import type { Localizer } from '../../i18n/localizer';
+import type { DocumentTone } from '../exportDocument';
 import { formatEvidence, type EvidenceText } from './evidenceTexts';
 import { formatSummaryDetail } from './summaryDetail';
 
@@ -24,6 +25,17 @@ export interface ReportSummaryText {
   counts: string;
   /** Null for a check that finished. */
   warning: string | null;
+}
+
+export const RESULT_TONES: Readonly<Record<FindingResult, DocumentTone>> = {
+  flagged: 'danger',
+  passed: 'success',
+  notRead: 'neutral',
+};
+
+/** Only a mileage that does not match is red. Other flags are questions, and yellow. */
+export function getFindingTone({ checkId, result }: Finding): DocumentTone {
+  return result === 'flagged' && checkId !== 'mileage' ? 'warning' : RESULT_TONES[result];
 }
 
 export function formatFinding(localizer: Localizer, finding: Finding): FindingText {
