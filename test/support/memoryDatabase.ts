@@ -51,3 +51,12 @@ export async function readAllTables(executor: SqlExecutor) {
   }
   return rowsByTable;
 }
+
+export async function copyAllRows(source: SqlExecutor, target: SqlExecutor) {
+  for (const [tableName, rows] of Object.entries(await readAllTables(source))) {
+    for (const values of rows.map((row) => Object.values(row))) {
+      const placeholders = values.map(() => '?').join(', ');
+      await target.runStatement(`INSERT INTO ${tableName} VALUES (${placeholders})`, values);
+    }
+  }
+}
