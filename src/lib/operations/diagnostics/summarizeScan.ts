@@ -25,7 +25,7 @@ export function hasAnswered({ readFailure }: ScanModule): boolean {
   return readFailure === null || readFailure === 'rejected' || readFailure === 'malformed';
 }
 
-function isScanComplete(scan: Scan): boolean {
+export function isScanComplete(scan: Scan): boolean {
   return (
     scan.outcome === 'finished' &&
     scan.limitation === null &&
