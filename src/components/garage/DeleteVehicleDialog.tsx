@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RecoveryDataNotice } from '@/components/coding/RecoveryDataNotice';
+import { UnfinishedWorkNotice } from '@/components/procedures/UnfinishedWorkNotice';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import type { Vehicle } from '@/lib/db/vehicles';
@@ -45,6 +46,7 @@ export function DeleteVehicleDialog({
       onConfirm={handleConfirm}
       onCancel={onCancel}
     >
+      <UnfinishedWorkNotice vehicleId={vehicle.id} />
       <RecoveryDataNotice vehicleId={vehicle.id} />
       {error && <Banner tone="danger" message={formatMessage(`garage.deletion.${errorName}`)} />}
     </ConfirmDialog>

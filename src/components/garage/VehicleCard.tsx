@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScanBadge } from '@/components/garage/ScanBadge';
+import { OpenBrakeBanner } from '@/components/procedures/OpenBrakeBanner';
 import { AppText } from '@/components/ui/AppText';
 import { HeroBackdrop } from '@/components/ui/Hero';
 import { StatusBadge } from '@/components/ui/StatusBadge';
@@ -41,6 +42,7 @@ export function VehicleCard({ vehicle, isActive }: VehicleCardProps): ReactEleme
         {isActive && <HeroBackdrop />}
         <VehicleArtwork bodyStyle={getBodyStyle(vehicle)} width="82%" />
       </View>
+      <OpenBrakeBanner vehicleId={vehicle.id} isPressable={false} style={styles.banner} />
       <View style={styles.footer}>
         <AppText variant="secondary" style={styles.fill}>
           {lastScan
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
   activeCard: { borderColor: toneColors.accent.border },
   header: { ...cardRow, paddingTop: spacing.card },
   artwork: { paddingTop: spacing.small, paddingBottom: spacing.tiny },
+  banner: { padding: spacing.card, paddingTop: 0 },
   footer: { ...cardRow, ...topDivider, minHeight: 48, paddingVertical: spacing.small },
   fill: { flex: 1 },
 });

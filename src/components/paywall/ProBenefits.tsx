@@ -30,10 +30,12 @@ function Benefit({ icon, messageKey, values }: BenefitProps): ReactElement {
 }
 
 function VehicleBenefits({ vehicle }: { vehicle: VehicleProfile }): ReactElement {
-  const { coverage, groups } = useCompatibility(vehicle);
+  const { coverage, groups, procedures } = useCompatibility(vehicle);
   const isGeneric = isGenericObdOnly(coverage);
   const settingCount = groups.customizations.itemCount;
-  const procedureCount = groups.service.itemCount;
+  const procedureCount = procedures.filter(
+    ({ isAvailable, requiresPro }) => isAvailable && requiresPro,
+  ).length;
   return (
     <View style={styles.list}>
       <Benefit

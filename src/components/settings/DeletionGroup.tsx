@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { RequestErrorBanner } from '@/components/account/RequestErrorBanner';
 import { RecoveryDataNotice } from '@/components/coding/RecoveryDataNotice';
+import { UnfinishedWorkNotice } from '@/components/procedures/UnfinishedWorkNotice';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
@@ -52,6 +53,7 @@ export function DeletionGroup(): ReactElement {
         onCancel={() => setIsConfirming(false)}
       >
         <Banner tone="warning" message={formatMessage('settings.deletion.backupWarning')} />
+        <UnfinishedWorkNotice vehicleId={null} />
         <RecoveryDataNotice vehicleId={null} />
         {sessionStatus !== 'signedOut' && (
           <Banner icon="account" message={formatMessage(`settings.deletion.${scope}Notice`)} />

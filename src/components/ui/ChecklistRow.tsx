@@ -19,6 +19,8 @@ export type CheckStatus = keyof typeof STATUS_ICONS | 'running';
 
 interface ChecklistRowProps extends RowContent {
   status: CheckStatus;
+  /** The reading that `status` is based on. */
+  value?: string;
   onPress?: () => void;
 }
 

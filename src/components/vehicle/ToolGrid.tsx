@@ -14,10 +14,11 @@ import { useCompatibility } from '@/lib/hooks/useCompatibility';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useToolAccess } from '@/lib/hooks/useToolAccess';
 
-const TOOL_ROUTES: Partial<Record<FeatureGroup, Href>> = {
+const TOOL_ROUTES: Readonly<Record<FeatureGroup, Href>> = {
   customizations: '/customize',
   diagnostics: '/diagnose',
   liveData: '/live-data',
+  service: '/service',
 };
 
 interface FeatureTileProps {
@@ -29,13 +30,12 @@ interface FeatureTileProps {
 function FeatureTile({ group, vehicle, compatibility }: FeatureTileProps): ReactElement {
   const { formatMessage, formatDayAndTime } = useLocalizer();
   const { blockReason } = useToolAccess(vehicle, group);
-  const route = TOOL_ROUTES[group];
   const tile = {
     icon: FEATURE_ICONS[group],
     title: formatMessage(`compatibility.groups.${group}`),
   };
   const description = describeFeatureGroup(group, compatibility, formatMessage);
-  const openTool = route && ((): void => router.navigate(route));
+  const openTool = (): void => router.navigate(TOOL_ROUTES[group]);
 
   if (compatibility.groups[group].itemCount === 0) {
     const subtitle = formatMessage('compatibility.notAvailableOnCar', { reason: description });

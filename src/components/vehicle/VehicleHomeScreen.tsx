@@ -5,6 +5,8 @@ import { ConnectionBadge } from '@/components/connection/ConnectionBadge';
 import { UnknownAdapterBanner } from '@/components/connection/UnknownAdapterBanner';
 import { EngineLightBanner } from '@/components/diagnostics/EngineLightBanner';
 import { GarageQueryState } from '@/components/garage/GarageQueryState';
+import { ActiveRunBanner } from '@/components/procedures/ActiveRunBanner';
+import { OpenBrakeBanner } from '@/components/procedures/OpenBrakeBanner';
 import { Screen } from '@/components/ui/Screen';
 import { NoVehicleState } from '@/components/vehicle/NoVehicleState';
 import { ToolGrid } from '@/components/vehicle/ToolGrid';
@@ -24,6 +26,8 @@ function VehicleHome({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
     >
       <VehicleStats vehicle={vehicle} />
       <VehicleHero vehicle={vehicle} badge={<ConnectionBadge vehicle={vehicle} />} />
+      <OpenBrakeBanner vehicleId={vehicle.id} />
+      <ActiveRunBanner vehicleId={vehicle.id} />
       <UnknownAdapterBanner vehicle={vehicle} />
       <EngineLightBanner vehicle={vehicle} />
       <ToolGrid vehicle={vehicle} />

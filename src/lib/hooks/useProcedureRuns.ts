@@ -1,7 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useId } from 'react';
 
 import { listOpenBrakeVehicleIds } from '@/lib/db/openParkingBrakes';
-import { findProcedureRun, listUnfinishedRuns, type ProcedureRun } from '@/lib/db/procedureRuns';
+import {
+  findProcedureRun,
+  isRunActive,
+  listUnfinishedRuns,
+  type ProcedureRun,
+} from '@/lib/db/procedureRuns';
 import { useServices } from '@/lib/hooks/useServices';
 import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
 
@@ -19,6 +25,18 @@ export function useUnfinishedRuns(): ProcedureRun[] {
   const { database } = useServices();
   const queryKey = [...VEHICLES_QUERY_KEY, 'unfinishedRuns'];
   return useQuery({ queryKey, queryFn: () => listUnfinishedRuns(database) }).data ?? [];
+}
+
+/** Read once for each mount, so that a run interrupted later waits for the next connection. */
+export function useInterruptedRuns(vehicleId: string): ProcedureRun[] {
+  const { database } = useServices();
+  const { data: runs = [] } = useQuery({
+    queryKey: ['interruptedRuns', useId()],
+    queryFn: () => listUnfinishedRuns(database),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  return runs.filter((run) => run.vehicleId === vehicleId && !isRunActive(run));
 }
 
 export function useIsBrakeOpen(vehicleId: string): boolean {

@@ -5,14 +5,16 @@ import { runProcedure } from '@/lib/operations/procedures/runProcedure';
 import type { RunProgress, RunRequest } from '@/lib/operations/procedures/runRequest';
 import type { Services } from '@/lib/services';
 
-export type StartRequest = Omit<RunRequest, 'bindings' | 'control' | 'onProgress'>;
+type StartRequest = Omit<RunRequest, 'bindings' | 'control' | 'onProgress'>;
 
 export interface ProcedureStoreState {
   /** The active run, or the last one until its result is dismissed. */
   progress: RunProgress | null;
   /** Set while a run is active. */
   control: RunControl | null;
-  /** Does nothing while a run is active. Rejects as `runProcedure` does. */
+  /** Why the last run could not be started or stored. */
+  error: unknown;
+  /** Does nothing while a run is active. Never rejects. */
   startRun: (request: StartRequest) => Promise<void>;
   /** Does nothing while a run is active. */
   dismissResult: () => void;
@@ -25,10 +27,11 @@ export function createProcedureStore(services: Services): ProcedureStore {
   return createStore<ProcedureStoreState>()((setState, getState) => ({
     progress: null,
     control: null,
+    error: null,
     async startRun(request) {
       if (getState().control) return;
       const control = new RunControl(services.clock);
-      setState({ control, progress: null });
+      setState({ control, progress: null, error: null });
       try {
         await runProcedure(services, {
           ...request,
@@ -36,12 +39,14 @@ export function createProcedureStore(services: Services): ProcedureStore {
           control,
           onProgress: (progress) => setState({ progress }),
         });
+      } catch (error) {
+        setState({ error });
       } finally {
         setState({ control: null });
       }
     },
     dismissResult() {
-      if (!getState().control) setState({ progress: null });
+      if (!getState().control) setState({ progress: null, error: null });
     },
   }));
 }

@@ -1,7 +1,8 @@
 export const service = {
   title: 'Service',
   list: {
-    available: 'For this car',
+    empty: 'Telltale cannot run any procedure on this car yet. You can still read its modules.',
+    other: 'Other procedures',
     information: 'Information',
     unavailableNote: 'Telltale sends a car only commands that have been verified for it.',
     running: 'Running now. Tap to return to it.',
@@ -16,14 +17,13 @@ export const service = {
   pro: 'Pro',
   checklist: {
     title: 'Before you start',
-    liveNote: 'Read live from the car.',
     notReported: 'The car did not report this',
     currentValues: 'Right now',
   },
   actions: {
     start: 'Start',
     confirmStart: 'Confirm and start',
-    checkResult: 'Done, check the result',
+    checkResult: 'Check result',
     skipStep: 'Skip this check',
   },
   confirmationTitle: 'Please confirm',
@@ -50,16 +50,19 @@ export const service = {
     duplicateSensorId: 'Another sensor already has this ID',
   },
   run: {
-    step: 'Step %{number} of %{total}',
-    elapsed: '%{time} elapsed',
-    sootMass: 'g soot, from %{initial}',
-    sootShare: '% full, from %{initial}',
+    step: 'Step %{number} of %{total} · %{time} elapsed',
+    sootLevel: '%{unit} soot, from %{initial}',
     sootRemoved: 'Soot removed',
     captions: {
       exhaustTemperature1: 'Exhaust',
       engineSpeed: 'RPM',
       batteryVoltage: 'Battery',
       vehicleSpeed: 'Speed',
+      steeringAngle: 'Steering angle',
+      wheelSpeedFrontLeft: 'Front left',
+      wheelSpeedFrontRight: 'Front right',
+      wheelSpeedRearLeft: 'Rear left',
+      wheelSpeedRearRight: 'Rear right',
     },
   },
   cancellation: {
@@ -107,7 +110,7 @@ export const service = {
     title: 'A procedure did not finish',
     open: 'Open Service',
     stop: 'Stop it now',
-    dismiss: 'Got it',
+    stopped: 'The procedure is no longer running',
   },
   deletion: {
     openBrake: 'The parking brake of %{name} is still open. Close it before you delete anything.',

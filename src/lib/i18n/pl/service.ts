@@ -4,7 +4,8 @@ import type { PolishMessages } from '../messageTypes';
 export const service: PolishMessages<typeof englishService> = {
   title: 'Serwis',
   list: {
-    available: 'Dla tego auta',
+    empty: 'Telltale nie ma jeszcze procedur dla tego auta. Nadal możesz odczytać jego moduły.',
+    other: 'Pozostałe procedury',
     information: 'Informacje',
     unavailableNote: 'Telltale wysyła do auta tylko polecenia, które dla niego zweryfikowano.',
     running: 'Trwa. Dotknij, aby do niej wrócić.',
@@ -19,14 +20,13 @@ export const service: PolishMessages<typeof englishService> = {
   pro: 'Pro',
   checklist: {
     title: 'Zanim zaczniesz',
-    liveNote: 'Odczyt na żywo z auta.',
     notReported: 'Auto nie podało tej wartości',
     currentValues: 'Teraz',
   },
   actions: {
     start: 'Rozpocznij',
     confirmStart: 'Potwierdź i rozpocznij',
-    checkResult: 'Gotowe, sprawdź wynik',
+    checkResult: 'Sprawdź wynik',
     skipStep: 'Pomiń ten krok',
   },
   confirmationTitle: 'Potwierdź',
@@ -53,16 +53,19 @@ export const service: PolishMessages<typeof englishService> = {
     duplicateSensorId: 'Inny czujnik ma już ten identyfikator',
   },
   run: {
-    step: 'Krok %{number} z %{total}',
-    elapsed: 'czas %{time}',
-    sootMass: 'g sadzy, było %{initial}',
-    sootShare: '% zapełnienia, było %{initial}',
+    step: 'Krok %{number} z %{total} · czas %{time}',
+    sootLevel: '%{unit} sadzy, było %{initial}',
     sootRemoved: 'Wypalona sadza',
     captions: {
       exhaustTemperature1: 'Spaliny',
       engineSpeed: 'Obr./min',
       batteryVoltage: 'Napięcie',
       vehicleSpeed: 'Prędkość',
+      steeringAngle: 'Kąt skrętu',
+      wheelSpeedFrontLeft: 'Lewe przednie',
+      wheelSpeedFrontRight: 'Prawe przednie',
+      wheelSpeedRearLeft: 'Lewe tylne',
+      wheelSpeedRearRight: 'Prawe tylne',
     },
   },
   cancellation: {
@@ -110,7 +113,7 @@ export const service: PolishMessages<typeof englishService> = {
     title: 'Procedura nie została ukończona',
     open: 'Otwórz Serwis',
     stop: 'Zatrzymaj teraz',
-    dismiss: 'Rozumiem',
+    stopped: 'Procedura już nie trwa',
   },
   deletion: {
     openBrake:

@@ -61,10 +61,13 @@ export const batteryInputSchema = z.object({
 });
 
 export const sensorIdsInputSchema = z.object({
-  sensorIds: z.array(sensorIdSchema).superRefine((sensorIds, context) => {
-    sensorIds.forEach((sensorId, index) => {
-      if (sensorIds.indexOf(sensorId) === index) return;
-      context.addIssue({ code: 'custom', path: [index], message: ERROR_KEYS.duplicateSensorId });
-    });
-  }),
+  sensorIds: z
+    .array(sensorIdSchema)
+    .nonempty()
+    .superRefine((sensorIds, context) => {
+      sensorIds.forEach((sensorId, index) => {
+        if (sensorIds.indexOf(sensorId) === index) return;
+        context.addIssue({ code: 'custom', path: [index], message: ERROR_KEYS.duplicateSensorId });
+      });
+    }),
 });

@@ -1,5 +1,11 @@
-import type { OutcomeCode, RunReason } from '../../db/procedureRuns';
-import { describeError } from '../../i18n/describeError';
+import type { OutcomeCode, ProcedureRun, RunReason } from '../../db/procedureRuns';
+import { describeError, type ErrorKind } from '../../i18n/describeError';
+
+const INTERRUPTION_CODES: readonly (ErrorKind | OutcomeCode)[] = [
+  'connectionLost',
+  'adapterTimeout',
+  'appClosed',
+];
 
 /** Ends a run with `reason`. */
 export class ProcedureError extends Error {
@@ -24,10 +30,9 @@ export function isCancellation(reason: RunReason): boolean {
   return reason.kind === 'outcome' && reason.code === 'cancelled';
 }
 
-/** Whether the app lost contact with the car, so that it does not know how the car was left. */
-export function isInterruption(reason: RunReason): boolean {
-  return (
-    reason.kind !== 'precondition' &&
-    ['connectionLost', 'adapterTimeout', 'appClosed'].includes(reason.code)
-  );
+/** Whether the app does not know in which state `run` left the car. */
+export function wasRunInterrupted(run: Pick<ProcedureRun, 'reason' | 'isStopConfirmed'>): boolean {
+  const { reason, isStopConfirmed } = run;
+  if (isStopConfirmed !== null) return !isStopConfirmed;
+  return reason !== null && 'code' in reason && INTERRUPTION_CODES.includes(reason.code);
 }

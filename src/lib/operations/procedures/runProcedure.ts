@@ -13,7 +13,12 @@ import { monitorDrive } from './executors/monitorDrive';
 import { runRoutine } from './executors/runRoutine';
 import { verifyManualReset } from './executors/verifyManualReset';
 import { writeBattery, writeCounters, writeSensorIds } from './executors/writeRecords';
-import { createOutcomeError, getRunReason, isCancellation, isInterruption } from './procedureError';
+import {
+  createOutcomeError,
+  getRunReason,
+  isCancellation,
+  wasRunInterrupted,
+} from './procedureError';
 import { authorizeRun, type RunRequest } from './runRequest';
 
 async function readSensors(activeRun: ActiveRun): Promise<void> {
@@ -65,7 +70,7 @@ async function finishRun(activeRun: ActiveRun, reason: RunReason | null): Promis
     state: getFinalState(reason),
     reason,
     endedAt: run.startedAt + Math.round(durationMs),
-    isUnfinished: run.isStopConfirmed === false || (reason !== null && isInterruption(reason)),
+    isUnfinished: wasRunInterrupted({ ...run, reason }),
   });
   return activeRun.progress.run;
 }

@@ -1,0 +1,30 @@
+import { usePathname } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { InterruptedRunPrompt } from '@/components/procedures/InterruptedRunPrompt';
+import { useConnectedVehicle } from '@/lib/hooks/useConnectedVehicle';
+import { useInterruptedRuns } from '@/lib/hooks/useProcedureRuns';
+import { useRunLifecycle } from '@/lib/hooks/useRunLifecycle';
+import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+
+/** Mounted for the life of one connection. It waits for Connect to close, since a prompt navigates. */
+function InterruptedRunQueue({ car }: { car: ConnectedVehicle }): ReactElement | null {
+  const [runIndex, setRunIndex] = useState(0);
+  const run = useInterruptedRuns(car.vehicle.id)[runIndex];
+  if (usePathname() === '/connect' || !run) return null;
+  return (
+    <InterruptedRunPrompt
+      key={run.id}
+      car={car}
+      run={run}
+      onClose={() => setRunIndex(runIndex + 1)}
+    />
+  );
+}
+
+/** Supports the active run on any screen, and says what to do about the interrupted ones. */
+export function ProcedureMonitor(): ReactElement | null {
+  useRunLifecycle();
+  const car = useConnectedVehicle();
+  return car && <InterruptedRunQueue key={car.vehicle.id} car={car} />;
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PROCEDURE_ICONS } from '@/components/procedures/appearance';
+import { openProcedure } from '@/components/procedures/openProcedure';
+import { ProcedureBadges } from '@/components/procedures/ProcedureBadges';
+import { AppText } from '@/components/ui/AppText';
+import { HapticPressable } from '@/components/ui/HapticPressable';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { colors, spacing } from '@/constants/theme';
+import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
+import { summarizePreconditions } from '@/lib/documents/procedureTexts';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+
+export function ProcedureRow({ binding }: { binding: ProcedureBinding }): ReactElement {
+  const localizer = useLocalizer();
+  const { procedure } = binding;
+  return (
+    <HapticPressable
+      onPress={() => openProcedure(procedure)}
+      style={styles.row}
+      pressedStyle={styles.pressed}
+    >
+      <IconTile icon={PROCEDURE_ICONS[procedure]} />
+      <View style={styles.texts}>
+        <AppText variant="label">
+          {localizer.formatMessage(`procedures.flows.${procedure}.name`)}
+        </AppText>
+        <AppText variant="secondary" style={styles.preconditions}>
+          {summarizePreconditions(procedure, localizer)}
+        </AppText>
+        <ProcedureBadges binding={binding} />
+      </View>
+      <View style={styles.chevron}>
+        <Icon name="chevronRight" size={18} color={colors.inactiveIcon} />
+      </View>
+    </HapticPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.gap, padding: spacing.card },
+  pressed: { backgroundColor: colors.pressedOverlay },
+  texts: { flex: 1 },
+  preconditions: { marginBottom: spacing.small },
+  chevron: { alignSelf: 'center', marginLeft: -spacing.tiny },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconHalo } from '@/components/ui/IconHalo';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import type { Readings } from '@/lib/db/procedureRuns';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { getMeasurement } from '@/lib/operations/procedures/readings';
+import {
+  findSootQuantity,
+  getRemovedShare,
+} from '@/lib/operations/procedures/regenerationProgress';
+
+export const MISSING_VALUE = '–';
+
+export function SootRing({
+  before,
+  current,
+}: {
+  before: Readings;
+  current: Readings;
+}): ReactElement {
+  const { formatMessage, formatMeasurementParts } = useLocalizer();
+  const quantity = findSootQuantity(before);
+  const initialLevel = quantity && getMeasurement(before, quantity);
+  if (!initialLevel) return <IconHalo icon="flame" isPulsing />;
+
+  const level = getMeasurement(current, quantity);
+  const { value: initial, unit } = formatMeasurementParts(initialLevel);
+  return (
+    <ProgressRing
+      progress={getRemovedShare(before, current)}
+      label={formatMessage('service.run.sootRemoved')}
+    >
+      <AppText variant="numeral" numberOfLines={1} adjustsFontSizeToFit>
+        {level ? formatMeasurementParts(level).value : MISSING_VALUE}
+      </AppText>
+      <AppText variant="secondary" isCentered>
+        {formatMessage('service.run.sootLevel', { unit, initial })}
+      </AppText>
+    </ProgressRing>
+  );
+}

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
+
+export function openProcedure(procedure: ProcedureCode): void {
+  router.navigate({ pathname: '/service/[procedure]', params: { procedure } });
+}

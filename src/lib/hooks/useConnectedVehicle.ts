@@ -1,0 +1,15 @@
+import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
+import { useVehicles } from '@/lib/hooks/useVehicles';
+import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import { selectVehicleStatus } from '@/lib/stores/connectionStore';
+
+/** The saved vehicle that the live connection is to. It need not be the active one. */
+export function useConnectedVehicle(): ConnectedVehicle | null {
+  const { data: vehicles } = useVehicles();
+  const vehicle = useConnectionStore((state) =>
+    vehicles?.find((candidate) => selectVehicleStatus(state, candidate) === 'connected'),
+  );
+  const connection = useVehicleConnection(vehicle);
+  return vehicle && connection ? { vehicle, connection } : null;
+}
