@@ -7,6 +7,7 @@ import {
 import { useState } from 'react';
 
 import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
+import { SUPPORT_DIRECTORY_NAME } from '@/lib/device/fileService';
 import { useLastAdapter } from '@/lib/hooks/useAdapterSearch';
 import { useAppStores } from '@/lib/hooks/useAppStores';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -15,7 +16,7 @@ import { useActiveVehicle } from '@/lib/hooks/useVehicles';
 
 import { MAX_SUPPORT_LOG_LENGTH, type SupportRequest } from '../../../contract/support';
 
-const LOG_FILE_LOCATION = { directoryName: 'support', fileName: 'adapter-log.txt' };
+const LOG_FILE_LOCATION = { directoryName: SUPPORT_DIRECTORY_NAME, fileName: 'adapter-log.txt' };
 
 export interface SupportDetail {
   label: string;
