@@ -49,11 +49,11 @@ test('the first visit shows an overview of real values', async () => {
 
 test('values follow the unit preferences', async () => {
   const app = await openLiveData();
-  act(() =>
+  act(() => {
     app
       .getStores()
-      .preferences.setState({ units: { distance: 'mi', temperature: '°F', pressure: 'psi' } }),
-  );
+      .preferences.setState({ units: { distance: 'mi', temperature: '°F', pressure: 'psi' } });
+  });
   expect(screen.getByLabelText('Coolant temperature: 190 °F')).toBeOnTheScreen();
 });
 
