@@ -14,7 +14,7 @@ import type { VehicleFormValues } from '@/lib/operations/garage/vehicleFormValue
 function ModelAndYearFields(): ReactElement {
   const { formatMessage } = useLocalizer();
   const { control, setValue, setFocus } = useFormContext<VehicleFormValues>();
-  const [make, model, year] = useWatch({ control, name: ['make', 'model', 'year'] });
+  const [make, model, year, vin] = useWatch({ control, name: ['make', 'model', 'year', 'vin'] });
   const modelNames = make ? listModelNames(make, model) : [];
   const hasSuggestions = modelNames.length > 0 && !modelNames.includes(model);
 
@@ -29,6 +29,7 @@ function ModelAndYearFields(): ReactElement {
         <VehicleTextField
           name="model"
           label={formatMessage(make === 'other' ? 'garage.form.makeAndModel' : 'garage.form.model')}
+          placeholder={vin ? formatMessage('garage.form.optional') : undefined}
           autoCapitalize="words"
           returnKeyType="next"
           submitBehavior="submit"

@@ -27,6 +27,14 @@ describe('createVehicleSchema', () => {
     expect(parseForm({ [field]: text }).data).toHaveProperty(field, expectedValue);
   });
 
+  it('names a vehicle with a VIN but no model after its make', () => {
+    expect(parseForm({ model: '', vin: '1FTEW1EG3HFA12345' }).data?.nickname).toBe('Ford');
+  });
+
+  it('reports a missing model together with other errors', () => {
+    expect(parseForm({ make: null, model: '', year: '' }).error?.issues).toHaveLength(3);
+  });
+
   it('defaults the nickname to the model', () => {
     expect(parseForm({ model: 'f150', nickname: ' ' }).data?.nickname).toBe('F-150');
   });

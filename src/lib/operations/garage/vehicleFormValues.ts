@@ -1,5 +1,5 @@
 import { decodeVin } from '../../catalog/decodeVin';
-import { MAKE_CODES, type MakeCode } from '../../catalog/makes';
+import { MAKE_CODES, MAKES, type MakeCode } from '../../catalog/makes';
 import { FUEL_TYPES, type FuelType } from '../../catalog/vehicleProfile';
 import type { VehicleDetails } from '../../db/vehicles';
 
@@ -45,13 +45,19 @@ export function createPrefilledValues(
   };
 }
 
+/** The model. A vehicle that has only a VIN is named after its make, or else after that VIN. */
+export function getDefaultNickname({ make, model, vin }: VehicleDetails): string {
+  if (model) return model;
+  return make === 'other' ? (vin ?? '') : MAKES[make].name;
+}
+
 export function convertToFormValues(vehicle: VehicleDetails): VehicleFormValues {
   return {
     make: vehicle.make,
     model: vehicle.model,
     year: String(vehicle.year),
     // A nickname that defaulted to the model stays empty, so that it follows a change of model.
-    nickname: vehicle.nickname === vehicle.model ? '' : vehicle.nickname,
+    nickname: vehicle.nickname === getDefaultNickname(vehicle) ? '' : vehicle.nickname,
     engine: vehicle.engine ?? '',
     fuel: vehicle.fuel,
     registration: vehicle.registration ?? '',

@@ -6,7 +6,7 @@ import { FIRST_SUPPORTED_YEAR, FUEL_TYPES } from '../../catalog/vehicleProfile';
 import type { VehicleDetails } from '../../db/vehicles';
 import type { MessageKey } from '../../i18n/messageFormatter';
 import { VIN_CHARACTERS_PATTERN, VIN_LENGTH } from '../../protocol/vin';
-import type { VehicleFormValues } from './vehicleFormValues';
+import { getDefaultNickname, type VehicleFormValues } from './vehicleFormValues';
 
 const MAX_TEXT_LENGTH = 40;
 const REGISTRATION_PATTERN = /^[A-ZÀ-Ž0-9]{0,10}$/;
@@ -48,6 +48,11 @@ function createYearSchema(currentYear: number): z.ZodType<number, string> {
     .pipe(z.number().min(firstYear, rangeError).max(lastYear, rangeError));
 }
 
+/** Most VINs do not encode the model, and a car can be read by its make alone. */
+function hasModelOrVin({ model, vin }: Pick<VehicleDetails, 'model' | 'vin'>): boolean {
+  return model !== '' || Boolean(vin);
+}
+
 /** Validates and normalises the vehicle form. The message of each issue is a `MessageKey`. */
 export function createVehicleSchema(
   currentYear: number,
@@ -58,7 +63,7 @@ export function createVehicleSchema(
         .enum(MAKE_CODES)
         .nullable()
         .pipe(z.enum(MAKE_CODES, reportAs('garage.errors.makeRequired'))),
-      model: freeTextSchema.min(1, reportAs('garage.errors.modelRequired')),
+      model: freeTextSchema,
       year: createYearSchema(currentYear),
       nickname: freeTextSchema,
       engine: freeTextSchema
@@ -70,8 +75,15 @@ export function createVehicleSchema(
         .transform(convertEmptyToNull),
       vin: vinSchema.transform(convertEmptyToNull),
     })
+    .refine(hasModelOrVin, {
+      ...reportAs('garage.errors.modelRequired'),
+      path: ['model'],
+      // By default a refinement is skipped while another field is invalid.
+      when: () => true,
+    })
     .transform((details) => {
       const model = normalizeModelName(details.make, details.model);
-      return { ...details, model, nickname: details.nickname || model };
+      const nickname = details.nickname || getDefaultNickname({ ...details, model });
+      return { ...details, model, nickname };
     });
 }
