@@ -1,3 +1,4 @@
+import { checkUsedCarCommand } from './checkUsedCarCommand';
 import { connectCommand } from './connectCommand';
 import type { ObdCommand } from './obdCommand';
 import { scanCommand } from './scanCommand';
@@ -8,4 +9,5 @@ export const OBD_COMMANDS: readonly ObdCommand[] = [
   scanCommand,
   readParametersCommand,
   pollParametersCommand,
+  checkUsedCarCommand,
 ];

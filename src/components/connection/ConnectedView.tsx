@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ConnectedLayout, type ConnectionProps } from '@/components/connection/ConnectedLayout';
@@ -27,9 +27,23 @@ function CreateVehicleButton({ vin, variant }: { vin: string; variant?: 'text' }
   );
 }
 
+/** Closes Connect, or continues to the used-car check when Connect was opened for it. */
+function FinishButton({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const { formatMessage } = useLocalizer();
+  const { purpose } = useLocalSearchParams<{ purpose?: string }>();
+  const finishConnect = useFinishConnect();
+  return purpose === 'usedCarCheck' ? (
+    <Button
+      label={formatMessage('usedCar.actions.start')}
+      onPress={() => router.dismissTo('/used-car-check?start=true')}
+    />
+  ) : (
+    <Button label={formatMessage('common.done')} onPress={() => finishConnect(vehicle.id)} />
+  );
+}
+
 function ActiveVehicleView({ connection, vehicle }: VehicleViewProps): ReactElement {
   const { formatMessage } = useLocalizer();
-  const finishConnect = useFinishConnect();
   return (
     <ConnectedLayout
       connection={connection}
@@ -37,9 +51,7 @@ function ActiveVehicleView({ connection, vehicle }: VehicleViewProps): ReactElem
       tone="success"
       title={formatMessage('connection.connected.title', { name: vehicle.nickname })}
       message={formatMessage('connection.connected.message')}
-      footer={
-        <Button label={formatMessage('common.done')} onPress={() => finishConnect(vehicle.id)} />
-      }
+      footer={<FinishButton vehicle={vehicle} />}
     />
   );
 }

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen, ScreenList } from '@/components/ui/Screen';
+import { UsedCarCheckLink } from '@/components/usedCarReport/UsedCarCheckLink';
 import type { GarageVehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { usePreferences } from '@/lib/hooks/usePreferences';
@@ -78,6 +79,7 @@ export function GarageScreen(): ReactElement {
       ) : (
         <GarageQueryState>
           <EmptyGarage />
+          <UsedCarCheckLink href="/connect?purpose=usedCarCheck" />
           <CompatibilityLink />
         </GarageQueryState>
       )}

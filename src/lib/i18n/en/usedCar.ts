@@ -1,7 +1,6 @@
 export const usedCar = {
   title: 'Used-car check',
   invitation: 'Mileage, airbags, cleared faults',
-  garageAction: 'Check a used car',
   actions: {
     start: 'Start check',
     stop: 'Stop',

@@ -4,7 +4,6 @@ import type { PolishMessages } from '../messageTypes';
 export const usedCar: PolishMessages<typeof englishUsedCar> = {
   title: 'Kontrola przed zakupem',
   invitation: 'Przebieg, poduszki, skasowane usterki',
-  garageAction: 'Sprawdź używane auto',
   actions: {
     start: 'Rozpocznij kontrolę',
     stop: 'Zatrzymaj',

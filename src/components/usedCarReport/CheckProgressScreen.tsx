@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { StatStrip } from '@/components/ui/StatStrip';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { VehicleHero } from '@/components/vehicle/VehicleHero';
+import type { Vehicle } from '@/lib/db/vehicles';
+import { formatModuleName } from '@/lib/documents/faultTexts';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { hasAnswered } from '@/lib/operations/diagnostics/summarizeScan';
+import type { CarRecords } from '@/lib/operations/usedCarReport/carRecords';
+import type { CheckProgress } from '@/lib/operations/usedCarReport/carRecordsReader';
+import { listMileageRecords } from '@/lib/operations/usedCarReport/mileageRecords';
+
+interface CheckProgressScreenProps {
+  vehicle: Vehicle;
+  progress: CheckProgress | null;
+  onStop: () => void;
+}
+
+function RecordCounts({ records }: { records: CarRecords | undefined }): ReactElement {
+  const { formatMessage, formatNumber } = useLocalizer();
+  const counts = [
+    { id: 'modules', icon: 'module', count: records?.scan.modules.filter(hasAnswered).length },
+    { id: 'mileages', icon: 'odometer', count: records && listMileageRecords(records).length },
+    { id: 'vins', icon: 'vin', count: records?.vins.length },
+  ] as const;
+  const stats = counts.map(({ id, icon, count = 0 }) => ({
+    icon,
+    value: formatNumber(count),
+    caption: formatMessage(`usedCar.progress.${id}`),
+  }));
+  return <StatStrip stats={stats} />;
+}
+
+export function CheckProgressScreen({
+  vehicle,
+  progress,
+  onStop,
+}: CheckProgressScreenProps): ReactElement {
+  const localizer = useLocalizer();
+  const { formatMessage, formatMeasurement } = localizer;
+  const fraction = progress?.fraction ?? 0;
+  const title = formatMessage('usedCar.progress.title');
+  const percentage = formatMeasurement({ value: fraction * 100, unit: '%' });
+  const moduleName = progress?.currentModule && formatModuleName(localizer, progress.currentModule);
+  return (
+    <Screen
+      title={formatMessage('usedCar.title')}
+      footer={
+        <Button
+          variant="secondary"
+          label={formatMessage('usedCar.actions.stop')}
+          onPress={onStop}
+        />
+      }
+    >
+      <VehicleHero vehicle={vehicle} />
+      <Card
+        icon="usedCar"
+        title={title}
+        status={<StatusBadge hasDot tone="accent" label={percentage} />}
+      >
+        <ProgressBar progress={fraction} label={title} />
+        <AppText variant="secondary">
+          {moduleName
+            ? formatMessage('usedCar.progress.reading', { moduleName })
+            : formatMessage('usedCar.progress.searching')}
+        </AppText>
+      </Card>
+      <RecordCounts records={progress?.records} />
+      <Banner icon="key" message={formatMessage('usedCar.progress.tip')} />
+    </Screen>
+  );
+}

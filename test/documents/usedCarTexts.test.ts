@@ -1,0 +1,53 @@
+import { formatFinding, formatReportSummary } from '@/lib/documents/usedCarReport/reportTexts';
+import { createLocalizer } from '@/lib/i18n/localizer';
+import type { Language } from '@/lib/i18n/messageTypes';
+import { METRIC_UNITS } from '@/lib/units/regionalUnits';
+
+import { getFinding, prepareCheck } from '../support/checkedCar';
+import { VirtualClock } from '../support/virtualClock';
+
+function getLocalizer(language: Language, distance: 'km' | 'mi' = 'km') {
+  return createLocalizer({
+    language,
+    units: { ...METRIC_UNITS, distance },
+    clock: new VirtualClock(),
+  });
+}
+
+test.each([
+  ['rollback', 'mileage', 'en', 'A record is 37,910\u00a0km above the dashboard'],
+  ['recentClear', 'recentClear', 'en', 'Reset 14\u00a0km and 1 warm-up ago'],
+  ['crash', 'airbag', 'en', 'Impacts recorded: 1'],
+  ['foreignModule', 'vin', 'en', 'Differs in: Instruments'],
+  ['consistent', 'vin', 'pl', 'Ten sam w 8 modułach'],
+  ['default', 'faults', 'pl', '3 usterki w pamięci'],
+] as const)('%s summarises %s in %s', async (condition, checkId, language, expectedSummary) => {
+  const report = await (await prepareCheck({ condition })).runCheck();
+  expect(formatFinding(getLocalizer(language), getFinding(report, checkId)).summary).toBe(
+    expectedSummary,
+  );
+});
+
+test('a stored report follows the distance unit', async () => {
+  const report = await (await prepareCheck()).runCheck();
+  const [dashboard] = formatFinding(
+    getLocalizer('en', 'mi'),
+    getFinding(report, 'mileage'),
+  ).evidence;
+  expect(dashboard).toMatchObject({ label: 'Dashboard', value: '52,347\u00a0mi' });
+});
+
+test('a report without flags is not summarised as passed while checks are unread', () => {
+  const summary = {
+    outcome: 'finished',
+    flaggedCount: 0,
+    passedCount: 1,
+    notReadCount: 6,
+  } as const;
+  expect(formatReportSummary(getLocalizer('en'), summary)).toMatchObject({
+    result: 'notRead',
+    numeral: '1',
+    title: 'of 7 checks passed',
+    counts: '6 could not be read',
+  });
+});
