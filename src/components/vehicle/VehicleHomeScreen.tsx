@@ -8,6 +8,7 @@ import { GarageQueryState } from '@/components/garage/GarageQueryState';
 import { ActiveRunBanner } from '@/components/procedures/ActiveRunBanner';
 import { OpenBrakeBanner } from '@/components/procedures/OpenBrakeBanner';
 import { Screen } from '@/components/ui/Screen';
+import { UsedCarCheckLink } from '@/components/usedCarReport/UsedCarCheckLink';
 import { NoVehicleState } from '@/components/vehicle/NoVehicleState';
 import { ToolGrid } from '@/components/vehicle/ToolGrid';
 import { VehicleActions } from '@/components/vehicle/VehicleActions';
@@ -31,6 +32,7 @@ function VehicleHome({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
       <UnknownAdapterBanner vehicle={vehicle} />
       <EngineLightBanner vehicle={vehicle} />
       <ToolGrid vehicle={vehicle} />
+      <UsedCarCheckLink href="/used-car-check" />
       <VehicleActions vehicle={vehicle} />
     </Screen>
   );

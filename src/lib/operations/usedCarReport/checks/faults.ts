@@ -7,7 +7,7 @@ import {
   locateFaults,
   type LocatedFault,
 } from '../../diagnostics/faultRules';
-import { isFullyRead, summarizeScan } from '../../diagnostics/summarizeScan';
+import { isFullyRead, isScanComplete } from '../../diagnostics/summarizeScan';
 import type { CarRecords } from '../carRecords';
 import { countFlagged, createEvidenceFault, getModuleReference } from '../evidence';
 
@@ -20,7 +20,7 @@ function isMinorPastFault(scan: Scan, { module, fault }: LocatedFault): boolean 
 
 function getVerdict(scan: Scan, faults: readonly EvidenceFault[]): Verdicts['faults'] {
   if (countFlagged(faults) > 0) return { result: 'flagged', reason: 'faultsFound' };
-  if (!summarizeScan(scan, null).isComplete) return { result: 'notRead', reason: 'modulesUnread' };
+  if (!isScanComplete(scan)) return { result: 'notRead', reason: 'modulesUnread' };
   return { result: 'passed', reason: faults.length > 0 ? 'minorFaults' : 'noFaults' };
 }
 
