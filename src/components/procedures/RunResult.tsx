@@ -1,21 +1,30 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RUN_STATE_APPEARANCE } from '@/components/procedures/appearance';
 import { FindingList } from '@/components/procedures/FindingList';
 import { ValueRows } from '@/components/procedures/ValueRows';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { IconHalo } from '@/components/ui/IconHalo';
+import type { IconName } from '@/components/ui/icons';
 import { spacing } from '@/constants/theme';
-import type { ProcedureRun } from '@/lib/db/procedureRuns';
+import type { ProcedureRun, RunState } from '@/lib/db/procedureRuns';
 import {
   describeRunOutcome,
+  describeRunState,
   listReadingChanges,
   listRunDetails,
 } from '@/lib/documents/procedureTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { wasRunInterrupted } from '@/lib/operations/procedures/procedureError';
+
+const STATE_ICONS: Readonly<Record<RunState, IconName>> = {
+  checking: 'timer',
+  running: 'timer',
+  succeeded: 'check',
+  failed: 'error',
+  aborted: 'stop',
+};
 
 interface RunResultProps {
   run: ProcedureRun;
@@ -28,13 +37,13 @@ export function RunResult({ run, children }: RunResultProps): ReactElement {
   const localizer = useLocalizer();
   const { formatMessage } = localizer;
   const { title, nextStep } = describeRunOutcome(run, localizer);
-  const { icon, tone } = RUN_STATE_APPEARANCE[run.state];
+  const { label, tone } = describeRunState(run.state, localizer);
   return (
     <>
       <View aria-live="polite" style={styles.outcome}>
-        <IconHalo icon={icon} tone={tone} size={120} />
+        <IconHalo icon={STATE_ICONS[run.state]} tone={tone} size={120} />
         <AppText variant="caption" tone={tone} style={styles.state}>
-          {formatMessage(`service.states.${run.state}`)}
+          {label}
         </AppText>
         <AppText variant="heading" isCentered>
           {title}

@@ -1,7 +1,5 @@
 import type { IconName } from '@/components/ui/icons';
-import type { Tone } from '@/constants/theme';
 import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
-import type { RunState } from '@/lib/db/procedureRuns';
 
 export const PROCEDURE_ICONS: Readonly<Record<ProcedureCode, IconName>> = {
   inspectionReset: 'serviceInterval',
@@ -17,12 +15,4 @@ export const PROCEDURE_ICONS: Readonly<Record<ProcedureCode, IconName>> = {
   tireSensorReading: 'tyre',
   tireSensorRegistration: 'wheel',
   brakeInspection: 'abs',
-};
-
-export const RUN_STATE_APPEARANCE: Readonly<Record<RunState, { icon: IconName; tone: Tone }>> = {
-  checking: { icon: 'timer', tone: 'accent' },
-  running: { icon: 'timer', tone: 'accent' },
-  succeeded: { icon: 'check', tone: 'success' },
-  failed: { icon: 'error', tone: 'danger' },
-  aborted: { icon: 'stop', tone: 'neutral' },
 };

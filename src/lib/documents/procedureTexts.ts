@@ -11,13 +11,15 @@ import {
   type ProcedureRun,
   type Readings,
   type RunReason,
+  type RunState,
 } from '../db/procedureRuns';
 import type { Localizer } from '../i18n/localizer';
 import { PRECONDITION_LIMITS } from '../operations/procedures/preconditions';
 import { getMeasurement } from '../operations/procedures/readings';
 import type { Measurement } from '../units/measurement';
+import type { DocumentStatus } from './exportDocument';
 
-export interface OutcomeText {
+interface OutcomeText {
   title: string;
   nextStep: string;
 }
@@ -26,6 +28,14 @@ interface LabeledText {
   label: string;
   value: string;
 }
+
+const STATE_TONES: Readonly<Record<RunState, DocumentStatus['tone']>> = {
+  checking: 'warning',
+  running: 'warning',
+  succeeded: 'success',
+  failed: 'danger',
+  aborted: 'neutral',
+};
 
 const LIMITS: Partial<Record<PreconditionId, Measurement>> = PRECONDITION_LIMITS;
 
@@ -81,6 +91,10 @@ function describeCheck(check: PreconditionCheck, localizer: Localizer): OutcomeT
   };
 }
 
+export function describeRunState(state: RunState, { formatMessage }: Localizer): DocumentStatus {
+  return { label: formatMessage(`service.states.${state}`), tone: STATE_TONES[state] };
+}
+
 export function describeRunReason(reason: RunReason, localizer: Localizer): OutcomeText {
   if (reason.kind === 'precondition') return describeCheck(reason.check, localizer);
   const prefix =
@@ -105,7 +119,7 @@ export function describeRunOutcome(run: ProcedureRun, localizer: Localizer): Out
   };
 }
 
-export function formatReading(
+function formatReading(
   readings: Readings,
   quantity: QuantityId,
   { formatMeasurement }: Localizer,

@@ -56,7 +56,7 @@ export const procedures = {
       safety: 'The exhaust gets very hot. Stay outdoors, clear of grass and leaves.',
       success: 'Let the engine idle for a few minutes, so that the exhaust can cool.',
       interrupted:
-        'The engine may still be regenerating. Keep clear of the exhaust, and stop it here or switch the engine off.',
+        'The engine may still be regenerating. Keep clear of the exhaust. If Telltale cannot stop it, switch the engine off.',
     },
     dpfRegenerationDrive: {
       name: 'DPF regeneration: driving',

@@ -58,7 +58,7 @@ export const procedures: PolishMessages<typeof englishProcedures> = {
       safety: 'Wydech mocno się nagrzewa. Stój na zewnątrz, z dala od trawy i liści.',
       success: 'Zostaw silnik na kilka minut na biegu jałowym, aby wydech ostygł.',
       interrupted:
-        'Regeneracja może nadal trwać. Nie zbliżaj się do wydechu i zatrzymaj ją tutaj albo wyłącz silnik.',
+        'Regeneracja może nadal trwać. Nie zbliżaj się do wydechu. Jeśli Telltale nie może jej zatrzymać, wyłącz silnik.',
     },
     dpfRegenerationDrive: {
       name: 'Regeneracja DPF: jazda',

@@ -23,8 +23,7 @@ import { authorizeRun, type RunRequest } from './runRequest';
 
 async function readSensors(activeRun: ActiveRun): Promise<void> {
   const readings = await activeRun.readCurrentValues();
-  const valueCount = Object.keys(readings).length + activeRun.progress.run.sensorIds.length;
-  if (valueCount === 0) throw createOutcomeError('unverified');
+  if (Object.keys(readings).length === 0) throw createOutcomeError('unverified');
 }
 
 /** An executor resolves when the car has shown the procedure to be complete, and rejects otherwise. */
