@@ -49,7 +49,7 @@ export async function listHistoryPage(
     [...values, HISTORY_PAGE_SIZE + 1],
   );
   const entries = rows.slice(0, HISTORY_PAGE_SIZE).map(parseEntryRow);
-  const lastEntry = entries[entries.length - 1];
+  const lastEntry = entries.at(-1);
   if (!lastEntry || rows.length === entries.length) return { entries, nextCursor: null };
   return { entries, nextCursor: { createdAt: lastEntry.createdAt, id: lastEntry.id } };
 }

@@ -42,7 +42,11 @@ export interface ExportDocument extends DocumentContent {
   footer: string;
 }
 
-/** Drops the texts whose condition did not hold, as in `[isCleared && clearedText]`. */
+export function hasRows({ rows }: DocumentSection): boolean {
+  return rows.length > 0;
+}
+
+/** Drops empty texts and false conditions, as in `[isCleared && clearedText]`. */
 export function listPresentTexts(texts: readonly (string | false | null | undefined)[]): string[] {
-  return texts.filter((text) => typeof text === 'string');
+  return texts.filter((text): text is string => Boolean(text));
 }

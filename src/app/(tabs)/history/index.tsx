@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { HistoryScreen } from '@/components/history/HistoryScreen';
 
 export default function HistoryRoute(): ReactElement {
-  return (
-    <Screen variant="tab" title={useLocalizer().formatMessage('shell.tabs.history')}>
-      {null}
-    </Screen>
-  );
+  return <HistoryScreen />;
 }

@@ -86,6 +86,14 @@ export const history = {
         '%{count} faults are listed under both a standard code and a maker’s number, and counted once.',
     },
   },
+  procedure: { abortedAfter: 'after %{duration}' },
+  usedCarCheck: {
+    flagged: { one: '%{count} to ask', other: '%{count} to ask' },
+    passed: 'Passed',
+    notRead: 'Incomplete',
+    overview: 'At a glance',
+    flaggedEvidence: 'Flagged',
+  },
   snapshot: {
     valueCount: { one: '%{count} value', other: '%{count} values' },
   },

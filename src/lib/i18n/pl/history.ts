@@ -99,6 +99,19 @@ export const history: PolishMessages<typeof englishHistory> = {
         '%{count} usterki podano pod kodem standardowym i numerem producenta, a policzono raz.',
     },
   },
+  procedure: { abortedAfter: 'po %{duration}' },
+  usedCarCheck: {
+    flagged: {
+      one: '%{count} pytanie',
+      few: '%{count} pytania',
+      many: '%{count} pytań',
+      other: '%{count} pytania',
+    },
+    passed: 'Bez uwag',
+    notRead: 'Niepełna',
+    overview: 'W skrócie',
+    flaggedEvidence: 'Uwaga',
+  },
   snapshot: {
     valueCount: {
       one: '%{count} wartość',

@@ -1,0 +1,83 @@
+import type {
+  DocumentRow,
+  DocumentSection,
+  DocumentStatus,
+  ExportDocument,
+} from './exportDocument';
+import { createMarkup, type Markup } from './markup';
+import { BRAND_MARK, PRINT_STYLES } from './printAssets';
+
+function renderStatus(status: DocumentStatus | undefined): Markup | undefined {
+  return status && createMarkup`<span class="status ${status.tone}">${status.label}</span>`;
+}
+
+function renderNotes(notes: readonly string[] = []): Markup[] {
+  return notes.map((note) => createMarkup`<p class="note">${note}</p>`);
+}
+
+function renderBar(bar: DocumentRow['bar']): Markup | undefined {
+  if (!bar) return undefined;
+  const width = `${(bar.fraction * 100).toFixed(1)}%`;
+  return createMarkup`<div class="bar ${bar.tone}"><div style="width: ${width}"></div></div>`;
+}
+
+function renderRow({ label, value, status, notes, bar }: DocumentRow): Markup {
+  const valueMarkup = value && createMarkup`<span class="value">${value}</span>`;
+  return createMarkup`
+    <div class="row unbroken">
+      <div class="line"><span>${label}</span>${valueMarkup}${renderStatus(status)}</div>
+      ${renderBar(bar)}${renderNotes(notes)}
+    </div>`;
+}
+
+/** The heading shares a block with the first row, because WebKit ignores `break-after: avoid`. */
+function renderSection({ title, status, notes, rows }: DocumentSection): Markup {
+  const [firstRow, ...otherRows] = rows.map(renderRow);
+  return createMarkup`
+    <section>
+      <div class="unbroken">
+        <div class="heading">
+          <div class="line"><h2>${title}</h2>${renderStatus(status)}</div>
+          ${renderNotes(notes)}
+        </div>
+        ${firstRow}
+      </div>
+      ${otherRows}
+    </section>`;
+}
+
+function renderHeader({ title, dateTime, vehicleName, vehicleDetails }: ExportDocument): Markup {
+  const details = vehicleDetails.map(
+    ({ label, value }) => createMarkup`<div><dt>${label}</dt><dd>${value}</dd></div>`,
+  );
+  return createMarkup`
+    <header>
+      <div class="brand">${BRAND_MARK}<strong>Telltale</strong><span>${dateTime}</span></div>
+      <h1>${title}</h1>
+      <p class="vehicle-name">${vehicleName}</p>
+      <dl>${details}</dl>
+    </header>`;
+}
+
+/** A self-contained A4 page for printing to PDF. It loads no script, font or image. */
+export function renderHtml(document: ExportDocument): string {
+  const { language, title, vehicleName, status, summaryLines, sections, footer } = document;
+  return createMarkup`<!DOCTYPE html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8">
+        <meta name="viewport" content="width=device-width, initial-scale=1">
+        <title>${title} · ${vehicleName}</title>
+        ${PRINT_STYLES}
+      </head>
+      <body>
+        ${renderHeader(document)}
+        <div class="summary unbroken ${status.tone}">
+          <strong>${status.label}</strong>
+          ${summaryLines.map((line) => createMarkup`<p>${line}</p>`)}
+        </div>
+        ${sections.map(renderSection)}
+        <footer>${footer}</footer>
+      </body>
+    </html>`.html;
+}

@@ -1,0 +1,63 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import type { HistoryEntry } from '@/lib/db/historyEntries';
+import {
+  findHistoryEntry,
+  listHistoryPage,
+  type HistoryCursor,
+  type HistoryFilter,
+  type HistoryPage,
+} from '@/lib/db/historyPages';
+import { useServices } from '@/lib/hooks/useServices';
+
+const HISTORY_QUERY_KEY = ['history'] as const;
+
+function selectEntries({ pages }: InfiniteData<HistoryPage>): HistoryEntry[] {
+  return pages.flatMap(({ entries }) => entries);
+}
+
+export function useHistoryEntries(filter: HistoryFilter): UseInfiniteQueryResult<HistoryEntry[]> {
+  const { database } = useServices();
+  return useInfiniteQuery({
+    queryKey: [...HISTORY_QUERY_KEY, 'pages', filter],
+    queryFn: ({ pageParam }) => listHistoryPage(database, filter, pageParam),
+    initialPageParam: null as HistoryCursor | null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: selectEntries,
+  });
+}
+
+/** The data is null when no entry has `entryId`. */
+export function useHistoryEntry(entryId: string | null): UseQueryResult<HistoryEntry | null> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: [...HISTORY_QUERY_KEY, 'entry', entryId],
+    queryFn: () => (entryId ? findHistoryEntry(database, entryId) : null),
+  });
+}
+
+/**
+ * Refetches the history queries when the screen gains focus, and after each database write while
+ * it has focus. A feature that saves an entry therefore needs no invalidation of its own.
+ */
+export function useHistoryRefresh(): void {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      const invalidateHistory = (): void =>
+        void queryClient.invalidateQueries({ queryKey: HISTORY_QUERY_KEY });
+      invalidateHistory();
+      return database.subscribeToWrites(invalidateHistory);
+    }, [database, queryClient]),
+  );
+}
