@@ -1,4 +1,4 @@
-import type { AdapterDriver } from '../../adapter/adapterDriver';
+import type { AdapterDriver, RequestOptions } from '../../adapter/adapterDriver';
 import type { ManufacturerSession } from '../../catalog/diagnosticProfile';
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import { NegativeResponseError, readOptional } from '../../protocol/errors';
@@ -18,6 +18,8 @@ export interface ModuleChannel {
   driver: AdapterDriver;
   address: ModuleAddress;
   session: ManufacturerSession | undefined;
+  /** Applies to each read on this channel. */
+  requestOptions?: RequestOptions;
 }
 
 export function createChannel(
@@ -53,7 +55,7 @@ export async function sendReadRequest(
   request: Uint8Array,
 ): Promise<Uint8Array> {
   const sendRequest = (): Promise<Uint8Array> =>
-    channel.driver.sendRequest(channel.address, request);
+    channel.driver.sendRequest(channel.address, request, channel.requestOptions);
   try {
     return await sendRequest();
   } catch (error) {

@@ -1,3 +1,4 @@
+import type { RequestOptions } from '../../adapter/adapterDriver';
 import {
   IDENTIFICATION_FIELD_IDS,
   type IdentificationFieldId,
@@ -57,11 +58,12 @@ async function readMakerFields(
   car: ConnectedCar,
   { canAddress, kind }: ModuleLocation,
   fieldIds: readonly IdentificationFieldId[],
+  requestOptions?: RequestOptions,
 ): Promise<ModuleIdentification> {
   const identification: ModuleIdentification = {};
   if (!canAddress) return identification;
   const { identificationRecords } = getDiagnosticProfile(car.vehicle);
-  const channel = createChannel(car, canAddress);
+  const channel = { ...createChannel(car, canAddress), requestOptions };
   for (const { source, fields, moduleKind = kind } of identificationRecords) {
     const missingFieldIds = fieldIds.filter(
       (fieldId) => fields[fieldId] && !identification[fieldId],
@@ -81,8 +83,9 @@ export async function readIdentification(
   car: ConnectedCar,
   location: ModuleLocation,
   fieldIds: readonly IdentificationFieldId[] = IDENTIFICATION_FIELD_IDS,
+  requestOptions?: RequestOptions,
 ): Promise<ModuleIdentification> {
-  const identification = await readMakerFields(car, location, fieldIds);
+  const identification = await readMakerFields(car, location, fieldIds, requestOptions);
   const { emissionSourceId } = location;
   if (emissionSourceId === null) return identification;
   for (const { fieldId, infoType, decode } of OBD_FIELDS) {
