@@ -29,7 +29,7 @@ const VAG_AND_BMW_PROCEDURES = [
 ] as const;
 
 /** In display order, bound or not. */
-const PROCEDURES_BY_FAMILY: Readonly<Record<FamilyCode, readonly ProcedureCode[]>> = {
+export const PROCEDURES_BY_FAMILY: Readonly<Record<FamilyCode, readonly ProcedureCode[]>> = {
   vag: ['oilServiceReset', 'inspectionReset', ...VAG_AND_BMW_PROCEDURES],
   bmw: ['cbsReset', ...VAG_AND_BMW_PROCEDURES],
   toyota: ['tireSensorReading', 'tireSensorRegistration', 'brakeInspection', 'maintenanceReset'],

@@ -1,0 +1,15 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { pressButton, typeText } from './accountActions';
+
+export async function fillProfile(make: string, model: string, year: string) {
+  await pressButton('Make: Choose a make');
+  fireEvent.press(await screen.findByRole('radio', { name: make }));
+  await typeText('Model', model);
+  await typeText('Year', year);
+}
+
+export async function requestGolfDeletion() {
+  const card = await screen.findByRole('button', { name: /^Daily Golf/ });
+  fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+}
