@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useExportSheet } from '@/components/history/useExportSheet';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ReportView } from '@/components/usedCarReport/ReportView';
 import type { UsedCarReport } from '@/lib/db/usedCarReports';
@@ -14,10 +16,19 @@ interface ReportScreenProps {
 
 export function ReportScreen({ report, banners, checkButton }: ReportScreenProps): ReactElement {
   const { formatMessage } = useLocalizer();
+  const { shareAction, exportSheet } = useExportSheet(report.id);
+  const shareButton = <Button {...shareAction} label={formatMessage('usedCar.actions.share')} />;
+  const isFinished = report.outcome === 'finished';
   return (
-    <Screen title={formatMessage('usedCar.title')} footer={checkButton}>
+    <Screen
+      title={formatMessage('usedCar.title')}
+      headerAction={shareAction}
+      footer={isFinished ? shareButton : checkButton}
+    >
       {banners}
       <ReportView report={report} />
+      {isFinished && checkButton}
+      {exportSheet}
     </Screen>
   );
 }

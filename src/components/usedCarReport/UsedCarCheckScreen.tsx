@@ -60,7 +60,9 @@ function VehicleCheck({
 
   const banners = (
     <>
-      <ConnectionBanner vehicle={vehicle} featureGroup="diagnostics" />
+      {blockReason !== 'disconnected' && (
+        <ConnectionBanner vehicle={vehicle} featureGroup="diagnostics" />
+      )}
       <ErrorBanner error={error} />
     </>
   );

@@ -57,9 +57,8 @@ export function formatMileages(localizer: Localizer, finding: Finding<'mileage'>
   const { formatMessage, formatMeasurement } = localizer;
   const { dashboardKm, dashboardOrigin, comparisons } = finding;
   const maxKm = Math.max(dashboardKm ?? 1, ...comparisons.map(({ mileageKm }) => mileageKm));
-  const labelId = dashboardOrigin === 'entered' ? 'enteredDashboard' : 'dashboard';
   const dashboard: MileageText = {
-    label: formatMessage(`usedCar.mileage.${labelId}`),
+    label: formatMessage(`usedCar.mileage.dashboard.${dashboardOrigin}`),
     value:
       dashboardKm === null
         ? formatMessage('usedCar.results.notRead')

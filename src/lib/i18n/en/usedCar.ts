@@ -47,8 +47,12 @@ export const usedCar = {
     passed: 'Matches',
     flagged: 'Does not match',
     notRead: 'Not confirmed',
-    dashboard: 'Dashboard',
-    enteredDashboard: 'Dashboard, as entered',
+    dashboard: {
+      read: 'Dashboard',
+      unread: 'Dashboard',
+      uncertain: 'Dashboard, unit assumed',
+      entered: 'Dashboard, as entered',
+    },
     sources: {
       fault: 'Last stored fault',
       brakeDrying: 'Last brake drying',

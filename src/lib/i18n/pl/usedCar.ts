@@ -56,8 +56,12 @@ export const usedCar: PolishMessages<typeof englishUsedCar> = {
     passed: 'Zgodny',
     flagged: 'Niezgodny',
     notRead: 'Niepotwierdzony',
-    dashboard: 'Licznik',
-    enteredDashboard: 'Licznik (wpisany)',
+    dashboard: {
+      read: 'Licznik',
+      unread: 'Licznik',
+      uncertain: 'Licznik (jednostka niepewna)',
+      entered: 'Licznik (wpisany)',
+    },
     sources: {
       fault: 'Ostatnia zapisana usterka',
       brakeDrying: 'Ostatnie osuszanie hamulców',
