@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { formatWriteTitle } from '@/lib/documents/writeTexts';
+import { formatWriteChange, formatWriteTitle } from '@/lib/documents/writeTexts';
 import { useBackups, useRecentWrites } from '@/lib/hooks/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
@@ -25,7 +25,9 @@ function RecentWrites({ vehicleId }: { vehicleId: string }): ReactElement | null
         <ListRow
           key={writeId}
           title={formatWriteTitle(summary, formatMessage)}
-          subtitle={formatDateTime(createdAt)}
+          subtitle={[formatWriteChange(summary, formatMessage), formatDateTime(createdAt)]
+            .filter(Boolean)
+            .join('\n')}
           trailing={<WriteOutcomeBadge outcome={summary.outcome} />}
           onPress={() => router.navigate({ pathname: '/customize/write', params: { writeId } })}
         />

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
+import { CAR_QUERY_OPTIONS } from '@/lib/hooks/useModuleReads';
 import { useServices } from '@/lib/hooks/useServices';
 import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
 import { readSettings, type ModuleSettings } from '@/lib/operations/coding/readSettings';
@@ -12,7 +13,6 @@ import { readVehicleState, type VehicleState } from '@/lib/operations/connection
 /** The prefix of the queries that a write makes stale. */
 export const CAR_RECORDS_QUERY_KEY = ['carRecords'] as const;
 
-const CAR_QUERY_OPTIONS = { gcTime: 0, refetchOnWindowFocus: false, refetchOnReconnect: false };
 const STATE_POLL_INTERVAL_MS = 1500;
 
 export function useCarSettings(car: ConnectedVehicle): UseQueryResult<ModuleSettings[]> {

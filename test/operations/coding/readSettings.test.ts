@@ -1,6 +1,9 @@
 import { getSettingId, listSettingValues } from '@/lib/catalog/settingDefinition';
+import { waitForDelay } from '@/lib/device/clock';
+import { readSettings } from '@/lib/operations/coding/readSettings';
+import { writeSetting } from '@/lib/operations/coding/writeSetting';
 
-import { prepareCoding, type CodedCar } from '../../support/codedCar';
+import { getSetting, prepareCoding, type CodedCar } from '../../support/codedCar';
 
 /** The value of each setting by id, or why it has none. */
 async function readValues(coding: CodedCar) {
@@ -58,5 +61,22 @@ test.each(['golf', 'fabia', 'prius', 'pathfinder', 'f150'] as const)(
         expect(await readValues(coding)).toMatchObject({ [getSettingId(setting)]: value });
       }
     }
+  },
+);
+
+test.each([500, 1500, 2500, 3500])(
+  'a read that starts %i ms into a Nissan write does not end its session',
+  async (delayMs) => {
+    const { clock, context, request } = await prepareCoding({ car: 'pathfinder', link: 'typical' });
+    const setting = getSetting('nissanR51.body.remoteHorn');
+    const write = writeSetting(context, {
+      ...request,
+      entitlement: { pro: true },
+      setting,
+      value: 'on',
+    });
+    const read = waitForDelay(clock, delayMs).then(() => readSettings(request));
+    const [{ outcome }] = await clock.runUntilSettled(Promise.all([write, read]));
+    expect(outcome).toBe('verified');
   },
 );

@@ -81,7 +81,7 @@ export const customize = {
     refused: { title: 'Nothing was written', message: 'Your car is exactly as it was.' },
     failed: {
       title: 'The write failed',
-      message: 'We read the module again, and it is as it was.',
+      message: 'We checked the module, and it still has its previous values.',
     },
     unfinished: {
       title: 'The write did not finish',

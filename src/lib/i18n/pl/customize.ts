@@ -32,7 +32,7 @@ export const customize: PolishMessages<typeof englishCustomize> = {
   },
   conditions: {
     checking: 'Sprawdzanie samochodu…',
-    ignitionOn: 'Zapłon włączony',
+    ignitionOn: 'Zapłon wł.',
     ignitionOff: 'Zapłon wyłączony',
     battery: 'Akumulator %{voltage}',
     parked: 'Postój',

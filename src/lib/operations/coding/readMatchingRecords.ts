@@ -8,6 +8,7 @@ import {
   IDENTITY_FIELD_IDS,
   readModuleFields,
 } from './moduleIdentity';
+import { enqueueRecordAccess } from './recordAccess';
 import { WriteRefusedError } from './writeRefusedError';
 import type { ConnectedVehicle } from './writeRequest';
 
@@ -15,28 +16,32 @@ interface ComparedRecord extends StoredRecord {
   currentBytes: Uint8Array;
 }
 
+async function readComparedRecord(
+  car: ConnectedVehicle,
+  { record, rawHex }: StoredRecord,
+): Promise<ComparedRecord> {
+  const currentBytes = await readStableBytes(createChannel(car, record.address), record);
+  if (currentBytes.length === parseHex(rawHex).length) return { record, rawHex, currentBytes };
+  throw new WriteRefusedError('moduleChanged', `The length of record ${record.id} has changed`);
+}
+
 /**
  * Reads the current bytes of `storedRecords`, which belong to one module. Rejects unless the module
  * has `expectedIdentity` and each record has its stored length.
  */
-export async function readMatchingRecords(
+export function readMatchingRecords(
   car: ConnectedVehicle,
   expectedIdentity: ModuleIdentity,
   storedRecords: readonly StoredRecord[],
 ): Promise<ComparedRecord[]> {
-  const comparedRecords: ComparedRecord[] = [];
-  // The records come first, so that a silent module is not reported as a different one.
-  for (const { record, rawHex } of storedRecords) {
-    const currentBytes = await readStableBytes(createChannel(car, record.address), record);
-    if (currentBytes.length !== parseHex(rawHex).length) {
-      throw new WriteRefusedError('moduleChanged', `The length of record ${record.id} has changed`);
-    }
-    comparedRecords.push({ record, rawHex, currentBytes });
-  }
-  const [firstRecord] = storedRecords;
-  if (firstRecord) {
+  return enqueueRecordAccess(car.connection, async () => {
+    const [firstRecord] = storedRecords;
+    if (!firstRecord) return [];
+    // The records come first, so that a silent module is not reported as a different one.
+    const comparedRecords: ComparedRecord[] = [];
+    for (const record of storedRecords) comparedRecords.push(await readComparedRecord(car, record));
     const fields = await readModuleFields(car, firstRecord.record, IDENTITY_FIELD_IDS);
     assertSameIdentity(createIdentity(car, fields), expectedIdentity);
-  }
-  return comparedRecords;
+    return comparedRecords;
+  });
 }

@@ -17,6 +17,7 @@ import type { ConnectedCar } from '../diagnostics/connectedCar';
 import { createChannel } from '../diagnostics/moduleSession';
 import { listGuardFieldIds, readModuleFields } from './moduleIdentity';
 import { readRecordBytes } from './protocols/writeProtocols';
+import { enqueueRecordAccess } from './recordAccess';
 
 export type SettingUnavailability =
   'notRead' | 'unknownModuleVersion' | 'unknownCurrentValue' | 'moduleLocked';
@@ -82,7 +83,10 @@ export async function readSettings(car: ConnectedCar): Promise<ModuleSettings[]>
   for (const moduleKind of MODULE_KINDS) {
     const moduleSettings = settings.filter(({ record }) => record.moduleKind === moduleKind);
     if (moduleSettings.length === 0) continue;
-    modules.push({ moduleKind, readings: await readModuleSettings(car, moduleSettings) });
+    const readings = await enqueueRecordAccess(car.connection, () =>
+      readModuleSettings(car, moduleSettings),
+    );
+    modules.push({ moduleKind, readings });
   }
   return modules;
 }

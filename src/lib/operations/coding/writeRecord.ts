@@ -22,6 +22,7 @@ import {
   listGuardFieldIds,
   readModuleFields,
 } from './moduleIdentity';
+import { enqueueRecordAccess } from './recordAccess';
 import { sendAndVerify } from './sendAndVerify';
 import { assertWritePreconditions } from './writePreconditions';
 import { WriteRefusedError } from './writeRefusedError';
@@ -116,19 +117,12 @@ function commitBackupAndJournal(
   });
 }
 
-/**
- * The only way to change a record in a car (docs/write-safety.md). The caller holds the
- * connection's lock. A rejection means that no state-changing request was sent.
- */
-export async function writeRecord(
+async function runWriteSteps(
   context: OperationContext,
   request: RecordWriteRequest,
 ): Promise<WriteResult> {
-  const { connection, record, onProgress } = request;
+  const { record, onProgress } = request;
   const { protocol } = record;
-  if (!connection.getState().activity) {
-    throw new Error('writeRecord must be called inside connection.runExclusive');
-  }
   onProgress?.('checking');
   await assertWritePreconditions(request);
   const fieldIds = [...IDENTITY_FIELD_IDS, ...listGuardFieldIds(record.identityGuard)];
@@ -152,4 +146,19 @@ export async function writeRecord(
     );
     return sendAndVerify(context, channel, row, onProgress);
   });
+}
+
+/**
+ * The only way to change a record in a car (docs/write-safety.md). The caller holds the
+ * connection's lock. A rejection means that no state-changing request was sent.
+ */
+export async function writeRecord(
+  context: OperationContext,
+  request: RecordWriteRequest,
+): Promise<WriteResult> {
+  const { connection } = request;
+  if (!connection.getState().activity) {
+    throw new Error('writeRecord must be called inside connection.runExclusive');
+  }
+  return enqueueRecordAccess(connection, () => runWriteSteps(context, request));
 }
