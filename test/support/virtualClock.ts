@@ -10,7 +10,7 @@ interface Timer {
 const DEFAULT_START_TIME_MS = Date.UTC(2027, 0, 8, 9, 0);
 const MAX_RUN_DURATION_MS = 6 * 60 * 60 * 1000;
 
-/** A clock whose time passes only inside `advanceTime` and `runUntilSettled`. */
+/** A clock whose time passes only when a test advances it. */
 export class VirtualClock implements Clock {
   private elapsedMs = 0;
   private timers: Timer[] = [];
@@ -28,6 +28,11 @@ export class VirtualClock implements Clock {
   /** Changes the date as a user would. Monotonic time and timers are unaffected. */
   setTime(timeMs: number) {
     this.startTimeMs = timeMs - this.elapsedMs;
+  }
+
+  /** Passes time without firing timers, as while the operating system suspends the app. */
+  skipTime(durationMs: number) {
+    this.elapsedMs += durationMs;
   }
 
   startTimer(delayMs: number, callback: () => void) {
@@ -60,7 +65,7 @@ export class VirtualClock implements Clock {
       if (!timer || timer.dueTimeMs > deadlineMs) {
         throw new Error(`promise is still pending at ${this.elapsedMs} ms of virtual time`);
       }
-      this.elapsedMs = timer.dueTimeMs;
+      this.elapsedMs = Math.max(this.elapsedMs, timer.dueTimeMs);
       timer.callback();
       await flushMicrotasks();
     }
