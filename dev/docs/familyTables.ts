@@ -128,7 +128,7 @@ export function createProcedureTable(family: FamilyCode): Table {
 /** Settings of one module with the same cars and evidence share a row. */
 export function createSettingTable(family: FamilyCode): Table {
   const settings = SETTINGS.filter(({ ranges }) => isInFamily(ranges, family)).map((setting) => ({
-    name: formatMessage(`carSettings.${setting.name}.label`),
+    name: formatMessage(`carSettings.${setting.name}.title`),
     cells: [formatMessage(`modules.${setting.record.moduleKind}`), ...formatScope(setting)],
   }));
   const rows = groupBy(settings, ({ cells }) => cells.join()).map((group) => [
