@@ -46,7 +46,7 @@ export function ExportSheet({ entry, onClose }: ExportSheetProps): ReactElement 
   const { formatMessage } = localizer;
   const hasMailApp = useMailAppAvailability().data ?? true;
   const preparation = useMutation({
-    mutationFn: (format: ExportFormat) => prepareExport(services, localizer, entry, format),
+    mutationFn: (format: ExportFormat) => prepareExport(services, localizer, entry.id, format),
     onError: () => playResultHaptic('error'),
   });
 

@@ -12,7 +12,7 @@ import { ScreenList } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import type { HistoryFilter } from '@/lib/db/historyPages';
-import { useHistoryEntries } from '@/lib/hooks/useHistory';
+import { useHistoryEntries, useNextPageRequest } from '@/lib/hooks/useHistory';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 interface HistoryListProps extends HistoryFilter {
@@ -38,13 +38,10 @@ function EmptyHistory({ kind, onShowAll }: Omit<HistoryListProps, 'vehicleId'>):
 export function HistoryList({ vehicleId, kind, onShowAll }: HistoryListProps): ReactElement {
   const { formatMessage, formatDay } = useLocalizer();
   const query = useHistoryEntries({ vehicleId, kind });
+  const requestNextPage = useNextPageRequest(query);
   const items = useMemo(() => groupEntriesByDay(query.data ?? []), [query.data]);
   const retryQuery = (): void =>
     void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
-  }
 
   function renderItem({ item }: { item: GroupedEntry }): ReactElement {
     return (
@@ -83,7 +80,7 @@ export function HistoryList({ vehicleId, kind, onShowAll }: HistoryListProps): R
       extraData={query.dataUpdatedAt}
       keyExtractor={({ entry }) => entry.id}
       renderItem={renderItem}
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={renderFooter()}
       ListFooterComponentStyle={styles.footer}

@@ -10,6 +10,8 @@ export interface DocumentStatus {
 }
 
 export interface DocumentRow {
+  /** A short text before `label`, such as a fault code. */
+  header?: string;
   label: string;
   value?: string;
   status?: DocumentStatus;
@@ -22,6 +24,8 @@ export interface DocumentSection {
   title: string;
   status?: DocumentStatus;
   notes?: readonly string[];
+  /** An emphasised text after `notes`. */
+  callout?: string;
   rows: readonly DocumentRow[];
 }
 

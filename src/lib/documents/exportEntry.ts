@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
 import type { HistoryEntry, HistoryKind } from '../db/historyEntries';
+import { findHistoryEntry } from '../db/historyPages';
 import type { SqlExecutor } from '../db/sqlExecutor';
 import type { FileLocation, FileService, ShareableMimeType } from '../device/fileService';
 import type { MailDraft, MailService } from '../device/mailService';
@@ -48,13 +49,15 @@ function createMailDraft(document: ExportDocument): MailDraft {
   return { recipients: [], subject, body: renderText(document), attachmentUris: [] };
 }
 
-/** Renders `entry`, and writes any file to the directory of its vehicle. Opens no system UI. */
+/** Renders an entry, and writes any file to the directory of its vehicle. Opens no system UI. */
 export async function prepareExport(
   { database, files, mail }: ExportServices,
   localizer: Localizer,
-  entry: HistoryEntry,
+  entryId: string,
   exportFormat: ExportFormat,
 ): Promise<PreparedExport> {
+  const entry = await findHistoryEntry(database, entryId);
+  if (!entry) throw new Error(`No history entry has id ${entryId}`);
   const document = await loadDocument(database, localizer, entry);
   if (exportFormat === 'pdf') {
     const location = getFileLocation(entry, document, 'pdf');

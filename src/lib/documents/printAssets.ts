@@ -21,7 +21,7 @@ export const PRINT_STYLES = createMarkup`
   }
   * { box-sizing: border-box; margin: 0; }
   body {
-    font: 10pt/1.4 -apple-system, system-ui, Roboto, sans-serif;
+    font: 10pt/1.4 -apple-system, Roboto, sans-serif;
     color: #1f130c;
     overflow-wrap: anywhere;
     -webkit-print-color-adjust: exact;
@@ -33,8 +33,8 @@ export const PRINT_STYLES = createMarkup`
   .warning { --text: #7a5600; --tint: #fdf5d3; --fill: #e0b000; }
   .danger { --text: #b01c1c; --tint: #fdeaea; --fill: #e04848; }
   .line { display: flex; align-items: baseline; gap: 10pt; }
-  .line > :first-child { flex: 1; }
-  .unbroken { break-inside: avoid; }
+  .fill { flex: 1; }
+  .unbroken, thead, tr { break-inside: avoid; }
   .brand { display: flex; align-items: center; gap: 7pt; padding-bottom: 9pt; border-bottom: 1.5pt solid #e69c3a; }
   .brand svg { width: 24pt; height: 24pt; }
   .brand strong { flex: 1; font-size: 13pt; }
@@ -45,10 +45,12 @@ export const PRINT_STYLES = createMarkup`
   dd { font-weight: 600; }
   .summary { margin-top: 14pt; padding: 11pt 14pt; border-radius: 8pt; background: var(--tint); }
   .summary strong { font-size: 16pt; color: var(--text); }
-  section { margin-top: 16pt; }
+  table { width: 100%; margin-top: 14pt; border-spacing: 0; font: inherit; }
   h2 { font-size: 12pt; }
-  .heading { padding-bottom: 5pt; border-bottom: 1pt solid #1f130c; }
-  .row { padding: 5pt 0; border-bottom: 0.5pt solid #e2dbd1; }
+  .heading { padding: 0 0 5pt; border-bottom: 1pt solid #1f130c; }
+  .callout { display: block; margin-top: 3pt; font-size: 9pt; font-weight: 600; }
+  .row { padding: 4pt 0; border-bottom: 0.5pt solid #e2dbd1; }
+  .row-header { width: 21%; font-weight: 600; }
   .value { max-width: 55%; font-weight: 600; text-align: right; font-variant-numeric: tabular-nums; }
   .note { margin-top: 1.5pt; font-size: 9pt; color: #6b5d4e; }
   .status { padding: 1.5pt 7pt; border-radius: 9pt; font-size: 8.5pt; font-weight: 600; white-space: nowrap; color: var(--text); background: var(--tint); }

@@ -7,6 +7,9 @@ import type {
 import { createMarkup, type Markup } from './markup';
 import { BRAND_MARK, PRINT_STYLES } from './printAssets';
 
+/** A section of at most this many rows moves to the next page whole. */
+const MAX_UNBROKEN_ROW_COUNT = 6;
+
 function renderStatus(status: DocumentStatus | undefined): Markup | undefined {
   return status && createMarkup`<span class="status ${status.tone}">${status.label}</span>`;
 }
@@ -21,29 +24,33 @@ function renderBar(bar: DocumentRow['bar']): Markup | undefined {
   return createMarkup`<div class="bar ${bar.tone}"><div style="width: ${width}"></div></div>`;
 }
 
-function renderRow({ label, value, status, notes, bar }: DocumentRow): Markup {
-  const valueMarkup = value && createMarkup`<span class="value">${value}</span>`;
-  return createMarkup`
-    <div class="row unbroken">
-      <div class="line"><span>${label}</span>${valueMarkup}${renderStatus(status)}</div>
-      ${renderBar(bar)}${renderNotes(notes)}
-    </div>`;
+function renderSpan(className: string, text: string | undefined): Markup | undefined {
+  return text ? createMarkup`<span class="${className}">${text}</span>` : undefined;
 }
 
-/** The heading shares a block with the first row, because WebKit ignores `break-after: avoid`. */
-function renderSection({ title, status, notes, rows }: DocumentSection): Markup {
-  const [firstRow, ...otherRows] = rows.map(renderRow);
+function renderRow({ header, label, value, status, notes, bar }: DocumentRow): Markup {
   return createMarkup`
-    <section>
-      <div class="unbroken">
-        <div class="heading">
-          <div class="line"><h2>${title}</h2>${renderStatus(status)}</div>
-          ${renderNotes(notes)}
+    <tr><td class="row"><div class="line">
+      ${renderSpan('row-header', header)}
+      <div class="fill">
+        <div class="line">
+          ${renderSpan('fill', label)}${renderStatus(status)}${renderSpan('value', value)}
         </div>
-        ${firstRow}
+        ${renderBar(bar)}${renderNotes(notes)}
       </div>
-      ${otherRows}
-    </section>`;
+    </div></td></tr>`;
+}
+
+/** A section is a table so that its heading repeats on each page that it continues on. */
+function renderSection({ title, status, notes, callout, rows }: DocumentSection): Markup {
+  return createMarkup`
+    <table class="${rows.length <= MAX_UNBROKEN_ROW_COUNT ? 'unbroken' : ''}">
+      <thead><tr><td class="heading">
+        <div class="line"><h2 class="fill">${title}</h2>${renderStatus(status)}</div>
+        ${renderNotes(notes)}${renderSpan('callout', callout)}
+      </td></tr></thead>
+      <tbody>${rows.map(renderRow)}</tbody>
+    </table>`;
 }
 
 function renderHeader({ title, dateTime, vehicleName, vehicleDetails }: ExportDocument): Markup {

@@ -1,21 +1,28 @@
-import type {
-  DocumentRow,
-  DocumentSection,
-  DocumentStatus,
-  ExportDocument,
+import {
+  listPresentTexts,
+  type DocumentRow,
+  type DocumentSection,
+  type DocumentStatus,
+  type ExportDocument,
 } from './exportDocument';
 
 function appendStatus(text: string, status: DocumentStatus | undefined): string {
   return status ? `${text} [${status.label}]` : text;
 }
 
-function renderRow({ label, value, status, notes = [] }: DocumentRow): string[] {
-  const text = value === undefined ? label : `${label}: ${value}`;
+function renderRow({ header, label, value, status, notes = [] }: DocumentRow): string[] {
+  const name = header === undefined ? label : `${header} · ${label}`;
+  const text = value === undefined ? name : `${name}: ${value}`;
   return [`- ${appendStatus(text, status)}`, ...notes.map((note) => `  ${note}`)];
 }
 
-function renderSection({ title, status, notes = [], rows }: DocumentSection): string[] {
-  return [appendStatus(title, status), ...notes, ...rows.flatMap(renderRow)];
+function renderSection({ title, status, notes = [], callout, rows }: DocumentSection): string[] {
+  return listPresentTexts([
+    appendStatus(title, status),
+    ...notes,
+    callout,
+    ...rows.flatMap(renderRow),
+  ]);
 }
 
 /** Aligns no columns and wraps no lines, because mail apps use proportional fonts. */

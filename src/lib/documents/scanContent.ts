@@ -10,6 +10,7 @@ import {
   type LocatedFault,
 } from '../operations/diagnostics/faultRules';
 import {
+  getModuleStatus,
   hasAnswered,
   isFullyRead,
   listMonitorStates,
@@ -50,16 +51,20 @@ function createFaultRow(localizer: Localizer, scan: Scan, locatedFault: LocatedF
   const { formatMessage, language } = localizer;
   const { module, fault } = locatedFault;
   const { urgencyKey } = getFaultGuidance(getFaultIdentity(scan, fault), module.kind);
+  const remarks = listPresentTexts([
+    fault.failureType !== null && describeFailureType(fault.failureType, language),
+    fault.clearedAt === null && formatMessage(urgencyKey),
+    fault.hasReturnedAfterClear && formatMessage('diagnostics.fault.returned'),
+    fault.obdLists.includes('permanent') && formatMessage('diagnostics.fault.permanent'),
+    fault.overlap && formatMessage('diagnostics.fault.makerNumber'),
+  ]);
   return {
-    label: `${formatFaultKey(fault)} · ${formatFaultTitle(localizer, scan, locatedFault)}`,
+    header: formatFaultKey(fault),
+    label: formatFaultTitle(localizer, scan, locatedFault),
     status: describeFaultStatus(localizer, fault),
     notes: listPresentTexts([
-      fault.failureType !== null && describeFailureType(fault.failureType, language),
-      fault.clearedAt === null && formatMessage(urgencyKey),
+      remarks.join(' · '),
       !fault.isStatusReported && formatMessage('diagnostics.fault.notes.unreported'),
-      fault.hasReturnedAfterClear && formatMessage('diagnostics.fault.returned'),
-      fault.obdLists.includes('permanent') && formatMessage('diagnostics.fault.permanent'),
-      fault.overlap && formatMessage('diagnostics.fault.makerNumber'),
       fault.freezeFrame && formatFreezeFrameNote(localizer, fault.freezeFrame),
     ]),
   };
@@ -121,6 +126,14 @@ function createReadinessSection({ formatMessage }: Localizer, scan: Scan): Docum
   };
 }
 
+function formatAttentionLine(localizer: Localizer, scan: Scan): string | null {
+  const names = scan.modules
+    .filter((module) => module.readFailure !== 'skipped' && getModuleStatus(scan, module) !== 'ok')
+    .map((module) => formatModuleName(localizer, module));
+  if (names.length === 0) return null;
+  return `${localizer.formatMessage('diagnostics.result.needsAttention')}: ${names.join(', ')}`;
+}
+
 export function createScanContent(localizer: Localizer, scan: Scan): DocumentContent {
   const { formatMessage } = localizer;
   const { outcome, limitation, modules } = scan;
@@ -136,6 +149,7 @@ export function createScanContent(localizer: Localizer, scan: Scan): DocumentCon
         answeredCount: modules.filter(hasAnswered).length,
         count: modules.length,
       }),
+      formatAttentionLine(localizer, scan),
       outcome !== 'finished' && formatMessage(`diagnostics.result.${outcome}.title`),
       limitation && formatMessage('diagnostics.limitations.title'),
       limitation && formatMessage(`diagnostics.limitations.${limitation}`),

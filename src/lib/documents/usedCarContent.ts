@@ -18,7 +18,8 @@ import {
 function createOverviewRow(localizer: Localizer, finding: Finding): DocumentRow {
   const { title, summary, status } = formatFinding(localizer, finding);
   return {
-    label: `${title} · ${summary}`,
+    header: title,
+    label: summary,
     status: { label: status, tone: getFindingTone(finding) },
   };
 }
@@ -31,7 +32,8 @@ function createFindingSection(localizer: Localizer, finding: Finding): DocumentS
   return {
     title,
     status: { label: status, tone },
-    notes: [explanation, `${formatMessage('usedCar.evidence.question')}: ${question}`],
+    notes: [explanation],
+    callout: `${formatMessage('usedCar.evidence.question')}: ${question}`,
     rows: evidence.map(({ label, value, note, bar, isFlagged }) => ({
       label,
       value,

@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { HistoryEntry } from '@/lib/db/historyEntries';
 import {
@@ -34,6 +34,21 @@ export function useHistoryEntries(filter: HistoryFilter): UseInfiniteQueryResult
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: selectEntries,
   });
+}
+
+/**
+ * Returns a function that requests the next page of `query`. A list reports its end only once, so
+ * the request stays pending through a refetch instead of cancelling it or being lost.
+ */
+export function useNextPageRequest(query: UseInfiniteQueryResult<HistoryEntry[]>): () => void {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const [requestedCount, setRequestedCount] = useState(0);
+  const loadedCount = data?.length ?? 0;
+  const canFetch = hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (canFetch && loadedCount < requestedCount) void fetchNextPage();
+  }, [canFetch, loadedCount, requestedCount, fetchNextPage]);
+  return () => setRequestedCount(loadedCount + 1);
 }
 
 /** The data is null when no entry has `entryId`. */
