@@ -2,12 +2,16 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { FieldError } from '@/components/ui/TextField';
 import { createDatabase } from '@/lib/db/database';
 import { showToast } from '@/lib/toast';
 
@@ -97,6 +101,38 @@ describe('query cache', () => {
     expect(screen.getByText('Loaded')).toBeOnTheScreen();
   });
 });
+
+describe('screen reader announcements', () => {
+  const announce = jest.spyOn(
+    AccessibilityInfo,
+    Platform.OS === 'ios' ? 'announceForAccessibilityWithOptions' : 'announceForAccessibility',
+  );
+
+  test.each([
+    ['an error banner', <Banner key="banner" tone="danger" message="Not saved" />],
+    ['a field error', <FieldError key="field" message="Not saved" />],
+    ['an error state', <ErrorState key="state" title="Not saved" onRetry={jest.fn()} />],
+  ])('%s is announced once', async (_, element) => {
+    announce.mockClear();
+
+    await renderApp({ url: '/example', routes: { example: () => element } });
+
+    expect(announce.mock.calls.map(([message]) => message)).toEqual(['Not saved']);
+  });
+});
+
+if (Platform.OS === 'ios') {
+  test('each toast mounts a new window overlay, which iOS stacks above an open modal', async () => {
+    await renderApp({ url: '/missing' });
+    act(() => showToast('First'));
+    const firstOverlay = screen.UNSAFE_getByType(FullWindowOverlay);
+
+    act(() => showToast('Second'));
+
+    expect(screen.UNSAFE_getByType(FullWindowOverlay) === firstOverlay).toBe(false);
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
+}
 
 describe('confirmation dialog', () => {
   function DialogScreen() {

@@ -6,6 +6,7 @@ import { IconHalo } from '@/components/ui/IconHalo';
 import type { IconName } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { spacing, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 const MAX_COMPACT_WINDOW_HEIGHT = 700;
@@ -31,10 +32,11 @@ export function ConnectLayout({
 }: ConnectLayoutProps): ReactElement {
   const { formatMessage } = useLocalizer();
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
+  useAnnouncement(title);
   return (
     <Screen variant="modal" title={formatMessage('connection.title')} footer={footer}>
       <IconHalo size={isCompact ? HALO_SIZES.compact : HALO_SIZES.regular} {...haloProps} />
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <ScreenIntroduction title={title} message={message} />
       </View>
       {children}

@@ -12,6 +12,8 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+export const MAX_BODY_FONT_SCALE = 2;
+
 /** Text that is already large grows less with the system text size, as in the system's own apps. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   numeral: 1.15,
@@ -32,7 +34,7 @@ export function AppText({
   return (
     <Text
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_BODY_FONT_SCALE}
       style={[styles[variant], { color }, isCentered && styles.centered, style]}
       {...textProps}
     />

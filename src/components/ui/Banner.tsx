@@ -7,6 +7,7 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { cardSurface, sizes, spacing, toneColors, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 const DEFAULT_ICONS: Readonly<Record<Tone, IconName>> = {
   neutral: 'info',
@@ -35,6 +36,8 @@ export function Banner({
   onPress,
   action,
 }: BannerProps): ReactElement {
+  const isOutcome = !onPress && (tone === 'danger' || tone === 'success');
+  useAnnouncement(isOutcome ? (title ?? message) : null);
   const { background, border } = toneColors[tone];
   const style = [styles.banner, { backgroundColor: background, borderColor: border }];
   const content = (
@@ -54,7 +57,7 @@ export function Banner({
   );
   if (!onPress)
     return (
-      <View role="alert" aria-live="polite" style={style}>
+      <View role="alert" style={style}>
         {content}
       </View>
     );

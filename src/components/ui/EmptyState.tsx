@@ -6,6 +6,7 @@ import { Button, type ButtonAction } from '@/components/ui/Button';
 import { IconHalo } from '@/components/ui/IconHalo';
 import type { IconName } from '@/components/ui/icons';
 import { spacing, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 interface EmptyStateProps {
   title: string;
@@ -29,10 +30,11 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  useAnnouncement(tone === 'danger' ? title : null);
   return (
     <View style={styles.state}>
       {illustration ?? (icon && <IconHalo icon={icon} tone={tone} />)}
-      <View aria-live="polite" style={styles.column}>
+      <View style={styles.column}>
         <AppText variant="heading" isCentered>
           {title}
         </AppText>

@@ -16,7 +16,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
@@ -24,6 +24,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IsOnSurfaceContext } from '@/components/ui/Surface';
 import { WindowOverlay } from '@/components/ui/WindowOverlay';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 interface PresentedSheetProps {
@@ -113,10 +114,7 @@ function PresentedSheet({
     };
   }, [isClosingStore]);
 
-  const { title } = contentProps;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(contentProps.title);
 
   function requestClose(): void {
     if (isDismissible) onClose();

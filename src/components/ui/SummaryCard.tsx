@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Surface } from '@/components/ui/Surface';
 import { spacing, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 interface SummaryCardProps {
   numeral: string;
@@ -20,6 +21,7 @@ export function SummaryCard({
   details = [],
   tone,
 }: SummaryCardProps): ReactElement {
+  useAnnouncement(`${numeral} ${title}`);
   return (
     <Surface accessible style={styles.card}>
       <AppText variant="numeral" tone={tone}>

@@ -1,11 +1,13 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_BODY_FONT_SCALE } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { Surface } from '@/components/ui/Surface';
 import { colors, sizes, spacing, toneColors } from '@/constants/theme';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -21,8 +23,9 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" style={styles.error}>
       <Icon name="error" size={18} tone="danger" />
       <AppText variant="secondary" tone="danger" style={styles.errorMessage}>
         {message}
@@ -42,6 +45,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { formatMessage } = useLocalizer();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -58,6 +62,9 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.primaryAction}
           keyboardAppearance="dark"
+          // An iOS number pad has no return key. React Native's replacement is English by default.
+          inputAccessoryViewButtonLabel={formatMessage('common.done')}
+          maxFontSizeMultiplier={MAX_BODY_FONT_SCALE}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -8,7 +8,13 @@ import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { WindowOverlay } from '@/components/ui/WindowOverlay';
 import { cardSurface, colors, spacing, type Tone } from '@/constants/theme';
-import type { ToastKind } from '@/lib/toast';
+import { addToastListener, type ToastKind } from '@/lib/toast';
+
+interface ToastRequest {
+  id: number;
+  message: string;
+  kind: ToastKind;
+}
 
 function renderToast(icon: IconName, tone: Tone, message?: string): ReactElement | null {
   if (message === undefined) return null;
@@ -27,10 +33,25 @@ const TOAST_CONFIG: Record<ToastKind, ToastConfig[string]> = {
 };
 
 /** Displays the messages of `showToast`. */
-export function ToastHost(): ReactElement {
+export function ToastHost(): ReactElement | null {
   const topOffset = useSafeAreaInsets().top + spacing.small;
+  const [request, setRequest] = useState<ToastRequest | null>(null);
+
+  useEffect(
+    () =>
+      addToastListener((message, kind) =>
+        setRequest((previous) => ({ id: (previous?.id ?? 0) + 1, message, kind })),
+      ),
+    [],
+  );
+  useEffect(() => {
+    if (request) Toast.show({ type: request.kind, text1: request.message });
+  }, [request]);
+
+  if (!request) return null;
+  // Each request mounts a new overlay, because an earlier one lies below any modal opened since.
   return (
-    <WindowOverlay isModal={false}>
+    <WindowOverlay key={request.id} isModal={false}>
       <Toast config={TOAST_CONFIG} topOffset={topOffset} />
     </WindowOverlay>
   );

@@ -9,12 +9,19 @@ interface WindowOverlayProps {
   children?: ReactNode;
 }
 
-/** Draws above modal routes, which iOS presents outside the root view. */
+/**
+ * Draws above the modal routes and overlays that are open when it mounts. iOS presents those outside
+ * the root view, and stacks them in order of appearance.
+ */
 export function WindowOverlay({ isModal = true, children }: WindowOverlayProps): ReactElement {
   if (Platform.OS !== 'ios') return <>{children}</>;
+  // FullWindowOverlay appends each native child and ignores its index. If the root view were
+  // flattened, a sheet's remounted backdrop would be such a child, and would cover the sheet.
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={isModal}>
-      <GestureHandlerRootView style={styles.overlay}>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView collapsable={false} style={styles.overlay}>
+        {children}
+      </GestureHandlerRootView>
     </FullWindowOverlay>
   );
 }
