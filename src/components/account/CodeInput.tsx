@@ -27,6 +27,8 @@ export function CodeInput({ inputRef, isInvalid, onChange }: CodeInputProps): Re
         'aria-label': formatMessage('account.code.label'),
         autoComplete: 'one-time-code',
         keyboardAppearance: 'dark',
+        caretHidden: true,
+        style: styles.hiddenInput,
         // The library would truncate a pasted " 123 456" before its spaces can be removed.
         maxLength: undefined,
         onChangeText: (text) => inputRef.current?.setValue(text.replace(/\D/g, '')),
@@ -44,5 +46,7 @@ const styles = StyleSheet.create({
   row: { gap: spacing.small },
   cell: { ...cardSurface, flex: 1, borderColor: colors.inactiveIcon },
   invalidCell: { borderColor: colors.statusDanger },
+  // The library's opacity on Android is 0, and TalkBack skips a fully transparent view.
+  hiddenInput: { opacity: 0.02, color: colors.screenBackgroundTransparent },
   digit: { ...typography.heading, color: colors.primaryText },
 });

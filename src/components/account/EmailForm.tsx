@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { RequestErrorBanner } from '@/components/account/RequestErrorBanner';
 import { Button } from '@/components/ui/Button';
@@ -22,6 +23,8 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
 
   const submitForm = form.handleSubmit(({ email }) => {
     if (codeRequest.isPending) return;
+    // Android sends no event for a keyboard that stays open, so the next screen could not avoid it.
+    Keyboard.dismiss();
     codeRequest.mutate(email, {
       onSuccess: () => onCodeSent(email),
       onError: () => playResultHaptic('error'),
