@@ -15,6 +15,12 @@ async function insertThenReject(transaction: SqlExecutor) {
 }
 
 describe('createDatabase', () => {
+  it('flushes each commit with synchronous = EXTRA', async () => {
+    const database = await createMemoryDatabase();
+
+    expect(await database.selectRows('PRAGMA synchronous')).toEqual([{ synchronous: 3 }]);
+  });
+
   it('commits a transaction whose task resolves', async () => {
     const database = await createMemoryDatabase();
 

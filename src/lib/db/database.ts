@@ -3,6 +3,14 @@ import { applyMigrations } from './applyMigrations';
 import { MIGRATIONS } from './migrations';
 import { runInTransaction, type SqlExecutor } from './sqlExecutor';
 
+/** With the default `synchronous` and `fullfsync`, a power loss can undo a committed backup. */
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA synchronous = EXTRA;
+  PRAGMA fullfsync = ON;
+`;
+
 export interface Database extends SqlExecutor {
   /**
    * Commits when `task` resolves and rolls back when it rejects. `task` must use `transaction`:
@@ -24,7 +32,7 @@ export function createDatabase(openConnection: () => Promise<SqlExecutor>): Data
 
   async function openMigratedConnection(): Promise<SqlExecutor> {
     const newConnection = await openConnection();
-    await newConnection.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await newConnection.executeScript(CONNECTION_PRAGMAS);
     await applyMigrations(newConnection, MIGRATIONS);
     return newConnection;
   }
