@@ -52,6 +52,18 @@ describe('preconditions', () => {
     expect(listClearRequests(car)).toEqual([]);
   });
 
+  test('clears no further module when the car moves off while the app is suspended', async () => {
+    const { car, clock, database, runScan, runClear } = await prepareDiagnosis();
+    const scan = await runScan();
+    database.subscribeToWrites(() => {
+      if (listClearRequests(car).length === 0) return;
+      clock.skipTime(60_000);
+      car.setState({ speedKmh: 50 });
+    });
+    await expect(runClear(scan, ['7E0', '713'])).rejects.toMatchObject({ code: 'vehicleMoving' });
+    expect(listClearRequests(car)).toHaveLength(1);
+  });
+
   test('a car that reports no speed needs the confirmation that it is parked', async () => {
     const { car, runScan, runClear } = await prepareDiagnosis({ car: 'leaf' });
     const scan = await runScan();

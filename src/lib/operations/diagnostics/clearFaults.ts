@@ -4,6 +4,7 @@ import { LinkError } from '../../protocol/errors';
 import { isCanProtocol } from '../../protocol/obdProtocol';
 import { readVehicleState } from '../connection/readVehicleState';
 import type { VehicleConnection } from '../connection/vehicleConnection';
+import { createExpiringCheck } from '../expiringCheck';
 import type { OperationContext } from '../operationContext';
 import { assertProAccess, type ProAccess } from '../proAccess';
 import { replaceModule } from './applyModuleRead';
@@ -80,13 +81,18 @@ async function sendClearRequests(
   initialScan: Scan,
 ): Promise<Scan> {
   const { connection } = request;
+  const assertStillStationary = createExpiringCheck(clock, () => assertStationary(request));
+  // Reading the freeze frames takes seconds, in which the car can have started to move.
+  await assertStillStationary();
   const outcomesBySourceId = isCanProtocol(connection.protocol)
     ? null
     : await clearEmissionModules(connection);
 
   async function clearModule(module: ScanModule): Promise<ClearOutcome> {
     if (outcomesBySourceId) return outcomesBySourceId.get(module.emissionSourceId) ?? 'unconfirmed';
-    return module.readFailure ? 'notRead' : clearCanModule(request, module);
+    if (module.readFailure) return 'notRead';
+    await assertStillStationary();
+    return clearCanModule(request, module);
   }
 
   let scan = initialScan;
@@ -110,8 +116,6 @@ export async function clearFaults(context: OperationContext, request: ClearReque
   return request.connection.runExclusive('clear', async () => {
     await assertStationary(request);
     const scanBeforeClear = await saveFaultsBeforeClear(context, request);
-    // Reading the freeze frames takes seconds, in which the car can have started to move.
-    await assertStationary(request);
     const clearedScan = await sendClearRequests(context, request, scanBeforeClear);
     const shouldSearch = request.scan.outcome !== 'finished';
     return completeScan(context, { ...request, shouldSearch }, clearedScan);
