@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, Text, type AppStateStatus } from 'react-native';
+import { Text } from 'react-native';
 
 import { ConnectionGate } from '@/components/connection/ConnectionGate';
 import { listVehicles } from '@/lib/db/vehicles';
@@ -8,6 +8,7 @@ import { SEARCH_DURATION_MS } from '@/lib/operations/connection/searchAdapters';
 
 import { createVehicleForCar } from '../support/connectedState';
 import type { InitialState } from '../support/initialState';
+import { interceptAppState } from '../support/interceptAppState';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
 
@@ -46,19 +47,6 @@ async function selectAdapter(name: RegExp, initialState: InitialState = {}) {
 async function expectConnectedTool(app: { getPathname: () => string }, nickname: string) {
   expect(await screen.findByText(`Tool for ${nickname}`)).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/tool');
-}
-
-/** Returns a function that emits `AppState` changes to the listeners added after this call. */
-function interceptAppState() {
-  const listeners = new Set<(state: AppStateStatus) => void>();
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-    listeners.add(listener);
-    return { remove: () => void listeners.delete(listener) };
-  });
-  return async (...states: AppStateStatus[]) => {
-    for (const state of states) act(() => listeners.forEach((listener) => listener(state)));
-    await advanceTime(0);
-  };
 }
 
 it('acceptance 4: a denied permission shows its message and a settings link', async () => {

@@ -10,6 +10,6 @@ export async function fillProfile(make: string, model: string, year: string) {
 }
 
 export async function requestGolfDeletion() {
-  const card = await screen.findByRole('button', { name: /^Daily Golf/ });
+  const card = await screen.findByRole('button', { name: /Volkswagen Golf · 2018/ });
   fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 
 import { DiscardChangesDialog } from '@/components/garage/DiscardChangesDialog';
@@ -10,6 +11,7 @@ import { ProcedureOverview, type SetupProps } from '@/components/procedures/Proc
 import { Card } from '@/components/ui/Card';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { FieldError } from '@/components/ui/TextField';
+import { spacing } from '@/constants/theme';
 import { BATTERY_TECHNOLOGIES } from '@/lib/catalog/procedureBinding';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { batteryInputSchema } from '@/lib/operations/procedures/inputSchemas';
@@ -53,20 +55,24 @@ export function BatterySetup(props: SetupProps): ReactElement {
     <ProcedureOverview {...props} submitInput={(onValid) => void form.handleSubmit(onValid)()}>
       <FormProvider {...form}>
         <Card icon="battery" title={formatMessage('service.battery.title')}>
-          <InputField
-            name="battery.capacityAh"
-            label={formatMessage('service.battery.capacity')}
-            hint={formatMessage('service.battery.capacityHint')}
-            inputMode="decimal"
-          />
-          <TechnologyField />
-          <InputField
-            name="battery.serialNumber"
-            label={formatMessage('service.battery.serialNumber')}
-          />
+          <View style={styles.fields}>
+            <InputField
+              name="battery.capacityAh"
+              label={formatMessage('service.battery.capacity')}
+              hint={formatMessage('service.battery.capacityHint')}
+              inputMode="decimal"
+            />
+            <TechnologyField />
+            <InputField
+              name="battery.serialNumber"
+              label={formatMessage('service.battery.serialNumber')}
+            />
+          </View>
         </Card>
       </FormProvider>
       <DiscardChangesDialog hasChanges={form.formState.isDirty} />
     </ProcedureOverview>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.screen } });

@@ -68,7 +68,7 @@ export function InterruptedRunPrompt({
       isVisible
       isLoading={isPending}
       title={formatMessage('service.interruption.title')}
-      message={`${formatDayAndTime(run.startedAt)} · ${describeRunOutcome(run, localizer).title}`}
+      message={`${describeRunOutcome(run, localizer).title} · ${formatDayAndTime(run.startedAt)}`}
       confirmLabel={formatMessage(`service.interruption.${isStoppable(binding) ? 'stop' : 'open'}`)}
       cancelLabel={formatMessage('common.close')}
       onConfirm={handleConfirm}

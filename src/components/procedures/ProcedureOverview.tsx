@@ -64,7 +64,9 @@ export function ProcedureOverview(props: ProcedureOverviewProps): ReactElement {
   const startError = useProcedureStore((state) => state.error);
   const { procedure } = binding;
   const { checklist, error } = liveChecklist;
-  const readingsBefore = createReadings(checklist?.sources ?? []);
+  const { sources = [], sensorIds = [] } = checklist ?? {};
+  const readings = createReadings(sources);
+  const currentValues = { procedure, sensorIds, readingsBefore: readings, readingsAfter: readings };
   const footer = connection ? (
     <StartButton car={{ vehicle, connection }} binding={binding} submitInput={submitInput} />
   ) : (
@@ -84,7 +86,7 @@ export function ProcedureOverview(props: ProcedureOverviewProps): ReactElement {
       />
       <ValueRows
         title={localizer.formatMessage('service.checklist.currentValues')}
-        items={listReadingChanges({ procedure, readingsBefore, readingsAfter: {} }, localizer)}
+        items={listReadingChanges(currentValues, localizer)}
       />
     </Screen>
   );

@@ -24,16 +24,16 @@ export function ProcedureRow({ binding }: { binding: ProcedureBinding }): ReactE
     >
       <IconTile icon={PROCEDURE_ICONS[procedure]} />
       <View style={styles.texts}>
-        <AppText variant="label">
-          {localizer.formatMessage(`procedures.flows.${procedure}.name`)}
-        </AppText>
+        <View style={styles.header}>
+          <AppText variant="label" style={styles.texts}>
+            {localizer.formatMessage(`procedures.flows.${procedure}.name`)}
+          </AppText>
+          <Icon name="chevronRight" size={18} color={colors.inactiveIcon} />
+        </View>
         <AppText variant="secondary" style={styles.preconditions}>
           {summarizePreconditions(procedure, localizer)}
         </AppText>
         <ProcedureBadges binding={binding} />
-      </View>
-      <View style={styles.chevron}>
-        <Icon name="chevronRight" size={18} color={colors.inactiveIcon} />
       </View>
     </HapticPressable>
   );
@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.gap, padding: spacing.card },
   pressed: { backgroundColor: colors.pressedOverlay },
   texts: { flex: 1 },
-  preconditions: { marginBottom: spacing.small },
-  chevron: { alignSelf: 'center', marginLeft: -spacing.tiny },
+  preconditions: { marginTop: 2, marginBottom: spacing.small },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
 });

@@ -4,11 +4,14 @@ import type { ReactElement } from 'react';
 import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { OpenBrakeBanner } from '@/components/procedures/OpenBrakeBanner';
 import { RunResult } from '@/components/procedures/RunResult';
+import { SafetyBanner } from '@/components/procedures/SafetyBanner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { isRegeneration } from '@/lib/catalog/procedureFlows';
 import type { ProcedureRun } from '@/lib/db/procedureRuns';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
+import { wasRunInterrupted } from '@/lib/operations/procedures/procedureError';
 
 interface RunResultScreenProps {
   run: ProcedureRun;
@@ -18,6 +21,7 @@ interface RunResultScreenProps {
 export function RunResultScreen({ run, onRetry }: RunResultScreenProps): ReactElement {
   const { formatMessage } = useLocalizer();
   const storageError = useProcedureStore((state) => state.error);
+  const isExhaustHot = isRegeneration(run.procedure) && Object.keys(run.readingsAfter).length > 0;
   const footer = (
     <ButtonRow>
       {run.state !== 'succeeded' && (
@@ -29,6 +33,7 @@ export function RunResultScreen({ run, onRetry }: RunResultScreenProps): ReactEl
   return (
     <Screen title={formatMessage(`procedures.flows.${run.procedure}.name`)} footer={footer}>
       <RunResult run={run}>
+        {isExhaustHot && !wasRunInterrupted(run) && <SafetyBanner procedure={run.procedure} />}
         <OpenBrakeBanner vehicleId={run.vehicleId} />
         <ErrorBanner error={storageError} />
       </RunResult>

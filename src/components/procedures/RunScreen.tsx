@@ -11,17 +11,30 @@ import { SootRing } from '@/components/procedures/SootRing';
 import { StepHeader } from '@/components/procedures/StepHeader';
 import { StepReadings } from '@/components/procedures/StepReadings';
 import { AppText } from '@/components/ui/AppText';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button, ButtonRow, type ButtonAction } from '@/components/ui/Button';
 import { FadeInView } from '@/components/ui/FadeInView';
 import { IconHalo } from '@/components/ui/IconHalo';
+import type { IconName } from '@/components/ui/icons';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
 import { REGENERATION_SPEED_KMH, type StepId } from '@/lib/catalog/procedureFlows';
+import { useCountdown } from '@/lib/hooks/useCountdown';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
 import type { RunProgress } from '@/lib/operations/procedures/runRequest';
+
+const DOUBLE_TAP_GUARD_SECONDS = 1;
+
+const STEP_ICONS: Partial<Record<StepId, IconName>> = {
+  checks: 'shield',
+  startCar: 'ignition',
+  brakePedal: 'brake',
+  parkingBrakeSwitch: 'parkingBrake',
+  steeringAngle: 'steering',
+  wheelSpeeds: 'wheel',
+};
 
 interface RunScreenProps {
   progress: RunProgress;
@@ -31,12 +44,16 @@ interface RunScreenProps {
 function StepIllustration({ progress }: { progress: RunProgress }): ReactElement | null {
   const { run, stepId, userAction } = progress;
   if (stepId === 'manualReset') return null;
+  const hasSootRing = stepId === 'regenerate' || stepId === 'drive';
   return (
-    <View style={styles.illustration}>
-      {stepId === 'regenerate' || stepId === 'drive' ? (
+    <View style={[styles.illustration, !hasSootRing && styles.halo]}>
+      {hasSootRing ? (
         <SootRing before={run.readingsBefore} current={run.readingsAfter} />
       ) : (
-        <IconHalo icon={PROCEDURE_ICONS[run.procedure]} isPulsing={userAction !== 'confirm'} />
+        <IconHalo
+          icon={STEP_ICONS[stepId] ?? PROCEDURE_ICONS[run.procedure]}
+          isPulsing={userAction !== 'confirm'}
+        />
       )}
     </View>
   );
@@ -75,6 +92,14 @@ function StepButton({ progress }: { progress: RunProgress }): ReactElement {
   );
 }
 
+/** It appears where Start or Continue was, so it briefly ignores the second tap of a double tap. */
+function CancelButton({ isDisabled, ...action }: ButtonAction): ReactElement {
+  const { remainingSeconds } = useCountdown(DOUBLE_TAP_GUARD_SECONDS);
+  return (
+    <Button variant="destructive" isDisabled={remainingSeconds > 0 || isDisabled} {...action} />
+  );
+}
+
 export function RunScreen({ progress, binding }: RunScreenProps): ReactElement {
   const { formatMessage } = useLocalizer();
   const control = useProcedureStore((state) => state.control);
@@ -88,8 +113,8 @@ export function RunScreen({ progress, binding }: RunScreenProps): ReactElement {
 
   const footer = (
     <ButtonRow>
-      <Button
-        variant="destructive"
+      <CancelButton
+        key={userAction}
         label={formatMessage('common.cancel')}
         isDisabled={!isCancellable}
         isLoading={isCancelling}
@@ -127,5 +152,6 @@ export function RunScreen({ progress, binding }: RunScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   illustration: { alignItems: 'center' },
-  instruction: { gap: 2 },
+  halo: { marginTop: spacing.small },
+  instruction: { gap: spacing.tiny, marginBottom: spacing.tiny },
 });

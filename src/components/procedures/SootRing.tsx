@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { NO_READING } from '@/components/liveData/liveStats';
 import { AppText } from '@/components/ui/AppText';
 import { IconHalo } from '@/components/ui/IconHalo';
 import { ProgressRing } from '@/components/ui/ProgressRing';
@@ -10,8 +11,6 @@ import {
   findSootQuantity,
   getRemovedShare,
 } from '@/lib/operations/procedures/regenerationProgress';
-
-export const MISSING_VALUE = '–';
 
 export function SootRing({
   before,
@@ -33,7 +32,7 @@ export function SootRing({
       label={formatMessage('service.run.sootRemoved')}
     >
       <AppText variant="numeral" numberOfLines={1} adjustsFontSizeToFit>
-        {level ? formatMeasurementParts(level).value : MISSING_VALUE}
+        {level ? formatMeasurementParts(level).value : NO_READING.value}
       </AppText>
       <AppText variant="secondary" isCentered>
         {formatMessage('service.run.sootLevel', { unit, initial })}

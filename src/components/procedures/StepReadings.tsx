@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { MISSING_VALUE } from '@/components/procedures/SootRing';
+import { NO_READING } from '@/components/liveData/liveStats';
 import { StatStrip, type Stat } from '@/components/ui/StatStrip';
 import type { StepId } from '@/lib/catalog/procedureFlows';
 import type { Readings } from '@/lib/db/procedureRuns';
@@ -48,7 +48,7 @@ export function StepReadings({ stepId, before, current }: StepReadingsProps): Re
 
   function formatValue(quantity: StatQuantity): string {
     const measurement = getMeasurement(current, quantity);
-    if (!measurement) return MISSING_VALUE;
+    if (!measurement) return NO_READING.value;
     // The caption of the engine speed is its unit.
     if (quantity === 'engineSpeed') return formatMeasurementParts(measurement).value;
     return formatMeasurement(measurement);

@@ -215,3 +215,7 @@ export function isProcedureCode(text: string): text is ProcedureCode {
 export function listSteps({ preparationStep, steps }: ProcedureFlow): StepId[] {
   return preparationStep ? ['checks', preparationStep, ...steps] : ['checks', ...steps];
 }
+
+export function isRegeneration(procedure: ProcedureCode): boolean {
+  return procedure === 'dpfRegeneration' || procedure === 'dpfRegenerationDrive';
+}

@@ -4,7 +4,7 @@ import { getFamily, type FamilyCode } from './makes';
 import { filterByModelRange } from './modelRange';
 import { getPlatform } from './models';
 import type { ProcedureBinding } from './procedureBinding';
-import { PROCEDURE_FLOWS, type ProcedureCode } from './procedureFlows';
+import { isRegeneration, type ProcedureCode } from './procedureFlows';
 import { TOYOTA_PROCEDURE_BINDINGS } from './toyota/procedures';
 import { VAG_PROCEDURE_BINDINGS } from './vag/procedures';
 import type { VehicleProfile } from './vehicleProfile';
@@ -45,8 +45,7 @@ export interface VehicleProcedure {
 
 function isFuelApplicable(procedure: ProcedureCode, { fuel }: VehicleProfile): boolean {
   if (procedure === 'oilServiceReset') return fuel !== 'electric';
-  const isDieselOnly = PROCEDURE_FLOWS[procedure].preconditions.includes('diesel');
-  return !isDieselOnly || fuel === null || fuel === 'diesel';
+  return !isRegeneration(procedure) || fuel === null || fuel === 'diesel';
 }
 
 export function listProcedures(

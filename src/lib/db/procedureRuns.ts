@@ -26,6 +26,7 @@ export type OutcomeCode =
   | 'timeout'
   | 'noProgress'
   | 'appClosed'
+  | 'leftBeforeStart'
   | 'negativeResult'
   | 'notReset'
   | 'unverified'

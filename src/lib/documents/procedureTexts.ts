@@ -29,9 +29,14 @@ interface LabeledText {
   value: string;
 }
 
+type RunReadings = Pick<
+  ProcedureRun,
+  'procedure' | 'readingsBefore' | 'readingsAfter' | 'sensorIds'
+>;
+
 const STATE_TONES: Readonly<Record<RunState, DocumentStatus['tone']>> = {
-  checking: 'warning',
-  running: 'warning',
+  checking: 'accent',
+  running: 'accent',
   succeeded: 'success',
   failed: 'danger',
   aborted: 'neutral',
@@ -128,25 +133,44 @@ function formatReading(
   return measurement && formatMeasurement(measurement, QUANTITIES[quantity].fractionDigits);
 }
 
-/** One row for each reading, as "before → after" where the two differ. */
-export function listReadingChanges(
-  run: Pick<ProcedureRun, 'procedure' | 'readingsBefore' | 'readingsAfter'>,
+function formatChange(
+  run: RunReadings,
+  quantity: QuantityId,
   localizer: Localizer,
-): LabeledText[] {
-  const { formatMessage } = localizer;
+): string | undefined {
+  const before = formatReading(run.readingsBefore, quantity, localizer);
+  const after = formatReading(run.readingsAfter, quantity, localizer);
+  if (before === undefined || before === after) return before;
+  if (after === undefined) return localizer.formatMessage('service.result.beforeOnly', { before });
+  return localizer.formatMessage('service.result.change', { before, after });
+}
+
+function listTireSensors(run: RunReadings, localizer: Localizer): LabeledText[] {
+  const joinParts = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
+  return TIRE_SENSOR_SLOTS.flatMap((number, index) => {
+    const sensorId = run.sensorIds[index];
+    const value = joinParts(
+      formatReading(run.readingsAfter, `tirePressureSensor${number}`, localizer),
+      formatReading(run.readingsAfter, `tireTemperatureSensor${number}`, localizer),
+    );
+    if (!sensorId && !value) return [];
+    return {
+      label: joinParts(localizer.formatMessage('service.sensors.name', { number }), sensorId),
+      value: value || localizer.formatMessage('procedures.findingResults.notReported'),
+    };
+  });
+}
+
+/** One row for each reading, as "before → after" where the two differ. */
+export function listReadingChanges(run: RunReadings, localizer: Localizer): LabeledText[] {
+  if (run.procedure === 'tireSensorReading') return listTireSensors(run, localizer);
   return PROCEDURE_FLOWS[run.procedure].quantities
     .filter(
       (quantity) => !QUANTITIES[quantity].isFlag && !MOMENTARY_QUANTITY_PATTERN.test(quantity),
     )
     .flatMap((quantity) => {
-      const before = formatReading(run.readingsBefore, quantity, localizer);
-      if (before === undefined) return [];
-      const after = formatReading(run.readingsAfter, quantity, localizer) ?? before;
-      return {
-        label: formatMessage(`quantities.${quantity}`),
-        value:
-          after === before ? before : formatMessage('service.result.change', { before, after }),
-      };
+      const value = formatChange(run, quantity, localizer);
+      return value ? { label: localizer.formatMessage(`quantities.${quantity}`), value } : [];
     });
 }
 
@@ -160,8 +184,8 @@ function listEnteredValues(
       label: formatMessage(`service.sensors.${labelId}`, { number: index + 1 }),
       value,
     }));
-  if (!input.battery)
-    return [...listIds(sensorIds, 'id'), ...listIds(input.sensorIds ?? [], 'newId')];
+  if (input.sensorIds) return [...listIds(sensorIds, 'id'), ...listIds(input.sensorIds, 'newId')];
+  if (!input.battery) return [];
 
   const { capacityAh, technology, serialNumber } = input.battery;
   return [

@@ -14,6 +14,11 @@ function cancelMidRoutine(car: SimulatedCar, control: RunControl) {
   car.scheduler.clock.startTimer(MID_ROUTINE_MS, () => control.cancelRun());
 }
 
+function leaveAndReturn(_: SimulatedCar, control: RunControl) {
+  control.setInBackground(true);
+  control.setInBackground(false);
+}
+
 describe('a commanded regeneration', () => {
   const START_AND_STOP = ['3101FE03', '3102FE03'];
 
@@ -146,6 +151,23 @@ describe('opening the parking brake', () => {
     await completeRun();
 
     expect(await isBrakeOpen(database, vehicle.id)).toBe(true);
+  });
+
+  it('sends nothing when the app is suspended between the tap and the request', async () => {
+    const { completeRun, listCommands } = await prepareProcedure('parkingBrakeOpen');
+
+    const run = await completeRun({ stepActions: { retractMotors: leaveAndReturn } });
+
+    expect(run.reason).toMatchObject({ code: 'leftBeforeStart' });
+    expect(listCommands()).toEqual([]);
+  });
+
+  it('allows leaving the app while it waits for the user', async () => {
+    const { completeRun } = await prepareProcedure('parkingBrakeOpen');
+
+    const run = await completeRun({ stepActions: { releaseBrake: leaveAndReturn } });
+
+    expect(run.state).toBe('succeeded');
   });
 
   it('sends nothing on timeout', async () => {

@@ -115,6 +115,13 @@ describe('runProcedure', () => {
     });
   });
 
+  it('does not round a failing voltage up to the limit', async () => {
+    const { completeRun, car } = await prepareProcedure('inspectionReset');
+    car.setState({ fixedVoltage: 11.96 });
+
+    expect((await completeRun()).reason).toMatchObject({ check: { measurement: { value: 11.9 } } });
+  });
+
   it('requires Pro', async () => {
     const { completeRun } = await prepareProcedure('inspectionReset');
 

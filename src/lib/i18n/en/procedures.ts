@@ -342,6 +342,10 @@ export const procedures = {
       title: 'Telltale was closed during the procedure',
       nextStep: 'Keep Telltale open until a procedure has finished.',
     },
+    leftBeforeStart: {
+      title: 'You left Telltale before the start',
+      nextStep: 'Nothing was started. Try again and keep Telltale open.',
+    },
     negativeResult: {
       title: 'The car could not finish',
       nextStep: 'Scan for faults in Diagnose before you try again.',

@@ -13,7 +13,7 @@ export const service = {
     guided: 'You follow the steps, and Telltale reads the result from the car.',
     readOnly: 'Nothing in the car is changed.',
   },
-  duration: 'About %{minutes} min',
+  duration: '~%{minutes} min',
   pro: 'Pro',
   checklist: {
     title: 'Before you start',
@@ -40,6 +40,7 @@ export const service = {
     note: 'These are stored in the car now. Change the ones you have replaced.',
     id: 'Sensor %{number} ID',
     newId: 'Sensor %{number}, new ID',
+    name: 'Sensor %{number}',
     waiting: 'The IDs appear here once the car has reported them.',
   },
   inputErrors: {
@@ -85,6 +86,7 @@ export const service = {
     findings: 'Checks',
     readings: 'Readings',
     change: '%{before} → %{after}',
+    beforeOnly: '%{before} at the start',
     details: 'Details',
     started: 'Started',
     duration: 'Duration',

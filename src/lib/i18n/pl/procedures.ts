@@ -344,6 +344,10 @@ export const procedures: PolishMessages<typeof englishProcedures> = {
       title: 'Aplikację zamknięto w trakcie procedury',
       nextStep: 'Nie zamykaj Telltale, dopóki procedura się nie skończy.',
     },
+    leftBeforeStart: {
+      title: 'Aplikacja przeszła w tło przed startem',
+      nextStep: 'Nic nie zostało uruchomione. Spróbuj ponownie i nie wychodź z Telltale.',
+    },
     negativeResult: {
       title: 'Auto nie mogło dokończyć',
       nextStep: 'Przed kolejną próbą sprawdź usterki w Diagnostyce.',

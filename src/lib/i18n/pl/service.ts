@@ -16,7 +16,7 @@ export const service: PolishMessages<typeof englishService> = {
     guided: 'Ty wykonujesz kroki, a Telltale odczytuje wynik z auta.',
     readOnly: 'W aucie nic się nie zmienia.',
   },
-  duration: 'Około %{minutes} min',
+  duration: '~%{minutes} min',
   pro: 'Pro',
   checklist: {
     title: 'Zanim zaczniesz',
@@ -43,6 +43,7 @@ export const service: PolishMessages<typeof englishService> = {
     note: 'Te są teraz zapisane w aucie. Zmień identyfikatory wymienionych czujników.',
     id: 'ID czujnika %{number}',
     newId: 'Nowe ID czujnika %{number}',
+    name: 'Czujnik %{number}',
     waiting: 'Identyfikatory pojawią się tutaj, gdy auto je poda.',
   },
   inputErrors: {
@@ -88,6 +89,7 @@ export const service: PolishMessages<typeof englishService> = {
     findings: 'Wyniki kontroli',
     readings: 'Odczyty',
     change: '%{before} → %{after}',
+    beforeOnly: '%{before} na początku',
     details: 'Szczegóły',
     started: 'Początek',
     duration: 'Czas trwania',

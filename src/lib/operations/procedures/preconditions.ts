@@ -19,7 +19,7 @@ export const PRECONDITION_LIMITS = {
 /** Many diesels do not report their fuel level. The `dashboardChecked` confirmation covers it. */
 const OPTIONAL_READING_IDS: readonly PreconditionId[] = ['fuelLevel'];
 
-export interface PreconditionFacts extends ProcedureState {
+interface PreconditionFacts extends ProcedureState {
   flow: ProcedureFlow;
   adapterKind?: AdapterKind;
   isBrakeOpen?: boolean;
@@ -42,7 +42,11 @@ function checkValue<Value>(
 
 function checkMinimum(value: number | null | undefined, limit: Measurement): CheckResult {
   if (value === null || value === undefined) return UNKNOWN;
-  return createResult(value >= limit.value, { value, unit: limit.unit });
+  const { unit } = limit;
+  if (value >= limit.value) return createResult(true, { value, unit });
+  // Rounding down keeps a failing 11.96 V from being shown as the limit of 12.0 V.
+  const stepsPerUnit = unit === 'V' ? 10 : 1;
+  return createResult(false, { value: Math.floor(value * stepsPerUnit) / stepsPerUnit, unit });
 }
 
 /** The engine lamp blocks too: on a car without a soot limit, it is the only sign of an overload. */
@@ -114,7 +118,7 @@ export function evaluatePreconditions(
   });
 }
 
-export function isBlockingCheck({ id, status }: PreconditionCheck): boolean {
+function isBlockingCheck({ id, status }: PreconditionCheck): boolean {
   return status === 'failed' || (status === 'unknown' && !OPTIONAL_READING_IDS.includes(id));
 }
 

@@ -12,6 +12,7 @@ export class RunControl {
   private interruption: Error | null = null;
   private backgroundStartTimeMs: number | null = null;
   private backgroundDurationMs = 0;
+  private hasLeftAppSinceRequest = false;
   private notifyChange: (() => void) | undefined;
 
   constructor(private readonly clock: Clock) {}
@@ -30,6 +31,7 @@ export class RunControl {
   /** Takes `stepId` so that a double tap cannot also confirm the next step. */
   confirmStep(stepId: StepId): void {
     this.confirmedStepIds.add(stepId);
+    this.hasLeftAppSinceRequest = false;
     this.notifyChange?.();
   }
 
@@ -37,6 +39,7 @@ export class RunControl {
     const timeMs = this.clock.getMonotonicTimeMs();
     this.backgroundDurationMs += timeMs - (this.backgroundStartTimeMs ?? timeMs);
     this.backgroundStartTimeMs = isInBackground ? timeMs : null;
+    this.hasLeftAppSinceRequest ||= isInBackground;
     this.notifyChange?.();
   }
 
@@ -52,6 +55,12 @@ export class RunControl {
 
   assertNotInterrupted(): void {
     if (this.interruption) throw this.interruption;
+  }
+
+  /** A suspended app can resume hours after the user's last tap, which must then start nothing. */
+  assertRequestIsCurrent(): void {
+    this.assertNotInterrupted();
+    if (this.hasLeftAppSinceRequest) throw createOutcomeError('leftBeforeStart');
   }
 
   async waitForInterval(intervalMs: number): Promise<void> {

@@ -66,7 +66,7 @@ async function startRoutine(activeRun: ActiveRun, binding: RoutineBinding): Prom
   const opensClosedBrake =
     activeRun.flow.brakeAction === 'open' && !(await isBrakeOpen(database, vehicle.id));
   await openSession(connection.driver, binding);
-  activeRun.control.assertNotInterrupted();
+  activeRun.control.assertRequestIsCurrent();
   if (opensClosedBrake) await markBrakeOpen(database, vehicle.id);
   try {
     await sendRoutineRequest(connection.driver, binding, 'start');
