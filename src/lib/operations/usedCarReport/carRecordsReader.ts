@@ -1,3 +1,4 @@
+import { estimateVinResponseLength } from '../../catalog/vinModules';
 import type { ModuleLocation } from '../../db/modules';
 import type { ScanModule } from '../../db/scans';
 import { groupBy } from '../../groupBy';
@@ -94,7 +95,9 @@ export class CarRecordsReader {
   }
 
   private async readModuleDetails(module: ScanModule): Promise<void> {
-    const { vin } = await readIdentification(this.request, module, ['vin']);
+    const { vin } = await readIdentification(this.request, module, ['vin'], {
+      expectedResponseLength: estimateVinResponseLength(this.scanDraft.scan.family, module.kind),
+    });
     if (vin) this.vins.push({ module: getModuleReference(module), vin });
 
     const parameters = this.pendingParameters.filter(
