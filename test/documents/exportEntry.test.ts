@@ -14,6 +14,7 @@ import { FakeFileService } from '../../dev/standIns/fakeFileService';
 import { FakeMailService } from '../../dev/standIns/fakeMailService';
 import { applyUsedCarCondition } from '../simulator/usedCarConditions';
 import { prepareCoding, type CodedCar } from '../support/codedCar';
+import { prepareDiagnosis } from '../support/diagnosedCar';
 import {
   getLatestEntry,
   HISTORY_KINDS,
@@ -22,7 +23,7 @@ import {
 } from '../support/recordedHistory';
 
 interface ExportOptions {
-  car?: CodedCar;
+  car?: Pick<CodedCar, 'clock' | 'database' | 'vehicle'>;
   nickname?: string;
   language?: Language;
   regionCode?: string;
@@ -91,6 +92,15 @@ describe('the text of an entry', () => {
     await car.runWrite('vagMqb.cluster.lapTimer', 'on');
     const { draft } = await exportEntry('write', 'mail', { car });
     expect(draft?.body).toContain('What was to change\n- Lap timer: Off → On');
+  });
+
+  test('says in its summary that faults were cleared', async () => {
+    const car = await prepareDiagnosis();
+    const scan = await car.runScan();
+    await car.clock.advanceTime(1);
+    await car.runClear(scan, ['7E0']);
+    const { draft } = await exportEntry('scan', 'mail', { car });
+    expect(draft?.body).toContain('2 faults were cleared');
   });
 
   test('does not list a silent module among those without faults', async () => {

@@ -56,7 +56,10 @@ export function recordProcedure({ clock, context, request }: CodedCar, procedure
   );
 }
 
-export async function getLatestEntry({ database, vehicle }: CodedCar, kind: HistoryKind) {
+export async function getLatestEntry(
+  { database, vehicle }: Pick<CodedCar, 'database' | 'vehicle'>,
+  kind: HistoryKind,
+) {
   const { entries } = await listHistoryPage(database, { vehicleId: vehicle.id, kind }, null);
   if (!entries[0]) throw new Error(`Vehicle ${vehicle.id} has no entry of kind ${kind}`);
   return entries[0];

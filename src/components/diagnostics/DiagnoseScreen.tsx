@@ -11,6 +11,7 @@ import { ScanButton } from '@/components/diagnostics/ScanButton';
 import { ScanningScreen } from '@/components/diagnostics/ScanningScreen';
 import { ScanResult } from '@/components/diagnostics/ScanResult';
 import { TaskErrorBanner } from '@/components/diagnostics/TaskErrorBanner';
+import { useExportSheet } from '@/components/history/useExportSheet';
 import { Banner } from '@/components/ui/Banner';
 import { ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -59,6 +60,7 @@ function VehicleDiagnosis({
   const scanQuery = useLatestScan(vehicle.id);
   const task = useDiagnosticsTask(vehicle.id);
   const scan = scanQuery.data;
+  const { shareAction, exportSheet } = useExportSheet(scan?.id ?? null);
 
   if (task?.kind === 'scan' || task?.kind === 'clear')
     return <ScanningScreen title={title} task={task} />;
@@ -72,10 +74,11 @@ function VehicleDiagnosis({
     <ConnectButton vehicle={vehicle} blockReason={blockReason} />
   );
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} headerAction={scan ? shareAction : undefined} footer={footer}>
       <ConnectionBanner vehicle={vehicle} featureGroup="diagnostics" />
       {connection && <TaskErrorBanner vehicle={vehicle} connection={connection} />}
       {scan ? <ScanResult scan={scan} /> : <ScanIntroduction />}
+      {exportSheet}
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { LIGHT_ICONS, STATUS_TONES } from '@/components/diagnostics/appearance';
+import { LIGHT_ICONS } from '@/components/diagnostics/appearance';
 import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
 import type { Scan } from '@/lib/db/scans';
+import { describeFaultStatus } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { LocatedFault } from '@/lib/operations/diagnostics/faultRules';
 import {
@@ -15,20 +16,13 @@ export interface ScanFaultProps extends LocatedFault {
 }
 
 export function FaultBadges({ scan, module, fault }: ScanFaultProps): ReactElement {
-  const { formatMessage } = useLocalizer();
-  if (fault.clearedAt !== null) {
-    return (
-      <BadgeRow>
-        <StatusBadge tone="success" label={formatMessage('diagnostics.fault.cleared')} />
-      </BadgeRow>
-    );
-  }
+  const localizer = useLocalizer();
+  const { formatMessage } = localizer;
+  const statusBadge = <StatusBadge {...describeFaultStatus(localizer, fault)} />;
+  if (fault.clearedAt !== null) return <BadgeRow>{statusBadge}</BadgeRow>;
   return (
     <BadgeRow>
-      <StatusBadge
-        tone={STATUS_TONES[fault.status]}
-        label={formatMessage(`diagnostics.fault.statuses.${fault.status}`)}
-      />
+      {statusBadge}
       {listFaultLights(scan, { module, fault }).map((light) => (
         <StatusBadge
           key={light}

@@ -1,9 +1,7 @@
 import type { IconName } from '@/components/ui/icons';
-import type { Tone } from '@/constants/theme';
 import type { WarningLight } from '@/lib/catalog/dtc/warningLights';
 import type { ModuleKind } from '@/lib/catalog/moduleKinds';
 import type { WarningLightState } from '@/lib/operations/diagnostics/warningLightStates';
-import type { FaultStatus } from '@/lib/protocol/dtcStatus';
 
 const MODULE_ICONS: Partial<Record<ModuleKind, IconName>> = {
   engine: 'engineOutline',
@@ -70,12 +68,6 @@ export const LIGHT_ICONS: Record<WarningLight, IconName> = {
   dpf: 'particulateFilter',
   adBlue: 'fuel',
   glowPlug: 'glowPlug',
-};
-
-export const STATUS_TONES: Record<FaultStatus, Tone> = {
-  active: 'danger',
-  stored: 'warning',
-  pending: 'neutral',
 };
 
 export const LIGHT_TONES = { on: 'danger', related: 'warning', unrelated: 'neutral' } as const;

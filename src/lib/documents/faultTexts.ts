@@ -1,11 +1,12 @@
 import { describeFault } from '../catalog/dtc/describeFault';
 import { getFaultGuidance } from '../catalog/dtc/faultGuidance';
-import type { FreezeFrame } from '../db/faults';
+import type { Fault, FreezeFrame } from '../db/faults';
 import type { ModuleIdentification, ModuleLocation } from '../db/modules';
 import type { Scan } from '../db/scans';
 import type { Localizer } from '../i18n/localizer';
 import type { ScanChanges } from '../operations/diagnostics/compareScans';
 import { getFaultIdentity, type LocatedFault } from '../operations/diagnostics/faultRules';
+import type { DocumentStatus } from './exportDocument';
 
 // Texts of a scan that screens, exports and the obd command share.
 
@@ -73,4 +74,16 @@ export function formatScanChanges(
     newCount: newFaults.length,
     goneCount: goneFaults.length,
   });
+}
+
+const STATUS_TONES = { active: 'danger', stored: 'warning', pending: 'neutral' } as const;
+
+export function describeFaultStatus({ formatMessage }: Localizer, fault: Fault): DocumentStatus {
+  if (fault.clearedAt !== null) {
+    return { tone: 'success', label: formatMessage('diagnostics.fault.cleared') };
+  }
+  return {
+    tone: STATUS_TONES[fault.status],
+    label: formatMessage(`diagnostics.fault.statuses.${fault.status}`),
+  };
 }

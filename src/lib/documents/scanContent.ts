@@ -1,12 +1,15 @@
+import { parseISO } from 'date-fns/parseISO';
+
 import { describeFailureType } from '../catalog/dtc/describeFailureType';
 import { getFaultGuidance } from '../catalog/dtc/faultGuidance';
-import type { Fault, FreezeFrame } from '../db/faults';
+import type { FreezeFrame } from '../db/faults';
 import type { Scan, ScanModule } from '../db/scans';
 import type { Localizer } from '../i18n/localizer';
 import {
   formatFaultKey,
   getClearProblem,
   getFaultIdentity,
+  listClearedFaults,
   type LocatedFault,
 } from '../operations/diagnostics/faultRules';
 import {
@@ -23,26 +26,20 @@ import {
   type DocumentContent,
   type DocumentRow,
   type DocumentSection,
-  type DocumentStatus,
 } from './exportDocument';
-import { formatFaultTitle, formatFreezeFrame, formatModuleName } from './faultTexts';
-
-const FAULT_STATUS_TONES = { active: 'danger', stored: 'warning', pending: 'neutral' } as const;
-
-function describeFaultStatus({ formatMessage }: Localizer, fault: Fault): DocumentStatus {
-  if (fault.clearedAt !== null) {
-    return { tone: 'success', label: formatMessage('diagnostics.fault.cleared') };
-  }
-  return {
-    tone: FAULT_STATUS_TONES[fault.status],
-    label: formatMessage(`diagnostics.fault.statuses.${fault.status}`),
-  };
-}
+import {
+  describeFaultStatus,
+  formatFaultTitle,
+  formatFreezeFrame,
+  formatModuleName,
+} from './faultTexts';
 
 function formatFreezeFrameNote(localizer: Localizer, freezeFrame: FreezeFrame): string | null {
-  const values = formatFreezeFrame(localizer, freezeFrame).map(
-    ({ label, value }) => `${label} ${value}`,
-  );
+  const { localDateTime } = freezeFrame;
+  const values = listPresentTexts([
+    localDateTime && localizer.formatDateTime(parseISO(localDateTime).getTime()),
+    ...formatFreezeFrame(localizer, freezeFrame).map(({ label, value }) => `${label} ${value}`),
+  ]);
   if (values.length === 0) return null;
   return `${localizer.formatMessage('diagnostics.freezeFrame.title')}: ${values.join(' · ')}`;
 }
@@ -137,6 +134,7 @@ function formatAttentionLine(localizer: Localizer, scan: Scan): string | null {
 export function createScanContent(localizer: Localizer, scan: Scan): DocumentContent {
   const { formatMessage } = localizer;
   const { outcome, limitation, modules } = scan;
+  const clearedCount = modules.flatMap(listClearedFaults).length;
   const sections = [
     ...modules.map((module) => createFaultSection(localizer, scan, module)),
     ...createModuleSections(localizer, scan),
@@ -149,6 +147,7 @@ export function createScanContent(localizer: Localizer, scan: Scan): DocumentCon
         answeredCount: modules.filter(hasAnswered).length,
         count: modules.length,
       }),
+      clearedCount > 0 && formatMessage('history.scan.cleared', { count: clearedCount }),
       formatAttentionLine(localizer, scan),
       outcome !== 'finished' && formatMessage(`diagnostics.result.${outcome}.title`),
       limitation && formatMessage('diagnostics.limitations.title'),

@@ -79,6 +79,10 @@ export const history = {
     unreadModules: 'Modules not fully read',
     healthyModules: 'Modules without faults',
     noEmissionFaults: 'No emission faults',
+    cleared: {
+      one: '%{count} fault was cleared, and the car has not retested it yet',
+      other: '%{count} faults were cleared, and the car has not retested them yet',
+    },
     clearFailed: 'Clearing was tried, but the codes were not confirmed as cleared.',
     overlap: {
       one: '%{count} fault is listed under both a standard code and a maker’s number, and counted once.',

@@ -90,6 +90,12 @@ export const history: PolishMessages<typeof englishHistory> = {
     unreadModules: 'Moduły nieodczytane w pełni',
     healthyModules: 'Moduły bez usterek',
     noEmissionFaults: 'Brak usterek emisji',
+    cleared: {
+      one: 'Skasowano %{count} usterkę; samochód nie powtórzył jeszcze testów',
+      few: 'Skasowano %{count} usterki; samochód nie powtórzył jeszcze testów',
+      many: 'Skasowano %{count} usterek; samochód nie powtórzył jeszcze testów',
+      other: 'Skasowano %{count} usterki; samochód nie powtórzył jeszcze testów',
+    },
     clearFailed: 'Próbowano skasować kody, ale nie potwierdzono ich usunięcia.',
     overlap: {
       one: '%{count} usterkę podano pod kodem standardowym i numerem producenta, a policzono raz.',
