@@ -289,9 +289,9 @@ describe('compatibility', () => {
     ['bmw', '3 Series', 2015, 0],
     ['mini', 'Cooper', 2015, 0],
   ] as const)('a %s %s of %i has %i settings', (make, model, year, expectedCount) => {
-    expect(getCompatibility(createProfile(make, model, year)).groups.customizations.itemCount).toBe(
-      expectedCount,
-    );
+    expect(
+      getCompatibility(createProfile(make, model, year), []).groups.customizations.itemCount,
+    ).toBe(expectedCount);
   });
 
   test('an unknown model has no settings', () => {

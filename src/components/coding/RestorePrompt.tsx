@@ -6,15 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useWriteRows } from '@/lib/hooks/useBackups';
 import { useInterruptedWriteIds } from '@/lib/hooks/useCodingReads';
+import { useConnectedVehicle } from '@/lib/hooks/useConnectedVehicle';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
-import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
-import { useVehicles } from '@/lib/hooks/useVehicles';
 import { useWriteStore } from '@/lib/hooks/useWriteFlow';
 import { getWriteOutcome } from '@/lib/operations/coding/journal';
 import { createUndo } from '@/lib/operations/coding/undoWrite';
 import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
-import { selectVehicleStatus } from '@/lib/stores/connectionStore';
 
 interface PromptSheetProps {
   car: ConnectedVehicle;
@@ -67,11 +64,6 @@ function PromptQueue({ car }: { car: ConnectedVehicle }): ReactElement | null {
 
 /** On any screen, offers a restore when a car with an open journal row is connected. */
 export function RestorePrompt(): ReactElement | null {
-  const { data: vehicles } = useVehicles();
-  const vehicle = useConnectionStore((state) =>
-    vehicles?.find((candidate) => selectVehicleStatus(state, candidate) === 'connected'),
-  );
-  const connection = useVehicleConnection(vehicle);
-  if (!vehicle || !connection) return null;
-  return <PromptQueue key={vehicle.id} car={{ vehicle, connection }} />;
+  const car = useConnectedVehicle();
+  return car && <PromptQueue key={car.vehicle.id} car={car} />;
 }

@@ -1,8 +1,8 @@
 import { FORD_SETTINGS } from './ford/settings';
-import { findModel } from './models';
+import { filterByModelRange } from './modelRange';
 import { NISSAN_SETTINGS } from './nissan/settings';
 import { hasExpectedLength, type RecordDefinition } from './recordDefinition';
-import { getSettingId, type ModelRange, type SettingDefinition } from './settingDefinition';
+import { getSettingId, type SettingDefinition } from './settingDefinition';
 import { TOYOTA_SETTINGS } from './toyota/settings';
 import { VAG_SETTINGS } from './vag/settings';
 import type { VehicleProfile } from './vehicleProfile';
@@ -17,15 +17,7 @@ export const SETTINGS: readonly SettingDefinition[] = [
 
 /** The settings that `profile` can have. Each module's identity decides whether it has them. */
 export function listSettings(profile: VehicleProfile): SettingDefinition[] {
-  const { make, year } = profile;
-  const model = findModel(profile);
-  const isInRange = (range: ModelRange): boolean =>
-    range.platform === model?.platform &&
-    make === (range.make ?? make) &&
-    model.name === (range.model ?? model.name) &&
-    year >= (range.firstYear ?? year) &&
-    year <= (range.lastYear ?? year);
-  return SETTINGS.filter(({ ranges }) => ranges.some(isInRange));
+  return filterByModelRange(SETTINGS, profile);
 }
 
 export function listSettingRecords(settings: readonly SettingDefinition[]): RecordDefinition[] {

@@ -64,7 +64,8 @@ async function prepareOperation(writeCase: WriteCase, operationName: 'write' | '
   const coding = await prepareCoding({ car: writeCase.car });
   const { car, database, transport, vehicle } = coding;
   const [ecuName, storeName, identifier] = writeCase.record;
-  const store = car.getEcu(ecuName)[storeName];
+  const ecu = car.getEcu(ecuName);
+  const store = ecu[storeName];
   const getRecordHex = () => store.getHex(identifier) ?? '';
   const runWrite = () => coding.runWrite(writeCase.settingId, writeCase.value);
 
@@ -83,7 +84,8 @@ async function prepareOperation(writeCase: WriteCase, operationName: 'write' | '
     }
     await coding.reconnectCar();
     transport.commandLog.length = 0;
-    for (const ecu of car.ecus) ecu.requestLog.length = 0;
+    ecu.requestLog.length = 0;
+    ecu.endSession();
     if (fault) transport.injectFault(fault);
     const { outcome } = await (isWrite ? runWrite() : coding.runRestore()).catch(() => ({
       outcome: 'refused',

@@ -45,6 +45,20 @@ describe('a refusal makes no backup and sends no write', () => {
     await expectRefusal(coding, coding.runWrite(NEEDLE_SWEEP, 'on'), code);
   });
 
+  test('vehicleMoving when the car drives off while the app is suspended', async () => {
+    const coding = await prepareCoding({ car: 'prius' });
+    const onProgress = (stage: string) => {
+      if (stage !== 'backingUp') return;
+      coding.clock.skipTime(60_000);
+      coding.car.setState({ speedKmh: 50 });
+    };
+    await expectRefusal(
+      coding,
+      coding.runWrite(BELT_CHIME, 'off', { onProgress }),
+      'vehicleMoving',
+    );
+  });
+
   test('proRequired without Pro', async () => {
     const coding = await prepareCoding();
     await expectRefusal(

@@ -50,6 +50,12 @@ export function findStateRefusal(
   return batteryVoltage < MIN_WRITE_VOLTS ? 'lowBattery' : null;
 }
 
+export function assertSameCar({ connection, vehicle }: ConnectedVehicle): void {
+  if (connection.vin !== null && connection.vin !== vehicle.vin) {
+    throw new WriteRefusedError('otherCar', `connection.vin is not that of vehicle ${vehicle.id}`);
+  }
+}
+
 function assertConfirmed(request: WriteRequest): void {
   for (const confirmation of listRequiredConfirmations(request)) {
     if (request.confirmations.includes(confirmation)) continue;
@@ -62,10 +68,8 @@ function assertConfirmed(request: WriteRequest): void {
 
 /** Checks the car's identity, its state and the adapter. Sends reads only. */
 export async function assertWritePreconditions(request: WriteRequest): Promise<void> {
-  const { connection, vehicle } = request;
-  if (connection.vin !== null && connection.vin !== vehicle.vin) {
-    throw new WriteRefusedError('otherCar', `connection.vin is not that of vehicle ${vehicle.id}`);
-  }
+  const { connection } = request;
+  assertSameCar(request);
   assertConfirmed(request);
 
   // The adapter test needs a module that answers, so the ignition is checked before it.

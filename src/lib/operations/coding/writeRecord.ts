@@ -11,6 +11,7 @@ import { areBytesEqual } from '../../protocol/bytes';
 import { formatHex } from '../../protocol/hex';
 import { formatModuleAddress } from '../../protocol/moduleAddress';
 import { createChannel, type ModuleChannel } from '../diagnostics/moduleSession';
+import { createExpiringCheck } from '../expiringCheck';
 import type { OperationContext } from '../operationContext';
 import { commitJournalRow } from './journal';
 import { readOtherRecords, readStableBytes, saveBackupIfChanged } from './moduleBackup';
@@ -124,7 +125,10 @@ async function runWriteSteps(
   const { record, onProgress } = request;
   const { protocol } = record;
   onProgress?.('checking');
-  await assertWritePreconditions(request);
+  const assertPreconditions = createExpiringCheck(context.clock, () =>
+    assertWritePreconditions(request),
+  );
+  await assertPreconditions();
   const fieldIds = [...IDENTITY_FIELD_IDS, ...listGuardFieldIds(record.identityGuard)];
   const fields = await readModuleFields(request, record, fieldIds);
   const channel = createChannel(request, record.address);
@@ -141,6 +145,8 @@ async function runWriteSteps(
 
     onProgress?.('backingUp');
     const otherRecords = await readOtherRecords(channel, request, fields);
+    // The system can have suspended the app since the first check.
+    await assertPreconditions();
     await keepSessionOpen(channel, { protocol, clock: context.clock }, () =>
       commitBackupAndJournal(context, row, otherRecords),
     );
