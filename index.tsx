@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
 import { createNativeServices } from '@/lib/native/createNativeServices';
+import { createAppStores } from '@/lib/stores/appStores';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 const supportAddress = process.env.EXPO_PUBLIC_SUPPORT_ADDRESS ?? '';
@@ -10,5 +11,6 @@ if (apiUrl === '' || supportAddress === '') {
 }
 
 const services = createNativeServices({ apiUrl, supportAddress });
+const stores = createAppStores(services);
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <App services={services} stores={stores} />);

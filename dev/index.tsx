@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { App } from '@/App';
 import { colors } from '@/constants/theme';
+import { createAppStores } from '@/lib/stores/appStores';
 
 import { createDevServices } from './createDevServices';
 import { AutomaticDriver } from './scenario/AutomaticDriver';
@@ -14,6 +15,7 @@ import { createScenarioStore } from './scenario/scenarioStore';
 import { ScenarioPanel } from './scenarioPanel/ScenarioPanel';
 
 const services = createDevServices();
+const stores = createAppStores(services);
 const scenarioStore = createScenarioStore(services);
 globalThis.telltale = { services, scenarioStore };
 const testPreparation = globalThis.prepareTelltale?.();
@@ -24,7 +26,7 @@ function DevApp(): ReactElement {
     <View style={styles.page}>
       <View style={styles.phone}>
         {!testPreparation && <ScenarioPanel services={services} scenarioStore={scenarioStore} />}
-        <App services={services}>
+        <App services={services} stores={stores}>
           <AutomaticEngine scenarioStore={scenarioStore} />
           <AutomaticDriver services={services} scenarioStore={scenarioStore} />
         </App>

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import type { Services } from '@/lib/services';
+import type { AppStores } from '@/lib/stores/appStores';
 
 const routeContext = require.context('./app', true, /\.tsx$/);
 
@@ -12,13 +13,14 @@ void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
   services: Services;
+  stores: AppStores;
   /** Mounted together with the router, so they can observe the current route. */
   children?: ReactNode;
 }
 
-export function App({ services, children }: AppProps): ReactElement {
+export function App({ services, stores, children }: AppProps): ReactElement {
   return (
-    <AppProviders services={services}>
+    <AppProviders services={services} stores={stores}>
       <ExpoRoot context={routeContext} />
       {children}
     </AppProviders>

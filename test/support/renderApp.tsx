@@ -3,13 +3,12 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, renderRouter, waitFor } from 'expo-router/testing-library';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { systemClock } from '@/lib/device/clock';
-import { useAppStores } from '@/lib/hooks/useAppStores';
 import type { Services } from '@/lib/services';
-import type { AppStores } from '@/lib/stores/appStores';
+import { createAppStores } from '@/lib/stores/appStores';
 
 import type { Scenario } from '../../dev/scenario/scenario';
 import { createScenarioStore } from '../../dev/scenario/scenarioStore';
@@ -42,37 +41,22 @@ async function startApp(
   initialUrl: string,
   routes: RenderAppOptions['routes'] = {},
 ) {
-  let startedStores: AppStores | undefined;
-
-  function StoresProbe() {
-    const stores = useAppStores();
-    useEffect(() => {
-      startedStores = stores;
-    }, [stores]);
-    return null;
-  }
-
+  const stores = createAppStores(services);
   jest.mocked(SplashScreen.hide).mockClear();
   const view = renderRouter(
     { appDir: './src/app', overrides: routes },
     {
       initialUrl,
       wrapper: ({ children }: { children: ReactNode }) => (
-        <AppProviders services={services}>
+        <AppProviders services={services} stores={stores}>
           {children}
-          <StoresProbe />
         </AppProviders>
       ),
     },
   );
   await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
   await advanceTime(0);
-
-  function getStores() {
-    if (!startedStores) throw new Error('StartupGate has not rendered the routes');
-    return startedStores;
-  }
-  return { view, getStores };
+  return { view, stores };
 }
 
 /**
@@ -109,7 +93,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     backend,
     standIns,
     adapter: standIns.transport,
-    getStores: () => app.getStores(),
+    getStores: () => app.stores,
     getPathname: () => app.view.getPathname(),
     setScenario: (changes: Partial<Scenario>) => act(() => scenarioStore.setState(changes)),
     /** Ends the app and its link, then starts it on the same database, storage and car. */

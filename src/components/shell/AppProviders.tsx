@@ -14,16 +14,16 @@ import { useQueryManagers } from '@/lib/hooks/useQueryManagers';
 import { ServicesContext } from '@/lib/hooks/useServices';
 import { createLocalizer } from '@/lib/i18n/localizer';
 import type { Services } from '@/lib/services';
-import { createAppStores } from '@/lib/stores/appStores';
+import type { AppStores } from '@/lib/stores/appStores';
 
 interface AppProvidersProps {
   services: Services;
+  stores: AppStores;
   children: ReactNode;
 }
 
-export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
+export function AppProviders({ services, stores, children }: AppProvidersProps): ReactElement {
   const { clock, networkStatus } = services;
-  const [stores] = useState(() => createAppStores(services));
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(createPersistOptions);
   const language = useStore(stores.preferences, (preferences) => preferences.language);

@@ -15,7 +15,10 @@ export interface AppStores {
   procedure: ProcedureStore;
 }
 
-/** Each `App` creates its own stores, so a test can restart the app without leftover state. */
+/**
+ * An entry point calls this outside React. Android remounts the root when it recreates the activity,
+ * as after a change of text size, while the connection and a running write continue.
+ */
 export function createAppStores(services: Services): AppStores {
   return {
     preferences: createPreferencesStore(),
