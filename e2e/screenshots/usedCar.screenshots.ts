@@ -35,6 +35,7 @@ for (const [name, checkId, scenario] of FINDING_CASES) {
 
 test('from the empty Garage', async ({ app }) => {
   await app.openApp({ url: '/garage', scenario: { car: 'f150', link: 'instant' } });
+  await expect(app.getText('usedCar.title')).toBeVisible();
   await app.saveScreenshot('used-car-garage');
   await app.getByRole('button', 'usedCar.title').click();
   await selectAdapter(app);

@@ -6,7 +6,7 @@ import { renderConnectedApp } from '../support/renderConnectedApp';
 
 type Scenario = NonNullable<Parameters<typeof renderApp>[0]>['scenario'];
 
-/** On the typical link the engine and gearbox have been read by then, and the last module has not. */
+/** On the typical link the engine has been read by then, and the last module has not. */
 const PARTIAL_CHECK_DURATION_MS = 5000;
 
 async function startCheck(scenario: Scenario) {
@@ -44,6 +44,13 @@ test('a finding opens its evidence and a question for the seller', async () => {
   const sheet = within(await screen.findByTestId('sheet'));
   expect(sheet.getByText('WVWZZZAUZJW198765')).toBeOnTheScreen();
   expect(sheet.getByText(/Which parts have been replaced/)).toBeOnTheScreen();
+});
+
+test('Share report sends the findings', async () => {
+  const app = await startCheck({ usedCarCondition: 'crash' });
+  await pressButton('Share report');
+  await pressButton(/Send by e-mail/);
+  expect(app.standIns.mail.drafts[0]?.body).toContain('Impacts recorded: 1');
 });
 
 describe('a dashboard that cannot be read', () => {

@@ -78,6 +78,22 @@ test.each(['f150', 'prius', 'leaf'] as const)('%s has no DPF finding', async (ca
   expect(findings.map(({ checkId }) => checkId)).not.toContain('dpf');
 });
 
+test.each([
+  ['crash', 'airbag', '222353', 'airbag'],
+  ['foreignModule', 'cluster', '22F190', 'vin'],
+] as const)('one lost response does not hide %s', async (condition, ecuName, request, checkId) => {
+  const { car, runCheck } = await prepareCheck({ condition });
+  car.getEcu(ecuName).forceResponse(request, null, 1);
+  expect(listCheckIds(await runCheck(), 'flagged')).toEqual([checkId]);
+});
+
+test('is refused while a write holds the connection', async () => {
+  const { connection, runCheck } = await prepareCheck();
+  await expect(connection.runExclusive('write', () => runCheck())).rejects.toMatchObject({
+    code: 'connectionBusy',
+  });
+});
+
 test('a silent airbag module is not read', async () => {
   const { car, runCheck } = await prepareCheck();
   car.getEcu('airbag').isSilent = true;

@@ -10,11 +10,12 @@ import { createScanDraft, readAllModules, type ScanDraft } from '../diagnostics/
 import { readMakerFreezeFrame } from '../diagnostics/readFreezeFrames';
 import { readIdentification } from '../diagnostics/readIdentification';
 import type { LiveParameter, ParameterReading } from '../liveData/liveParameter';
-import { findReading, readParameters } from '../liveData/readParameters';
+import { findReading, readParameters, type ReadOptions } from '../liveData/readParameters';
 import { resolveParameters } from '../liveData/resolveParameters';
 import type { CarRecords } from './carRecords';
 import { CHECKED_QUANTITIES } from './evaluateRecords';
 import { getModuleReference } from './evidence';
+import { repeatUnansweredReads } from './repeatUnansweredReads';
 
 /** The share of the progress that the pass over all addresses takes. */
 const SCAN_PROGRESS_SHARE = 0.95;
@@ -95,7 +96,8 @@ export class CarRecordsReader {
   }
 
   private async readModuleDetails(module: ScanModule): Promise<void> {
-    const { vin } = await readIdentification(this.request, module, ['vin'], {
+    const car = repeatUnansweredReads(this.request);
+    const { vin } = await readIdentification(car, module, ['vin'], {
       expectedResponseLength: estimateVinResponseLength(this.scanDraft.scan.family, module.kind),
     });
     if (vin) this.vins.push({ module: getModuleReference(module), vin });
@@ -103,19 +105,23 @@ export class CarRecordsReader {
     const parameters = this.pendingParameters.filter(
       (parameter) => parameter.module.address === module.address,
     );
-    await this.readValues(parameters, true);
+    await this.readValues(car, parameters, { isExhaustive: true });
 
     for (const fault of module.faults) {
       if (this.isAborted()) return;
-      const { mileageKm } = await readMakerFreezeFrame(this.request, module, fault);
+      const { mileageKm } = await readMakerFreezeFrame(car, module, fault);
       if (mileageKm !== undefined)
         this.faultMileages.push({ module: getModuleReference(module), mileageKm });
     }
   }
 
-  private async readValues(parameters: LiveParameter[], isExhaustive: boolean): Promise<void> {
+  private async readValues(
+    car: ConnectedCar,
+    parameters: LiveParameter[],
+    options?: ReadOptions,
+  ): Promise<void> {
     const { signal } = this.request;
-    const readings = await readParameters(this.request, parameters, { isExhaustive, signal });
+    const readings = await readParameters(car, parameters, { ...options, signal });
     this.readings.push(...readings);
     if (this.isAborted()) return;
     this.pendingParameters = this.pendingParameters.filter(
@@ -127,10 +133,9 @@ export class CarRecordsReader {
   private async readRemainingValues(): Promise<void> {
     const { connection } = this.request;
     const groups = groupBy(this.pendingParameters, ({ module }) => module.address);
-    for (const parameters of groups) await this.readValues(parameters, false);
+    for (const parameters of groups) await this.readValues(this.request, parameters);
+    // Silence with the ignition off must not count as "the car does not report it".
     if (groups.length > 0 && !(await detectIgnition(connection))) {
-      // Silence with the ignition off must not count as "the car does not report it".
-      this.pendingParameters = groups.flat();
       throw new LinkError('ignitionOff', 'No module answers at the end of the used-car check');
     }
     if (!findReading(this.readings, 'batteryVoltage')) {

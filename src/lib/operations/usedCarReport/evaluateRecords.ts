@@ -43,8 +43,7 @@ export function markUnfinished(finding: Finding): Finding {
     : { ...finding, result: 'notRead', reason: 'unfinished' };
 }
 
-function hasAllRecords(check: Check, { outcome, pendingQuantities }: CarRecords): boolean {
-  if (outcome === 'finished') return true;
+function hasAllRecords(check: Check, { pendingQuantities }: CarRecords): boolean {
   return !check.needsEveryModule && !check.quantities.some((id) => pendingQuantities.includes(id));
 }
 
@@ -53,6 +52,7 @@ export function evaluateRecords(records: CarRecords): Finding[] {
   return CHECKS.flatMap((check) => {
     const finding = check.evaluateRecords(records);
     if (!finding) return [];
-    return hasAllRecords(check, records) ? finding : markUnfinished(finding);
+    const isProvenPass = finding.result === 'passed' && hasAllRecords(check, records);
+    return records.outcome === 'finished' || isProvenPass ? finding : markUnfinished(finding);
   });
 }
