@@ -1,5 +1,9 @@
-import type { SettingValue } from '@/lib/catalog/settingDefinition';
+import { TOYOTA_PROCEDURE_BINDINGS } from '@/lib/catalog/toyota/procedures';
 import { deleteVehicle, insertVehicle } from '@/lib/db/vehicles';
+import { WRITE_PROTOCOLS } from '@/lib/operations/coding/protocols/writeProtocols';
+import type { RecoveryResult } from '@/lib/operations/coding/recovery';
+import { writeRecord } from '@/lib/operations/coding/writeRecord';
+import type { WriteResult } from '@/lib/operations/coding/writeRequest';
 
 import type { CarId } from '../../simulator/cars';
 import type { LinkFault } from '../../simulator/linkFaults';
@@ -8,8 +12,9 @@ import { prepareCoding, type CodedCar } from '../../support/codedCar';
 interface WriteCase {
   protocol: string;
   car: CarId;
-  settingId: string;
-  value: SettingValue;
+  runWrite: (coding: CodedCar) => Promise<WriteResult>;
+  /** The default restores the first backup. */
+  runRecovery?: (coding: CodedCar) => Promise<RecoveryResult>;
   record: [ecuName: string, storeName: 'dataIdentifiers' | 'localIdentifiers', identifier: number];
 }
 
@@ -21,34 +26,53 @@ interface Interruption {
   isAppStopped?: boolean;
 }
 
+const SENSOR_WRITE_ID = 'sensor-write';
+
+function writeFirstSensorId({ clock, context, request }: CodedCar) {
+  const binding = TOYOTA_PROCEDURE_BINDINGS.find((candidate) => candidate.kind === 'sensorIdWrite');
+  if (!binding) throw new Error('The catalog has no binding of kind sensorIdWrite');
+  const write = request.connection.runExclusive('procedure', () =>
+    writeRecord(context, {
+      ...request,
+      record: binding.sensorRecord,
+      createBytes: (bytes) => bytes.fill(0x01, 0, 4),
+      origin: { writeId: SENSOR_WRITE_ID, action: 'procedure', settingId: null, stepCount: 1 },
+    }),
+  );
+  return clock.runUntilSettled(write);
+}
+
 const WRITE_CASES: WriteCase[] = [
   {
     protocol: 'vagUds',
     car: 'fabia',
-    settingId: 'vagPq26.cluster.needleSweep',
-    value: 'on',
+    runWrite: ({ runWrite }) => runWrite('vagPq26.cluster.needleSweep', 'on'),
     record: ['cluster', 'dataIdentifiers', 0x0600],
   },
   {
     protocol: 'uds',
     car: 'f150',
-    settingId: 'fordSync3.infotainment.block1.ambientLightMenu',
-    value: 'on',
+    runWrite: ({ runWrite }) => runWrite('fordSync3.infotainment.block1.ambientLightMenu', 'on'),
     record: ['infotainment', 'dataIdentifiers', 0xde00],
   },
   {
     protocol: 'kwp',
     car: 'prius',
-    settingId: 'toyotaKwp.seatBeltBuzzers.driverBeltChime',
-    value: 'off',
+    runWrite: ({ runWrite }) => runWrite('toyotaKwp.seatBeltBuzzers.driverBeltChime', 'off'),
     record: ['cluster', 'localIdentifiers', 0xa7],
   },
   {
     protocol: 'kwpFields',
     car: 'pathfinder',
-    settingId: 'nissanR51.body.headlightOffDelay',
-    value: 'seconds180',
+    runWrite: ({ runWrite }) => runWrite('nissanR51.body.headlightOffDelay', 'seconds180'),
     record: ['bodySettings', 'localIdentifiers', 0x01],
+  },
+  {
+    protocol: 'toyotaSensorIds',
+    car: 'chr',
+    runWrite: writeFirstSensorId,
+    runRecovery: ({ runUndo }) => runUndo(SENSOR_WRITE_ID),
+    record: ['tyrePressure', 'localIdentifiers', 0x0f],
   },
 ];
 
@@ -67,7 +91,8 @@ async function prepareOperation(writeCase: WriteCase, operationName: 'write' | '
   const ecu = car.getEcu(ecuName);
   const store = ecu[storeName];
   const getRecordHex = () => store.getHex(identifier) ?? '';
-  const runWrite = () => coding.runWrite(writeCase.settingId, writeCase.value);
+  const runWrite = () => writeCase.runWrite(coding);
+  const runRecovery = () => writeCase.runRecovery?.(coding) ?? coding.runRestore();
 
   const originalHex = getRecordHex();
   await runWrite();
@@ -87,7 +112,7 @@ async function prepareOperation(writeCase: WriteCase, operationName: 'write' | '
     ecu.requestLog.length = 0;
     ecu.endSession();
     if (fault) transport.injectFault(fault);
-    const { outcome } = await (isWrite ? runWrite() : coding.runRestore()).catch(() => ({
+    const { outcome } = await (isWrite ? runWrite() : runRecovery()).catch(() => ({
       outcome: 'refused',
     }));
     return {
@@ -98,7 +123,7 @@ async function prepareOperation(writeCase: WriteCase, operationName: 'write' | '
     };
   }
 
-  return { coding, originalHex, oldHex, newHex, getRecordHex, runFromStart };
+  return { coding, originalHex, oldHex, newHex, getRecordHex, runFromStart, runRecovery };
 }
 
 function stopAppWithLink({ context, database, transport }: CodedCar) {
@@ -111,10 +136,16 @@ function stopAppWithLink({ context, database, transport }: CodedCar) {
   };
 }
 
+test('every write protocol has a case', () => {
+  expect(WRITE_CASES.map(({ protocol }) => protocol).sort()).toEqual(
+    Object.keys(WRITE_PROTOCOLS).sort(),
+  );
+});
+
 describe.each(WRITE_CASES)('protocol $protocol', (writeCase) => {
   describe.each(['write', 'restore'] as const)('a %s is recoverable from', (operationName) => {
     test.each(INTERRUPTIONS)('$name at each command', async ({ fault, isAppStopped }) => {
-      const { coding, originalHex, oldHex, newHex, getRecordHex, runFromStart } =
+      const { coding, originalHex, oldHex, newHex, getRecordHex, runFromStart, runRecovery } =
         await prepareOperation(writeCase, operationName);
       if (isAppStopped) stopAppWithLink(coding);
       const faultlessRun = await runFromStart();
@@ -126,7 +157,7 @@ describe.each(WRITE_CASES)('protocol $protocol', (writeCase) => {
           commandIndex,
         });
         const promptCount = (await coding.reconnectCar()).length;
-        if ((await coding.listBackups()).length > 0) await coding.runRestore();
+        if ((await coding.listBackups()).length > 0) await runRecovery();
 
         const allowedHexes = { verified: [newHex], unfinished: [oldHex, newHex] }[outcome] ?? [
           oldHex,
