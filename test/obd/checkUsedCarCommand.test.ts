@@ -7,12 +7,18 @@ const TEST_TIMEOUT_MS = 60_000;
 test(
   'check-used-car prints one line for each finding',
   async () => {
-    const { host, port, car, close } = await startSimulatorServer('golf', 'genuine');
-    applyUsedCarCondition(car, 'rollback');
+    const server = await startSimulatorServer('golf', 'genuine');
+    applyUsedCarCondition(server.car, 'rollback');
     const lines: object[] = [];
-    const commandArguments = ['check-used-car', '--tcp', `${host}:${port}`, '--make', 'volkswagen'];
+    const commandArguments = [
+      'check-used-car',
+      '--tcp',
+      `${server.host}:${server.port}`,
+      '--make',
+      'volkswagen',
+    ];
     const exitCode = await runObd(commandArguments, (line) => lines.push(line));
-    await close();
+    await server.close();
 
     const passedIds = ['recentClear', 'airbag', 'vin', 'faults', 'service', 'battery', 'dpf'];
     expect(exitCode).toBe(0);

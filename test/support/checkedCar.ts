@@ -29,5 +29,5 @@ export async function prepareCheck({ condition = 'consistent', ...options }: Che
 export function getFinding<Id extends CheckId>({ findings }: UsedCarReport, checkId: Id) {
   const finding = findings.find((candidate) => candidate.checkId === checkId);
   if (!finding) throw new Error(`report has no finding with checkId ${checkId}`);
-  return finding as Finding<Id>;
+  return finding as Extract<Finding, { checkId: Id }>;
 }
