@@ -284,7 +284,7 @@ describe('an active run', () => {
   it('pauses the guided drive in the background', async () => {
     const setAppState = interceptAppState();
     const app = await renderRunning('dpfRegenerationDrive');
-    setAppState('background');
+    await setAppState('background');
     const commandCount = app.adapter.commandLog.length;
 
     await advanceTime(10_000);

@@ -1,6 +1,8 @@
 import { act } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { advanceTime } from './renderApp';
+
 /** Returns a function that emits `AppState` changes to the listeners added after this call. */
 export function interceptAppState() {
   const listeners = new Set<(state: AppStateStatus) => void>();

@@ -15,6 +15,7 @@ import {
   listReadingChanges,
   listRunDetails,
 } from '@/lib/documents/procedureTexts';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { wasRunInterrupted } from '@/lib/operations/procedures/procedureError';
 
@@ -38,9 +39,10 @@ export function RunResult({ run, children }: RunResultProps): ReactElement {
   const { formatMessage } = localizer;
   const { title, nextStep } = describeRunOutcome(run, localizer);
   const { label, tone } = describeRunState(run.state, localizer);
+  useAnnouncement(title);
   return (
     <>
-      <View aria-live="polite" style={styles.outcome}>
+      <View style={styles.outcome}>
         <IconHalo icon={STATE_ICONS[run.state]} tone={tone} size={120} />
         <AppText variant="caption" tone={tone} style={styles.state}>
           {label}

@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PROCEDURE_ICONS } from '@/components/procedures/appearance';
 import { CancelOnBackDialog } from '@/components/procedures/CancelOnBackDialog';
@@ -20,6 +20,7 @@ import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
 import { REGENERATION_SPEED_KMH, type StepId } from '@/lib/catalog/procedureFlows';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useCountdown } from '@/lib/hooks/useCountdown';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
@@ -63,9 +64,7 @@ function StepInstruction({ stepId }: { stepId: StepId }): ReactElement {
   const { formatMessage, formatMeasurement } = useLocalizer();
   const speed = formatMeasurement({ value: REGENERATION_SPEED_KMH, unit: 'km/h' });
   const title = formatMessage(`procedures.steps.${stepId}.title`, { speed });
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <FadeInView key={stepId} style={styles.instruction}>
       <AppText variant="heading" isCentered>

@@ -1,5 +1,6 @@
 import {
   PROCEDURE_FLOWS,
+  TIRE_SENSOR_SLOTS,
   type PreconditionId,
   type ProcedureCode,
 } from '../catalog/procedureFlows';

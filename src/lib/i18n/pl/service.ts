@@ -80,7 +80,7 @@ export const service: PolishMessages<typeof englishService> = {
     checking: 'Sprawdzanie',
     running: 'W toku',
     succeeded: 'Gotowe',
-    failed: 'Niepowodzenie',
+    failed: 'Nieudane',
     aborted: 'Anulowano',
   },
   result: {
