@@ -9,7 +9,7 @@ import { describeRunReason, describeRunState } from './procedureTexts';
 import { formatReportSummary, RESULT_TONES } from './usedCarReport/reportTexts';
 import { describeWriteOutcome, formatWriteChange, formatWriteTitle } from './writeTexts';
 
-export interface EntryDescription {
+interface EntryDescription {
   title: string;
   detail: string | null;
   status: DocumentStatus | null;
