@@ -156,8 +156,10 @@ describe.each(WRITE_CASES)('protocol $protocol', (writeCase) => {
           ...fault,
           commandIndex,
         });
-        const promptCount = (await coding.reconnectCar()).length;
-        if ((await coding.listBackups()).length > 0) await runRecovery();
+        const wasRefused = outcome === 'refused';
+        const promptCount = wasRefused ? 0 : (await coding.reconnectCar()).length;
+        // A refusal must leave the initial state, from which `faultlessRun` has succeeded.
+        if (!wasRefused) await runRecovery();
 
         const allowedHexes = { verified: [newHex], unfinished: [oldHex, newHex] }[outcome] ?? [
           oldHex,
@@ -167,9 +169,9 @@ describe.each(WRITE_CASES)('protocol $protocol', (writeCase) => {
           interruptedCommand: commands[commandIndex],
           doesRecordMatchOutcome: allowedHexes.includes(recordHex),
           repeatedWriteCount: sentWrites.length - new Set(sentWrites).size,
-          wasSentDespiteRefusal: outcome === 'refused' && sentWrites.length > 0,
+          wasSentDespiteRefusal: wasRefused && sentWrites.length > 0,
           isPromptMissing: outcome === 'unfinished' && promptCount !== 1,
-          restoredHex: getRecordHex(),
+          finalHex: getRecordHex(),
           openRows: await coding.listOpenRows(),
         }).toEqual({
           commandIndex,
@@ -178,7 +180,7 @@ describe.each(WRITE_CASES)('protocol $protocol', (writeCase) => {
           repeatedWriteCount: 0,
           wasSentDespiteRefusal: false,
           isPromptMissing: false,
-          restoredHex: originalHex,
+          finalHex: wasRefused ? oldHex : originalHex,
           openRows: [],
         });
       }
