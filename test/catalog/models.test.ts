@@ -1,5 +1,11 @@
 import { getFamily, MAKE_CODES, type MakeCode } from '@/lib/catalog/makes';
-import { findModel, getPlatform, listModelNames, MODELS_BY_MAKE } from '@/lib/catalog/models';
+import {
+  findModel,
+  getPlatform,
+  listModelNames,
+  MODELS_BY_MAKE,
+  requiresMakerAdapter,
+} from '@/lib/catalog/models';
 import { PLATFORMS } from '@/lib/catalog/platforms';
 
 import { createVehicle } from '../support/vehicleFixtures';
@@ -129,6 +135,19 @@ describe('getPlatform', () => {
     const platform = getPlatform(createVehicle({ make, model, year: 2009 }));
 
     expect(platform?.adapterRequired).toEqual(['diagnostics', 'liveData']);
+  });
+});
+
+describe('requiresMakerAdapter', () => {
+  it.each<[MakeCode, number, boolean]>([
+    ['bmw', 2008, true],
+    ['mini', 2012, true],
+    ['bmw', 2016, false],
+    ['ford', 2008, false],
+  ])('for an unknown %s model of %d is %s', (make, year, expected) => {
+    expect(
+      requiresMakerAdapter(createVehicle({ make, model: 'Touring', year }), 'diagnostics'),
+    ).toBe(expected);
   });
 });
 

@@ -1,5 +1,5 @@
 import type { MessageKey } from '../i18n/messageFormatter';
-import { getPlatform } from './models';
+import { getPlatform, requiresMakerAdapter } from './models';
 import { listModules } from './modules';
 import { countQuantities } from './parameters';
 import type { ProcedureBinding } from './procedureBinding';
@@ -72,7 +72,6 @@ export function getCompatibility(
 ): Compatibility {
   const procedures = describeProcedures(profile, bindings);
   const coverage = getCoverage(profile);
-  const adapterRequired = getPlatform(profile)?.adapterRequired ?? [];
   const itemCounts: Partial<Record<FeatureGroup, number>> = {
     customizations: listSettings(profile).length,
     diagnostics: isGenericObdOnly(coverage) ? GENERIC_MODULE_COUNT : countModuleKinds(profile),
@@ -81,7 +80,7 @@ export function getCompatibility(
   };
   const describeGroup = (group: FeatureGroup): GroupCompatibility => ({
     itemCount: itemCounts[group] ?? 0,
-    requiresMakerAdapter: adapterRequired.includes(group),
+    requiresMakerAdapter: requiresMakerAdapter(profile, group),
   });
   const groups = {
     customizations: describeGroup('customizations'),

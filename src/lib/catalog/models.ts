@@ -13,7 +13,7 @@ import {
   SKODA_MODELS,
   VOLKSWAGEN_MODELS,
 } from './vag/models';
-import type { VehicleProfile } from './vehicleProfile';
+import type { FeatureGroup, VehicleProfile } from './vehicleProfile';
 
 export const MODELS_BY_MAKE: Readonly<Record<MakeCode, readonly ModelDefinition[]>> = {
   audi: AUDI_MODELS,
@@ -103,6 +103,19 @@ export function findModel(profile: VehicleProfile): CatalogModel | null {
 export function getPlatform(profile: VehicleProfile): Platform | null {
   const code = findModel(profile)?.platform;
   return code ? { code, ...PLATFORMS[code] } : null;
+}
+
+/** An unknown model counts as most of the cars that its make built in that year. */
+export function requiresMakerAdapter(profile: VehicleProfile, group: FeatureGroup): boolean {
+  const platform = getPlatform(profile);
+  if (platform) return platform.adapterRequired.includes(group);
+  const generations = MODELS_BY_MAKE[profile.make]
+    .flatMap((model) => model.generations)
+    .filter((generation) => coversYear(generation, profile.year, 0));
+  const gatedGenerations = generations.filter((generation) =>
+    PLATFORMS[generation.platform].adapterRequired.some((gatedGroup) => gatedGroup === group),
+  );
+  return gatedGenerations.length > generations.length / 2;
 }
 
 /** The model names of `make` that complete or match `typedModel`; all of them for empty text. */

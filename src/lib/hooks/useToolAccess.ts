@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { getPlatform } from '@/lib/catalog/models';
+import { requiresMakerAdapter } from '@/lib/catalog/models';
 import type { FeatureGroup } from '@/lib/catalog/vehicleProfile';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
@@ -18,14 +18,16 @@ export function useToolAccess(vehicle: Vehicle | null, featureGroup?: FeatureGro
   const connection = useVehicleConnection(vehicle);
   const status = useConnectionStatus(vehicle);
   const isAnyCarConnected = useConnectionStore((state) => state.status === 'connected');
-  const platform = useMemo(() => vehicle && getPlatform(vehicle), [vehicle]);
+  const isGated = useMemo(
+    () => vehicle && featureGroup && requiresMakerAdapter(vehicle, featureGroup),
+    [vehicle, featureGroup],
+  );
 
   if (status === 'lost') return { connection: null, blockReason: 'lost' };
   if (!connection) {
     return { connection: null, blockReason: isAnyCarConnected ? 'otherCar' : 'disconnected' };
   }
-  const requiresMakerAdapter = featureGroup && platform?.adapterRequired.includes(featureGroup);
-  return requiresMakerAdapter && connection.adapter.kind !== 'maker'
+  return isGated && connection.adapter.kind !== 'maker'
     ? { connection: null, blockReason: 'adapterLocked' }
     : { connection, blockReason: null };
 }
