@@ -1,4 +1,13 @@
-import { ENGINE, formatReply, startDriver, VAG_CLUSTER, VAG_GATEWAY } from './driverFixtures';
+import { parseHex } from '@/lib/protocol/hex';
+
+import {
+  BMW_CLUSTER,
+  ENGINE,
+  formatReply,
+  startDriver,
+  VAG_CLUSTER,
+  VAG_GATEWAY,
+} from './driverFixtures';
 
 const ONE_FRAME = { expectedResponseLength: 4 };
 const ENGINE_SPEED_REPLY = formatReply('7E804410C0BB8');
@@ -41,6 +50,66 @@ describe('adapter settings', () => {
     await sendHex(VAG_CLUSTER, '221234');
     expect(transport.commandLog).toContain('ATCRA77E');
   });
+
+  it('fall back to ATAR when ATCRA needs an argument', async () => {
+    const { sendObdHex, sendHex, transport } = await startDriver({
+      ATCF700: formatReply('?'),
+      ATCRA: formatReply('?'),
+      '221234': formatReply('77E0462123402'),
+    });
+    await sendHex(VAG_CLUSTER, '221234');
+    await sendObdHex('03');
+    expect(transport.commandLog).toContain('ATAR');
+  });
+
+  it('fall back to ATSP when ATTP is rejected', async () => {
+    const { sendObdHex, transport } = await startDriver({ ATTP6: formatReply('?') });
+    await sendObdHex('0100');
+    await sendObdHex('0100');
+    expect(transport.commandLog).toEqual(['ATTP6', 'ATSP6', 'ATSH7DF', '0100', '0100']);
+  });
+
+  it('keep one receive filter for BMW modules and OBD-II', async () => {
+    const { sendHex, sendObdHex, transport } = await startDriver({
+      '60023E001': formatReply('660F1027E00'),
+    });
+    await sendHex(BMW_CLUSTER, '3E00');
+    await sendObdHex('0100');
+    expect(transport.commandLog.filter((command) => /^ATC[FM]\d/.test(command))).toEqual([
+      'ATCF600',
+      'ATCM600',
+    ]);
+  });
+});
+
+describe('adaptive timing', () => {
+  it('is off for an OBD-II fault list', async () => {
+    const { sendObdHex, transport } = await startDriver();
+    await sendObdHex('03');
+    expect(transport.commandLog.slice(-2)).toEqual(['ATAT0', '03']);
+  });
+
+  it('is off for a fault list on an adapter without the response count', async () => {
+    const { sendHex, transport } = await startDriver({
+      '1902AE1': formatReply('?'),
+      '1902AE': formatReply('77E035902FF'),
+    });
+    await sendHex(VAG_CLUSTER, '1902AE');
+    expect(transport.commandLog.slice(-3)).toEqual(['ATAT0', '1902AE1', '1902AE']);
+  });
+
+  it('is switched off when NO DATA comes before the timeout', async () => {
+    const { sendHex, transport } = await startDriver({
+      '221234': [formatReply('NO DATA'), formatReply('77E0462123402')],
+    });
+    await sendHex(VAG_CLUSTER, '221234');
+    expect(transport.commandLog.slice(-3)).toEqual(['221234', 'ATAT0', '221234']);
+  });
+});
+
+test('a read is repeated after an isolated CAN ERROR', async () => {
+  const { sendHex } = await startDriver({ '010C': [formatReply('CAN ERROR'), ENGINE_SPEED_REPLY] });
+  expect(await sendHex(ENGINE, '010C')).toBe('410C0BB8');
 });
 
 describe('the response count', () => {
@@ -78,6 +147,20 @@ describe('the response count', () => {
     });
     await sendHex(ENGINE, '010C', ONE_FRAME);
     expect(await sendHex(ENGINE, '010C', ONE_FRAME)).toBe('410C0BB8');
+  });
+
+  it('is left out when a long functional response uses it up', async () => {
+    const engineLines = ['7E81008430304010402', '7E8210403'];
+    const { sendHex, driver, clock } = await startDriver({
+      '010C1': ENGINE_SPEED_REPLY,
+      '032': formatReply(...engineLines),
+      '03': formatReply(...engineLines, '7E90443010700'),
+    });
+    await sendHex(ENGINE, '010C', ONE_FRAME);
+    const responses = await clock.runUntilSettled(
+      driver.sendObdRequest(parseHex('03'), { expectedSourceIds: [0x7e8, 0x7e9] }),
+    );
+    expect(responses.map(({ sourceId }) => sourceId)).toEqual([0x7e8, 0x7e9]);
   });
 
   it('follows the real length after expectedResponseLength was too small', async () => {

@@ -12,6 +12,8 @@ export interface RequestOptions {
    * Only `sendRequest` uses it, since any number of modules can answer a functional request.
    */
   expectedResponseLength?: number;
+  /** Lets `sendObdRequest` return once these modules have answered, without waiting for others. */
+  expectedSourceIds?: readonly number[];
 }
 
 export interface EcuResponse {

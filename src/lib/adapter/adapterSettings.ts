@@ -3,18 +3,22 @@ import { type CommandChannel, RESET_COMMAND } from './commandChannel';
 import { ACCEPTED_REPLY, isResetLine, parseFirmwareVersion, REJECTED_REPLY } from './replyLines';
 import { hasErrorCode } from './requestPolicy';
 
-/** Every setting that the driver changes. None of them outlasts a reset. */
+/** Every setting that the driver changes. Only `savedProtocol` outlasts a reset. */
 const SETTING_COMMANDS = {
   echo: 'ATE',
   spaces: 'ATS',
   headers: 'ATH',
   longMessages: 'ATAL',
   protocol: 'ATTP',
+  savedProtocol: 'ATSP',
   priority: 'ATCP',
   requestHeader: 'ATSH',
   receiveFilter: 'ATCF',
   receiveMask: 'ATCM',
   receiveAddress: 'ATCRA',
+  automaticReceive: 'ATAR',
+  extendedAddress: 'ATCEA',
+  testerAddress: 'ATTA',
   autoFormatting: 'ATCAF',
   autoFlowControl: 'ATCFC',
   flowControlHeader: 'ATFCSH',
@@ -33,6 +37,7 @@ export const FLOW_CONTROL_MODES = { automatic: '0', custom: '1' } as const;
 
 const VALUES_AFTER_RESET: readonly (readonly [SettingName, string])[] = [
   ['priority', '18'],
+  ['extendedAddress', ''],
   ['autoFormatting', ON],
   ['autoFlowControl', ON],
   ['flowControlMode', FLOW_CONTROL_MODES.automatic],
@@ -123,6 +128,18 @@ export class AdapterSettings {
       'adapterUnsupported',
       `The adapter rejected command ${SETTING_COMMANDS[name]}${value}`,
     );
+  }
+
+  /** Like `applyOptional`, with the equivalent command `fallbackName` where `name` is rejected. */
+  async applyWithFallback(
+    name: SettingName,
+    fallbackName: SettingName,
+    value: string,
+  ): Promise<boolean> {
+    const isAccepted =
+      (await this.applyOptional(name, value)) || (await this.sendSetting(fallbackName, value));
+    if (isAccepted) this.recordValue(name, value);
+    return isAccepted;
   }
 
   private async runResetSequence(): Promise<string> {

@@ -43,6 +43,8 @@ export class CommandChannel {
   private isEchoOff = false;
   private isResetDetected = false;
   private isClosed = false;
+  private lastRoundTripMs = 0;
+  private shortestRoundTripMs = Infinity;
   private readonly removeReplyListener: () => void;
 
   constructor(
@@ -60,6 +62,11 @@ export class CommandChannel {
   /** Whether the reply to an earlier command can still arrive. */
   mayHaveStaleReply(): boolean {
     return !this.isSynchronized;
+  }
+
+  /** How long the adapter spent on the last command, without the latency of the link. */
+  getLastExecutionTimeMs(): number {
+    return this.lastRoundTripMs - this.shortestRoundTripMs;
   }
 
   assertNoReset(): void {
@@ -126,6 +133,7 @@ export class CommandChannel {
     if (command !== RESET_COMMAND) this.assertNoReset();
 
     this.trafficLog.addEntry('sent', command);
+    const startTimeMs = this.clock.getMonotonicTimeMs();
     let cancelTimeout: (() => void) | undefined;
     try {
       return await new Promise<string[]>((resolve, reject) => {
@@ -140,6 +148,8 @@ export class CommandChannel {
     } finally {
       cancelTimeout?.();
       this.pendingCommand = null;
+      this.lastRoundTripMs = this.clock.getMonotonicTimeMs() - startTimeMs;
+      this.shortestRoundTripMs = Math.min(this.shortestRoundTripMs, this.lastRoundTripMs);
     }
   }
 

@@ -15,11 +15,17 @@ import { AdapterSettings } from './adapterSettings';
 import type { AdapterTransport } from './adapterTransport';
 import { CommandChannel } from './commandChannel';
 import { runSlowExchange } from './exchange';
-import { type AdapterLink, createPlan, type ExchangePlan } from './exchangePlan';
+import { type AdapterLink, createPlan, type ExchangePlan, needsSegmentation } from './exchangePlan';
 import { type GenuinenessResult, runGenuinenessTest } from './genuinenessTest';
 import { ReadExecutor } from './readExecutor';
 import { extractResponses } from './replyErrors';
-import { assertRequestAllowed, hasErrorCode, isReadOnlyRequest, retryOnce } from './requestPolicy';
+import {
+  assertRequestAllowed,
+  hasErrorCode,
+  isFaultListRequest,
+  isReadOnlyRequest,
+  retryOnce,
+} from './requestPolicy';
 import { getResponseCode } from './responseMatching';
 import {
   createFunctionalRoute,
@@ -29,6 +35,9 @@ import {
   type Route,
 } from './route';
 import type { TrafficLog } from './trafficLog';
+
+/** The request bytes that an adapter with `zeroesThirdByte` transmits correctly. */
+const INTACT_BYTE_COUNT = 2;
 
 /** A read with a constant single-frame response. A null `address` means all emission modules. */
 export interface ProbeRequest {
@@ -43,7 +52,11 @@ export class Elm327Driver implements AdapterDriver {
   private readonly readExecutor: ReadExecutor;
   private firmware = '';
   private protocol: ObdProtocol = 'can11Bit500k';
-  private genuineness: GenuinenessResult = { kind: 'unknown', isRawModeUsable: true };
+  private genuineness: GenuinenessResult = {
+    kind: 'unknown',
+    isRawModeUsable: true,
+    zeroesThirdByte: false,
+  };
   private wasLastRequestAnswered = false;
 
   constructor(transport: AdapterTransport, clock: Clock, trafficLog: TrafficLog) {
@@ -87,7 +100,7 @@ export class Elm327Driver implements AdapterDriver {
 
   /** Reuses the result of a test that this adapter passed on an earlier connection. */
   restoreGenuineness(kind: Exclude<AdapterKind, 'unknown'>): void {
-    this.genuineness = { kind, isRawModeUsable: true };
+    this.genuineness = { kind, isRawModeUsable: true, zeroesThirdByte: false };
   }
 
   async sendRequest(
@@ -146,23 +159,36 @@ export class Elm327Driver implements AdapterDriver {
 
       const plan = this.planExchange(route, payload, options);
       const reply = isReadOnlyRequest(payload)
-        ? await retryOnce(() =>
-            this.readExecutor.runRead(plan, options.expectedResponseLength, isRawModeUsable),
-          )
+        ? await retryOnce(() => this.readExecutor.runRead(plan, options, isRawModeUsable))
         : await runSlowExchange(this.link, plan);
       this.wasLastRequestAnswered = reply.responses.length > 0;
       return extractResponses(reply);
     });
   }
 
-  private planExchange(route: Route, payload: Uint8Array, options: RequestOptions): ExchangePlan {
-    const plan = createPlan(route, payload, options);
-    if (plan.isRawMode && !this.genuineness.isRawModeUsable) {
+  private assertAdapterCanSend(route: Route, payload: Uint8Array): void {
+    const { isRawModeUsable, zeroesThirdByte } = this.genuineness;
+    if (!isRawModeUsable && needsSegmentation(route, payload)) {
       throw new LinkError(
         'adapterUnsupported',
         `A request to ${formatRoute(route)} needs raw mode, which the adapter lacks`,
       );
     }
+    // Other responses repeat their identifier, which reveals a zeroed byte.
+    if (zeroesThirdByte && isFaultListRequest(payload) && payload.length > INTACT_BYTE_COUNT) {
+      throw new LinkError(
+        'adapterUnsupported',
+        `A request to ${formatRoute(route)} has ${payload.length} bytes; the adapter sends ${INTACT_BYTE_COUNT}`,
+      );
+    }
+  }
+
+  private planExchange(route: Route, payload: Uint8Array, options: RequestOptions): ExchangePlan {
+    this.assertAdapterCanSend(route, payload);
+    const defaultPlan = createPlan(route, payload, options);
+    const plan = this.genuineness.isRawModeUsable
+      ? defaultPlan
+      : { ...defaultPlan, isRawMode: false };
     const mayInitializeBus = route.bus === 'legacy' && !this.wasLastRequestAnswered;
     return mayInitializeBus ? { ...plan, commandTimeoutMs: PROTOCOL_SEARCH_TIMEOUT_MS } : plan;
   }

@@ -21,7 +21,7 @@ async function prepareAdapter({ settings }: AdapterLink, plan: ExchangePlan): Pr
   await settings.restoreReplyFormat();
   await applyRoute(settings, route);
   if (route.bus === 'can') {
-    await applyFraming(settings, plan.isRawMode);
+    await applyFraming(settings, route, plan.isRawMode);
     if (!plan.isRawMode) await applyFlowControl(settings, route, plan.isSingleFrameExpected);
   }
   if (plan.timing !== 'unchanged') {

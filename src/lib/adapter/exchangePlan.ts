@@ -5,6 +5,7 @@ import type { AdapterSettings } from './adapterSettings';
 import { COMMAND_TIMEOUT_MS, type CommandChannel } from './commandChannel';
 import { getFrameCapacity } from './isoTp/frameLayout';
 import { countFrames } from './isoTp/segmentation';
+import { isFaultListRequest } from './requestPolicy';
 import type { Route } from './route';
 import { DEFAULT_RESPONSE_TIMEOUT_MS, MAX_RESPONSE_TIMEOUT_MS } from './routeSettings';
 
@@ -41,6 +42,10 @@ export interface ExchangePlan {
   isSingleFrameExpected: boolean;
 }
 
+export function needsSegmentation(route: Route, payload: Uint8Array): boolean {
+  return route.bus === 'can' && countFrames(payload.length, getFrameCapacity(route)) > 1;
+}
+
 /** A plan that assumes nothing about the response. */
 export function createPlan(
   route: Route,
@@ -48,16 +53,17 @@ export function createPlan(
   options: RequestOptions = {},
 ): ExchangePlan {
   const { responseTimeoutMs = DEFAULT_RESPONSE_TIMEOUT_MS } = options;
-  const isCan = route.bus === 'can';
-  const isSegmented = isCan && countFrames(payload.length, getFrameCapacity(route)) > 1;
+  const isSegmented = needsSegmentation(route, payload);
+  const needsFixedTiming =
+    isSegmented || isFaultListRequest(payload) || responseTimeoutMs >= MIN_FIXED_TIMEOUT_MS;
   return {
     route,
     payload,
-    isRawMode: isSegmented || (isCan && route.extendedAddress !== undefined),
+    isRawMode: isSegmented || (route.bus === 'can' && route.extendedAddress !== undefined),
     commandTimeoutMs: COMMAND_TIMEOUT_MS,
     responseTimeoutMs,
     flowControlTimeoutMs: Math.min(responseTimeoutMs, MAX_FLOW_CONTROL_TIMEOUT_MS),
-    timing: isSegmented || responseTimeoutMs >= MIN_FIXED_TIMEOUT_MS ? 'fixed' : 'adaptive',
+    timing: needsFixedTiming ? 'fixed' : 'adaptive',
     responseCount: null,
     isSingleFrameExpected: false,
   };

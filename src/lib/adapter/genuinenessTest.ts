@@ -1,17 +1,25 @@
 import { areBytesEqual } from '../protocol/bytes';
 import { LinkError } from '../protocol/errors';
+import { encodeCurrentDataRequest } from '../protocol/obd/currentData';
 import type { AdapterKind } from './adapterDriver';
 import { queryAdapter } from './adapterQueries';
 import { FLOW_CONTROL_MODES, OFF, ON, type SettingName } from './adapterSettings';
 import { runExchange } from './exchange';
 import type { AdapterLink, ExchangePlan } from './exchangePlan';
 import { parseFirmwareVersion } from './replyLines';
+import { parseReply } from './replyParser';
 import { hasErrorCode } from './requestPolicy';
+import { isPhysicalRoute } from './route';
 
 const MIN_FIRMWARE_VERSION = 1.4;
 const MAKER_DEVICE_IDENTIFIER = 'TELLTALELINK';
 /** An isolated `NO DATA` or a value that changes between the two reads must not fail an adapter. */
 const COMPARISON_ATTEMPT_COUNT = 2;
+
+const THREE_BYTE_REQUEST = encodeCurrentDataRequest(0x20, 0x40);
+const ZEROED_REQUEST = encodeCurrentDataRequest(0x20, 0x00);
+/** The offsets of the PIDs in a response with two bitmaps. */
+const BITMAP_PID_OFFSETS = [1, 6];
 
 /** The commands of version 1.4 that the driver relies on and that defective clones reject. */
 const REQUIRED_SETTINGS: readonly (readonly [SettingName, string])[] = [
@@ -30,6 +38,8 @@ export interface GenuinenessResult {
   kind: AdapterKind;
   /** An adapter that keeps formatting in raw mode would send each PCI byte as a service. */
   isRawModeUsable: boolean;
+  /** Such an adapter would turn a status mask into 00, to which every module reports no faults. */
+  zeroesThirdByte: boolean;
 }
 
 /** `probePlan` is a read with a constant single-frame response. It is sent on CAN only. */
@@ -43,11 +53,22 @@ export async function runGenuinenessTest(
   const hasRequiredCommands = hasRequiredVersion && (await testRequiredSettings(link));
   const isCan = probePlan.route.bus === 'can';
   const isRawModeUsable = isCan && (await testRawMode(link, probePlan));
-  if (!hasRequiredCommands || (isCan && !isRawModeUsable))
-    return { kind: 'unknown', isRawModeUsable };
+  const zeroesThirdByte = isCan && (await detectZeroedThirdByte(link, probePlan));
+  if (!hasRequiredCommands || zeroesThirdByte || (isCan && !isRawModeUsable))
+    return { kind: 'unknown', isRawModeUsable, zeroesThirdByte };
 
   const isMaker = (await queryAdapter(link, 'AT@2')) === MAKER_DEVICE_IDENTIFIER;
-  return { kind: isMaker ? 'maker' : 'thirdParty', isRawModeUsable };
+  return { kind: isMaker ? 'maker' : 'thirdParty', isRawModeUsable, zeroesThirdByte };
+}
+
+/** Whether a module answers PID 00, which was not requested. Needs a car that answers OBD-II. */
+async function detectZeroedThirdByte(link: AdapterLink, plan: ExchangePlan): Promise<boolean> {
+  if (isPhysicalRoute(plan.route)) return false;
+  const { lines } = await runExchange(link, { ...plan, payload: THREE_BYTE_REQUEST });
+  const { responses } = parseReply(lines, plan.route, ZEROED_REQUEST);
+  return responses.some(({ payload }) =>
+    BITMAP_PID_OFFSETS.some((offset) => payload[offset] === 0),
+  );
 }
 
 async function testRequiredSettings({ settings }: AdapterLink): Promise<boolean> {

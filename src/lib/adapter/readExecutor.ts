@@ -1,11 +1,14 @@
 import { waitForDelay } from '../device/clock';
 import { formatHex } from '../protocol/hex';
 import { RESPONSE_CODES } from '../protocol/uds/responseCodes';
+import type { RequestOptions } from './adapterDriver';
+import { ON } from './adapterSettings';
 import { PENDING_TIMEOUT_MS, runExchange, runSlowExchange } from './exchange';
 import type { AdapterLink, ExchangePlan } from './exchangePlan';
 import { NO_DATA_REPLY } from './replyLines';
 import type { ParsedReply } from './replyParser';
 import {
+  addResponseCount,
   estimateResponse,
   measureResponse,
   optimizePlan,
@@ -20,6 +23,8 @@ const FLOW_CONTROL_EXPIRY_MS = 1000;
 const BUSY_REPEAT_DELAY_MS = 100;
 /** The first estimate, then one for a pending frame and one for the length. */
 const MAX_ESTIMATE_COUNT = 3;
+/** Covers the jitter of the link when the adapter's wait is compared with its timeout. */
+const TIMEOUT_TOLERANCE_MS = 15;
 
 function isComplete(reply: ParsedReply): boolean {
   return reply.responses.length > 0;
@@ -51,22 +56,25 @@ function isDamaged(reply: ParsedReply): boolean {
 export class ReadExecutor {
   private responseCountSupport: 'untested' | 'supported' | 'unsupported' = 'untested';
   private readonly estimatesByRequest = new Map<string, ResponseEstimate>();
+  /** The modules that adaptive timing has cut off. */
+  private readonly slowAddresses = new Set<string>();
 
   constructor(private readonly link: AdapterLink) {}
 
   async runRead(
     plan: ExchangePlan,
-    expectedResponseLength: number | undefined,
+    { expectedResponseLength, expectedSourceIds }: RequestOptions,
     isRawModeUsable: boolean,
   ): Promise<ParsedReply> {
     const { route } = plan;
     const isPhysical = route.bus === 'can' && isPhysicalRoute(route);
     let reply = isPhysical
-      ? await this.runPhysicalRead(plan, route, expectedResponseLength)
-      : await this.runAttempt(plan);
+      ? await this.runWithFullTimeout(plan, route, expectedResponseLength)
+      : await this.runFunctionalRead(plan, expectedSourceIds);
     if (isPhysical && isComplete(reply)) return reply;
 
-    if (isDamaged(reply)) {
+    const hasCanError = route.bus === 'can' && reply.errorCode === 'busError';
+    if (isDamaged(reply) || hasCanError) {
       // Raw mode receives in blocks, which avoids both a full buffer and the adapter's flow control.
       const prefersRawMode = isPhysical && isRawModeUsable && reply.incompleteMessage !== null;
       reply = await this.runAttempt(
@@ -78,6 +86,47 @@ export class ReadExecutor {
       reply = await this.runAttempt({ ...plan, timing: 'fixed' }, reply);
     }
     return reply.isPending ? this.repeatWhileBusy(() => runSlowExchange(this.link, plan)) : reply;
+  }
+
+  /** Expects one frame from each module, and repeats the request when that count cuts one off. */
+  private async runFunctionalRead(
+    plan: ExchangePlan,
+    sourceIds: readonly number[] = [],
+  ): Promise<ParsedReply> {
+    if (sourceIds.length === 0 || this.responseCountSupport !== 'supported')
+      return this.runAttempt(plan);
+    const reply = await this.runAttempt(addResponseCount(plan, sourceIds.length));
+    const respondingIds = reply.responses.map(({ sourceId }) => sourceId);
+    const isCountReached = !isSilent(reply) && reply.lines.length >= sourceIds.length;
+    const isCutOff = isCountReached && sourceIds.some((id) => !respondingIds.includes(id));
+    return isCutOff || reply.errorCode === 'adapterUnsupported'
+      ? this.runAttempt(plan, reply)
+      : reply;
+  }
+
+  /** Adaptive timing learns from fast modules, so silence counts only after the whole timeout. */
+  private async runWithFullTimeout(
+    plan: ExchangePlan,
+    route: CanRoute,
+    expectedLength: number | undefined,
+  ): Promise<ParsedReply> {
+    const address = formatRoute(route);
+    if (!this.slowAddresses.has(address)) {
+      const reply = await this.runPhysicalRead(plan, route, expectedLength);
+      if (!isSilent(reply) || !this.wasTimeoutShortened(plan)) return reply;
+    }
+    const reply = await this.runPhysicalRead({ ...plan, timing: 'fixed' }, route, expectedLength);
+    if (!isSilent(reply)) this.slowAddresses.add(address);
+    return reply;
+  }
+
+  private wasTimeoutShortened({ timing, responseTimeoutMs }: ExchangePlan): boolean {
+    const { settings, channel } = this.link;
+    return (
+      timing !== 'fixed' &&
+      settings.getValue('adaptiveTiming') === ON &&
+      channel.getLastExecutionTimeMs() < responseTimeoutMs - TIMEOUT_TOLERANCE_MS
+    );
   }
 
   private async runPhysicalRead(

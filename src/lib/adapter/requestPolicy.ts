@@ -6,7 +6,7 @@ import { MAX_PAYLOAD_LENGTH } from './isoTp/segmentation';
 /** The leading bytes of requests that change nothing in a car. All others count as changing it. */
 const READ_ONLY_PREFIXES = Object.values({
   obdReads: ['01', '02', '03', '06', '07', '09', '0A'],
-  kwpReads: ['12', '13', '17', '18', '1A', '21'],
+  kwpReads: ['13', '17', '18', '1A', '21'],
   udsReads: ['19', '22'],
   bmwMeasurementRead: ['2C10'],
   routineResults: ['3103'],
@@ -14,11 +14,16 @@ const READ_ONLY_PREFIXES = Object.values({
   sessionsNeededForReading: ['1001', '1003', '1081', '10C0'],
 }).flat();
 
+const FAULT_LIST_PATTERN = /^(03|07|0A|13|17|18|1902)/;
 const OBD_CLEAR_REQUEST = '04';
 
 export function isReadOnlyRequest(payload: Uint8Array): boolean {
   const hex = formatHex(payload);
   return READ_ONLY_PREFIXES.some((prefix) => hex.startsWith(prefix));
+}
+
+export function isFaultListRequest(payload: Uint8Array): boolean {
+  return FAULT_LIST_PATTERN.test(formatHex(payload));
 }
 
 /** An `unknown` adapter may only read and send mode 04. */

@@ -3,12 +3,13 @@ import type { ExchangePlan } from './exchangePlan';
 import { getFrameCapacity } from './isoTp/frameLayout';
 import { countFrames } from './isoTp/segmentation';
 import type { ParsedReply } from './replyParser';
+import { isFaultListRequest } from './requestPolicy';
 import type { CanRoute } from './route';
 
 /** The response count is one hex digit. */
 const MAX_RESPONSE_COUNT = 0xf;
-/** Session control, tester present, and DTC lists, which are empty in most modules. */
-const SHORT_RESPONSE_PATTERN = /^(10|3E|13|17|18|1902)/;
+/** Session control and tester present. */
+const SHORT_RESPONSE_PATTERN = /^(10|3E)/;
 
 /** The frames that a request is expected to bring. */
 export interface ResponseEstimate {
@@ -16,8 +17,9 @@ export interface ResponseEstimate {
   hasPendingFrame: boolean;
 }
 
+/** A fault list is empty in most modules. */
 function hasShortResponse(payload: Uint8Array): boolean {
-  return SHORT_RESPONSE_PATTERN.test(formatHex(payload));
+  return SHORT_RESPONSE_PATTERN.test(formatHex(payload)) || isFaultListRequest(payload);
 }
 
 /** Returns null when nothing is known about the response. */
@@ -49,6 +51,13 @@ export function raiseEstimate(
   return isRaised ? { frameCount, hasPendingFrame } : null;
 }
 
+/** Adaptive timing can cut off a slow module, and saves nothing when the count ends the wait. */
+export function addResponseCount(plan: ExchangePlan, responseCount: number): ExchangePlan {
+  if (responseCount > MAX_RESPONSE_COUNT) return plan;
+  const isFixed = plan.timing === 'fixed' || hasShortResponse(plan.payload);
+  return { ...plan, responseCount, timing: isFixed ? 'fixed' : 'unchanged' };
+}
+
 export function optimizePlan(
   plan: ExchangePlan,
   { frameCount, hasPendingFrame }: ResponseEstimate,
@@ -56,14 +65,10 @@ export function optimizePlan(
 ): ExchangePlan {
   // In raw mode a response pauses after its first frame until the host sends flow control.
   const totalFrameCount = (plan.isRawMode ? 1 : frameCount) + (hasPendingFrame ? 1 : 0);
-  const isCounted = isResponseCountUsable && totalFrameCount <= MAX_RESPONSE_COUNT;
-  // Adaptive timing can cut off a slow module, and saves nothing when the count ends the wait.
-  const needsFixedTiming = hasPendingFrame || (isCounted && hasShortResponse(plan.payload));
-  const defaultTiming = isCounted && plan.timing === 'adaptive' ? 'unchanged' : plan.timing;
-  return {
+  const uncountedPlan: ExchangePlan = {
     ...plan,
-    responseCount: isCounted ? totalFrameCount : null,
     isSingleFrameExpected: totalFrameCount === 1,
-    timing: needsFixedTiming ? 'fixed' : defaultTiming,
+    timing: hasPendingFrame ? 'fixed' : plan.timing,
   };
+  return isResponseCountUsable ? addResponseCount(uncountedPlan, totalFrameCount) : uncountedPlan;
 }

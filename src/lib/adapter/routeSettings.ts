@@ -1,3 +1,5 @@
+import { concatBytes } from '../protocol/bytes';
+import { LinkError } from '../protocol/errors';
 import { formatHex, formatHexNumber } from '../protocol/hex';
 import {
   type AdapterSettings,
@@ -24,6 +26,8 @@ export const MAX_RESPONSE_TIMEOUT_MS = 0xff * TIMEOUT_UNIT_MS;
 /** Each passes 256 identifiers: all modules of a make, but not the broadcast frames below them. */
 const RECEIVE_MASK_11_BIT = 0x700;
 const RECEIVE_MASK_29_BIT = 0x1fffff00;
+/** Passes 600 to 7FF, for a car whose modules answer below the OBD-II identifiers. */
+const DOUBLE_RANGE_MASK = 0x600;
 
 /** These depend on the identifier size, or some adapters reset them at a protocol change. */
 const PROTOCOL_DEPENDENT_SETTINGS: readonly SettingName[] = [
@@ -43,7 +47,9 @@ export async function applyRoute(settings: AdapterSettings, route: Route): Promi
   if (previousNumber !== undefined && previousNumber !== protocolNumber) {
     settings.invalidateValues(PROTOCOL_DEPENDENT_SETTINGS);
   }
-  await settings.applyRequired('protocol', protocolNumber);
+  if (!(await settings.applyWithFallback('protocol', 'savedProtocol', protocolNumber))) {
+    throw new LinkError('adapterUnsupported', `The adapter rejected protocol ${route.protocol}`);
+  }
   if (route.bus === 'legacy') return;
 
   // The eight-digit form of ATSH needs version 2.0, so ATCP sets the first byte.
@@ -53,11 +59,19 @@ export async function applyRoute(settings: AdapterSettings, route: Route): Promi
   await applyReceiveFilter(settings, route);
 }
 
+function selectReceiveMask(settings: AdapterSettings, { responseId }: CanRoute): number {
+  if (is29BitId(responseId)) return RECEIVE_MASK_29_BIT;
+  const isDoubleRangeSet = settings.getValue('receiveMask') === formatCanId(DOUBLE_RANGE_MASK);
+  return isDoubleRangeSet || responseId < RECEIVE_MASK_11_BIT
+    ? DOUBLE_RANGE_MASK
+    : RECEIVE_MASK_11_BIT;
+}
+
 async function applyReceiveFilter(settings: AdapterSettings, route: CanRoute): Promise<void> {
   const hasDefaultFilter = settings.getValue('receiveFilter') === undefined;
   if (hasDefaultFilter && hasObdIdentifiers(route)) return;
 
-  const mask = is29BitId(route.responseId) ? RECEIVE_MASK_29_BIT : RECEIVE_MASK_11_BIT;
+  const mask = selectReceiveMask(settings, route);
   const isWideFilterSet =
     (await settings.applyOptional('receiveFilter', formatCanId(route.responseId & mask))) &&
     (await settings.applyOptional('receiveMask', formatCanId(mask)));
@@ -65,12 +79,26 @@ async function applyReceiveFilter(settings: AdapterSettings, route: CanRoute): P
 
   // ATCRA overwrites the filter and mask. Without an argument it restores their defaults.
   settings.invalidateValues(['receiveFilter', 'receiveMask']);
-  const receiveAddress = isPhysicalRoute(route) ? formatCanId(route.responseId) : '';
-  await settings.applyOptional('receiveAddress', receiveAddress);
+  if (isPhysicalRoute(route))
+    await settings.applyOptional('receiveAddress', formatCanId(route.responseId));
+  else await settings.applyWithFallback('receiveAddress', 'automaticReceive', '');
 }
 
-/** In raw mode the host writes the ISO-TP bytes of each frame and sends flow control itself. */
-export async function applyFraming(settings: AdapterSettings, isRawMode: boolean): Promise<void> {
+/**
+ * In raw mode the host writes the extended address and the ISO-TP bytes of each frame, and sends
+ * flow control. Otherwise the adapter does.
+ */
+export async function applyFraming(
+  settings: AdapterSettings,
+  route: CanRoute,
+  isRawMode: boolean,
+): Promise<void> {
+  const address = isRawMode ? undefined : route.extendedAddress;
+  await settings.applyRequired(
+    'extendedAddress',
+    address ? formatHexNumber(address.requestByte) : '',
+  );
+  if (address) await settings.applyOptional('testerAddress', formatHexNumber(address.responseByte));
   await settings.applyRequired('autoFormatting', isRawMode ? OFF : ON);
   await settings.applyOptional('autoFlowControl', isRawMode ? OFF : ON);
   if (isRawMode) await settings.applyOptional('longMessages', '');
@@ -89,7 +117,8 @@ export async function applyFlowControl(
   if (isCustomMode && isSingleFrameExpected) return;
 
   const needsCustomMode = isPhysicalRoute(route) && (isCustomMode || !hasObdIdentifiers(route));
-  const frameData = formatHex(encodeFlowControl(UNLIMITED_BLOCK_SIZE));
+  const addressBytes = route.extendedAddress ? [route.extendedAddress.requestByte] : [];
+  const frameData = formatHex(concatBytes(addressBytes, encodeFlowControl(UNLIMITED_BLOCK_SIZE)));
   const isCustomFrameSet =
     needsCustomMode &&
     (await settings.applyOptional('flowControlHeader', formatCanId(route.requestId))) &&
