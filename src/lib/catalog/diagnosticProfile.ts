@@ -16,6 +16,8 @@ export interface FaultProtocol {
   service: FaultService;
   /** The parameters of each read request. The faults in all accepted requests are joined. */
   readParameters: readonly (readonly number[])[];
+  /** Tried in turn, until one is accepted, when the module refuses `readParameters` as invalid. */
+  fallbackParameters?: readonly (readonly number[])[];
   /** Whether the manufacturer session is opened before the read, without waiting for a refusal. */
   requiresSession?: boolean;
   dtcFormat: DtcFormat;
@@ -25,9 +27,11 @@ export interface FaultProtocol {
   detailSources: readonly FaultDetailSource[];
 }
 
+/** ISO 14229-1 allows any status mask, but some modules accept only particular ones. */
 export const STANDARD_UDS_FAULTS: FaultProtocol = {
   service: 'readDtcInformation',
   readParameters: [[0x8f]],
+  fallbackParameters: [[0xff], [0x0c]],
   dtcFormat: 'saeWithFailureType',
   statusFormat: 'iso14229',
   clearRequest: encodeClearDiagnosticInformation([0xff, 0xff, 0xff]),

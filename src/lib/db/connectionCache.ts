@@ -10,7 +10,8 @@ export interface ModulePids {
 /** What one adapter found out about one car. */
 export interface CachedConnection {
   adapterId: string;
-  vin: string;
+  /** All cars without a VIN share one entry. */
+  vin: string | null;
   firmware: string;
   adapterKind: AdapterKind;
   protocol: ObdProtocol;
@@ -26,7 +27,8 @@ export async function listCachedConnections(
   adapterId: string,
 ): Promise<CachedConnection[]> {
   const rows = await executor.selectRows<CachedConnectionRow>(
-    `SELECT adapter_id AS adapterId, vin, firmware, adapter_kind AS adapterKind, protocol,
+    `SELECT adapter_id AS adapterId, NULLIF(vin, '') AS vin, firmware,
+            adapter_kind AS adapterKind, protocol,
             emission_modules_json AS modulesJson, connected_at AS connectedAt
      FROM connection_cache WHERE adapter_id = ? ORDER BY connected_at DESC`,
     [adapterId],
@@ -47,6 +49,6 @@ export async function saveCachedConnection(
     `INSERT OR REPLACE INTO connection_cache
        (adapter_id, vin, firmware, adapter_kind, protocol, emission_modules_json, connected_at)
      VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [adapterId, vin, firmware, adapterKind, protocol, modulesJson, connectedAt],
+    [adapterId, vin ?? '', firmware, adapterKind, protocol, modulesJson, connectedAt],
   );
 }

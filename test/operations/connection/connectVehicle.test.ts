@@ -30,6 +30,12 @@ describe('connecting', () => {
     expect(emissionModules[0]?.supportedPids).toEqual(expect.arrayContaining([0x0c, 0x31, 0x42]));
   });
 
+  it('identifies a car that ignores both OBD-II and tester present', async () => {
+    const { connect, car } = createSimulation({ car: 'leaf' });
+    for (const ecu of car.ecus) ecu.forceResponse('3E', null);
+    expect((await connect()).vin).toBe(CARS.leaf.vin);
+  });
+
   it('reports its three steps in order', async () => {
     const steps: string[] = [];
     await createSimulation().connect({ onProgress: ({ step }) => steps.push(step) });
@@ -93,6 +99,16 @@ describe('the genuineness test', () => {
     expect((await connectSimulatedCar({ adapterModel })).connection.adapter.kind).toBe(kind);
   });
 
+  it('fails an adapter that zeroes the third request byte, and sends it no status mask', async () => {
+    const { connect, car, clock } = createSimulation();
+    car.getEcu('engine').forceResponse('012040', '41 20 80000001 00 BE3FB813');
+    const { adapter, driver } = await connect();
+    expect(adapter.kind).toBe('unknown');
+    await expect(
+      clock.runUntilSettled(driver.sendRequest(ENGINE, parseHex('1902AE'))),
+    ).rejects.toMatchObject({ code: 'adapterUnsupported' });
+  });
+
   it('does not blame the adapter when the ignition has been switched off', async () => {
     const { connection, clock, car } = await connectSimulatedCar();
     car.setState({ isIgnitionOn: false });
@@ -123,16 +139,27 @@ describe('an unknown adapter', () => {
       car: 'bmwG31',
     });
     const result = clock.runUntilSettled(
-      connection.driver.sendRequest(BMW_CLUSTER, parseHex('3E00')),
+      connection.driver.sendRequest(BMW_CLUSTER, parseHex('22F190F18BF18C')),
     );
     await expect(result).rejects.toThrow('needs raw mode');
+  });
+
+  it('reads an extended address through ATCEA when it lacks raw mode', async () => {
+    const { connection, clock } = await connectSimulatedCar({
+      adapterModel: 'formatsRawFrames',
+      car: 'bmwG31',
+    });
+    const response = await clock.runUntilSettled(
+      connection.driver.sendRequest(BMW_CLUSTER, parseHex('22D10D')),
+    );
+    expect(response).toEqual(parseHex('62D10D0002700000027000'));
   });
 });
 
 describe('reconnecting', () => {
-  async function connectOnce() {
+  async function connectOnce(car?: CarId) {
     const database = await createMemoryDatabase();
-    const simulation = await connectSimulatedCar({ database });
+    const simulation = await connectSimulatedCar({ database, car });
     await simulation.connection.disconnect();
     simulation.transport.commandLog.length = 0;
     return { ...simulation, database };
@@ -153,6 +180,18 @@ describe('reconnecting', () => {
       expect(await connect()).toMatchObject({ vin, protocol, emissionModules });
     },
   );
+
+  it.each<CarId>(['noVin', 'leaf'])('skips the protocol search on car %s', async (car) => {
+    const { connect, transport } = await connectOnce(car);
+    await connect();
+    expect(transport.commandLog).not.toContain('ATSP0');
+  });
+
+  it('reuses no PIDs of a car without a VIN', async () => {
+    const { connect, transport } = await connectOnce('noVin');
+    await connect();
+    expect(transport.commandLog).toContain('0120');
+  });
 
   it('tests the adapter again when its firmware has changed', async () => {
     const { connect, transport, database } = await connectOnce();

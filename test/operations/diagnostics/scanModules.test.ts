@@ -60,6 +60,28 @@ describe('discovery', () => {
     expect(getModuleStatus(scan, getModule(scan, '780'))).toBe('notRead');
   });
 
+  test('a module that refuses the status mask is read with another', async () => {
+    const { car, runScan } = await prepareDiagnosis();
+    car.getEcu('brakes').forceResponse('1902AE', 0x31);
+    expect(getModule(await runScan(), '713').faults).toMatchObject([{ code: '16401' }]);
+  });
+
+  test('finds KWP2000 modules that ignore service 19', async () => {
+    const { car, runScan } = await prepareDiagnosis({ car: 'bmwE90' });
+    for (const ecu of car.ecus) ecu.forceResponse('19', null);
+    expect((await runScan()).modules).toHaveLength(16);
+  });
+
+  test('an engine with two possible addresses is read once before the search', async () => {
+    const { car, runScan } = await prepareDiagnosis({ car: 'prius' });
+    const controller = new AbortController();
+    await runScan({
+      signal: controller.signal,
+      onProgress: ({ phase }) => phase === 'searching' && controller.abort(),
+    });
+    expect(car.getEcu('engine').requestLog.filter((request) => request === '13B0')).toHaveLength(1);
+  });
+
   test('a truncated fault list is not healthy', async () => {
     const { car, runScan } = await prepareDiagnosis();
     car.getEcu('climate').forceResponse('1902', '5902FF0040');
@@ -96,6 +118,44 @@ describe('faults', () => {
     ]);
     expect(listCountedFaults(engine)).toHaveLength(3);
   });
+
+  test('a confirmed OBD-II code is not joined with an unconfirmed maker number', async () => {
+    const { car, runScan } = await prepareDiagnosis();
+    car.getEcu('engine').faults = [
+      { obd: { code: 'P0401' } },
+      { maker: { code: '003C08', status: 0x20 } },
+    ];
+    expect(listCountedFaults(getModule(await runScan(), '7E0'))).toMatchObject([
+      { code: 'P0401', makerRecord: null },
+      { code: '15368' },
+    ]);
+  });
+
+  test('a pending OBD-II code is not joined with a KWP2000 maker number', async () => {
+    const { car, runScan } = await prepareDiagnosis({ car: 'bmwE90' });
+    car.getEcu('engine').faults = [
+      { obd: { code: 'P0671', isPending: true } },
+      { maker: { code: '480A', status: 0x21 } },
+    ];
+    expect(listCountedFaults(getModule(await runScan(), '6F1/12'))).toMatchObject([
+      { code: 'P0671', makerRecord: null },
+      { code: '480A' },
+    ]);
+  });
+
+  test.each([
+    ['golf', 'engine', '07', 'P0671'],
+    ['prius', 'brakes', '1382', 'U0293'],
+  ] as const)(
+    '%s: one unanswered %s request %s does not lose %s',
+    async (carId, ecu, request, code) => {
+      const { car, runScan } = await prepareDiagnosis({ car: carId });
+      car.getEcu(ecu).forceResponse(request, null, 1);
+      expect(
+        (await runScan()).modules.flatMap(listCountedFaults).map((fault) => fault.code),
+      ).toContain(code);
+    },
+  );
 
   test('an engine with separate OBD-II and UDS addresses lists its fault once', async () => {
     const scan = await (await prepareDiagnosis({ car: 'corolla' })).runScan();

@@ -41,6 +41,21 @@ test('an exhaustive read finds a module that ignores unsupported identifiers', a
   expect(readings).toMatchObject([{ quantity: 'crashCountRear' }]);
 });
 
+test('a pass becomes exhaustive after one module has ignored an identifier', async () => {
+  const { car, readQuantities } = await connectLiveCar();
+  car.getEcu('engine').forceResponse('2210E0', null);
+  car.getEcu('airbag').forceResponse('222353', null);
+  const readings = await readQuantities(['odometer', 'crashCountFront', 'crashCountRear']);
+  expect(readings.map(({ quantity }) => quantity)).toContain('crashCountRear');
+});
+
+test('a PID beyond an unanswered bitmap is requested', async () => {
+  const { connection, readQuantities } = await connectLiveCar({ car: 'can29Bit' });
+  for (const module of connection.emissionModules)
+    module.supportedPids = module.supportedPids.filter((pid) => pid <= 0x20);
+  expect(await readQuantities(['batteryVoltage'])).toMatchObject([{ id: 'obd.42.batteryVoltage' }]);
+});
+
 test('an engine that ignores physical mode 01 requests is read functionally', async () => {
   const { connection, readQuantities } = await connectLiveCar();
   jest.spyOn(connection.driver, 'sendRequest').mockRejectedValue(new NoResponseError('NO DATA'));

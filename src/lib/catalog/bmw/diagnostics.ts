@@ -29,6 +29,7 @@ export const BMW_DIAGNOSTICS: DiagnosticProfile = {
     {
       ...STANDARD_UDS_FAULTS,
       readParameters: [[0x0c]],
+      fallbackParameters: [[0xff]],
       dtcFormat: 'threeByteHex',
       detailSources: ['snapshot', 'bmwExtendedData'],
     },

@@ -18,7 +18,11 @@ export const NISSAN_DIAGNOSTICS: DiagnosticProfile = {
   unreachableBus: 'kLine',
   session: { sessionType: NISSAN_MANUFACTURER_SESSION, defaultSessionType: NISSAN_DEFAULT_SESSION },
   faultProtocols: [
-    { ...STANDARD_UDS_FAULTS, detailSources: [] },
+    {
+      ...STANDARD_UDS_FAULTS,
+      fallbackParameters: [[0xff], [0x3b], [0x0f], [0x0e], [0x0b], [0x0c]],
+      detailSources: [],
+    },
     {
       ...STANDARD_KWP_FAULTS,
       service: 'readStatusOfDtcs',

@@ -43,6 +43,7 @@ export const VAG_DIAGNOSTICS: DiagnosticProfile = {
     {
       ...STANDARD_UDS_FAULTS,
       readParameters: [[0xae]],
+      fallbackParameters: [[0x2c], [0xff]],
       dtcFormat: 'decimal',
       detailSources: ['vagExtendedData'],
     },

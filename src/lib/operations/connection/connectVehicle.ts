@@ -43,7 +43,7 @@ async function cacheIdentity(
   trafficLog: TrafficLog,
   { adapter, vin, protocol, emissionModules }: VehicleIdentity,
 ): Promise<void> {
-  if (!database || !vin) return;
+  if (!database) return;
   await saveCachedConnection(database, {
     adapterId: adapter.id,
     firmware: adapter.firmware,

@@ -2,12 +2,13 @@ import type { AdapterDriver, EcuResponse } from '../../adapter/adapterDriver';
 import type { Elm327Driver, ProbeRequest } from '../../adapter/elm327Driver';
 import { hasErrorCode } from '../../adapter/requestPolicy';
 import { IGNITION_PROBE_MODULES, type ProbeModule } from '../../catalog/ignitionProbes';
-import type { ModulePids } from '../../db/connectionCache';
+import type { CachedConnection, ModulePids } from '../../db/connectionCache';
 import { LinkError, NegativeResponseError } from '../../protocol/errors';
 import { encodeCurrentDataRequest } from '../../protocol/obd/currentData';
 import type { ObdProtocol } from '../../protocol/obdProtocol';
 import { encodeTesterPresent } from '../../protocol/uds/testerPresent';
 import { decodeBitmapResponses, FIRST_BITMAP_PID } from './readEmissionModules';
+import { encodeVinRequest, readVin } from './readVin';
 
 /**
  * OBD standard and monitor status. Unlike PID 00 they also expose a clone that replaces the third
@@ -40,15 +41,29 @@ export async function probeEmissionModules(driver: AdapterDriver): Promise<EcuRe
   return (await readUnlessSilent(() => driver.sendObdRequest(request))) ?? [];
 }
 
-/** Finds a module that answers a physical request, even if only to refuse it. */
-export async function findRespondingModule(driver: AdapterDriver): Promise<ProbeModule | null> {
-  for (const address of IGNITION_PROBE_MODULES) {
-    try {
-      if (await readUnlessSilent(() => driver.sendRequest(address, encodeTesterPresent())))
-        return address;
-    } catch (error) {
-      if (error instanceof NegativeResponseError) return address;
-      if (!hasErrorCode(error, ['adapterUnsupported'])) throw error;
+/** A refusal also counts as an answer. */
+async function probeModule(
+  driver: AdapterDriver,
+  address: ProbeModule,
+  payload: Uint8Array,
+): Promise<boolean> {
+  try {
+    return (await readUnlessSilent(() => driver.sendRequest(address, payload))) !== null;
+  } catch (error) {
+    if (error instanceof NegativeResponseError) return true;
+    if (hasErrorCode(error, ['adapterUnsupported'])) return false;
+    throw error;
+  }
+}
+
+/** Finds a module that answers tester present or, since some ignore that, a read of the VIN. */
+export async function findRespondingModule(
+  driver: AdapterDriver,
+): Promise<DetectedVehicle['probe'] | null> {
+  for (const encodeRequest of [encodeTesterPresent, encodeVinRequest]) {
+    for (const address of IGNITION_PROBE_MODULES) {
+      const payload = encodeRequest(address);
+      if (await probeModule(driver, address, payload)) return { address, payload };
     }
   }
   return null;
@@ -75,18 +90,28 @@ async function detectByObd(
 async function detectByPhysicalRequest(driver: Elm327Driver): Promise<DetectedVehicle | null> {
   const protocol = 'can11Bit500k';
   driver.selectProtocol(protocol);
-  const address = await findRespondingModule(driver);
-  if (!address) return null;
-  return { protocol, firstBitmaps: [], probe: { address, payload: encodeTesterPresent() } };
+  const probe = await findRespondingModule(driver);
+  return probe && { protocol, firstBitmaps: [], probe };
+}
+
+/** Recognizes by its VIN a car without OBD-II, on which the protocol search would fail again. */
+async function detectCachedVehicle(
+  driver: Elm327Driver,
+  cached: CachedConnection | undefined,
+): Promise<DetectedVehicle | null> {
+  if (!cached?.vin || cached.emissionModules.length > 0) return null;
+  const vehicle = await detectByPhysicalRequest(driver);
+  return vehicle && (await readVin(driver, vehicle)) === cached.vin ? vehicle : null;
 }
 
 /** Selects the protocol on which the car answers. Rejects with `ignitionOff` when there is none. */
 export async function detectVehicle(
   driver: Elm327Driver,
-  lastProtocol: ObdProtocol | null,
+  lastConnection: CachedConnection | undefined,
 ): Promise<DetectedVehicle> {
   const vehicle =
-    (await detectByObd(driver, lastProtocol)) ??
+    (await detectByObd(driver, lastConnection?.protocol ?? null)) ??
+    (await detectCachedVehicle(driver, lastConnection)) ??
     (await detectByObd(driver, await driver.searchProtocol())) ??
     (await detectByPhysicalRequest(driver));
   if (!vehicle) throw new LinkError('ignitionOff', 'No module answered on any protocol');

@@ -58,7 +58,7 @@ export async function identifyVehicle(
   const firmware = await driver.runHandshake();
 
   onProgress?.({ step: 'ignition', firmware });
-  const vehicle = await detectVehicle(driver, lastConnection?.protocol ?? null);
+  const vehicle = await detectVehicle(driver, lastConnection);
   const { protocol, firstBitmaps, probe } = vehicle;
   const kind = await determineAdapterKind(driver, firmware, vehicle, lastConnection);
   const adapter = { id, name, transport, firmware, kind };
@@ -66,7 +66,7 @@ export async function identifyVehicle(
 
   onProgress?.({ step: 'vin', adapter, protocol, batteryVoltage: supplyVoltage });
   const vin = await readVin(driver, vehicle);
-  const cached = cachedConnections.find((connection) => connection.vin === vin);
+  const cached = vin ? cachedConnections.find((connection) => connection.vin === vin) : undefined;
   const knownModules = firstBitmaps.map((bitmap) => findCachedPids(bitmap, cached) ?? bitmap);
   const emissionModules = await readEmissionModules(driver, protocol, knownModules);
   const batteryVoltage = supplyVoltage ?? (await readBatteryVoltage({ driver, emissionModules }));

@@ -33,6 +33,24 @@ function getUnreadBitmapPid({ supportedPids }: ModulePids): number | null {
   return lastPid % PIDS_PER_BITMAP === 0 ? lastPid : null;
 }
 
+/** The first module that supports `pid`, or else one whose bitmaps break off before `pid`. */
+export function findPidSource(
+  modules: readonly EmissionModule[],
+  pid: number,
+): EmissionModule | undefined {
+  return (
+    modules.find(({ supportedPids }) => supportedPids.includes(pid)) ??
+    modules.find((module) => pid > (getUnreadBitmapPid(module) ?? Infinity))
+  );
+}
+
+/** An empty bitmap ends the list, so the announcements that led to it are removed. */
+function appendPids(supportedPids: readonly number[], addedPids: readonly number[]): number[] {
+  if (addedPids.length > 0) return [...new Set([...supportedPids, ...addedPids])];
+  const lastDataPid = Math.max(...supportedPids.filter((pid) => pid % PIDS_PER_BITMAP !== 0));
+  return supportedPids.filter((pid) => pid <= lastDataPid);
+}
+
 async function appendBitmap(
   driver: AdapterDriver,
   modules: readonly ModulePids[],
@@ -43,8 +61,11 @@ async function appendBitmap(
   );
   const bitmaps = decodeBitmapResponses(responses ?? [], bitmapPid);
   return modules.map(({ sourceId, supportedPids }) => {
-    const addedPids = bitmaps.find((bitmap) => bitmap.sourceId === sourceId)?.supportedPids ?? [];
-    return { sourceId, supportedPids: [...new Set([...supportedPids, ...addedPids])] };
+    const addedPids = bitmaps.find((bitmap) => bitmap.sourceId === sourceId)?.supportedPids;
+    return {
+      sourceId,
+      supportedPids: addedPids ? appendPids(supportedPids, addedPids) : supportedPids,
+    };
   });
 }
 

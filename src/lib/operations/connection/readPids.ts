@@ -1,5 +1,6 @@
 import { readOptional } from '../../protocol/errors';
 import { decodeCurrentData, encodeCurrentDataRequest } from '../../protocol/obd/currentData';
+import { findPidSource } from './readEmissionModules';
 import type { VehicleConnection } from './vehicleConnection';
 
 export type ObdConnection = Pick<VehicleConnection, 'driver' | 'emissionModules'>;
@@ -8,7 +9,7 @@ async function readPid(
   { driver, emissionModules }: ObdConnection,
   pid: number,
 ): Promise<Uint8Array | null> {
-  const source = emissionModules.find(({ supportedPids }) => supportedPids.includes(pid));
+  const source = findPidSource(emissionModules, pid);
   if (!source) return null;
   const responses = await driver.sendObdRequest(encodeCurrentDataRequest(pid));
   const response = responses.find(({ sourceId }) => sourceId === source.sourceId);

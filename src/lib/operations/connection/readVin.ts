@@ -37,16 +37,17 @@ async function readObdVin(driver: AdapterDriver): Promise<string | null> {
   return null;
 }
 
+export function encodeVinRequest({ vinLocalId }: ProbeModule): Uint8Array {
+  return vinLocalId === undefined
+    ? encodeReadDataByIdentifier(VIN_DID)
+    : encodeReadDataByLocalIdentifier(vinLocalId);
+}
+
 async function readVinRecord(driver: AdapterDriver, module: ProbeModule): Promise<Uint8Array> {
-  const { vinLocalId } = module;
-  if (vinLocalId === undefined) {
-    return decodeReadDataByIdentifier(
-      await driver.sendRequest(module, encodeReadDataByIdentifier(VIN_DID)),
-      VIN_DID,
-    );
-  }
-  const response = await driver.sendRequest(module, encodeReadDataByLocalIdentifier(vinLocalId));
-  return decodeReadDataByLocalIdentifier(response, vinLocalId);
+  const response = await driver.sendRequest(module, encodeVinRequest(module));
+  return module.vinLocalId === undefined
+    ? decodeReadDataByIdentifier(response, VIN_DID)
+    : decodeReadDataByLocalIdentifier(response, module.vinLocalId);
 }
 
 function getVinModule({ protocol, firstBitmaps, probe }: DetectedVehicle): ProbeModule | null {

@@ -10,8 +10,8 @@ import { isCanProtocol } from '../../protocol/obdProtocol';
 import { encodeTesterPresent } from '../../protocol/uds/testerPresent';
 import type { EmissionModule } from '../connection/vehicleConnection';
 import type { ConnectedCar } from './connectedCar';
+import type { ModuleReader } from './moduleReader';
 import { createChannel, readDid } from './moduleSession';
-import { readMakerFaults } from './readMakerFaults';
 
 /** The transmission's `sourceId` on 11-bit CAN, 29-bit CAN, and K-line or J1850. */
 const TRANSMISSION_SOURCE_IDS = [0x7e9, 0x18daf118, 0x18];
@@ -112,16 +112,12 @@ function locateObdInterface(
 
 /** Of several addresses for one kind of module, finds the one that gives its fault memory. */
 async function probeCandidates(
-  car: ConnectedCar,
+  reader: ModuleReader,
   candidates: readonly ModuleLocation[],
 ): Promise<ModuleLocation | undefined> {
   if (candidates.length <= 1) return candidates[0];
-  const { faultProtocols } = getDiagnosticProfile(car.vehicle);
   for (const candidate of candidates) {
-    if (!candidate.canAddress) continue;
-    const channel = createChannel(car, candidate.canAddress);
-    const report = await readMakerFaults(channel, faultProtocols, false);
-    if (report.faultService) return candidate;
+    if (await reader.probeModule(candidate)) return candidate;
   }
   return undefined;
 }
@@ -129,6 +125,7 @@ async function probeCandidates(
 /** An emission module can answer OBD-II on one address and the manufacturer's requests on another. */
 async function locateEmissionModules(
   car: ConnectedCar,
+  reader: ModuleReader,
 ): Promise<Omit<ModuleDiscovery, 'hasUnaddressableNodes'>> {
   const expectedLocations: ModuleLocation[] = [];
   const aliasAddresses: string[] = [];
@@ -137,7 +134,7 @@ async function locateEmissionModules(
     const candidates = selectNewLocations(listCatalogLocations(car), aliasAddresses).filter(
       ({ kind }) => kind === obdLocation.kind && kind !== 'unidentified',
     );
-    const location = (await probeCandidates(car, candidates)) ?? obdLocation;
+    const location = (await probeCandidates(reader, candidates)) ?? obdLocation;
     expectedLocations.push({ ...location, emissionSourceId: module.sourceId });
     aliasAddresses.push(...[obdLocation, ...candidates].map(({ address }) => address));
   }
@@ -146,10 +143,11 @@ async function locateEmissionModules(
 
 export async function discoverModules(
   car: ConnectedCar,
+  reader: ModuleReader,
   knownLocations: readonly ModuleLocation[],
 ): Promise<ModuleDiscovery> {
   const nodeAddresses = await readOptionalList(() => readGatewayList(car));
-  const { expectedLocations, aliasAddresses } = await locateEmissionModules(car);
+  const { expectedLocations, aliasAddresses } = await locateEmissionModules(car, reader);
   const listedLocations = nodeAddresses.flatMap((address) =>
     address ? [locateModule(car.vehicle, address)] : [],
   );

@@ -17,11 +17,18 @@ function mergeByCode(makerFaults: readonly Fault[], obdFaults: readonly Fault[])
   return [...mergedFaults, ...obdFaults.filter(({ code }) => !makerCodes.includes(code))];
 }
 
-/** Modes 03 and 07 list the emission-related entries whose confirmed or pending bit is set. */
-function hasMatchingStatus(makerFault: Fault, obdFault: Fault): boolean {
-  const statusByte = makerFault.makerRecord?.statusByte ?? 0;
+/**
+ * Modes 03 and 07 list the emission-related entries whose confirmed or pending bit is set. A memory
+ * without those bits is only known to hold the confirmed ones.
+ */
+function canBeSameFault(
+  makerFault: Fault,
+  obdFault: Fault,
+  statusFormat: DtcStatusFormat,
+): boolean {
   const list = obdFault.obdLists.includes('confirmed') ? 'confirmed' : 'pending';
-  return (statusByte & STATUS_BITS[list]) !== 0;
+  if (statusFormat !== 'iso14229') return list === 'confirmed';
+  return ((makerFault.makerRecord?.statusByte ?? 0) & STATUS_BITS[list]) !== 0;
 }
 
 /** Maps an OBD-II fault to a maker's number only where elimination leaves one candidate. */
@@ -30,13 +37,12 @@ function pairFaults(
   obdFaults: readonly Fault[],
   statusFormat: DtcStatusFormat,
 ): Map<Fault, Fault> {
-  const canCompareStatus = statusFormat === 'iso14229' && makerFaults.length > 1;
   const pairs = new Map<Fault, Fault>();
 
   function findSoleCandidate(obdFault: Fault): Fault | undefined {
     const candidates = makerFaults
       .filter((fault) => ![...pairs.values()].includes(fault))
-      .filter((fault) => !canCompareStatus || hasMatchingStatus(fault, obdFault));
+      .filter((fault) => canBeSameFault(fault, obdFault, statusFormat));
     return candidates.length === 1 ? candidates[0] : undefined;
   }
 
@@ -50,25 +56,31 @@ function pairFaults(
   return pairs;
 }
 
-/** Leaves one of `makerFaults` uncounted for each of `obdFaults`, preferring a matching status. */
-function markOverlap(makerFaults: readonly Fault[], obdFaults: readonly Fault[]): Fault[] {
-  if (obdFaults.length === 0) return [...makerFaults];
-  const uncountedFaults = new Set<Fault | undefined>();
+/**
+ * Leaves one possible duplicate in `makerFaults` uncounted for each of `obdFaults`. One that
+ * requests the lamp is the most likely to be emission-related.
+ */
+function markOverlap(
+  makerFaults: readonly Fault[],
+  obdFaults: readonly Fault[],
+  statusFormat: DtcStatusFormat,
+): Fault[] {
+  const overlaps = new Map<Fault, Fault['overlap']>();
   for (const obdFault of obdFaults) {
-    const candidates = makerFaults.filter((fault) => !uncountedFaults.has(fault));
-    uncountedFaults.add(
-      candidates.find((fault) => hasMatchingStatus(fault, obdFault)) ?? candidates[0],
+    const candidates = makerFaults.filter(
+      (fault) =>
+        overlaps.get(fault) !== 'uncounted' && canBeSameFault(fault, obdFault, statusFormat),
     );
+    const duplicate = candidates.find((fault) => fault.isLampRequested) ?? candidates[0];
+    for (const fault of candidates)
+      overlaps.set(fault, fault === duplicate ? 'uncounted' : 'counted');
   }
-  return makerFaults.map((fault) => ({
-    ...fault,
-    overlap: uncountedFaults.has(fault) ? 'uncounted' : 'counted',
-  }));
+  return makerFaults.map((fault) => ({ ...fault, overlap: overlaps.get(fault) ?? null }));
 }
 
 /**
  * Joins the manufacturer's fault memory of one module with its OBD-II codes, so that no fault is
- * counted twice and none is hidden. Every confirmed or pending OBD-II code is also in that memory.
+ * counted twice and none is hidden.
  */
 export function mergeFaults(
   makerFaults: readonly Fault[],
@@ -89,6 +101,7 @@ export function mergeFaults(
     ...markOverlap(
       makerFaults.filter((fault) => !pairedMakerFaults.has(fault)),
       currentObdFaults.filter((fault) => !pairs.has(fault)),
+      statusFormat,
     ),
   ];
 }

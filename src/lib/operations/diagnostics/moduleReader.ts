@@ -1,5 +1,6 @@
 import type { DiagnosticProfile, FaultProtocol } from '../../catalog/diagnosticProfile';
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import { ESSENTIAL_KINDS } from '../../catalog/moduleKinds';
 import type { ModuleLocation } from '../../db/modules';
 import type { ScanModule } from '../../db/scans';
 import { isCanProtocol } from '../../protocol/obdProtocol';
@@ -13,6 +14,8 @@ import { createFailedReport, readMakerFaults, type MakerFaultReport } from './re
 export interface ModuleReader {
   /** `isExpected` is true for a module that the car lists or that has answered before. */
   readModule(location: ModuleLocation, isExpected: boolean): Promise<ScanModule>;
+  /** Whether the address gives a fault memory. The next `readModule` of it reuses that read. */
+  probeModule(location: ModuleLocation): Promise<boolean>;
 }
 
 export function createSkippedModule({
@@ -48,16 +51,23 @@ export function createModuleReader(car: ConnectedCar): ModuleReader {
   const profile = getDiagnosticProfile(car.vehicle);
   let emissionReports: Map<number, EmissionReport> | undefined;
   let recentProtocols = profile.faultProtocols;
+  /** Set once a module of this car has ignored a protocol, after which silence proves no absence. */
+  let hasIgnoredProtocol = false;
+  const missingKinds = new Set(ESSENTIAL_KINDS);
+  const probedReports = new Map<string, MakerFaultReport>();
 
   async function readMakerReport(
-    { canAddress }: ModuleLocation,
+    { canAddress, kind }: ModuleLocation,
     isExpected: boolean,
   ): Promise<MakerFaultReport> {
     if (!canAddress || !isCanProtocol(connection.protocol)) return createFailedReport('noResponse');
     const channel = createChannel(car, canAddress);
+    const isExhaustive = isExpected || hasIgnoredProtocol || missingKinds.has(kind);
     // The first protocol of a profile has one request, so it costs least at a silent address.
     const protocols = isExpected ? recentProtocols : profile.faultProtocols;
-    const report = await readMakerFaults(channel, protocols, isExpected);
+    const report = await readMakerFaults(channel, protocols, isExhaustive);
+    if (report.readFailure !== 'noResponse') missingKinds.delete(kind);
+    hasIgnoredProtocol ||= report.readFailure === null && report.hasIgnoredProtocol;
     const isTransient =
       report.readFailure === 'malformed' || (report.readFailure === 'noResponse' && isExpected);
     return isTransient ? readMakerFaults(channel, protocols, true) : report;
@@ -70,8 +80,16 @@ export function createModuleReader(car: ConnectedCar): ModuleReader {
   }
 
   return {
+    async probeModule(location) {
+      const report = await readMakerReport(location, false);
+      if (report.faultService) probedReports.set(location.address, report);
+      return report.faultService !== null;
+    },
+
     async readModule(location, isExpected) {
-      const makerReport = await readMakerReport(location, isExpected);
+      const makerReport =
+        probedReports.get(location.address) ?? (await readMakerReport(location, isExpected));
+      probedReports.delete(location.address);
       const protocol = findFaultProtocol(profile, makerReport);
       // Most modules of one car speak the same protocol, so the next one is probed with it first.
       if (protocol) recentProtocols = [...new Set([protocol, ...recentProtocols])];

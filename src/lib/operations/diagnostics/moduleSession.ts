@@ -8,10 +8,11 @@ import {
   decodeReadDataByIdentifier,
   encodeReadDataByIdentifier,
 } from '../../protocol/uds/readDataByIdentifier';
+import { RESPONSE_CODES } from '../../protocol/uds/responseCodes';
 import type { ConnectedCar } from './connectedCar';
 
-/** The KWP2000 response code "service not supported in the active session". */
-const SESSION_REQUIRED_CODE = 0x80;
+/** "Service not supported in the active session", in UDS and in KWP2000. */
+const SESSION_REQUIRED_CODES = [RESPONSE_CODES.serviceNotSupportedInActiveSession, 0x80];
 
 /** One module on CAN, and the session that its family needs for some requests. */
 export interface ModuleChannel {
@@ -49,6 +50,12 @@ export async function runInSession<Result>(
   }
 }
 
+export function isSessionRequired(error: unknown): boolean {
+  return (
+    error instanceof NegativeResponseError && SESSION_REQUIRED_CODES.includes(error.responseCode)
+  );
+}
+
 /** Sends a read-only `request`, and repeats it in the manufacturer session if the module asks. */
 export async function sendReadRequest(
   channel: ModuleChannel,
@@ -59,9 +66,7 @@ export async function sendReadRequest(
   try {
     return await sendRequest();
   } catch (error) {
-    const isSessionRequired =
-      error instanceof NegativeResponseError && error.responseCode === SESSION_REQUIRED_CODE;
-    if (!isSessionRequired || !channel.session) throw error;
+    if (!isSessionRequired(error) || !channel.session) throw error;
     return runInSession(channel, sendRequest);
   }
 }

@@ -1,6 +1,6 @@
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import { getFamily } from '../../catalog/makes';
-import type { ModuleKind } from '../../catalog/moduleKinds';
+import { ESSENTIAL_KINDS } from '../../catalog/moduleKinds';
 import type { ModuleLocation } from '../../db/modules';
 import type { Scan, ScanLimitation, ScanModule } from '../../db/scans';
 import { LinkError } from '../../protocol/errors';
@@ -14,9 +14,6 @@ import {
 } from './discoverModules';
 import { createModuleReader, createSkippedModule, type ModuleReader } from './moduleReader';
 import { hasAnswered } from './summarizeScan';
-
-/** Every supported car has these. One that does not answer is on a bus that the adapter lacks. */
-const ESSENTIAL_KINDS: readonly ModuleKind[] = ['brakes', 'airbag', 'instruments', 'body'];
 
 export interface ScanProgress {
   /** Expected modules that are still waiting have the `readFailure` "skipped". */
@@ -123,7 +120,10 @@ async function searchOtherAddresses(
   const selectUnvisited = (locations: ModuleLocation[]): ModuleLocation[] =>
     selectNewLocations(locations, [...pass.visitedAddresses, ...aliasAddresses]);
   await readExpectedModules(pass, selectUnvisited(await findFunctionalResponders(pass.request)));
-  await readLocations(pass, selectUnvisited(listCatalogLocations(pass.request)), 'searching');
+  // The essential modules come first, because they show how the other addresses must be probed.
+  const locations = listCatalogLocations(pass.request);
+  const essentialLocations = locations.filter(({ kind }) => ESSENTIAL_KINDS.includes(kind));
+  await readLocations(pass, selectUnvisited([...essentialLocations, ...locations]), 'searching');
 }
 
 function selectLimitation(
@@ -141,8 +141,10 @@ function selectLimitation(
 
 /** Finds the modules of the car and reads their faults into `draft`. Stores nothing. */
 export async function readAllModules(draft: ScanDraft, request: ReadAllRequest): Promise<void> {
+  const reader = createModuleReader(request);
   const { expectedLocations, aliasAddresses, hasUnaddressableNodes } = await discoverModules(
     request,
+    reader,
     request.knownLocations,
   );
   const searchLocations = request.shouldSearch
@@ -151,7 +153,7 @@ export async function readAllModules(draft: ScanDraft, request: ReadAllRequest):
   const pass: ScanPass = {
     draft,
     request,
-    reader: createModuleReader(request),
+    reader,
     visitedAddresses: new Set(),
     plannedAddresses: new Set(searchLocations.map(({ address }) => address)),
   };

@@ -9,7 +9,7 @@ import {
   encodeTroubleCodesRequest,
   type TroubleCodeList,
 } from '../../protocol/obd/troubleCodes';
-import type { ObdProtocol } from '../../protocol/obdProtocol';
+import { isCanProtocol, type ObdProtocol } from '../../protocol/obdProtocol';
 import type { VehicleConnection } from '../connection/vehicleConnection';
 import { createFault } from './createFault';
 import { decodeOptional } from './decodeOptional';
@@ -52,20 +52,42 @@ function decodeFaults(responses: CodeResponses, sourceId: number, protocol: ObdP
   );
 }
 
-async function requestCodeLists({ driver }: VehicleConnection): Promise<CodeResponses> {
+function sendToEmissionModules(
+  { driver, emissionModules }: VehicleConnection,
+  request: Uint8Array,
+): Promise<EcuResponse[]> {
+  const expectedSourceIds = emissionModules.map(({ sourceId }) => sourceId);
+  return driver.sendObdRequest(request, { expectedSourceIds });
+}
+
+/** On CAN every module must answer modes 03 and 07, so a missing response is requested again. */
+async function requestCodeList(
+  connection: VehicleConnection,
+  list: TroubleCodeList,
+): Promise<EcuResponse[]> {
+  const request = encodeTroubleCodesRequest(list);
+  const responses = await sendToEmissionModules(connection, request);
+  const isMissing = ({ sourceId }: { sourceId: number }): boolean =>
+    responses.every((response) => response.sourceId !== sourceId);
+  const isMandatory = list !== 'permanent' && isCanProtocol(connection.protocol);
+  if (!isMandatory || !connection.emissionModules.some(isMissing)) return responses;
+  return [...responses, ...(await sendToEmissionModules(connection, request)).filter(isMissing)];
+}
+
+async function requestCodeLists(connection: VehicleConnection): Promise<CodeResponses> {
   return {
-    confirmed: await driver.sendObdRequest(encodeTroubleCodesRequest('confirmed')),
-    pending: await driver.sendObdRequest(encodeTroubleCodesRequest('pending')),
-    permanent: await driver.sendObdRequest(encodeTroubleCodesRequest('permanent')),
+    confirmed: await requestCodeList(connection, 'confirmed'),
+    pending: await requestCodeList(connection, 'pending'),
+    permanent: await requestCodeList(connection, 'permanent'),
   };
 }
 
 /** Reads the lamp state and monitors of each emission module. The key is its `sourceId`. */
-export async function readReadiness({
-  driver,
-}: VehicleConnection): Promise<Map<number, Readiness>> {
+export async function readReadiness(
+  connection: VehicleConnection,
+): Promise<Map<number, Readiness>> {
   const responses = await readOptional(() =>
-    driver.sendObdRequest(encodeCurrentDataRequest(READINESS_PID)),
+    sendToEmissionModules(connection, encodeCurrentDataRequest(READINESS_PID)),
   );
   const readinessBySourceId = new Map<number, Readiness>();
   for (const { sourceId, payload } of responses ?? []) {

@@ -4,7 +4,12 @@ import type { ReadFailure } from '../../db/scans';
 import { decodeDtcCode } from '../../protocol/dtcCode';
 import type { DtcRecord } from '../../protocol/dtcRecords';
 import { decodeDtcStatus } from '../../protocol/dtcStatus';
-import { LinkError, NegativeResponseError, type LinkErrorCode } from '../../protocol/errors';
+import {
+  LinkError,
+  NegativeResponseError,
+  NoResponseError,
+  type LinkErrorCode,
+} from '../../protocol/errors';
 import { decodeReadDtcs, encodeReadDtcs } from '../../protocol/kwp/readDtcs';
 import {
   decodeReadDtcsByStatus,
@@ -41,8 +46,26 @@ const READ_FAILURES: Partial<Record<LinkErrorCode, ReadFailure>> = {
   adapterUnsupported: 'adapterUnsupported',
 };
 
+const TEMPORARY_REFUSAL_CODES: readonly number[] = [
+  RESPONSE_CODES.busyRepeatRequest,
+  RESPONSE_CODES.conditionsNotCorrect,
+];
+const INVALID_PARAMETER_CODES: readonly number[] = [
+  RESPONSE_CODES.subFunctionNotSupported,
+  RESPONSE_CODES.requestOutOfRange,
+];
+
+/** The records of one request, or the error that shows that the module has no such list. */
+type ListResult = DtcRecord[] | NegativeResponseError | NoResponseError;
+
 export type MakerFaultReport =
-  | { readFailure: null; faultService: FaultService; faults: Fault[] }
+  | {
+      readFailure: null;
+      faultService: FaultService;
+      faults: Fault[];
+      /** The module stayed silent in another protocol instead of refusing it. */
+      hasIgnoredProtocol: boolean;
+    }
   | { readFailure: ReadFailure; faultService: null; faults: [] };
 
 export function createFailedReport(readFailure: ReadFailure): MakerFaultReport {
@@ -70,40 +93,75 @@ export function decodeFaultRecords(
   });
 }
 
-/** Whether `error` means that the module has no such list, rather than that a list was missed. */
-function isListAbsent(error: unknown): boolean {
-  if (!(error instanceof NegativeResponseError)) return getReadFailure(error) === 'noResponse';
-  const { busyRepeatRequest, conditionsNotCorrect } = RESPONSE_CODES;
-  return error.responseCode !== busyRepeatRequest && error.responseCode !== conditionsNotCorrect;
+/** Rejects when a list may exist but was missed. */
+async function readList(
+  channel: ModuleChannel,
+  { service }: FaultProtocol,
+  parameters: readonly number[],
+): Promise<ListResult> {
+  const { encode, decode } = CODECS[service];
+  try {
+    return decode(await sendReadRequest(channel, encode(parameters)));
+  } catch (error) {
+    if (
+      error instanceof NegativeResponseError &&
+      !TEMPORARY_REFUSAL_CODES.includes(error.responseCode)
+    )
+      return error;
+    if (error instanceof NoResponseError) return error;
+    throw error;
+  }
 }
 
-/** Rejects with the first error when the module accepts none of the requests of `protocol`. */
-async function readRecords(channel: ModuleChannel, protocol: FaultProtocol): Promise<DtcRecord[]> {
-  const { encode, decode } = CODECS[protocol.service];
-  const recordLists: DtcRecord[][] = [];
-  const errors: unknown[] = [];
+/** A module that answers some requests gets the others again, since `NO DATA` can be isolated. */
+async function readAllLists(
+  channel: ModuleChannel,
+  protocol: FaultProtocol,
+): Promise<ListResult[]> {
+  const results = new Map<readonly number[], ListResult>();
   for (const parameters of protocol.readParameters) {
-    try {
-      recordLists.push(decode(await sendReadRequest(channel, encode(parameters))));
-    } catch (error) {
-      if (!isListAbsent(error)) throw error;
-      errors.push(error);
+    results.set(parameters, await readList(channel, protocol, parameters));
+  }
+  const unansweredParameters = protocol.readParameters.filter(
+    (parameters) => results.get(parameters) instanceof NoResponseError,
+  );
+  if (unansweredParameters.length < results.size) {
+    for (const parameters of unansweredParameters) {
+      results.set(parameters, await readList(channel, protocol, parameters));
     }
   }
-  if (recordLists.length === 0) throw errors[0];
-  return recordLists.flat();
+  return [...results.values()];
+}
+
+function isParameterRefused(result: ListResult): boolean {
+  return (
+    result instanceof NegativeResponseError && INVALID_PARAMETER_CODES.includes(result.responseCode)
+  );
+}
+
+/** Rejects, with a refusal if there was one, when the module accepts no request of `protocol`. */
+async function readRecords(channel: ModuleChannel, protocol: FaultProtocol): Promise<DtcRecord[]> {
+  const results = await readAllLists(channel, protocol);
+  for (const parameters of protocol.fallbackParameters ?? []) {
+    if (results.every(isParameterRefused))
+      results.push(await readList(channel, protocol, parameters));
+  }
+  const recordLists = results.filter((result) => Array.isArray(result));
+  if (recordLists.length > 0) return recordLists.flat();
+  throw results.find((result) => result instanceof NegativeResponseError) ?? results[0];
 }
 
 /**
  * Reads the fault memory in the first of `protocols` that the module accepts. Silence ends the
- * probing unless `isExpected`, because most addresses of a family have no module in one car.
+ * probing unless `isExhaustive`, because most addresses of a family have no module in one car.
  */
 export async function readMakerFaults(
   channel: ModuleChannel,
   protocols: readonly FaultProtocol[],
-  isExpected: boolean,
+  isExhaustive: boolean,
 ): Promise<MakerFaultReport> {
   let hasRejected = false;
+  let hasIgnoredProtocol = false;
   for (const protocol of protocols) {
     try {
       const records = await (protocol.requiresSession
@@ -113,12 +171,14 @@ export async function readMakerFaults(
         readFailure: null,
         faultService: protocol.service,
         faults: decodeFaultRecords(records, protocol),
+        hasIgnoredProtocol,
       };
     } catch (error) {
       const readFailure = getReadFailure(error);
       if (readFailure === 'rejected') hasRejected = true;
-      else if (readFailure !== 'noResponse') return createFailedReport(readFailure);
-      if (!hasRejected && !isExpected) break;
+      else if (readFailure === 'noResponse') hasIgnoredProtocol = true;
+      else return createFailedReport(readFailure);
+      if (!hasRejected && !isExhaustive) break;
     }
   }
   return createFailedReport(hasRejected ? 'rejected' : 'noResponse');

@@ -10,6 +10,7 @@ export interface ReadOptions {
   /**
    * Also sends every request to a module that ignored the first one. It finds the modules that
    * ignore an unsupported identifier instead of refusing it, at one timeout for each request.
+   * A pass becomes exhaustive by itself once it has met such a module.
    */
   isExhaustive?: boolean;
   /** An abort resolves to the readings so far. */
@@ -38,7 +39,7 @@ export async function readParameters(
   const reader = new RecordReader(car);
   const requests = listRecordRequests(parameters);
   const answeringServices = new Set<string>();
-  const absentServices = new Set<string>();
+  const silentServices = new Set<string>();
   // Only PIDs are batched, because the car has declared which of them it supports.
   const batches = [
     ...reader.planBatches(requests.filter(({ service }) => service === 'pid')),
@@ -48,14 +49,16 @@ export async function readParameters(
   const readings: ParameterReading[] = [];
   for (const [index, batch] of batches.entries()) {
     const serviceKey = getServiceKey(batch[0]);
-    if (signal?.aborted || absentServices.has(serviceKey)) continue;
+    const isSilenceConclusive =
+      !isExhaustive &&
+      batch[0].module.emissionSourceId === null &&
+      ![...silentServices].some((key) => answeringServices.has(key));
+    if (signal?.aborted || (isSilenceConclusive && silentServices.has(serviceKey))) continue;
     for (const [request, result] of await reader.readBatch(batch, () => !signal?.aborted)) {
       readings.push(...decodeReadings(request, result));
-      if (result !== 'silent') answeringServices.add(serviceKey);
+      if (result === 'silent') silentServices.add(serviceKey);
+      else answeringServices.add(serviceKey);
     }
-    const isPresent =
-      answeringServices.has(serviceKey) || batch[0].module.emissionSourceId !== null;
-    if (!isPresent && !isExhaustive) absentServices.add(serviceKey);
     onProgress?.((index + 1) / batches.length, readings);
   }
   await reader.closeSessions();

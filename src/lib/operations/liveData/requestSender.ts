@@ -5,10 +5,8 @@ import { NegativeResponseError, NoResponseError, readOptional } from '../../prot
 import type { ModuleAddress } from '../../protocol/moduleAddress';
 import { encodeDiagnosticSessionControl } from '../../protocol/uds/diagnosticSessionControl';
 import type { ConnectedCar } from '../diagnostics/connectedCar';
+import { isSessionRequired } from '../diagnostics/moduleSession';
 import type { RecordRequest } from './recordRequests';
-
-/** "Service not supported in the active session", in UDS and in KWP2000. */
-const SESSION_REQUIRED_CODES = [0x7f, 0x80];
 
 /** Sends reads, and keeps the addressing and the session that each module turned out to need. */
 export class RequestSender {
@@ -76,8 +74,7 @@ export class RequestSender {
       if (!session || !(error instanceof NegativeResponseError)) throw error;
       const isFirstPowertrainRefusal =
         module.emissionSourceId !== null && !this.openSessions.has(module.address);
-      if (!isFirstPowertrainRefusal && !SESSION_REQUIRED_CODES.includes(error.responseCode))
-        throw error;
+      if (!isFirstPowertrainRefusal && !isSessionRequired(error)) throw error;
       this.openSessions.set(module.address, canAddress);
       await this.selectSession(canAddress, session.sessionType);
       return send();

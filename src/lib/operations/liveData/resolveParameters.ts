@@ -10,6 +10,7 @@ import { formatModuleAddress } from '../../protocol/moduleAddress';
 import { isCanProtocol } from '../../protocol/obdProtocol';
 import { getByteCount } from '../../protocol/signal';
 import { readUnlessSilent } from '../connection/detectVehicle';
+import { findPidSource } from '../connection/readEmissionModules';
 import { readPids } from '../connection/readPids';
 import type { ConnectedCar } from '../diagnostics/connectedCar';
 import { assertIgnitionOn } from './assertIgnitionOn';
@@ -71,9 +72,9 @@ function locateModule(
   { address, identifier }: ParameterDefinition,
 ): ModuleLocation | null {
   const { emissionModules, protocol } = connection;
-  const emissionModule = emissionModules.find(({ sourceId, supportedPids }) =>
-    address ? sourceId === address.responseId : supportedPids.includes(identifier),
-  );
+  const emissionModule = address
+    ? emissionModules.find(({ sourceId }) => sourceId === address.responseId)
+    : findPidSource(emissionModules, identifier);
   if (address ? !isCanProtocol(protocol) : !emissionModule) return null;
 
   const canAddress = address ?? emissionModule?.address ?? null;
