@@ -37,7 +37,7 @@ export const PROCEDURES_BY_FAMILY: Readonly<Record<FamilyCode, readonly Procedur
   nissan: [],
 };
 
-export interface VehicleProcedure {
+interface VehicleProcedure {
   procedure: ProcedureCode;
   /** Null means "Not available yet". */
   binding: ProcedureBinding | null;

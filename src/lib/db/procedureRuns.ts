@@ -39,7 +39,7 @@ export type RunReason =
   | { kind: 'outcome'; code: OutcomeCode }
   | { kind: 'error'; code: ErrorKind };
 
-export interface BatteryDetails {
+interface BatteryDetails {
   capacityAh: number;
   technology: BatteryTechnology;
   serialNumber: string;

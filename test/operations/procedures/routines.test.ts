@@ -153,12 +153,20 @@ describe('opening the parking brake', () => {
     expect(await isBrakeOpen(database, vehicle.id)).toBe(true);
   });
 
-  it('sends nothing when the app is suspended between the tap and the request', async () => {
+  it('sends nothing when the user leaves the app between the tap and the request', async () => {
     const { completeRun, listCommands } = await prepareProcedure('parkingBrakeOpen');
 
     const run = await completeRun({ stepActions: { retractMotors: leaveAndReturn } });
 
     expect(run.reason).toMatchObject({ code: 'leftBeforeStart' });
+    expect(listCommands()).toEqual([]);
+  });
+
+  it('sends nothing when the tap is minutes old', async () => {
+    const { completeRun, clock, listCommands } = await prepareProcedure('parkingBrakeOpen');
+
+    await completeRun({ stepActions: { retractMotors: () => clock.skipTime(RUN_TIMEOUT_MS) } });
+
     expect(listCommands()).toEqual([]);
   });
 

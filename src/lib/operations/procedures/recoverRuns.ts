@@ -7,9 +7,9 @@ import {
   saveProcedureRun,
   type ProcedureRun,
 } from '../../db/procedureRuns';
+import { assertSameCar } from '../coding/writePreconditions';
 import type { ConnectedVehicle } from '../coding/writeRequest';
 import { stopRoutine } from './routineRequests';
-import { assertSameCar } from './runRequest';
 
 /** Fails each run that an app exit left active. `activeRunId` is the run of this app process. */
 export async function failAbandonedRuns(database: Database, activeRunId?: string): Promise<void> {

@@ -5,6 +5,9 @@ import { createOutcomeError } from './procedureError';
 /** Time spent waiting for the car, or without progress in a drive, after which a run fails. */
 export const RUN_TIMEOUT_MS = 10 * 60 * 1000;
 
+/** The checks between a tap and the start request take a few seconds, also on a slow link. */
+const REQUEST_LIFETIME_MS = 60_000;
+
 /** Carries events from outside into one run. Its waits reject once the run is interrupted. */
 export class RunControl {
   private readonly controller = new AbortController();
@@ -12,10 +15,12 @@ export class RunControl {
   private interruption: Error | null = null;
   private backgroundStartTimeMs: number | null = null;
   private backgroundDurationMs = 0;
-  private hasLeftAppSinceRequest = false;
+  private requestExpiryTimeMs: number;
   private notifyChange: (() => void) | undefined;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(private readonly clock: Clock) {
+    this.requestExpiryTimeMs = clock.getMonotonicTimeMs() + REQUEST_LIFETIME_MS;
+  }
 
   cancelRun(): void {
     this.interruptRun(createOutcomeError('cancelled'));
@@ -31,7 +36,7 @@ export class RunControl {
   /** Takes `stepId` so that a double tap cannot also confirm the next step. */
   confirmStep(stepId: StepId): void {
     this.confirmedStepIds.add(stepId);
-    this.hasLeftAppSinceRequest = false;
+    this.requestExpiryTimeMs = this.clock.getMonotonicTimeMs() + REQUEST_LIFETIME_MS;
     this.notifyChange?.();
   }
 
@@ -39,7 +44,7 @@ export class RunControl {
     const timeMs = this.clock.getMonotonicTimeMs();
     this.backgroundDurationMs += timeMs - (this.backgroundStartTimeMs ?? timeMs);
     this.backgroundStartTimeMs = isInBackground ? timeMs : null;
-    this.hasLeftAppSinceRequest ||= isInBackground;
+    if (isInBackground) this.requestExpiryTimeMs = timeMs;
     this.notifyChange?.();
   }
 
@@ -60,7 +65,9 @@ export class RunControl {
   /** A suspended app can resume hours after the user's last tap, which must then start nothing. */
   assertRequestIsCurrent(): void {
     this.assertNotInterrupted();
-    if (this.hasLeftAppSinceRequest) throw createOutcomeError('leftBeforeStart');
+    if (this.clock.getMonotonicTimeMs() >= this.requestExpiryTimeMs) {
+      throw createOutcomeError('leftBeforeStart');
+    }
   }
 
   async waitForInterval(intervalMs: number): Promise<void> {

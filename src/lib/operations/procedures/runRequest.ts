@@ -7,13 +7,12 @@ import {
 } from '../../catalog/procedureFlows';
 import { findBinding } from '../../catalog/procedures';
 import type { PreconditionCheck, ProcedureInput, ProcedureRun } from '../../db/procedureRuns';
-import { listRequiredConfirmations } from '../coding/writePreconditions';
-import { WriteRefusedError } from '../coding/writeRefusedError';
+import { assertSameCar, listRequiredConfirmations } from '../coding/writePreconditions';
 import type { ConnectedVehicle, WriteConfirmation } from '../coding/writeRequest';
 import { assertProAccess, type ProAccess } from '../proAccess';
 import type { RunControl } from './runControl';
 
-export type RunConfirmation = SafetyConfirmation | WriteConfirmation;
+type RunConfirmation = SafetyConfirmation | WriteConfirmation;
 
 export interface RunProgress {
   run: ProcedureRun;
@@ -49,11 +48,6 @@ export function listRunConfirmations(
     (confirmation) => confirmation !== 'notReady' || preconditions.includes('engineOff'),
   );
   return [...confirmations, ...writeConfirmations];
-}
-
-export function assertSameCar({ connection, vehicle }: ConnectedVehicle): void {
-  if (connection.vin === null || connection.vin === vehicle.vin) return;
-  throw new WriteRefusedError('otherCar', `connection.vin differs from the VIN of ${vehicle.id}`);
 }
 
 /** Returns the binding that `request` may run. Throws when no run may start. */
