@@ -12,7 +12,7 @@ export type SettingName = keyof typeof carSettings;
 export type SettingValue = keyof typeof settingValues;
 
 /** What a setting is about. It selects the icon. */
-export type SettingTopic =
+type SettingTopic =
   | 'climate'
   | 'clock'
   | 'door'

@@ -1,6 +1,6 @@
 import type { SqlExecutor, SqlValue } from './sqlExecutor';
 
-export interface ModuleLogin {
+interface ModuleLogin {
   vehicleId: string;
   moduleAddress: string;
   partNumber: string | null;

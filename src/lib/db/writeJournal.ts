@@ -5,7 +5,8 @@ import type { ErrorKind } from '../i18n/describeError';
 import type { ModuleIdentity } from './backups';
 import type { SqlExecutor, SqlValue } from './sqlExecutor';
 
-export type WriteAction = 'setting' | 'restore' | 'undo' | 'procedure';
+/** `repair` is a restore or an undo that replaces what an unfinished write has corrupted. */
+type WriteAction = 'setting' | 'restore' | 'undo' | 'repair' | 'procedure';
 
 /** What the user asked for. Its journal rows share `writeId`, which is also its history entry's id. */
 export interface WriteOrigin {

@@ -18,7 +18,7 @@ import {
 } from '@/lib/db/writeJournal';
 import { useServices } from '@/lib/hooks/useServices';
 import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
-import { dismissOpenWrite } from '@/lib/operations/coding/resolveOpenWrites';
+import { dismissOpenWrite, omitRepairs } from '@/lib/operations/coding/resolveOpenWrites';
 
 const RECENT_WRITE_COUNT = 10;
 
@@ -46,7 +46,9 @@ export function useRecentWrites(vehicleId: string): UseQueryResult<RecentWrite[]
 }
 
 export function useOpenRows(vehicleId: string): UseQueryResult<JournalRow[]> {
-  return useStoredRows(['openRows', vehicleId], (database) => listOpenRows(database, vehicleId));
+  return useStoredRows(['openRows', vehicleId], (database) =>
+    listOpenRows(database, vehicleId).then(omitRepairs),
+  );
 }
 
 export function useWriteRows(writeId: string): UseQueryResult<JournalRow[]> {

@@ -46,7 +46,7 @@ describe('restoreBackup', () => {
     await coding.runRestore();
     expect(await coding.listWrites()).toMatchObject([
       { outcome: 'interrupted' },
-      { action: 'restore', outcome: 'verified' },
+      { action: 'repair', outcome: 'verified' },
     ]);
   });
 
@@ -156,6 +156,15 @@ describe('undoWrite', () => {
     expect(dataIdentifiers.getHex(0x0600)).toBe(CLUSTER_CODING);
   });
 
+  test('never puts back the corrupt bytes that a repair replaced', async () => {
+    const { writeId, dataIdentifiers, runUndo, listWrites } = await prepareWrittenGolf({
+      isCorrupted: true,
+    });
+    await runUndo(writeId);
+    await runUndo((await listWrites()).at(-1)?.writeId);
+    expect(dataIdentifiers.getHex(0x0600)).toBe(CLUSTER_CODING);
+  });
+
   test('changes nothing the second time', async () => {
     const { writeId, runUndo, listWrites } = await prepareWrittenGolf();
     await runUndo(writeId);
@@ -192,6 +201,17 @@ describe('an unfinished write', () => {
   test('raises the prompt on every connection while the record is corrupt', async () => {
     const { writeId, reconnectCar } = await prepareWrittenGolf({ isCorrupted: true });
     expect([await reconnectCar(), await reconnectCar()]).toEqual([[writeId], [writeId]]);
+  });
+
+  test('raises the only prompt when its repair was interrupted too', async () => {
+    const coding = await prepareWrittenGolf({ isCorrupted: true });
+    coding.transport.dropLinkDuringNextWrite();
+    await coding.runUndo(coding.writeId);
+    expect(await coding.reconnectCar()).toEqual([coding.writeId]);
+    expect(await coding.listWrites()).toMatchObject([
+      { outcome: 'failed' },
+      { action: 'repair', outcome: 'verified' },
+    ]);
   });
 
   test('raises the prompt when its module is silent', async () => {

@@ -152,6 +152,7 @@ export const customize = {
       setting: 'Setting changed',
       restore: 'Backup restore',
       undo: 'Undo',
+      repair: 'Repair of an unfinished write',
       procedure: 'Service procedure',
     },
     undoOf: 'Undo: %{setting}',

@@ -155,6 +155,7 @@ export const customize: PolishMessages<typeof englishCustomize> = {
       setting: 'Zmiana ustawienia',
       restore: 'Przywrócenie kopii',
       undo: 'Cofnięcie zmiany',
+      repair: 'Naprawa po niedokończonym zapisie',
       procedure: 'Procedura serwisowa',
     },
     undoOf: 'Cofnięcie: %{setting}',

@@ -19,7 +19,7 @@ import { listGuardFieldIds, readModuleFields } from './moduleIdentity';
 import { readRecordBytes } from './protocols/writeProtocols';
 import { enqueueRecordAccess } from './recordAccess';
 
-export type SettingUnavailability =
+type SettingUnavailability =
   'notRead' | 'unknownModuleVersion' | 'unknownCurrentValue' | 'moduleLocked';
 
 export type SettingReading =

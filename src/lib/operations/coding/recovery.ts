@@ -1,12 +1,12 @@
 import type { RecordLocation } from '../../catalog/recordDefinition';
 import { getSettingId, type SettingDefinition } from '../../catalog/settingDefinition';
 import type { ModuleIdentity, StoredRecord } from '../../db/backups';
-import type { WriteOrigin } from '../../db/writeJournal';
+import { listOpenRows, type JournalRow, type WriteOrigin } from '../../db/writeJournal';
 import { describeError, type ErrorKind } from '../../i18n/describeError';
 import { copyBitField, type BitField } from '../../protocol/bitField';
 import { formatHex, parseHex } from '../../protocol/hex';
 import type { OperationContext } from '../operationContext';
-import { assertNoOpenRow, commitAfterWrite, supersedeOpenRows } from './journal';
+import { assertNoOpenRow, commitAfterWrite, getJournalState, supersedeOpenRows } from './journal';
 import { listWritableFields } from './protocols/writeProtocols';
 import { readMatchingRecords } from './readMatchingRecords';
 import type { RecordDifference } from './recordChanges';
@@ -65,6 +65,15 @@ export async function planRecovery(
   return steps.filter(({ beforeHex, afterHex }) => beforeHex !== afterHex);
 }
 
+function replacesCorruptBytes(
+  { record, beforeHex }: RecoveryStep,
+  openRows: readonly JournalRow[],
+): boolean {
+  return openRows.some(
+    (row) => row.record.id === record.id && getJournalState(row, beforeHex) === 'open',
+  );
+}
+
 function writeStep(
   context: OperationContext,
   request: WriteRequest & { origin: WriteOrigin; expectedIdentity: ModuleIdentity },
@@ -84,13 +93,15 @@ async function writeSteps(
   request: WriteRequest,
   recovery: Recovery,
 ): Promise<RecoveryResult> {
-  const [firstStep, ...laterSteps] = await planRecovery(request, recovery);
+  const steps = await planRecovery(request, recovery);
+  const [firstStep, ...laterSteps] = steps;
   if (!firstStep) return { outcome: 'unchanged', failure: null };
+  const openRows = await listOpenRows(context.database, recovery.vehicleId);
   const origin: WriteOrigin = {
     writeId: context.createUuid(),
-    action: recovery.action,
+    action: steps.some((step) => replacesCorruptBytes(step, openRows)) ? 'repair' : recovery.action,
     settingId: recovery.setting && getSettingId(recovery.setting),
-    stepCount: 1 + laterSteps.length,
+    stepCount: steps.length,
   };
   const stepRequest = { ...request, origin, expectedIdentity: recovery.identity };
 

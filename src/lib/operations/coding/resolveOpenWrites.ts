@@ -1,9 +1,19 @@
-import { listOpenRows, listWriteRows, type JournalRow } from '../../db/writeJournal';
+import {
+  listOpenRecordRows,
+  listOpenRows,
+  listWriteRows,
+  type JournalRow,
+} from '../../db/writeJournal';
 import { formatHex } from '../../protocol/hex';
 import type { OperationContext } from '../operationContext';
-import { commitJournalRow, getJournalState } from './journal';
+import { commitJournalRow, getJournalState, supersedeOpenRows } from './journal';
 import { readMatchingRecords } from './readMatchingRecords';
 import type { ConnectedVehicle } from './writeRequest';
+
+/** An open repair is not shown: the write that it repairs is still open, and has the intact bytes. */
+export function omitRepairs(openRows: readonly JournalRow[]): JournalRow[] {
+  return openRows.filter(({ action }) => action !== 'repair');
+}
 
 async function resolveRow(
   { database }: OperationContext,
@@ -11,13 +21,17 @@ async function resolveRow(
   row: JournalRow,
 ): Promise<void> {
   const storedRecord = { record: row.record, rawHex: row.beforeHex };
-  for (const { currentBytes } of await readMatchingRecords(car, row.identity, [storedRecord])) {
-    const state = getJournalState(row, formatHex(currentBytes));
-    const failure = state === 'verified' ? null : row.failure;
-    await database.runTransaction((transaction) =>
-      commitJournalRow(transaction, { ...row, state, failure }),
-    );
-  }
+  const [comparedRecord] = await readMatchingRecords(car, row.identity, [storedRecord]);
+  const state = comparedRecord && getJournalState(row, formatHex(comparedRecord.currentBytes));
+  if (state !== 'verified' && state !== 'failed') return;
+  const failure = state === 'verified' ? null : row.failure;
+  await database.runTransaction(async (transaction) => {
+    await commitJournalRow(transaction, { ...row, state, failure });
+    // A repair must not stay open without the write that it repairs.
+    const openRows = await listOpenRecordRows(transaction, row.vehicleId, row.record.id);
+    if (omitRepairs(openRows).length > 0) return;
+    await supersedeOpenRows(transaction, row.vehicleId, row.record.id);
+  });
 }
 
 /**
@@ -33,15 +47,14 @@ export async function resolveOpenWrites(
     // A row that cannot be checked stays open, and must still raise its prompt.
     await resolveRow(context, car, row).catch(() => undefined);
   }
-  return [...new Set(rows.map(({ writeId }) => writeId))];
+  return [...new Set(omitRepairs(rows).map(({ writeId }) => writeId))];
 }
 
 /** Closes an unfinished write without changing the car, such as after a garage has recoded it. */
 export function dismissOpenWrite({ database }: OperationContext, writeId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    for (const row of await listWriteRows(transaction, writeId)) {
-      if (row.state === 'open')
-        await commitJournalRow(transaction, { ...row, state: 'superseded' });
+    for (const { state, vehicleId, record } of await listWriteRows(transaction, writeId)) {
+      if (state === 'open') await supersedeOpenRows(transaction, vehicleId, record.id);
     }
   });
 }

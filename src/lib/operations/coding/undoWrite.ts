@@ -6,12 +6,13 @@ import type { WriteRequest } from './writeRequest';
 
 /**
  * A verified write of a setting is undone in that setting's bits only, which keeps later changes.
- * Any other write is undone in whole records. Returns null when `rows` changed nothing.
+ * Any other write is undone in whole records. Returns null when `rows` changed nothing, and for a
+ * repair, whose old bytes are corrupt.
  */
 export function createUndo(rows: readonly JournalRow[]): Recovery | null {
   const appliedRows = rows.filter(({ state }) => state !== 'failed');
   const [firstRow] = appliedRows;
-  if (!firstRow) return null;
+  if (!firstRow || firstRow.action === 'repair') return null;
   const { vehicleId, identity, settingId, state } = firstRow;
   const targets = appliedRows
     .filter((row) => row === appliedRows.find(({ record }) => record.id === row.record.id))
