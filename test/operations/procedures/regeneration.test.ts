@@ -83,6 +83,15 @@ describe('the preconditions of a regeneration', () => {
     expect((await completeRun()).state).toBe('succeeded');
   });
 
+  it('is blocked by BMW fault 480A that OBD-II also reports', async () => {
+    const { completeRun, car } = await prepareProcedure('dpfRegenerationDrive', { car: 'bmwE90' });
+    car.getEcu('engine').faults = [
+      { obd: { code: 'P2002' }, maker: { code: '480A', status: 0x61 } },
+    ];
+
+    expect((await completeRun()).reason).toMatchObject({ check: { id: 'noBlockingFault' } });
+  });
+
   it.each([
     [0x61, 'failed'],
     [0x21, 'succeeded'],

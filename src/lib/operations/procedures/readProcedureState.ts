@@ -63,10 +63,11 @@ async function readBlockingFault(
   } as const;
   const module = await readUnlessSilent(() => createModuleReader(car).readModule(location, true));
   if (!module || module.readFailure) return null;
-  return module.faults.some(
-    ({ code, status, isStatusReported }) =>
-      blockingFaultCodes.includes(code) && (status !== 'stored' || !isStatusReported),
-  );
+  // A maker's number that was joined with its OBD-II code is in `makerRecord` only.
+  const presentCodes = module.faults
+    .filter(({ status, isStatusReported }) => status !== 'stored' || !isStatusReported)
+    .flatMap(({ code, makerRecord }) => [code, makerRecord?.code]);
+  return blockingFaultCodes.some((code) => presentCodes.includes(code));
 }
 
 async function readSensorIds(channel: ModuleChannel, binding: ProcedureBinding): Promise<string[]> {
