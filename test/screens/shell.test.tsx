@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { FieldError } from '@/components/ui/TextField';
 import { createDatabase } from '@/lib/db/database';
@@ -134,6 +135,20 @@ if (Platform.OS === 'ios') {
   });
 }
 
+test('a non-dismissible sheet returns when an earlier gesture finishes closing it', async () => {
+  const example = () => (
+    <Sheet isVisible isDismissible={false} title="Writing" onClose={jest.fn()}>
+      <SkeletonRows />
+    </Sheet>
+  );
+  await renderApp({ url: '/example', routes: { example } });
+
+  fireEvent(await screen.findByTestId('sheet'), 'close');
+  await advanceTime(500);
+
+  expect(screen.getByText('Writing')).toBeOnTheScreen();
+});
+
 describe('confirmation dialog', () => {
   function DialogScreen() {
     const [isVisible, setIsVisible] = useState(false);
@@ -169,6 +184,16 @@ describe('confirmation dialog', () => {
   });
 
   if (Platform.OS === 'android') {
+    test('hides its screen from TalkBack', () => {
+      expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+    });
+
+    test('returns its screen to TalkBack when it closes', async () => {
+      await pressButton('Cancel');
+
+      expect(screen.getByRole('button', { name: 'Open' })).toBeOnTheScreen();
+    });
+
     test('closes on the back button', async () => {
       act(() => DeviceEventEmitter.emit('hardwareBackPress'));
       await advanceTime(500);

@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
+import { useSheetRegistration } from '@/components/ui/SheetUnderlay';
 import { IsOnSurfaceContext } from '@/components/ui/Surface';
 import { WindowOverlay } from '@/components/ui/WindowOverlay';
 import { colors, radii, spacing } from '@/constants/theme';
@@ -114,6 +115,7 @@ function PresentedSheet({
     };
   }, [isClosingStore]);
 
+  useSheetRegistration();
   useAnnouncement(contentProps.title);
 
   function requestClose(): void {
@@ -123,7 +125,10 @@ function PresentedSheet({
 
   function handleDismiss(): void {
     // The library also reports the end of the closing animation that follows an unmount.
-    if (sheetRef.current) onClose();
+    if (!sheetRef.current) return;
+    // A button that was pressed during a dismiss gesture can have started uninterruptible work.
+    if (isDismissible) onClose();
+    else sheetRef.current.present();
   }
 
   const renderBackdrop = useCallback(
