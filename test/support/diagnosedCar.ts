@@ -30,7 +30,6 @@ export async function prepareDiagnosis(options: DiagnosisOptions = {}) {
         scan,
         addresses,
         entitlement: { pro: true },
-        isParkedConfirmed: false,
         ...overrides,
       }),
     );

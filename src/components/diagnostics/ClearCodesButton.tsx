@@ -11,7 +11,7 @@ import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useDiagnosticsActions } from '@/lib/hooks/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProGate } from '@/lib/hooks/useProGate';
-import { canReportSpeed, listAffectedModules } from '@/lib/operations/diagnostics/clearFaults';
+import { listAffectedModules } from '@/lib/operations/diagnostics/clearFaults';
 import { listClearableFaults } from '@/lib/operations/diagnostics/faultRules';
 import type { ProAccess } from '@/lib/operations/proAccess';
 
@@ -37,11 +37,10 @@ function ClearCodesDialog({
   const moduleNames = affectedModules
     .map((module) => formatModuleName(localizer, module))
     .join(', ');
-  const needsParkedConfirmation = !canReportSpeed(connection);
 
   function confirmClear(entitlement: ProAccess): void {
     onClose();
-    startClear({ scan, addresses, entitlement, isParkedConfirmed: needsParkedConfirmation });
+    startClear({ scan, addresses, entitlement });
     if (pathname !== '/diagnose') router.dismissTo('/diagnose');
   }
 
@@ -52,9 +51,7 @@ function ClearCodesDialog({
         count: affectedModules.flatMap(listClearableFaults).length,
       })}
       message={formatMessage('diagnostics.clear.confirmMessage', { moduleNames })}
-      confirmLabel={formatMessage(
-        needsParkedConfirmation ? 'diagnostics.clear.confirmParked' : 'diagnostics.actions.clear',
-      )}
+      confirmLabel={formatMessage('diagnostics.actions.clear')}
       onConfirm={() => runWithPro('clearCodes', confirmClear)}
       onCancel={onClose}
     >

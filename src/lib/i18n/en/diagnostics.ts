@@ -258,7 +258,6 @@ export const diagnostics = {
     readinessResets:
       'Emissions readiness resets, and needs a few days of driving before an inspection',
     conditions: 'Park with the ignition on and the engine off',
-    confirmParked: 'It is parked. Clear codes',
     resultTitle: 'Result of clearing',
     vehicleMoving: {
       title: 'Stop the car first',

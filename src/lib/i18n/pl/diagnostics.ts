@@ -284,7 +284,6 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     readinessResets:
       'Gotowość testów emisji się wyzeruje: przed przeglądem trzeba pojeździć kilka dni',
     conditions: 'Zaparkuj, zgaś silnik i zostaw włączony zapłon',
-    confirmParked: 'Auto stoi. Skasuj kody',
     resultTitle: 'Wynik kasowania',
     vehicleMoving: {
       title: 'Najpierw zatrzymaj samochód',

@@ -1,10 +1,11 @@
+import type { QuantityId } from '../../catalog/quantities';
 import { listKnownModules } from '../../db/modules';
 import type { ClearOutcome, Scan, ScanModule } from '../../db/scans';
 import { LinkError } from '../../protocol/errors';
 import { isCanProtocol } from '../../protocol/obdProtocol';
 import { readVehicleState } from '../connection/readVehicleState';
-import type { VehicleConnection } from '../connection/vehicleConnection';
 import { createExpiringCheck } from '../expiringCheck';
+import { readQuantities } from '../liveData/readParameters';
 import type { OperationContext } from '../operationContext';
 import { assertProAccess, type ProAccess } from '../proAccess';
 import { replaceModule } from './applyModuleRead';
@@ -14,15 +15,19 @@ import { saveScan } from './saveScan';
 import { completeScan, createScan, type ScanRequest } from './scanModules';
 import { clearCanModule, clearEmissionModules } from './sendClearRequest';
 
-const VEHICLE_SPEED_PID = 0x0d;
+const SPEED_QUANTITIES: readonly QuantityId[] = [
+  'vehicleSpeed',
+  'wheelSpeedFrontLeft',
+  'wheelSpeedFrontRight',
+  'wheelSpeedRearLeft',
+  'wheelSpeedRearRight',
+];
 
 export interface ClearRequest extends Omit<ScanRequest, 'signal'> {
   entitlement: ProAccess;
   /** The scan that the user is looking at, and the addresses of its modules to clear. */
   scan: Scan;
   addresses: readonly string[];
-  /** The user's word, which replaces the speed check only where `canReportSpeed` is false. */
-  isParkedConfirmed: boolean;
 }
 
 export class VehicleNotStationaryError extends Error {
@@ -32,11 +37,6 @@ export class VehicleNotStationaryError extends Error {
     super(`Clearing requires vehicleSpeedKmh = 0, but it is ${vehicleSpeedKmh ?? 'unreadable'}`);
     this.code = vehicleSpeedKmh === null ? 'speedUnknown' : 'vehicleMoving';
   }
-}
-
-/** False for a car without OBD-II, such as many electric ones. */
-export function canReportSpeed({ emissionModules }: VehicleConnection): boolean {
-  return emissionModules.some(({ supportedPids }) => supportedPids.includes(VEHICLE_SPEED_PID));
 }
 
 /** The modules that a clear of `addresses` affects. On K-line and J1850 these are all of them. */
@@ -49,11 +49,17 @@ export function listAffectedModules({
   return scan.modules.filter(({ address }) => addresses.includes(address));
 }
 
-async function assertStationary({ connection, isParkedConfirmed }: ClearRequest): Promise<void> {
-  const { isIgnitionOn, vehicleSpeedKmh } = await readVehicleState(connection);
+/** The highest speed that any module reports, so that one failed wheel sensor cannot give 0. */
+async function readHighestSpeed(request: ClearRequest): Promise<number | null> {
+  const readings = await readQuantities(request, SPEED_QUANTITIES);
+  return readings.length > 0 ? Math.max(...readings.map(({ value }) => Math.abs(value))) : null;
+}
+
+async function assertStationary(request: ClearRequest): Promise<void> {
+  const { isIgnitionOn, vehicleSpeedKmh } = await readVehicleState(request.connection);
   if (!isIgnitionOn) throw new LinkError('ignitionOff', 'Clearing requires the ignition to be on');
-  const isStationary = canReportSpeed(connection) ? vehicleSpeedKmh === 0 : isParkedConfirmed;
-  if (!isStationary) throw new VehicleNotStationaryError(vehicleSpeedKmh);
+  const speedKmh = vehicleSpeedKmh ?? (await readHighestSpeed(request));
+  if (speedKmh !== 0) throw new VehicleNotStationaryError(speedKmh);
 }
 
 /** The displayed scan can be old, so a new one records everything that the clear will erase. */
