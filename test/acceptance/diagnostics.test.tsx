@@ -5,6 +5,7 @@ import { confirmSheet, openRoute, pressButton } from '../support/accountActions'
 import { advanceTime } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
 
+const LISTED_MODULES_DURATION_MS = 5000;
 const SCAN_DURATION_MS = 20_000;
 
 async function renderScanResult(options: Parameters<typeof renderConnectedApp>[0] = {}) {
@@ -63,6 +64,16 @@ test('a scan continues after its screen is closed', async () => {
 
   await openRoute('/diagnose');
   expect(await screen.findByText('17 of 17 modules answered')).toBeOnTheScreen();
+});
+
+test('a fault can be opened while the scan searches for other modules', async () => {
+  await renderConnectedApp({ url: '/diagnose', scenario: { link: 'typical' } });
+  await pressButton('Scan all modules');
+  await advanceTime(LISTED_MODULES_DURATION_MS);
+  expect(screen.getByRole('button', { name: 'Stop scan' })).toBeOnTheScreen();
+
+  await pressButton(/2 faults/);
+  expect(await screen.findByRole('button', { name: /P0401/ })).toBeOnTheScreen();
 });
 
 test('the last result is readable after a restart, without a connection', async () => {

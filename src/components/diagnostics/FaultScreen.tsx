@@ -91,7 +91,8 @@ function FaultDetail(props: ScanFaultProps): ReactElement {
   const localizer = useLocalizer();
   const { formatMessage, language } = localizer;
   const car = useScannedCar(scan);
-  const isReadingDetails = useDiagnosticsTask(scan.vehicleId)?.kind === 'details';
+  const task = useDiagnosticsTask(scan.vehicleId);
+  const isReadingDetails = task?.kind === 'details' || task?.progress?.scan.id === scan.id;
   const identity = getFaultIdentity(scan, fault);
   const guidance = getFaultGuidance(identity, module.kind);
   const failureType =

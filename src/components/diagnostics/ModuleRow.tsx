@@ -21,6 +21,13 @@ export interface ScanModuleProps {
   module: ScanModule;
 }
 
+export function openModule({ scan, module }: ScanModuleProps): void {
+  router.navigate({
+    pathname: '/diagnose/module',
+    params: { scanId: scan.id, address: module.address },
+  });
+}
+
 function getFaultTone(module: ScanModule): Tone {
   return listCountedFaults(module).some(({ status }) => status === 'active') ? 'danger' : 'warning';
 }
@@ -65,11 +72,7 @@ export function ModuleRow({ scan, module }: ScanModuleProps): ReactElement {
   const row = {
     title: formatModuleName(localizer, module),
     icon: getModuleIcon(module.kind),
-    onPress: () =>
-      router.navigate({
-        pathname: '/diagnose/module',
-        params: { scanId: scan.id, address: module.address },
-      }),
+    onPress: () => openModule({ scan, module }),
   };
 
   if (moduleStatus === 'ok') {

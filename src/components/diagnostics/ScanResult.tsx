@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import type { Scan, ScanModule } from '@/lib/db/scans';
 import { formatScanChanges } from '@/lib/documents/faultTexts';
+import { useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useScan } from '@/lib/hooks/useScans';
 import { compareScans } from '@/lib/operations/diagnostics/compareScans';
@@ -92,10 +93,11 @@ function ScanSummaryCard({ scan }: { scan: Scan }): ReactElement {
 export function ScanResult({ scan }: { scan: Scan }): ReactElement {
   const { formatMessage } = useLocalizer();
   const { outcome, limitation } = scan;
+  const isRunning = useDiagnosticsTask(scan.vehicleId)?.progress?.scan.id === scan.id;
   return (
     <>
       <ScanSummaryCard scan={scan} />
-      {outcome !== 'finished' && (
+      {outcome !== 'finished' && !isRunning && (
         <Banner
           tone="warning"
           title={formatMessage(`diagnostics.result.${outcome}.title`)}

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getModuleIcon } from '@/components/diagnostics/appearance';
-import { FaultCountBadge } from '@/components/diagnostics/ModuleRow';
+import {
+  FaultCountBadge,
+  openModule,
+  type ScanModuleProps,
+} from '@/components/diagnostics/ModuleRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -29,12 +33,10 @@ function getCheckStatus({ readFailure }: ScanModule): CheckStatus {
 }
 
 function ProgressRow({
+  scan,
   module,
   isCurrent,
-}: {
-  module: ScanModule;
-  isCurrent: boolean;
-}): ReactElement {
+}: ScanModuleProps & { isCurrent: boolean }): ReactElement {
   const row = { title: formatModuleName(useLocalizer(), module), icon: getModuleIcon(module.kind) };
   const hasFaults = !module.readFailure && listCountedFaults(module).length > 0;
   return (
@@ -43,6 +45,7 @@ function ProgressRow({
         <ListRow
           {...row}
           iconTone="neutral"
+          onPress={() => openModule({ scan, module })}
           trailing={
             <FadeInView>
               <FaultCountBadge module={module} />
@@ -100,7 +103,8 @@ export function ScanningScreen({
   const { formatMessage } = useLocalizer();
   const { cancelTask } = useAppStores().diagnostics.getState();
   useScreenAwake(true);
-  const modules = task.progress?.scan.modules ?? [];
+  const scan = task.progress?.scan;
+  const modules = scan?.modules ?? [];
   const readCount = modules.filter((module) => module.readFailure === null).length;
   const footer = task.kind === 'scan' && (
     <Button
@@ -112,13 +116,14 @@ export function ScanningScreen({
   return (
     <Screen title={title} footer={footer}>
       <ProgressCard task={task} />
-      {modules.length === 0 ? (
+      {!scan || modules.length === 0 ? (
         <SkeletonRows rowCount={6} />
       ) : (
         <RowGroup title={formatMessage('diagnostics.progress.modulesRead', { count: readCount })}>
           {modules.map((module) => (
             <ProgressRow
               key={module.address}
+              scan={scan}
               module={module}
               isCurrent={module.address === task.progress?.currentAddress}
             />

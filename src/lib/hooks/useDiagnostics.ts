@@ -63,6 +63,7 @@ export function useDiagnosticsActions(
           vehicle,
           signal,
           onProgress: (progress) => updateTask({ progress }),
+          onPartialSave: () => void refreshQueries(),
         };
         try {
           const scan = await readScan(request);

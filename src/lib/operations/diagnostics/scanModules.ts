@@ -14,6 +14,8 @@ export interface ScanRequest {
   vehicle: Vehicle;
   signal?: AbortSignal;
   onProgress?: (progress: ScanProgress) => void;
+  /** Called whenever the unfinished scan has been stored. */
+  onPartialSave?: () => void;
 }
 
 /** An empty scan that follows the latest stored one of the vehicle. */
@@ -39,10 +41,21 @@ export async function completeScan(
 ): Promise<Scan> {
   const knownModules = await listKnownModules(context.database, request.vehicle);
   const draft = { scan: initialScan };
+
+  async function savePartialScan(module: ScanModule): Promise<void> {
+    const hasUnreadModules = draft.scan.modules.some(
+      ({ readFailure }) => readFailure === 'skipped',
+    );
+    if (module.faults.length === 0 && hasUnreadModules) return;
+    await saveScan(context.database, draft.scan);
+    request.onPartialSave?.();
+  }
+
   try {
     await readAllModules(draft, {
       ...request,
       knownLocations: knownModules.map(({ location }) => location),
+      readModuleDetails: savePartialScan,
     });
   } finally {
     if (draft.scan.modules.some(hasAnswered))
@@ -52,8 +65,9 @@ export async function completeScan(
 }
 
 /**
- * Reads the fault list of every module. What was read is stored also when `signal` aborts, and
- * before a link error is rethrown. A scan in which no module answered is not stored.
+ * Reads the fault list of every module. What was read is stored after each module with faults,
+ * after the last expected module, when `signal` aborts, and before a link error is rethrown. A scan
+ * in which no module answered is not stored.
  */
 export async function scanModules(context: OperationContext, request: ScanRequest): Promise<Scan> {
   return completeScan(
