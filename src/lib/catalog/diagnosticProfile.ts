@@ -14,6 +14,8 @@ export type FaultService =
 /** One way to read and clear a fault memory. A car can mix several, so each module is probed. */
 export interface FaultProtocol {
   service: FaultService;
+  /** Set where only the module with this request identifier uses the protocol. */
+  requestId?: number;
   /** The parameters of each read request. The faults in all accepted requests are joined. */
   readParameters: readonly (readonly number[])[];
   /** Tried in turn, until one is accepted, when the module refuses `readParameters` as invalid. */

@@ -2,7 +2,7 @@ export const FAULT_STATUSES = ['active', 'stored', 'pending'] as const;
 export type FaultStatus = (typeof FAULT_STATUSES)[number];
 
 /** `none` is a service without a status byte, or with one whose meaning has no source. */
-export type DtcStatusFormat = 'iso14229' | 'presenceBits' | 'none';
+export type DtcStatusFormat = 'iso14229' | 'presenceBits' | 'vagKwp' | 'none';
 
 export interface DtcStatus {
   status: FaultStatus;
@@ -25,8 +25,11 @@ export const STATUS_BITS = {
 
 export type StatusFlag = keyof typeof STATUS_BITS;
 
-/** In a KWP2000 status byte, both bits are set while the fault is present. */
-const PRESENCE_BITS = 0x60;
+/** The masks of a KWP2000 status byte. All `present` bits are set while the fault is present. */
+const KWP_STATUS_MASKS = {
+  presenceBits: { present: 0x60, lampRequested: 0x00 },
+  vagKwp: { present: 0x40, lampRequested: 0x80 },
+};
 
 export function listStatusFlags(statusByte: number): StatusFlag[] {
   return (Object.keys(STATUS_BITS) as StatusFlag[]).filter(
@@ -50,12 +53,13 @@ export function decodeDtcStatus(
   if (statusByte === null || format === 'none') {
     return { status: 'stored', isStatusReported: false, isLampRequested: false };
   }
-  if (format === 'presenceBits') {
-    const isPresent = (statusByte & PRESENCE_BITS) === PRESENCE_BITS;
+  if (format !== 'iso14229') {
+    const masks = KWP_STATUS_MASKS[format];
+    const isPresent = (statusByte & masks.present) === masks.present;
     return {
       status: isPresent ? 'active' : 'stored',
       isStatusReported: true,
-      isLampRequested: false,
+      isLampRequested: (statusByte & masks.lampRequested) !== 0,
     };
   }
   const flags = listStatusFlags(statusByte);

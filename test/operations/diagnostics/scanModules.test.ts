@@ -157,6 +157,28 @@ describe('faults', () => {
     },
   );
 
+  test.each([
+    [
+      'engine',
+      '7E0',
+      '1800FF00',
+      '5801 0401 E0',
+      { code: 'P0401', status: 'active', isLampRequested: true },
+    ],
+    ['engine', '7E0', '1800FF00', '5801 412C 20', { code: 'P0300', status: 'stored' }],
+    ['gearbox', '7E1', '1802FF00', '5801 0518 24', { code: '01304', numbering: 'maker' }],
+  ])(
+    'a VAG %s on KWP2000 at %s answers %s with %s',
+    async (name, address, request, response, expectedFault) => {
+      const { car, runScan } = await prepareDiagnosis();
+      const ecu = car.getEcu(name);
+      ecu.faults = [];
+      ecu.forceResponse('19', 0x11);
+      ecu.forceResponse(request, response);
+      expect(getModule(await runScan(), address).faults).toMatchObject([expectedFault]);
+    },
+  );
+
   test('an engine with separate OBD-II and UDS addresses lists its fault once', async () => {
     const scan = await (await prepareDiagnosis({ car: 'corolla' })).runScan();
     expect(scan.modules.flatMap(listCountedFaults)).toMatchObject([{ code: 'P0171' }]);
@@ -200,6 +222,18 @@ describe('storage', () => {
     });
     expect(summarizeScan(scan, null)).toMatchObject({ faultCount: 2, isComplete: false });
     expect(await findLatestScan(database, vehicle.id)).toMatchObject({ outcome: 'cancelled' });
+  });
+
+  test('the listed modules are stored before the search ends', async () => {
+    const { database, vehicle, runScan } = await prepareDiagnosis();
+    let storedScan: ReturnType<typeof findLatestScan> | undefined;
+    await runScan({
+      onProgress({ phase }) {
+        if (phase === 'searching') storedScan ??= findLatestScan(database, vehicle.id);
+      },
+    });
+    const scan = await storedScan;
+    expect(scan && summarizeScan(scan, null)).toMatchObject({ faultCount: 3, isComplete: false });
   });
 
   test('a lost link keeps what was read', async () => {

@@ -6,8 +6,12 @@ import {
   decodeVinField,
 } from '../../protocol/maker/identificationFields';
 import type { ModuleAddress } from '../../protocol/moduleAddress';
-import { STANDARD_UDS_FAULTS, type DiagnosticProfile } from '../diagnosticProfile';
-import { createVagAddress, VAG_GATEWAY } from './modules';
+import {
+  STANDARD_KWP_FAULTS,
+  STANDARD_UDS_FAULTS,
+  type DiagnosticProfile,
+} from '../diagnosticProfile';
+import { createVagAddress, VAG_ENGINE, VAG_GATEWAY } from './modules';
 
 // Sources: uholeschak/ediabaslib, Sam-Sanjay-Satish/Mac-VAG-Diagnostic-Tool, bri3d/mcd-diag-rs,
 // DaSonOfPoseidon/OBDCracker.
@@ -46,6 +50,19 @@ export const VAG_DIAGNOSTICS: DiagnosticProfile = {
       fallbackParameters: [[0x2c], [0xff]],
       dtcFormat: 'decimal',
       detailSources: ['vagExtendedData'],
+    },
+    // The KWP2000 requests are recorded over TP2.0. No capture shows them over ISO-TP.
+    {
+      ...STANDARD_KWP_FAULTS,
+      requestId: VAG_ENGINE.requestId,
+      dtcFormat: 'vagKwpEngine',
+      statusFormat: 'vagKwp',
+    },
+    {
+      ...STANDARD_KWP_FAULTS,
+      readParameters: [[0x02, 0xff, 0x00]],
+      dtcFormat: 'fiveDigitDecimal',
+      statusFormat: 'vagKwp',
     },
   ],
   identificationRecords: [

@@ -87,19 +87,23 @@ export function mergeFaults(
   obdFaults: readonly Fault[],
   statusFormat: DtcStatusFormat,
 ): Fault[] {
-  if (makerFaults.every((fault) => fault.numbering === 'sae'))
-    return mergeByCode(makerFaults, obdFaults);
-
-  const currentObdFaults = obdFaults.filter((fault) => !isPermanentOnly(fault));
-  const pairs = pairFaults(makerFaults, currentObdFaults, statusFormat);
+  const saeFaults = mergeByCode(
+    makerFaults.filter(({ numbering }) => numbering === 'sae'),
+    obdFaults,
+  );
+  const numberedFaults = makerFaults.filter(({ numbering }) => numbering === 'maker');
+  const currentObdFaults = saeFaults.filter(
+    (fault) => !fault.makerRecord && !isPermanentOnly(fault),
+  );
+  const pairs = pairFaults(numberedFaults, currentObdFaults, statusFormat);
   const pairedMakerFaults = new Set(pairs.values());
   return [
-    ...obdFaults.map((obdFault) => {
-      const makerFault = pairs.get(obdFault);
-      return makerFault ? combineFaults(makerFault, obdFault) : obdFault;
+    ...saeFaults.map((saeFault) => {
+      const makerFault = pairs.get(saeFault);
+      return makerFault ? combineFaults(makerFault, saeFault) : saeFault;
     }),
     ...markOverlap(
-      makerFaults.filter((fault) => !pairedMakerFaults.has(fault)),
+      numberedFaults.filter((fault) => !pairedMakerFaults.has(fault)),
       currentObdFaults.filter((fault) => !pairs.has(fault)),
       statusFormat,
     ),

@@ -41,7 +41,7 @@ export async function runInSession<Result>(
   if (!session) return task();
   const selectSession = (sessionType: number): Promise<Uint8Array> =>
     driver.sendRequest(address, encodeDiagnosticSessionControl(sessionType));
-  await readOptional(() => selectSession(session.sessionType));
+  if (!(await readOptional(() => selectSession(session.sessionType)))) return task();
   try {
     return await task();
   } finally {

@@ -163,6 +163,7 @@ export async function readMakerFaults(
   let hasRejected = false;
   let hasIgnoredProtocol = false;
   for (const protocol of protocols) {
+    if (protocol.requestId && protocol.requestId !== channel.address.requestId) continue;
     try {
       const records = await (protocol.requiresSession
         ? runInSession(channel, () => readRecords(channel, protocol))
