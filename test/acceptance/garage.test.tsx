@@ -70,7 +70,8 @@ describe('Garage', () => {
       seedDatabase: (database) => insertScanEntry(database, GOLF.id, { isComplete: false }),
     });
 
-    expect(await screen.findByText('Partial scan')).toBeOnTheScreen();
+    const card = await screen.findByRole('button', { name: /Volkswagen Golf · 2018/ });
+    expect(card).toHaveTextContent(/Partial scan/);
     expect(screen.queryByText('No faults')).toBeNull();
   });
 

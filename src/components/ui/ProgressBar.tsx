@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
 
+import { createProgressProps, getPercentage } from '@/components/ui/progressProps';
 import { colors, radii, toneColors, type Tone } from '@/constants/theme';
 
 const WIDTH_TRANSITION = {
@@ -25,17 +26,9 @@ export function ProgressBar({
   height = 8,
 }: ProgressBarProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const percentage = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percentage = getPercentage(progress);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-      style={styles.track}
-    >
+    <View {...createProgressProps(progress, label)} style={styles.track}>
       <Animated.View
         style={[
           styles.fill,

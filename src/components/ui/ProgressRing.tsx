@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+import { createProgressProps } from '@/components/ui/progressProps';
 import { colors, spacing } from '@/constants/theme';
 
 const SIZE = 196;
@@ -35,15 +36,7 @@ export function ProgressRing({ progress, label, children }: ProgressRingProps): 
   }));
   return (
     <View style={styles.ring}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(progress * 100)}
-        style={styles.circles}
-      >
+      <View {...createProgressProps(progress, label)} style={styles.circles}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...CIRCLE_PROPS} stroke={colors.surfaceRaised} />
           <AnimatedCircle
