@@ -1,6 +1,7 @@
 import { BMW_MODULES } from './bmw/modules';
 import { FORD_MODULES } from './ford/modules';
 import { getFamily, type FamilyCode } from './makes';
+import { getPlatform } from './models';
 import type { ModuleDefinition } from './moduleDefinition';
 import { NISSAN_MODULES } from './nissan/modules';
 import { TOYOTA_MODULES } from './toyota/modules';
@@ -15,8 +16,11 @@ const MODULES_BY_FAMILY: Record<FamilyCode, readonly ModuleDefinition[]> = {
   ford: FORD_MODULES,
 };
 
-/** Every module that the family of `profile` can have. Empty for a generic OBD-II car. */
-export function listModules(profile: Pick<VehicleProfile, 'make'>): readonly ModuleDefinition[] {
+/** Every module that a car of `profile` can have. Empty for a generic OBD-II car. */
+export function listModules(profile: VehicleProfile): readonly ModuleDefinition[] {
   const family = getFamily(profile.make);
-  return family ? MODULES_BY_FAMILY[family] : [];
+  const platform = getPlatform(profile);
+  return (family ? MODULES_BY_FAMILY[family] : []).filter(
+    ({ platforms }) => platforms?.some((code) => code === platform?.code) ?? true,
+  );
 }

@@ -51,6 +51,7 @@ export const BMW_MODULES: readonly ModuleDefinition[] = [
   { kind: 'chargeManager', address: createBmwAddress(0x14) },
   { kind: 'charger', address: createBmwAddress(0x15) },
   { kind: 'fuelPump', address: createBmwAddress(0x17) },
+  { kind: 'allWheelDrive', address: createBmwAddress(0x19) },
   { kind: 'electricDrive', address: createBmwAddress(0x1a) },
   { kind: 'chassis', address: createBmwAddress(0x1c) },
   { kind: 'radar', address: createBmwAddress(0x21) },

@@ -54,4 +54,5 @@ export const FORD_MODULES: readonly ModuleDefinition[] = [
   { kind: 'trailer', address: createAddress(0x791) },
   { kind: 'parkingBrake', address: createAddress(0x756) },
   { kind: 'parkingAid', address: createAddress(0x736) },
+  { kind: 'hybridControl', address: createAddress(0x7e6) },
 ];

@@ -7,6 +7,7 @@ import type { ModuleDefinition } from '../moduleDefinition';
 const FIRST_EMISSION_REQUEST_ID = 0x7e0;
 const EMISSION_RESPONSE_OFFSET = 0x08;
 const RESPONSE_OFFSET = 0x6a;
+const PLATFORMS_WITH_29_BIT_IDS = ['vagMqbEvo', 'vagMeb'] as const;
 
 export function createVagAddress(requestId: number): ModuleAddress {
   const offset =
@@ -70,4 +71,15 @@ export const VAG_MODULES: readonly ModuleDefinition[] = [
   { kind: 'nightVision', address: createVagAddress(0x727) },
   { kind: 'radar', address: createVagAddress(0x756) },
   { kind: 'exhaustTreatment', address: createVagAddress(0x72a) },
+  { kind: 'tirePressure', address: createVagAddress(0x70b) },
+  {
+    kind: 'engine',
+    address: { requestId: 0x17fc0076, responseId: 0x17fe0076 },
+    platforms: PLATFORMS_WITH_29_BIT_IDS,
+  },
+  {
+    kind: 'highVoltageBattery',
+    address: { requestId: 0x17fc007b, responseId: 0x17fe007b },
+    platforms: PLATFORMS_WITH_29_BIT_IDS,
+  },
 ];
