@@ -103,7 +103,7 @@ async function prepareOperation(writeCase: WriteCase, operationName: 'write' | '
   /** Runs the operation on a new connection. A write also starts without a backup. */
   async function runFromStart(fault?: LinkFault) {
     store.set(identifier, oldHex);
-    if (isWrite) {
+    if (isWrite && (await coding.listBackups()).length > 0) {
       await deleteVehicle(database, vehicle.id);
       await insertVehicle(database, vehicle);
     }
