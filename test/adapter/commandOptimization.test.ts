@@ -42,6 +42,15 @@ describe('adapter settings', () => {
     );
   });
 
+  it('are not sent again after a change of protocol when they have their reset value', async () => {
+    const { sendHex, sendObdHex, transport } = await startDriver({
+      '221234': formatReply('17FE00760462123401'),
+    });
+    await sendHex({ requestId: 0x17fc0076, responseId: 0x17fe0076 }, '221234');
+    await sendObdHex('0100');
+    expect(transport.commandLog).not.toContain('ATCAF1');
+  });
+
   it('fall back to ATCRA when the wide filter is rejected', async () => {
     const { sendHex, transport } = await startDriver({
       ATCF700: formatReply('?'),

@@ -93,6 +93,12 @@ export class AdapterSettings {
     return this.values.get(name);
   }
 
+  hasResetValue(name: SettingName): boolean {
+    return VALUES_AFTER_RESET.some(
+      ([resetName, value]) => resetName === name && value === this.values.get(name),
+    );
+  }
+
   /** Records a value that the adapter has selected by itself. */
   recordValue(name: SettingName, value: string): void {
     this.values.set(name, value);

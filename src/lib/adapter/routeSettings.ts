@@ -45,7 +45,9 @@ export async function applyRoute(settings: AdapterSettings, route: Route): Promi
   const protocolNumber = PROTOCOL_NUMBERS[route.protocol];
   const previousNumber = settings.getValue('protocol');
   if (previousNumber !== undefined && previousNumber !== protocolNumber) {
-    settings.invalidateValues(PROTOCOL_DEPENDENT_SETTINGS);
+    settings.invalidateValues(
+      PROTOCOL_DEPENDENT_SETTINGS.filter((name) => !settings.hasResetValue(name)),
+    );
   }
   if (!(await settings.applyWithFallback('protocol', 'savedProtocol', protocolNumber))) {
     throw new LinkError('adapterUnsupported', `The adapter rejected protocol ${route.protocol}`);

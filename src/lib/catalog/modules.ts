@@ -1,8 +1,10 @@
+import { formatModuleAddress } from '../protocol/moduleAddress';
 import { BMW_MODULES } from './bmw/modules';
 import { FORD_MODULES } from './ford/modules';
 import { getFamily, type FamilyCode } from './makes';
 import { getPlatform } from './models';
 import type { ModuleDefinition } from './moduleDefinition';
+import type { ModuleKind } from './moduleKinds';
 import { NISSAN_MODULES } from './nissan/modules';
 import { TOYOTA_MODULES } from './toyota/modules';
 import { VAG_MODULES } from './vag/modules';
@@ -16,11 +18,22 @@ const MODULES_BY_FAMILY: Record<FamilyCode, readonly ModuleDefinition[]> = {
   ford: FORD_MODULES,
 };
 
+function listFamilyModules(profile: VehicleProfile): readonly ModuleDefinition[] {
+  const family = getFamily(profile.make);
+  return family ? MODULES_BY_FAMILY[family] : [];
+}
+
 /** Every module that a car of `profile` can have. Empty for a generic OBD-II car. */
 export function listModules(profile: VehicleProfile): readonly ModuleDefinition[] {
-  const family = getFamily(profile.make);
   const platform = getPlatform(profile);
-  return (family ? MODULES_BY_FAMILY[family] : []).filter(
+  return listFamilyModules(profile).filter(
     ({ platforms }) => platforms?.some((code) => code === platform?.code) ?? true,
   );
+}
+
+/** `address` is in the form of `formatModuleAddress`. */
+export function findModuleKind(profile: VehicleProfile, address: string): ModuleKind | undefined {
+  return listFamilyModules(profile).find(
+    (module) => formatModuleAddress(module.address) === address,
+  )?.kind;
 }

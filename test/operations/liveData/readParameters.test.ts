@@ -56,6 +56,13 @@ test('a PID beyond an unanswered bitmap is requested', async () => {
   expect(await readQuantities(['batteryVoltage'])).toMatchObject([{ id: 'obd.42.batteryVoltage' }]);
 });
 
+test('a pass over 29-bit and 11-bit modules changes the protocol once', async () => {
+  const { transport, readAll } = await connectLiveCar({ car: 'rogue' });
+  transport.commandLog.length = 0;
+  await readAll();
+  expect(transport.commandLog.filter((command) => command.startsWith('ATTP'))).toEqual(['ATTP6']);
+});
+
 test('an engine that ignores physical mode 01 requests is read functionally', async () => {
   const { connection, readQuantities } = await connectLiveCar();
   jest.spyOn(connection.driver, 'sendRequest').mockRejectedValue(new NoResponseError('NO DATA'));

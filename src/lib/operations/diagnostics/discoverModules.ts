@@ -1,6 +1,6 @@
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import { MODULE_KINDS, type ModuleKind } from '../../catalog/moduleKinds';
-import { listModules } from '../../catalog/modules';
+import { findModuleKind, listModules } from '../../catalog/modules';
 import type { VehicleProfile } from '../../catalog/vehicleProfile';
 import type { ModuleLocation } from '../../db/modules';
 import { LinkError, readOptional } from '../../protocol/errors';
@@ -26,10 +26,8 @@ export interface ModuleDiscovery {
 
 function locateModule(vehicle: VehicleProfile, canAddress: ModuleAddress): ModuleLocation {
   const address = formatModuleAddress(canAddress);
-  const definition = listModules(vehicle).find(
-    (module) => formatModuleAddress(module.address) === address,
-  );
-  return { address, kind: definition?.kind ?? 'unidentified', canAddress, emissionSourceId: null };
+  const kind = findModuleKind(vehicle, address) ?? 'unidentified';
+  return { address, kind, canAddress, emissionSourceId: null };
 }
 
 /** Every address of the family. On K-line and J1850 only OBD-II is available. */

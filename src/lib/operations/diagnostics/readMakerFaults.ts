@@ -148,7 +148,10 @@ async function readRecords(channel: ModuleChannel, protocol: FaultProtocol): Pro
   }
   const recordLists = results.filter((result) => Array.isArray(result));
   if (recordLists.length > 0) return recordLists.flat();
-  throw results.find((result) => result instanceof NegativeResponseError) ?? results[0];
+  throw (
+    results.find((result) => result instanceof NegativeResponseError) ??
+    new NoResponseError(`No response to service ${protocol.service}`)
+  );
 }
 
 /**

@@ -1,3 +1,4 @@
+import { is29BitId } from '../../adapter/route';
 import type { RecordService } from '../../catalog/parameterDefinition';
 import type { ModuleLocation } from '../../db/modules';
 import { groupBy } from '../../groupBy';
@@ -73,9 +74,16 @@ export function getServiceKey({
   return `${module.address} ${service}`;
 }
 
-/** One request for each record, ordered by module so that the adapter is set up once for each. */
+/** A change of identifier size or to extended addressing costs several adapter commands. */
+function getAddressingMode({ module: { canAddress } }: LiveParameter): string {
+  if (canAddress?.extendedAddress) return 'extended';
+  return is29BitId(canAddress?.requestId ?? 0) ? '29Bit' : '11Bit';
+}
+
+/** One request for each record, ordered so that the adapter is set up once for each module. */
 export function listRecordRequests(parameters: readonly LiveParameter[]): RecordRequest[] {
-  const parametersByModule = groupBy(parameters, ({ module }) => module.address).flat();
+  const parametersByAddressing = groupBy(parameters, getAddressingMode).flat();
+  const parametersByModule = groupBy(parametersByAddressing, ({ module }) => module.address).flat();
   const records = groupBy(
     parametersByModule,
     (parameter) => `${getServiceKey(parameter)} ${parameter.identifier}`,

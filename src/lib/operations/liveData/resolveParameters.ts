@@ -1,4 +1,4 @@
-import { listModules } from '../../catalog/modules';
+import { findModuleKind } from '../../catalog/modules';
 import { FULL_SCALE_OVERRIDES } from '../../catalog/obd/parameters';
 import type { EngineType, ParameterDefinition } from '../../catalog/parameterDefinition';
 import { getProfileEngineType, listParameterDefinitions } from '../../catalog/parameters';
@@ -82,11 +82,8 @@ function locateModule(
   const addressText = canAddress
     ? formatModuleAddress(canAddress)
     : formatHexNumber(emissionSourceId ?? 0);
-  const listedKind = listModules(vehicle).find(
-    (module) => formatModuleAddress(module.address) === addressText,
-  )?.kind;
   const isEngine = emissionModule !== undefined && emissionModule === emissionModules[0];
-  const kind = listedKind ?? (isEngine ? 'engine' : 'unidentified');
+  const kind = findModuleKind(vehicle, addressText) ?? (isEngine ? 'engine' : 'unidentified');
   return { address: addressText, kind, canAddress, emissionSourceId };
 }
 
