@@ -104,7 +104,7 @@ describe('Welcome', () => {
     const app = await renderApp({ account: 'free', vehicles: [createVehicle()] });
     app.backend.expireSessions();
     await app.restartApp();
-    await expectText('Please sign in again');
+    await expectText('Sign in again');
     expect(await listVehicles(app.services.database)).toHaveLength(1);
   });
 });
@@ -124,7 +124,7 @@ describe('registration lookup', () => {
     await typeText('Year', '2015');
     await typeText('Registration', 'ZZ99ZZZ');
     await pressButton('Look up');
-    await expectText(/couldn't find that registration/);
+    await expectText(/could not find that registration/);
     expect(screen.getByLabelText('Year')).toHaveDisplayValue('2015');
   });
 
@@ -227,7 +227,7 @@ describe('deletion', () => {
     app.backend.setNextResponse('DELETE /me', createErrorResponse('serviceUnavailable'));
     await pressButton('Delete account and data');
     await confirmSheet('Delete everything');
-    await expectText(/couldn't reach Telltale/);
+    await expectText(/could not reach Telltale/);
     expect(await listVehicles(app.services.database)).toHaveLength(1);
   });
 

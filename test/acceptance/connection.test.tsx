@@ -113,7 +113,7 @@ describe('handshake', () => {
   it('shows the adapter type, the voltage and the VIN', async () => {
     await selectAdapter(/Telltale Link/, { scenario: { voltage: 12.4 } });
     expect(await screen.findByText('WVWZZZAUZJW123456')).toBeOnTheScreen();
-    expect(screen.getByText("Telltale Link · maker's own")).toBeOnTheScreen();
+    expect(screen.getByText('Telltale Link · maker’s own')).toBeOnTheScreen();
     expect(screen.getByText('Battery 12.4 V')).toBeOnTheScreen();
   });
 

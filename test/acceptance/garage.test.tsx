@@ -89,7 +89,7 @@ describe('Garage', () => {
     await database.executeScript('ALTER TABLE vehicles RENAME TO unreadable');
     await renderApp({ services: { database } });
     // Native tabs mount every tab, so Vehicle home shows the same error.
-    await screen.findAllByText("Couldn't open your garage");
+    await screen.findAllByText('Could not open your garage');
 
     await database.executeScript('ALTER TABLE unreadable RENAME TO vehicles');
     screen
@@ -165,7 +165,7 @@ describe('Vehicle form', () => {
     await fillField('Nickname', 'Weekend Golf');
     await pressButton('Save');
 
-    expect(await screen.findByText(/Couldn't save the vehicle/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Could not save the vehicle/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Weekend Golf');
   });
 

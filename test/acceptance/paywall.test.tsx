@@ -58,7 +58,7 @@ describe('paywall', () => {
       url: '/paywall',
       vehicles: [createVehicle({ make: 'other', model: 'Kia Rio' })],
     });
-    expect(await screen.findByText('Clear engine and emissions faults')).toBeOnTheScreen();
+    expect(await screen.findByText('Clear engine and emission faults')).toBeOnTheScreen();
     expect(screen.queryByText(/setting|procedure/)).toBeNull();
   });
 

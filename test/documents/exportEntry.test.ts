@@ -91,7 +91,7 @@ describe('the text of an entry', () => {
     car.car.getEcu('cluster').discardsWrites = true;
     await car.runWrite('vagMqb.cluster.lapTimer', 'on');
     const { draft } = await exportEntry('write', 'mail', { car });
-    expect(draft?.body).toContain('What was to change\n- Lap timer: Off → On');
+    expect(draft?.body).toContain('Intended change\n- Lap timer: Off → On');
   });
 
   test('says in its summary that faults were cleared', async () => {

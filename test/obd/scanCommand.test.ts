@@ -11,7 +11,7 @@ test.each([
   ['golf', ['--make', 'volkswagen'], '7E0', 'Engine', ['P0401', 'P0671']],
   ['prius', ['--make', 'toyota'], '7E2', 'Hybrid control', ['P0571']],
   ['bmwE90', ['--make', 'bmw'], '6F1/12', 'Engine', ['4A5E', '4A6E', '480A']],
-  ['pathfinder', ['--make', 'nissan'], '7E1', 'Transmission', ['P0725', 'U1000', 'P1722']],
+  ['pathfinder', ['--make', 'nissan'], '7E1', 'Gearbox', ['P0725', 'U1000', 'P1722']],
   ['f150', ['--make', 'ford'], '726', 'Body', ['U3003']],
   ['golf', [], '7E0', 'Engine', ['P0401', 'P0671']],
 ] as const)(

@@ -121,7 +121,7 @@ describe('the list', () => {
     await screen.findByText('Full scan');
     jest.spyOn(services.database, 'selectRows').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
     await selectOption('Scans');
-    await screen.findByText('Couldn’t open the history');
+    await screen.findByText('Could not open the history');
     await pressButton('Try again');
     expect(await screen.findByText('Full scan')).toBeOnTheScreen();
   });
@@ -165,7 +165,7 @@ describe('the export sheet', () => {
     const { standIns } = await openScanExport();
     jest.spyOn(standIns.files, 'writePdfFile').mockRejectedValue(new Error('ENOSPC'));
     await pressButton(/Share as PDF/);
-    expect(await screen.findByText('The export could not be made')).toBeOnTheScreen();
+    expect(await screen.findByText('Could not create the export')).toBeOnTheScreen();
   });
 
   test('reports a share sheet that fails to open', async () => {

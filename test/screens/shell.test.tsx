@@ -31,11 +31,11 @@ describe('startup', () => {
       .mockRejectedValueOnce(new Error('SQLITE_FULL'))
       .mockResolvedValue(createSqlJsExecutor(await openSqlJsDatabase()));
     await renderApp({ url: '/missing', services: { database: createDatabase(openConnection) } });
-    expect(screen.getByText("Couldn't open your garage")).toBeOnTheScreen();
+    expect(screen.getByText('Could not open your garage')).toBeOnTheScreen();
 
     await pressButton('Try again');
 
-    expect(await screen.findByText("This page doesn't exist")).toBeOnTheScreen();
+    expect(await screen.findByText('This screen does not exist')).toBeOnTheScreen();
   });
 
   test('the chosen language survives a restart', async () => {
@@ -44,7 +44,7 @@ describe('startup', () => {
 
     await app.restartApp('/missing');
 
-    expect(screen.getByText('Nie ma takiej strony')).toBeOnTheScreen();
+    expect(screen.getByText('Nie ma takiego ekranu')).toBeOnTheScreen();
   });
 
   test('a screen that throws shows the error state', async () => {

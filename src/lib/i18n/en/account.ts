@@ -8,7 +8,7 @@ export const account = {
   signIn: {
     action: 'Sign in',
     title: 'Sign in with your e-mail',
-    message: "We'll send you a code, so there is no password. Your garage stays on this phone.",
+    message: 'We will send you a code, so there is no password. Your garage stays on this phone.',
     email: 'E-mail address',
     invalidEmail: 'Enter an e-mail address, such as name@example.com',
     sendCode: 'Send me a code',
@@ -24,7 +24,7 @@ export const account = {
     changeEmail: 'Use another address',
   },
   expired: {
-    title: 'Please sign in again',
+    title: 'Sign in again',
     message: 'Your session has ended. Your garage and history are still on this phone.',
     later: 'Not now',
   },
@@ -39,7 +39,7 @@ export const account = {
   errors: {
     offline: 'Connect to Wi-Fi or mobile data, then try again.',
     requestTimeout: 'That took too long. Check your signal, then try again.',
-    unavailable: "We couldn't reach Telltale just now. Try again in a moment.",
+    unavailable: 'We could not reach Telltale just now. Try again in a moment.',
     invalidCode: {
       one: 'That code is wrong or has expired. You have %{count} try left.',
       other: 'That code is wrong or has expired. You have %{count} tries left.',
@@ -53,7 +53,7 @@ export const account = {
       other: 'Too many requests. Try again in %{count} minutes.',
     },
     vehicleNotFound:
-      "We couldn't find that registration. Check it, or fill in the details yourself.",
+      'We could not find that registration. Check it, or fill in the details yourself.',
     unexpected: 'Something went wrong. Try again.',
   },
 };

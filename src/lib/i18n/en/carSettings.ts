@@ -165,7 +165,7 @@ export const carSettings = {
   },
   gearboxTemperatureNumber: {
     title: 'Gearbox temperature in figures',
-    description: 'Shows the temperature above the transmission gauge, on the 8-inch display.',
+    description: 'Shows the temperature above the gearbox gauge, on the 8-inch display.',
   },
   startScreen: {
     title: 'Start screen',

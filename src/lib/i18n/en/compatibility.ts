@@ -22,7 +22,7 @@ export const compatibility = {
     knownModel:
       'Equipment varies from car to car, so a tool is “expected” until your car confirms it.',
     unknownModel:
-      "We don't know this model and year. Telltale will try everything it can read on this make.",
+      'We do not know this model and year. Telltale will try everything it can read on this make.',
     preCan: 'This generation has older electronics, so Telltale reads only standard engine data.',
     otherMake: 'On other makes, Telltale reads the standard engine data that every car provides.',
   },

@@ -13,14 +13,14 @@ export const connection = {
     addVehicle: 'Add vehicle',
   },
   adapterKinds: {
-    maker: "maker's own",
+    maker: 'maker’s own',
     thirdParty: 'known third-party',
     unknown: 'unknown',
   },
   unknownAdapter: {
     title: 'Results may be unreliable',
     message:
-      'This adapter may be a fake ELM327. It can read your car, but cannot change settings or run service jobs.',
+      'This adapter may be a fake ELM327. It can read your car, but cannot change settings or run service procedures.',
   },
   search: {
     searchingTitle: 'Looking for adapters',

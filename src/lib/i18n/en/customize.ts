@@ -14,7 +14,7 @@ export const customize = {
   },
   unavailable: {
     title: 'Not available on this car',
-    notRead: '%{module}: no answer',
+    notRead: '%{module}: no response',
     unknownModuleVersion: '%{module}: unknown module version',
     moduleLocked: '%{module}: locked by the maker',
     footnote: 'Telltale changes only modules that it can read and recognise.',
@@ -58,7 +58,7 @@ export const customize = {
   progress: {
     setting: 'Writing…',
     restore: 'Restoring…',
-    undo: 'Putting it back…',
+    undo: 'Undoing…',
     message: 'Keep the ignition on and stay near the car.',
     stages: {
       checking: 'Checking the car',
@@ -117,7 +117,7 @@ export const customize = {
   changes: {
     planned: 'What will change',
     made: 'What changed',
-    attempted: 'What was to change',
+    attempted: 'Intended change',
     change: '%{oldValue} → %{newValue}',
     otherValues: 'Other values in this module',
     otherValuesDetail: 'Telltale has no names for them',
@@ -164,15 +164,15 @@ export const customize = {
     },
     undo: 'Undo',
     connectToUndo: 'Connect to the car to undo this change.',
-    undoTitle: 'Put the previous values back?',
+    undoTitle: 'Restore the previous values?',
     restorePrevious: 'Restore previous values',
     dismiss: 'Keep as it is',
     dismissTitle: 'Keep the module as it is?',
     dismissMessage:
-      'Do this only if the car works properly or a garage has put it right. Telltale will stop reminding you, and keeps the backup.',
+      'Do this only if the car works properly or a workshop has put it right. Telltale will stop reminding you, and keeps the backup.',
   },
   missing: {
-    title: 'This is no longer here',
+    title: 'This entry has been deleted',
     message: 'It was deleted together with its vehicle.',
   },
   details: {

@@ -125,7 +125,7 @@ export const diagnostics = {
         'The car should have this module, but it did not answer. Check that the ignition is on. If it stays silent, have its fuse and wiring checked.',
     },
     rejected: {
-      title: 'Would not give its codes',
+      title: 'Refused to give its codes',
       message:
         'The module answered, but refused every request that Telltale knows. It may hold faults; a workshop tool can read them.',
     },
@@ -207,7 +207,7 @@ export const diagnostics = {
     unrelated: {
       title: 'No related fault was found',
       message:
-        'If it is lit on your dashboard, the cause may be in a module that was not read, or one that sets no code, such as a low level or pressure. See the handbook.',
+        'If it is lit on your dashboard, the cause may be in a module that was not read, or one that sets no code, such as a low level or pressure. See your owner’s manual.',
     },
   },
   readiness: {
@@ -277,7 +277,7 @@ export const diagnostics = {
       unsupported:
         'This module does not accept the standard request. A workshop tool can clear it.',
       unknownAdapter:
-        'An unverified adapter may clear engine and emission codes only. Use a genuine adapter.',
+        'An unknown adapter can clear engine and emission codes only. Use a genuine adapter.',
       notRead: 'Its codes could not be read and saved, so they were left alone. Try again.',
       unconfirmed:
         'Telltale could not confirm that the codes have gone. Scan again, then clear them if they are still there.',

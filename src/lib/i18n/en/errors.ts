@@ -80,7 +80,7 @@ export const errors = {
   },
   moduleLocked: {
     title: 'The car’s maker has locked this',
-    nextStep: 'Telltale cannot unlock this module. A dealer or an authorised garage can.',
+    nextStep: 'Telltale cannot unlock this module. A dealer or an authorised workshop can.',
   },
   moduleLockedOut: {
     title: 'The module is locked for now',

@@ -36,15 +36,15 @@ export const faultGuidance = {
     watchEngineLight:
       'You can usually keep driving. Stop if the light flashes or the car loses power.',
     unknownEngineFault:
-      'Check the oil and coolant levels, and give this code to a garage. Stop if a red light comes on, the engine light flashes or the engine runs roughly.',
+      'Check the oil and coolant levels, and give this code to a workshop. Stop if a red light comes on, the engine light flashes or the engine runs roughly.',
     engineTiming:
       'A worn timing chain or belt can wreck the engine. If the engine rattles or runs roughly, switch it off and have the car towed.',
     powerLoss:
-      'The engine may lose power or cut out without warning. Avoid motorways and overtaking, and go straight to a garage.',
+      'The engine may lose power or cut out without warning. Avoid motorways and overtaking, and go straight to a workshop.',
     misfire:
-      'Misfiring can overheat and destroy the catalytic converter. If the light flashes or the engine shakes, stop and switch off. Otherwise drive gently to a garage.',
+      'Misfiring can overheat and destroy the catalytic converter. If the light flashes or the engine shakes, stop and switch off. Otherwise drive gently to a workshop.',
     engineStrain:
-      'This can damage the engine. Drive gently to a garage, and stop if you hear knocking or see smoke.',
+      'This can damage the engine. Drive gently to a workshop, and stop if you hear knocking or see smoke.',
     fuelLeak:
       'Leaking fuel can catch fire. Switch the engine off, keep flames away and call for roadside help. Do not touch the fuel pipes.',
     fuelVapor:
@@ -52,9 +52,9 @@ export const faultGuidance = {
     waterInFuel:
       'Water quickly ruins the injection system. Have the fuel filter drained before you drive any further than you must.',
     particulateFilter:
-      'Avoid short trips until it has been checked. Go to a garage at once if the car loses power or the oil level rises.',
+      'Avoid short trips until it has been checked. Go to a workshop at once if the car loses power or the oil level rises.',
     particulateFilterBlocked:
-      'A blocked filter can damage the turbo and the engine. Drive gently to a garage, and do not park on dry grass.',
+      'A blocked filter can damage the turbo and the engine. Drive gently to a workshop, and do not park on dry grass.',
     exhaustOverheating:
       'An overheated exhaust can start a fire. Stop away from dry grass, switch the engine off and call for roadside help.',
     adBlue:
@@ -79,13 +79,13 @@ export const faultGuidance = {
     transmission:
       'Drive gently and do not tow. Stop if the gearbox slips, bangs or stays in one gear.',
     transmissionDamage:
-      'Driving on can damage the gearbox, and the car may lose drive. Go straight to a garage, and use the parking brake whenever you park.',
+      'Driving on can damage the gearbox, and the car may lose drive. Go straight to a workshop, and use the parking brake whenever you park.',
     transmissionOverheating:
       'Park and let the gearbox cool for at least 20 minutes. If the warning returns or you smell burning, have the car towed.',
     fourWheelDrive:
       'The car may be driving only two wheels. Take care on slippery roads, and stop if you hear grinding.',
     hybrid:
-      'The car may lose power or fail to start. Go to a garage trained for high voltage, and stop if the dashboard tells you to. Never touch the orange cables.',
+      'The car may lose power or fail to start. Go to a workshop trained for high voltage, and stop if the dashboard tells you to. Never touch the orange cables.',
     highVoltage:
       'There is a risk of electric shock or fire. Switch the car off, do not charge it and call for roadside help. Never touch the orange cables.',
     abs: 'ABS and stability control may be off, so the wheels can lock. Leave extra distance. Stop if the red brake light is on or the pedal feels different.',
@@ -101,7 +101,7 @@ export const faultGuidance = {
     steering:
       'The steering may turn heavy without warning. Do not drive if it is stiff or loose, or if the steering light is red.',
     airbag:
-      'The airbags or belt tensioners may not protect you in a crash, or may go off unexpectedly. Leave the repair to a garage, and do not touch their wiring.',
+      'The airbags or belt tensioners may not protect you in a crash, or may go off unexpectedly. Leave the repair to a workshop, and do not touch their wiring.',
     tyrePressure:
       'Check the pressure of all four tyres with a gauge before you drive. The car may not warn you of a puncture.',
     suspension:
@@ -123,7 +123,7 @@ export const faultGuidance = {
     informational:
       'This records an event or an unfinished self-test, not a broken part. You can keep driving.',
     other:
-      'Give this code to a garage. Stop if a red warning light comes on or the car drives differently.',
+      'Give this code to a workshop. Stop if a red warning light comes on or the car drives differently.',
   },
   lights: {
     engine: 'Engine',
@@ -249,7 +249,7 @@ export const faultGuidance = {
     clockSpring: 'A broken ribbon cable behind the steering wheel',
     seatConnector: 'A loose plug under the seat',
     refrigerant: 'Too little refrigerant',
-    hybridBatteryCells: 'Worn cells in the high-voltage battery',
+    hybridBatteryCells: 'Worn cells in the drive battery',
     hybridBatteryTerminals: 'Corroded links between the battery cells',
     hybridBatteryCooling: 'A blocked battery cooling fan or filter',
     highVoltageMoisture: 'Moisture in a high-voltage part',

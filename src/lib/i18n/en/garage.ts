@@ -7,7 +7,7 @@ export const garage = {
     connect: 'Identify it with an adapter',
   },
   loadError: {
-    title: "Couldn't open your garage",
+    title: 'Could not open your garage',
     message: 'Nothing has been deleted. Try again, or restart the app.',
   },
   card: {
@@ -24,10 +24,10 @@ export const garage = {
   deletion: {
     action: 'Delete %{name}',
     title: 'Delete %{name}?',
-    message: "Its scans, history and exported files are deleted too. This can't be undone.",
+    message: 'Its scans, history and exported files are deleted too. This cannot be undone.',
     confirm: 'Delete vehicle',
     busy: 'Telltale is working on this car. Let it finish first.',
-    failed: "Couldn't delete the vehicle. Try again.",
+    failed: 'Could not delete the vehicle. Try again.',
   },
   form: {
     editTitle: 'Edit vehicle',
@@ -44,13 +44,13 @@ export const garage = {
     fuel: 'Fuel',
     registration: 'Registration',
     vin: 'VIN',
-    vinHint: 'Find it below the windscreen or in the logbook.',
+    vinHint: 'Find it below the windscreen or in the registration document.',
     fromVin: 'Filled in from the VIN. Check it and add what is missing.',
-    saveFailed: "Couldn't save the vehicle. Your details are still here, so try again.",
+    saveFailed: 'Could not save the vehicle. Your details are still here, so try again.',
     missingTitle: 'This vehicle has been deleted',
     missingMessage: 'It is no longer in your garage.',
     discardTitle: 'Discard your changes?',
-    discardMessage: "What you entered hasn't been saved.",
+    discardMessage: 'What you entered has not been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },

@@ -14,13 +14,13 @@ export const history = {
   scanCar: 'Scan the car',
   noVehicle: {
     title: 'No history yet',
-    message: 'Add a vehicle, and its scans, changes and service work are kept here.',
-    action: 'Add a vehicle',
+    message: 'Add a vehicle, and its scans, changes and service procedures are kept here.',
+    action: 'Add vehicle',
   },
   empty: {
     all: {
       title: 'Nothing recorded yet',
-      message: 'Every scan, change, service job, snapshot and check of this car is kept here.',
+      message: 'Every scan, change, procedure, snapshot and check of this car is kept here.',
     },
     scan: { title: 'No scans yet', message: 'Scan the car in Diagnose to see its faults here.' },
     write: {
@@ -28,8 +28,8 @@ export const history = {
       message: 'Settings that you change or restore in Customize are listed here.',
     },
     procedure: {
-      title: 'No service work yet',
-      message: 'Each job that you run in Service is listed here with its result.',
+      title: 'No procedures yet',
+      message: 'Each procedure that you run in Service is listed here with its result.',
     },
     snapshot: {
       title: 'No snapshots yet',
@@ -41,12 +41,12 @@ export const history = {
     },
   },
   loadError: {
-    title: 'Couldn’t open the history',
-    message: 'Nothing has been lost. Try again, or restart the app.',
+    title: 'Could not open the history',
+    message: 'Nothing has been deleted. Try again, or restart the app.',
   },
   pageError: 'Some entries could not be loaded.',
   missing: {
-    title: 'This entry is gone',
+    title: 'This entry has been deleted',
     message: 'It may have been deleted together with its vehicle.',
     action: 'Back to History',
   },
@@ -57,9 +57,9 @@ export const history = {
     pdf: { title: 'Share as PDF', subtitle: 'An A4 report to send or print' },
     mail: { title: 'Send by e-mail', subtitle: 'Opens a draft with the text' },
     text: { title: 'Share as text', subtitle: 'A text file for any other app' },
-    noMailApp: 'No mail app is set up, so you choose another app',
+    noMailApp: 'No e-mail app is set up. Choose another app',
     prepareFailed: {
-      title: 'The export could not be made',
+      title: 'Could not create the export',
       message: 'Check that the phone has free space, then try again.',
     },
     openFailed: 'The export could not be opened. Try again, or pick another way to share it.',
@@ -92,7 +92,7 @@ export const history = {
   },
   procedure: { abortedAfter: 'after %{duration}' },
   usedCarCheck: {
-    flagged: { one: '%{count} to ask', other: '%{count} to ask' },
+    flagged: { one: '%{count} question', other: '%{count} questions' },
     passed: 'Passed',
     notRead: 'Incomplete',
     overview: 'At a glance',

@@ -84,7 +84,7 @@ export const liveData = {
     save: 'Save snapshot',
     saved: 'Snapshot saved to History',
     saveFailed: 'The snapshot could not be saved. Try again.',
-    missingTitle: 'This snapshot is gone',
+    missingTitle: 'This snapshot has been deleted',
     missingMessage: 'It was deleted together with its vehicle.',
   },
   stats: {

@@ -3,12 +3,12 @@ export const paywall = {
     general: 'Do more with Pro',
     clearCodes: 'Clear codes with Pro',
     writeSetting: 'Change settings with Pro',
-    runProcedure: 'Do service jobs with Pro',
+    runProcedure: 'Service your car with Pro',
     advancedDiagnostics: 'Look deeper with Pro',
   },
   benefits: {
     clearCodes: 'Clear faults in every module',
-    clearEngineCodes: 'Clear engine and emissions faults',
+    clearEngineCodes: 'Clear engine and emission faults',
     anySettings: 'Change hidden settings on supported cars',
     anyProcedures: 'Run service procedures on supported cars',
     settings: {
@@ -19,8 +19,8 @@ export const paywall = {
       one: 'Run %{count} service procedure',
       other: 'Run %{count} service procedures',
     },
-    advancedDiagnostics: "See Ford's advanced diagnostics",
-    makerAdapterRequired: "On this car, faults need the maker's adapter",
+    advancedDiagnostics: 'See Ford’s advanced diagnostics',
+    makerAdapterRequired: 'On this car, Diagnose needs the maker’s adapter',
   },
   plans: { year: 'Yearly', quarter: '3 months', month: 'Monthly' },
   monthlyPrice: '%{price} a month',
@@ -36,9 +36,9 @@ export const paywall = {
   startTrial: 'Start free month',
   subscribe: 'Subscribe',
   pending: 'Waiting for the store',
-  cancelled: "Purchase cancelled. You haven't been charged.",
+  cancelled: 'Purchase cancelled. You have not been charged.',
   refused:
-    "The purchase was refused. You haven't been charged. Try again later, or contact support in Settings.",
+    'The purchase was refused. You have not been charged. Try again later, or contact support in Settings.',
   signInRequired:
     'Sign in to see the plans, or to use Pro you already have. Your garage stays as it is.',
   freeFeatures: 'Reading faults and live data is always free.',

@@ -63,7 +63,7 @@ export const procedures = {
       description:
         'Guides a drive that cleans the diesel particulate filter, and measures the soot.',
       safety: 'Traffic comes first. The exhaust gets very hot, so never stop over grass or leaves.',
-      success: 'The car has finished regenerating. If the DPF light stays on, visit a garage.',
+      success: 'The car has finished regenerating. If the DPF light stays on, visit a workshop.',
       interrupted:
         'The filter may not be clean yet. Once you have parked, open the procedure again to see the soot level.',
     },
@@ -168,7 +168,7 @@ export const procedures = {
     sootBelowLimit: {
       label: 'Soot below the car’s limit',
       failure: 'Too much soot: %{value}',
-      advice: 'An overloaded filter can catch fire. Take the car to a garage.',
+      advice: 'An overloaded filter can catch fire. Take the car to a workshop.',
     },
     counterNotReset: {
       label: 'Counter not yet reset',
@@ -247,7 +247,7 @@ export const procedures = {
     },
     manualReset: { title: 'Do this in the car', message: 'Leave the adapter plugged in.' },
     write: {
-      title: 'Saving to the car',
+      title: 'Writing to the car',
       message: 'Leave the ignition on and the adapter plugged in.',
     },
     verify: { title: 'Checking the result', message: 'Leave the ignition on.' },
@@ -263,7 +263,7 @@ export const procedures = {
     },
     brakePedal: { title: 'Press the brake pedal', message: 'Hold it for a second, then let go.' },
     parkingBrakeSwitch: {
-      title: 'Work the parking brake',
+      title: 'Use the parking brake',
       message: 'With your foot on the brake, release the parking brake and apply it again.',
     },
     steeringAngle: {
@@ -284,12 +284,12 @@ export const procedures = {
     },
     vagTripButton: {
       step1: 'Switch the ignition off.',
-      step2: 'Hold the 0.0 button below the dials and switch the ignition on.',
+      step2: 'Hold the 0.0 button below the gauges and switch the ignition on.',
       step3: 'Let go when the display asks about resetting the oil service.',
       step4: 'Press the button once to confirm. Leave the ignition on.',
     },
     vagClusterMenu: {
-      step1: 'Open Settings on the display between the dials.',
+      step1: 'Open Settings on the display between the gauges.',
       step2: 'Choose Service, then Reset, and confirm.',
       step3: 'No such menu? Switch off, hold 0.0/SET and switch the ignition on.',
       step4: 'Let go, and press the clock’s minute button within 20 seconds.',
@@ -336,7 +336,7 @@ export const procedures = {
     },
     noProgress: {
       title: 'The soot did not fall for 10 minutes',
-      nextStep: 'Try again on a faster road. If the DPF light stays on, visit a garage.',
+      nextStep: 'Try again on a faster road. If the DPF light stays on, visit a workshop.',
     },
     appClosed: {
       title: 'Telltale was closed during the procedure',
@@ -364,7 +364,7 @@ export const procedures = {
     },
     inspectionIncomplete: {
       title: 'Not everything could be checked',
-      nextStep: 'If a step did not react to you, have that switch or sensor checked at a garage.',
+      nextStep: 'If a step did not react to you, have that switch or sensor checked at a workshop.',
     },
   },
   findings: {

@@ -26,7 +26,7 @@ export const service = {
     checkResult: 'Check result',
     skipStep: 'Skip this check',
   },
-  confirmationTitle: 'Please confirm',
+  confirmationTitle: 'Confirm before you start',
   battery: {
     title: 'New battery',
     capacity: 'Capacity',
@@ -71,7 +71,7 @@ export const service = {
     message: 'It is still running. Cancelling stops it where it is.',
     confirm: 'Cancel procedure',
     dismiss: 'Keep going',
-    blocked: 'The car is saving. This takes only a few seconds.',
+    blocked: 'Telltale is writing to the car. This takes only a few seconds.',
   },
   states: {
     checking: 'Checking',
@@ -96,8 +96,8 @@ export const service = {
     stopCommand: 'Stop command',
     stopConfirmed: 'Confirmed',
     stopUnconfirmed: 'Not confirmed',
-    missingTitle: 'This run is no longer stored',
-    missingMessage: 'It was deleted with its vehicle.',
+    missingTitle: 'This entry has been deleted',
+    missingMessage: 'It was deleted together with its vehicle.',
   },
   unavailable: {
     message: 'Telltale has no verified way to do this on your car.',

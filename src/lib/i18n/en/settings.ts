@@ -3,7 +3,7 @@ export const settings = {
   account: {
     title: 'Account',
     signedOut: 'For Pro and UK registration lookup',
-    loadFailed: "Couldn't check your account",
+    loadFailed: 'Could not check your account',
     createdAt: 'With Telltale since %{date}',
     storedData:
       'We keep your e-mail address, language and subscription. Your vehicles and history stay on this phone.',
@@ -64,12 +64,12 @@ export const settings = {
     none: 'None yet',
     log: 'Adapter log',
     attachLog: 'Attach the adapter log',
-    logNotice: "It can contain your car's VIN",
+    logNotice: 'It can contain your car’s VIN',
     showLog: 'Read the log',
     subject: 'Telltale support request',
     openDraft: 'Open e-mail draft',
     send: 'Send message',
-    replyNotice: "We'll reply to %{email}.",
+    replyNotice: 'We will reply to %{email}.',
     sent: 'Message sent. Thank you.',
     noMailApp:
       'This phone has no e-mail app. Sign in to send your message from here, or write to %{address}.',
@@ -80,11 +80,11 @@ export const settings = {
     accountTitle: 'Delete your account and data?',
     dataTitle: 'Delete all data on this phone?',
     message:
-      "All vehicles, history, exported files and the adapter log are deleted. This can't be undone.",
+      'All vehicles, history, exported files and the adapter log are deleted. This cannot be undone.',
     backupWarning:
-      "Module backups and the record of unfinished work go too, so Telltale can't restore a car's earlier settings.",
+      'Module backups and the record of unfinished work go too, so Telltale cannot restore a car’s earlier settings.',
     accountNotice: 'Your account and its Pro access end on every phone.',
-    dataNotice: "You aren't signed in, so your account stays. Sign in first to delete it too.",
+    dataNotice: 'You are not signed in, so your account stays. Sign in first to delete it too.',
     confirm: 'Delete everything',
     done: 'Everything has been deleted',
   },
@@ -101,6 +101,6 @@ export const settings = {
     faultDataTerms: 'From Wal33D/dtc-database. © 2024 Wal33D (Waleed Judah), MIT licence.',
     trademarks:
       'Make and model names belong to their owners. Telltale is not affiliated with any car maker.',
-    linkFailed: "Couldn't open the link",
+    linkFailed: 'Could not open the link',
   },
 };

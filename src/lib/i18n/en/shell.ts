@@ -15,7 +15,7 @@ export const shell = {
     unknown: 'Not known',
   },
   storageError: {
-    title: "Couldn't open your garage",
+    title: 'Could not open your garage',
     message: 'Nothing has been deleted. Check that your phone has some free space, then try again.',
   },
   unexpectedError: {
@@ -23,7 +23,7 @@ export const shell = {
     message: 'Your saved vehicles and history are safe. Try again, or close and reopen Telltale.',
   },
   notFound: {
-    title: "This page doesn't exist",
+    title: 'This screen does not exist',
     message: 'The link may be out of date.',
     action: 'Go to Garage',
   },

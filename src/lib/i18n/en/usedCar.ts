@@ -65,7 +65,7 @@ export const usedCar = {
     enter: 'Enter dashboard mileage',
     change: 'Change dashboard mileage',
     heading: 'What does the dashboard show?',
-    message: "Enter the total mileage, not the trip. It is compared with the car's own records.",
+    message: 'Enter the total mileage, not the trip. It is compared with the car’s own records.',
     field: 'Mileage',
     unit: 'Unit on the dashboard',
     units: { km: 'Kilometres', mi: 'Miles' },

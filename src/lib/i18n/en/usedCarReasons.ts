@@ -24,7 +24,7 @@ export const usedCarReasons = {
   dashboardUnread: {
     summary: 'The dashboard could not be read',
     explanation:
-      "This car did not report the dashboard's mileage, so its other records have not been compared with it.",
+      'This car did not report the dashboard’s mileage, so its other records have not been compared with it.',
   },
   mileageUncertain: {
     summary: 'The records could not be compared',
@@ -39,7 +39,7 @@ export const usedCarReasons = {
   clearedRecently: {
     summary: 'Reset %{detail} ago',
     explanation:
-      "The engine's fault memory was reset recently, as it is after a repair or a battery change. A fault that is still there may not have come back yet.",
+      'The engine’s fault memory was reset recently, as it is after a repair or a battery change. A fault that is still there may not have come back yet.',
     question: 'Were fault codes cleared or the battery disconnected recently, and why?',
   },
   permanentCodes: {
@@ -56,7 +56,7 @@ export const usedCarReasons = {
   },
   notClearedRecently: {
     summary: 'None in the last %{detail}',
-    explanation: "The engine's counters show no recent reset. Other modules do not count this.",
+    explanation: 'The engine’s counters show no recent reset. Other modules do not count this.',
   },
   crashRecorded: {
     summary: 'Impacts recorded: %{detail}',
@@ -122,7 +122,7 @@ export const usedCarReasons = {
   serviceOverdue: {
     summary: 'A service is overdue',
     explanation:
-      "The car's reminder is past its interval. Either the service was missed, or the reminder was not reset after it.",
+      'The car’s reminder is past its interval. Either the service was missed, or the reminder was not reset after it.',
     question: 'When was the car last serviced, and can I see the invoice?',
   },
   serviceNotDue: {
@@ -152,7 +152,7 @@ export const usedCarReasons = {
       'This is the charging voltage. Switch the engine off, leave the ignition on and check again.',
   },
   dpfFull: {
-    summary: "Soot is at the engine's own limit",
+    summary: 'Soot is at the engine’s own limit',
     explanation:
       'The filter holds more soot than the engine can safely burn off while driving. It needs a workshop.',
     question: 'Has the filter light been on, and has a workshop looked at the filter?',
@@ -166,7 +166,7 @@ export const usedCarReasons = {
   dpfNormal: {
     summary: 'Readings are normal',
     explanation:
-      "The filter has regenerated recently, or its soot is below the engine's limit. This does not show how much ash it holds.",
+      'The filter has regenerated recently, or its soot is below the engine’s limit. This does not show how much ash it holds.',
   },
   dpfLimitUnknown: {
     summary: 'Not enough data to judge it',

@@ -11,7 +11,8 @@ export const writeErrors = {
   },
   carUnconfirmed: {
     title: 'Confirm which car this is',
-    nextStep: 'The car does not report its VIN, so Telltale needs your word before it writes.',
+    nextStep:
+      'The car does not report its VIN, so Telltale needs your confirmation before it writes.',
   },
   readyUnconfirmed: {
     title: 'Confirm that READY is off',
@@ -70,12 +71,12 @@ export const writeErrors = {
   loginRejected: {
     title: 'The module refused the access code',
     nextStep:
-      'Telltale will not send it again, because that could lock the module. A garage can make this change.',
+      'Telltale will not send it again, because that could lock the module. A workshop can make this change.',
   },
   noWorkshopCode: {
     title: 'This module has no workshop code',
     nextStep:
-      'It needs one to accept a change, and Telltale never makes one up. A garage can make this change.',
+      'It needs one to accept a change, and Telltale never makes one up. A workshop can make this change.',
   },
   readBackMismatch: {
     title: 'The car did not keep the new value',

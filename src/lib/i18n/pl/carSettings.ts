@@ -16,7 +16,7 @@ export const carSettings: PolishMessages<typeof english.carSettings> = {
   },
   twelveHourClock: {
     title: 'Zegar 12-godzinny',
-    description: 'Zegar w zestawie wskaźników pokazuje czas w formacie 12-godzinnym.',
+    description: 'Zegar na desce rozdzielczej pokazuje czas w formacie 12-godzinnym.',
   },
   seatBeltWarning: {
     title: 'Sygnał niezapiętych pasów',
@@ -61,12 +61,11 @@ export const carSettings: PolishMessages<typeof english.carSettings> = {
   autoRelock: {
     title: 'Ponowne ryglowanie',
     description:
-      'Samochód zamyka się ponownie, jeśli nie otworzysz drzwi. Od 2017 roku może to wymagać także zmiany, której Telltale nie wykonuje.',
+      'Auto zamyka się ponownie, jeśli nie otworzysz drzwi. Od 2017 roku może to wymagać także zmiany, której Telltale nie wykonuje.',
   },
   relockTime: {
     title: 'Ponowne ryglowanie',
-    description:
-      'Po jakim czasie samochód zamknie się ponownie, jeśli nie otworzysz żadnych drzwi.',
+    description: 'Po jakim czasie auto zamknie się ponownie, jeśli nie otworzysz żadnych drzwi.',
   },
   singleDoorUnlock: {
     title: 'Najpierw drzwi kierowcy',
@@ -74,7 +73,7 @@ export const carSettings: PolishMessages<typeof english.carSettings> = {
   },
   mislockHorn: {
     title: 'Klakson przy niedomknięciu',
-    description: 'Klakson ostrzega, gdy zamykasz samochód z niedomkniętymi drzwiami.',
+    description: 'Klakson ostrzega, gdy zamykasz auto z niedomkniętymi drzwiami.',
   },
   doubleHorn: {
     title: 'Klakson po wyjściu z auta',
@@ -82,7 +81,7 @@ export const carSettings: PolishMessages<typeof english.carSettings> = {
   },
   remoteHorn: {
     title: 'Klakson przy zamykaniu',
-    description: 'Krótki sygnał klaksonu potwierdza zamknięcie samochodu pilotem.',
+    description: 'Krótki sygnał klaksonu potwierdza zamknięcie auta pilotem.',
   },
   remoteFlash: {
     title: 'Mignięcie po użyciu pilota',
@@ -121,7 +120,7 @@ export const carSettings: PolishMessages<typeof english.carSettings> = {
   },
   headlightOffDelay: {
     title: 'Opóźnienie gaszenia świateł',
-    description: 'Jak długo automatyczne światła świecą po wyjściu z samochodu.',
+    description: 'Jak długo automatyczne światła świecą po wyjściu z auta.',
   },
   foldedMirrorLight: {
     title: 'Lampka złożonego lusterka',
@@ -134,7 +133,7 @@ export const carSettings: PolishMessages<typeof english.carSettings> = {
   mirrorDip: {
     title: 'Lusterko przy cofaniu',
     description:
-      'Na biegu wstecznym lusterko pasażera obniża się w stronę krawężnika. Działa tylko wtedy, gdy ta opcja jest też w menu samochodu.',
+      'Na biegu wstecznym lusterko pasażera obniża się w stronę krawężnika. Działa tylko wtedy, gdy ta opcja jest też w menu auta.',
   },
   speedDependentWipers: {
     title: 'Wycieraczki zależne od prędkości',
@@ -154,8 +153,7 @@ export const carSettings: PolishMessages<typeof english.carSettings> = {
   },
   automaticWheelHeating: {
     title: 'Automatyczne grzanie kierownicy',
-    description:
-      'Podgrzewana kierownica, jeśli jest w samochodzie, włącza się sama, gdy jest zimno.',
+    description: 'Podgrzewana kierownica, jeśli jest w aucie, włącza się sama, gdy jest zimno.',
   },
   digitalSpeedometer: {
     title: 'Cyfrowy prędkościomierz',
@@ -185,7 +183,7 @@ export const carSettings: PolishMessages<typeof english.carSettings> = {
   },
   ambientLightMenu: {
     title: 'Menu oświetlenia nastrojowego',
-    description: 'Pokazuje na ekranie SYNC menu oświetlenia nastrojowego. Samochód musi je mieć.',
+    description: 'Pokazuje na ekranie SYNC menu oświetlenia nastrojowego. Auto musi je mieć.',
   },
 };
 

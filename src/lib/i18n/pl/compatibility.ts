@@ -42,8 +42,7 @@ export const compatibility: PolishMessages<typeof englishCompatibility> = {
   },
   genericDiagnostics: 'Usterki silnika i emisji spalin',
   coverage: {
-    knownModel:
-      'Auta różnią się wyposażeniem, więc pewność daje dopiero odczyt z Twojego samochodu.',
+    knownModel: 'Wyposażenie bywa różne, więc pewność daje dopiero odczyt z Twojego auta.',
     unknownModel:
       'Nie znamy tego modelu z tego rocznika. Telltale spróbuje odczytać wszystko, co obsługuje w tej marce.',
     preCan:

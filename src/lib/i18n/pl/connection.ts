@@ -23,13 +23,13 @@ export const connection: PolishMessages<typeof englishConnection> = {
   unknownAdapter: {
     title: 'Wyniki mogą być niewiarygodne',
     message:
-      'To może być podrobiony ELM327. Odczyta dane z auta, ale nie zmieni ustawień ani nie wykona czynności serwisowych.',
+      'To może być podrobiony ELM327. Odczyta dane z auta, ale nie zmieni ustawień ani nie wykona procedur serwisowych.',
   },
   search: {
     searchingTitle: 'Szukamy adapterów',
-    searchingMessage: 'Wepnij adapter do gniazda pod deską rozdzielczą i włącz zapłon.',
+    searchingMessage: 'Podłącz adapter do gniazda pod deską rozdzielczą i włącz zapłon.',
     foundTitle: 'Wybierz adapter',
-    foundMessage: 'Włącz zapłon i dotknij swojego adaptera.',
+    foundMessage: 'Włącz zapłon i wskaż swój adapter na liście.',
     emptyTitle: 'Nie znaleziono adaptera',
     emptyMessage: 'Sprawdź poniższe punkty i poszukaj ponownie.',
     adapters: 'Adaptery w pobliżu',
@@ -59,7 +59,7 @@ export const connection: PolishMessages<typeof englishConnection> = {
   connected: {
     title: 'Połączono: %{name}',
     message: 'Nie wyłączaj zapłonu, gdy korzystasz z Telltale.',
-    busy: 'Trwa czynność. Rozłączysz się po jej zakończeniu.',
+    busy: 'Trwa operacja. Rozłączysz się po jej zakończeniu.',
   },
   details: {
     firmware: 'Oprogramowanie adaptera',
@@ -68,12 +68,12 @@ export const connection: PolishMessages<typeof englishConnection> = {
   },
   match: {
     otherVehicleTitle: 'To jest %{name}',
-    otherVehicleMessage: 'Adapter jest wpięty do innego pojazdu z Twojego garażu.',
+    otherVehicleMessage: 'Adapter jest podłączony do innego pojazdu z Twojego garażu.',
     switchVehicle: 'Przełącz na: %{name}',
     adoptTitle: 'Czy to %{name}?',
     adoptMessage: 'Potwierdź raz, a Telltale będzie odtąd rozpoznawać to auto po numerze VIN.',
-    adopt: 'Tak, to ten samochód',
-    newVinTitle: 'Nowy samochód',
+    adopt: 'Tak, to właśnie to auto',
+    newVinTitle: 'Nowe auto',
     newVinMessage:
       'Ten VIN nie pasuje do żadnego pojazdu w garażu. Dodaj auto, aby zapisywać jego wyniki osobno.',
     createFromVin: 'Utwórz pojazd z numeru VIN',
@@ -89,10 +89,10 @@ export const connection: PolishMessages<typeof englishConnection> = {
     iosPermission: 'W ustawieniach Telltale włącz Bluetooth i wróć tutaj.',
     androidPermission:
       'W Uprawnieniach zezwól na „Urządzenia w pobliżu” (w Androidzie 11 i starszych na „Lokalizację”) i wróć tutaj.',
-    iosBluetooth: 'Na głównej stronie Ustawień stuknij w Bluetooth, włącz go i wróć tutaj.',
+    iosBluetooth: 'Na głównej stronie Ustawień wybierz Bluetooth, włącz go i wróć tutaj.',
     androidBluetooth: 'Włącz w ustawieniach „Używaj Bluetootha” i wróć tutaj.',
     location: 'Włącz w ustawieniach „Używaj lokalizacji” i wróć tutaj.',
-    replug: 'Wyjmij adapter, odczekaj pięć sekund i wepnij go z powrotem.',
+    replug: 'Wyjmij adapter, odczekaj pięć sekund i podłącz go ponownie.',
     otherApps: 'Zamknij inne aplikacje samochodowe. Adapter obsługuje jedną naraz.',
     pairFirst: 'Starsze adaptery sparuj najpierw w ustawieniach Bluetooth. PIN to zwykle 1234.',
     lowEnergyOnly:
@@ -106,9 +106,10 @@ export const connection: PolishMessages<typeof englishConnection> = {
     noVehicleTitle: 'Nie wybrano pojazdu',
     noVehicleMessage: 'Połącz się z autem, a Telltale je rozpozna. Możesz też dodać je ręcznie.',
     disconnectedTitle: 'Połącz się z autem',
-    disconnectedMessage: 'Wepnij adapter do pojazdu %{name} i włącz zapłon.',
+    disconnectedMessage: 'Podłącz adapter do pojazdu %{name} i włącz zapłon.',
     otherCarTitle: 'Połączono z innym autem',
-    otherCarMessage: 'Auto, do którego wpięty jest adapter, nie zostało rozpoznane jako %{name}.',
+    otherCarMessage:
+      'Auto, do którego podłączony jest adapter, nie zostało rozpoznane jako %{name}.',
     lockedTitle: 'Wymaga adaptera producenta',
     lockedMessage: 'W tym aucie to narzędzie działa tylko z adapterem Telltale Link.',
   },

@@ -7,7 +7,7 @@ export const customize: PolishMessages<typeof englishCustomize> = {
   hiddenFeature: 'Ukryta funkcja fabryczna',
   unknownValue: 'Nieznana',
   noSettings: {
-    title: 'Brak ustawień dla tego samochodu',
+    title: 'Brak ustawień dla tego auta',
     message:
       'Udostępniamy tylko zmiany, o których wiadomo, że działają, a dla tego modelu jeszcze ich nie mamy. Nie dotyczy to diagnostyki ani danych na żywo.',
   },
@@ -16,7 +16,7 @@ export const customize: PolishMessages<typeof englishCustomize> = {
     message: 'Wpisz inne słowo, na przykład „pas” lub „światła”.',
   },
   unavailable: {
-    title: 'Niedostępne w tym samochodzie',
+    title: 'Niedostępne w tym aucie',
     notRead: '%{module}: brak odpowiedzi',
     unknownModuleVersion: '%{module}: nieznana wersja modułu',
     moduleLocked: '%{module}: blokada producenta',
@@ -31,41 +31,41 @@ export const customize: PolishMessages<typeof englishCustomize> = {
     write: 'Zapisz',
   },
   conditions: {
-    checking: 'Sprawdzanie samochodu…',
+    checking: 'Sprawdzanie auta…',
     ignitionOn: 'Zapłon wł.',
     ignitionOff: 'Zapłon wyłączony',
     battery: 'Akumulator %{voltage}',
-    parked: 'Postój',
+    parked: 'Auto stoi',
     moving: 'W ruchu',
-    engineRunning: 'Silnik włączony',
+    engineRunning: 'Silnik pracuje',
   },
   confirmations: {
     safetyReminder: {
       title: 'Wyłączyć ostrzeżenie?',
       message:
-        'Samochód przestanie ostrzegać Ciebie i innych kierowców. W niektórych krajach to ostrzeżenie jest wymagane na przeglądzie.',
+        'Auto przestanie ostrzegać Ciebie i innych kierowców. W niektórych krajach to ostrzeżenie jest wymagane na przeglądzie.',
       confirm: 'Wyłącz',
     },
     notReady: {
-      title: 'Czy kontrolka READY nie świeci?',
+      title: 'Czy kontrolka READY jest zgaszona?',
       message:
-        'Hybryda lub auto elektryczne w trybie READY może w każdej chwili ruszyć albo uruchomić silnik. Włącz samochód bez wciskania hamulca, aby kontrolka READY nie świeciła.',
-      confirm: 'Nie świeci',
+        'Hybryda lub auto elektryczne w trybie READY może w każdej chwili ruszyć albo uruchomić silnik. Włącz zapłon bez wciskania hamulca, aby kontrolka READY nie świeciła.',
+      confirm: 'Tak, zgaszona',
     },
     sameCar: {
-      title: 'Czy to właściwy samochód?',
+      title: 'Czy to właściwe auto?',
       message:
-        'Ten samochód nie podaje numeru VIN, więc nie odróżnimy go od podobnego. Sprawdź, czy adapter jest podłączony do wybranego pojazdu.',
-      confirm: 'Tak, to ten',
+        'To auto nie podaje numeru VIN, więc nie odróżnimy go od podobnego. Sprawdź, czy adapter jest podłączony do wybranego pojazdu.',
+      confirm: 'Tak, to ono',
     },
   },
   progress: {
     setting: 'Zapisywanie…',
     restore: 'Przywracanie…',
     undo: 'Cofanie zmiany…',
-    message: 'Nie wyłączaj zapłonu i zostań przy samochodzie.',
+    message: 'Nie wyłączaj zapłonu i zostań przy aucie.',
     stages: {
-      checking: 'Sprawdzanie samochodu',
+      checking: 'Sprawdzanie auta',
       backingUp: 'Kopia zapasowa modułu',
       writing: 'Wysyłanie zmiany',
       verifying: 'Odczyt kontrolny',
@@ -80,8 +80,8 @@ export const customize: PolishMessages<typeof englishCustomize> = {
       title: 'Przywrócono i sprawdzono',
       message: 'Wcześniejsze wartości wróciły. Wyłącz i włącz zapłon, aby zaczęły działać.',
     },
-    unchanged: { title: 'Nie ma czego zmieniać', message: 'Samochód ma już te wartości.' },
-    refused: { title: 'Niczego nie zapisano', message: 'W samochodzie nic się nie zmieniło.' },
+    unchanged: { title: 'Nie ma czego zmieniać', message: 'Auto ma już te wartości.' },
+    refused: { title: 'Niczego nie zapisano', message: 'W aucie nic się nie zmieniło.' },
     failed: {
       title: 'Zapis się nie udał',
       message: 'Odczytaliśmy moduł ponownie i nic się w nim nie zmieniło.',
@@ -106,9 +106,9 @@ export const customize: PolishMessages<typeof englishCustomize> = {
   prompt: {
     title: 'Zapis został przerwany',
     verified:
-      'Ostatni zapis w pojeździe „%{vehicle}” został przerwany, ale samochód go przyjął. Zostaw zmianę lub przywróć poprzednie wartości.',
+      'Ostatni zapis w pojeździe „%{vehicle}” został przerwany, ale auto go przyjęło. Zostaw zmianę lub przywróć poprzednie wartości.',
     failed:
-      'Ostatni zapis w pojeździe „%{vehicle}” został przerwany. Sprawdziliśmy: samochód ma poprzednie wartości, więc nie trzeba niczego przywracać.',
+      'Ostatni zapis w pojeździe „%{vehicle}” został przerwany. Sprawdziliśmy: auto ma poprzednie wartości, więc nie trzeba niczego przywracać.',
     unfinished:
       'Ostatni zapis w pojeździe „%{vehicle}” został przerwany i nie możemy potwierdzić, że z modułem wszystko w porządku. Przed jazdą przywróć poprzednie wartości.',
     interrupted:
@@ -124,7 +124,7 @@ export const customize: PolishMessages<typeof englishCustomize> = {
     change: '%{oldValue} → %{newValue}',
     otherValues: 'Inne wartości w tym module',
     otherValuesDetail: 'Nie znamy ich nazw',
-    none: 'Samochód ma już te wartości.',
+    none: 'Auto ma już te wartości.',
   },
   backups: {
     title: 'Kopie zapasowe',
@@ -161,18 +161,18 @@ export const customize: PolishMessages<typeof englishCustomize> = {
     undoOf: 'Cofnięcie: %{setting}',
     outcomes: {
       verified: 'Sprawdzono',
-      failed: 'Nie udało się',
+      failed: 'Błąd',
       unfinished: 'Nie dokończono',
       interrupted: 'Przerwano',
     },
     undo: 'Cofnij',
-    connectToUndo: 'Połącz się z samochodem, aby cofnąć tę zmianę.',
+    connectToUndo: 'Połącz się z autem, aby cofnąć tę zmianę.',
     undoTitle: 'Przywrócić poprzednie wartości?',
     restorePrevious: 'Przywróć poprzednie wartości',
     dismiss: 'Zostaw bez zmian',
     dismissTitle: 'Zostawić moduł bez zmian?',
     dismissMessage:
-      'Zrób to tylko wtedy, gdy samochód działa prawidłowo lub zajął się nim warsztat. Przestaniemy o tym przypominać, a kopia zostanie.',
+      'Zrób to tylko wtedy, gdy auto działa prawidłowo lub zajął się nim warsztat. Przestaniemy o tym przypominać, a kopia zostanie.',
   },
   missing: { title: 'Tego wpisu już nie ma', message: 'Został usunięty razem z pojazdem.' },
   details: {

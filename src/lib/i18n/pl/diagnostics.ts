@@ -6,16 +6,16 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
   actions: {
     scan: 'Skanuj wszystkie moduły',
     scanAgain: 'Skanuj ponownie',
-    stop: 'Zatrzymaj skanowanie',
+    stop: 'Zatrzymaj skan',
     clear: 'Skasuj kody',
     retry: 'Ponów',
     retryModule: 'Odczytaj ponownie: %{moduleName}',
     readAgain: 'Odczytaj ponownie',
   },
   start: {
-    title: 'Sprawdź, co wie samochód',
+    title: 'Sprawdź, co wie auto',
     message:
-      'Telltale odczyta kody usterek ze wszystkich dostępnych modułów i je objaśni. Skanowanie niczego nie zmienia w samochodzie.',
+      'Telltale odczyta kody usterek ze wszystkich dostępnych modułów i je objaśni. Skan niczego nie zmienia w aucie.',
     tip: 'Zostaw włączony zapłon. Zwykle trwa to niecałe pół minuty.',
   },
   progress: {
@@ -25,7 +25,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     searching: 'Szukanie pozostałych modułów',
     scanTitle: 'Skanowanie',
     clearTitle: 'Kasowanie kodów',
-    clearing: 'Zapisywanie zamrożonych ramek i kasowanie',
+    clearing: 'Zapisywanie danych usterek i kasowanie',
     rescanTitle: 'Sprawdzanie wyniku',
     modulesRead: {
       one: 'Odczytano %{count} moduł',
@@ -61,16 +61,16 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     skipped: 'Nieodczytane · %{moduleCount}',
     more: 'Więcej',
     cancelled: {
-      title: 'Skanowanie zatrzymano',
+      title: 'Skan został zatrzymany',
       message: 'Część modułów mogła nie zostać odczytana. Skanuj ponownie, aby poznać pełny wynik.',
     },
     interrupted: {
-      title: 'Skanowanie zostało przerwane',
+      title: 'Skan został przerwany',
       message: 'To wynik do chwili przerwania. Skanuj ponownie, aby poznać całość.',
     },
     missing: {
       title: 'Ten wynik nie jest już zapisany',
-      message: 'Zeskanuj samochód, aby uzyskać nowy.',
+      message: 'Zeskanuj auto, aby uzyskać nowy.',
     },
   },
   limitations: {
@@ -83,7 +83,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     genericObd:
       'W tym aucie Telltale odczytuje tylko usterki silnika i emisji. Hamulce, poduszki i inne układy nie zostały sprawdzone.',
     unaddressableNodes:
-      'Samochód zgłasza dodatkowe moduły, których Telltale nie odczytuje. Mogą zawierać usterki.',
+      'Auto zgłasza dodatkowe moduły, których Telltale nie odczytuje. Mogą zawierać usterki.',
     adapter:
       'Ten adapter nie łączy się z częścią modułów. Aby je odczytać, użyj oryginalnego adaptera.',
   },
@@ -117,15 +117,15 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
       },
     },
     noFaults: 'Brak usterek',
-    noFaultsMessage: 'W tym skanowaniu moduł nie zgłosił żadnych kodów usterek.',
+    noFaultsMessage: 'W tym skanie moduł nie zgłosił żadnych kodów usterek.',
     faults: 'Usterki',
     makerNumbers: 'Według numerów producenta',
     overlap: {
-      one: '%{count} z nich to usterka wymieniona wyżej, liczona tylko raz. Samochód nie podaje, która.',
-      few: '%{count} z nich to usterki wymienione wyżej, liczone tylko raz. Samochód nie podaje, które.',
-      many: '%{count} z nich to usterki wymienione wyżej, liczone tylko raz. Samochód nie podaje, które.',
+      one: '%{count} z nich to usterka wymieniona wyżej, liczona tylko raz. Auto nie podaje, która.',
+      few: '%{count} z nich to usterki wymienione wyżej, liczone tylko raz. Auto nie podaje, które.',
+      many: '%{count} z nich to usterki wymienione wyżej, liczone tylko raz. Auto nie podaje, które.',
       other:
-        '%{count} z nich to usterki wymienione wyżej, liczone tylko raz. Samochód nie podaje, które.',
+        '%{count} z nich to usterki wymienione wyżej, liczone tylko raz. Auto nie podaje, które.',
     },
     software: 'oprogramowanie %{version}',
     address: 'Adres modułu',
@@ -138,15 +138,15 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     },
     skipped: {
       title: 'Nie odczytano',
-      message: 'Skanowanie zakończyło się przed odczytem tego modułu.',
+      message: 'Skan zakończył się przed odczytem tego modułu.',
     },
     noResponse: {
       title: 'Brak odpowiedzi',
       message:
-        'Samochód powinien mieć ten moduł, ale nie ma od niego odpowiedzi. Sprawdź, czy zapłon jest włączony. Jeśli to nie pomoże, zleć sprawdzenie bezpiecznika i przewodów.',
+        'Auto powinno mieć ten moduł, ale nie ma od niego odpowiedzi. Sprawdź, czy zapłon jest włączony. Jeśli to nie pomoże, zleć sprawdzenie bezpiecznika i przewodów.',
     },
     rejected: {
-      title: 'Odmówił podania kodów',
+      title: 'Odmowa odczytu kodów',
       message:
         'Moduł odpowiada, ale odrzucił wszystkie zapytania znane Telltale. Może zawierać usterki, które odczyta tester warsztatowy.',
     },
@@ -170,15 +170,15 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     cleared: 'Skasowana, jeszcze niesprawdzona',
     permanent: 'Nie można skasować',
     notes: {
-      active: 'Samochód zgłosił, że ta usterka nadal występuje.',
+      active: 'Auto zgłosiło, że ta usterka nadal występuje.',
       stored:
-        'Samochód zapisał tę usterkę wcześniej. Może pojawiać się okresowo albo być już naprawiona.',
-      pending: 'Samochód wykrył to raz i potwierdzi usterkę dopiero, gdy się powtórzy.',
-      unreported: 'Samochód nie podał statusu, więc nie wiadomo, czy usterka nadal występuje.',
+        'Auto zapisało tę usterkę wcześniej. Może pojawiać się okresowo albo być już naprawiona.',
+      pending: 'Auto wykryło to raz i potwierdzi usterkę dopiero, gdy się powtórzy.',
+      unreported: 'Auto nie podało statusu, więc nie wiadomo, czy usterka nadal występuje.',
       permanent:
-        'To kod trwały. Nie skasuje go żadne narzędzie: samochód usunie go sam, gdy po naprawie przejdzie własne testy.',
+        'To kod trwały. Nie skasuje go żadne narzędzie: auto usunie go samo, gdy po naprawie przejdzie własne testy.',
       cleared:
-        'Kod zniknął, ale samochód jeszcze nie sprawdził tej części. Dla pewności zeskanuj go po kilku jazdach.',
+        'Kod zniknął, ale auto jeszcze nie sprawdziło tej części. Dla pewności powtórz skan po kilku jazdach.',
     },
     undescribed: '%{systemName}: usterka bez opisu',
     noDescription:
@@ -192,7 +192,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     statusByte: 'Bajt statusu',
   },
   freezeFrame: {
-    title: 'Zamrożona ramka',
+    title: 'W chwili usterki',
     mileage: 'Przebieg',
     seen: 'Wystąpiła',
     times: {
@@ -204,7 +204,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     fields: {
       engineSpeed: 'Obroty',
       vehicleSpeed: 'Prędkość',
-      coolantTemperature: 'Chłodziwo',
+      coolantTemperature: 'Płyn chłodz.',
       engineLoad: 'Obciążenie',
       throttlePosition: 'Przepustnica',
       manifoldPressure: 'Kolektor',
@@ -218,20 +218,20 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
   lights: {
     title: 'Kontrolki',
     lit: 'Świeci',
-    banner: 'Świeci kontrolka silnika. Sprawdź dlaczego',
+    banner: 'Świeci kontrolka silnika. Sprawdź, dlaczego',
     faults: 'Powiązane usterki',
     on: {
-      title: 'Samochód zgłasza, że ta kontrolka świeci',
-      message: 'Tak było w chwili skanowania.',
+      title: 'Auto zgłasza, że ta kontrolka świeci',
+      message: 'Tak było w chwili skanu.',
     },
     related: {
       title: 'Te usterki mogą ją zapalić',
-      message: 'Samochód nie zgłosił, że ta kontrolka świeci.',
+      message: 'Auto nie zgłosiło, że ta kontrolka świeci.',
     },
     unrelated: {
       title: 'Nie znaleziono powiązanej usterki',
       message:
-        'Jeśli świeci na desce, przyczyna może tkwić w nieodczytanym module albo nie zapisywać kodu, jak niski poziom płynu lub ciśnienie. Zajrzyj do instrukcji.',
+        'Jeśli świeci na desce rozdzielczej, przyczyna może tkwić w nieodczytanym module. Niski poziom płynu lub niskie ciśnienie często nie zapisuje kodu. Zajrzyj do instrukcji auta.',
     },
   },
   readiness: {
@@ -239,7 +239,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     summary: 'Ukończone autotesty: %{completeCount} z %{totalCount}',
     ofTotal: 'z %{totalCount} autotestów ukończono',
     allComplete:
-      'Od ostatniego kasowania kodów samochód wykonał wszystkie autotesty emisji. Ukończony nie znaczy zaliczony: niezaliczony test pojawia się jako usterka.',
+      'Od ostatniego kasowania kodów auto wykonało wszystkie autotesty emisji. Ukończony nie znaczy zaliczony: niezaliczony test pojawia się jako usterka.',
     incomplete:
       'Kasowanie kodów lub odłączenie akumulatora zeruje te testy. Kończą się po kilku dniach zróżnicowanej jazdy i mogą być wymagane na przeglądzie.',
     complete: 'Ukończony',
@@ -251,7 +251,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     components: 'Czujniki i elementy wykonawcze',
     catalyst: 'Katalizator',
     heatedCatalyst: 'Podgrzewany katalizator',
-    evaporativeSystem: 'Układ par paliwa',
+    evaporativeSystem: 'Układ oparów paliwa',
     secondaryAir: 'Powietrze wtórne',
     oxygenSensor: 'Sondy lambda',
     oxygenSensorHeater: 'Grzałki sond lambda',
@@ -280,41 +280,41 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     },
     confirmMessage:
       '%{moduleNames}: wszystkie kody zostaną skasowane. Kasowanie niczego nie naprawia, więc nieusunięta usterka wróci.',
-    savedFirst: 'Kody i zamrożone ramki najpierw trafią do Historii',
+    savedFirst: 'Kody i dane z chwili usterki najpierw trafią do Historii',
     readinessResets:
       'Gotowość testów emisji się wyzeruje: przed przeglądem trzeba pojeździć kilka dni',
     conditions: 'Zaparkuj, zgaś silnik i zostaw włączony zapłon',
     resultTitle: 'Wynik kasowania',
     vehicleMoving: {
-      title: 'Najpierw zatrzymaj samochód',
+      title: 'Najpierw zatrzymaj auto',
       message: 'Niczego nie skasowano. Zaparkuj i spróbuj ponownie.',
     },
     speedUnknown: {
-      title: 'Samochód nie podał prędkości',
+      title: 'Auto nie podało prędkości',
       message: 'Niczego nie skasowano. Sprawdź, czy zapłon jest włączony, i spróbuj ponownie.',
     },
     refusedTitle: '%{moduleName}: nie skasowano',
     unconfirmedTitle: '%{moduleName}: brak potwierdzenia',
     refusals: {
       conditionsNotMet:
-        'Samochód na razie odmówił. Zgaś silnik, zostaw włączony zapłon i spróbuj ponownie.',
-      locked: 'Producent zablokował ten moduł. Kody skasuje tylko tester serwisowy.',
+        'Auto na razie odmówiło. Zgaś silnik, zostaw włączony zapłon i spróbuj ponownie.',
+      locked: 'Producent zablokował ten moduł. Kody skasuje tylko autoryzowany serwis.',
       busy: 'Moduł był zajęty. Odczekaj chwilę i spróbuj ponownie.',
       unsupported:
         'Ten moduł nie przyjmuje standardowego polecenia. Kody skasuje tester warsztatowy.',
       unknownAdapter:
-        'Niezweryfikowany adapter może kasować tylko kody silnika i emisji. Użyj oryginalnego adaptera.',
+        'Nieznany adapter może kasować tylko kody silnika i emisji. Użyj oryginalnego adaptera.',
       notRead: 'Nie udało się odczytać i zapisać kodów, więc zostały bez zmian. Spróbuj ponownie.',
       unconfirmed:
         'Nie udało się potwierdzić, że kody zniknęły. Skanuj ponownie i skasuj je, jeśli nadal są.',
     },
   },
   ecu: {
-    title: 'Dane sterowników',
+    title: 'Dane modułów',
     subtitle: 'Numery części i oprogramowanie',
-    emptyTitle: 'Najpierw znajdź moduły samochodu',
+    emptyTitle: 'Najpierw znajdź moduły auta',
     emptyMessage:
-      'Skanowanie utworzy ich listę. Potem sprawdzisz numer części i oprogramowanie każdego z nich.',
+      'Skan utworzy ich listę. Potem sprawdzisz numer części i oprogramowanie każdego z nich.',
     noDataTitle: 'Moduł nie podał swoich danych',
     noDataMessage:
       'Sprawdź, czy zapłon jest włączony, i odczytaj ponownie. Niektóre moduły ich nie podają.',
@@ -345,7 +345,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     subtitle: 'Wypadanie zapłonów, autotesty i As-Built',
     lockedTitle: 'Dostępne w Telltale Pro',
     lockedMessage:
-      'Zobacz wypadanie zapłonów w cylindrach, wyniki autotestów, rozszerzone zapisy usterek i konfigurację fabryczną. Kody i zamrożone ramki są bezpłatne.',
+      'Zobacz wypadanie zapłonów w cylindrach, wyniki autotestów, rozszerzone zapisy usterek i konfigurację fabryczną. Kody i dane z chwili usterki są bezpłatne.',
     unlock: 'Odblokuj z Pro',
     unsupportedTitle: 'Niedostępne dla tej marki',
     unsupportedMessage:
@@ -354,7 +354,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     cylinder: 'Cylinder %{cylinderNumber}',
     average: 'Średnia z 10 jazd: %{value}',
     misfireTotal: 'Licznik wypadania zapłonów silnika',
-    notReported: 'Samochód nie podał danych',
+    notReported: 'Auto nie podało danych',
     monitors: 'Wyniki autotestów',
     testSummary:
       'Zaliczone: %{passedCount} · niezaliczone: %{failedCount} · niewykonane: %{notRunCount}',
@@ -375,6 +375,6 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     asBuiltHint: 'Bieżąca konfiguracja modułu w zapisie Forda. Przytrzymaj, aby ją skopiować.',
     asBuiltEmpty: 'Ten moduł nie ma danych As-Built',
     asBuiltEmptyMessage: 'Sprawdź moduł nadwozia lub zestaw wskaźników.',
-    scanFirst: 'Zeskanuj samochód, aby zobaczyć moduły',
+    scanFirst: 'Zeskanuj auto, aby zobaczyć moduły',
   },
 };

@@ -25,12 +25,12 @@ export const errors: PolishMessages<typeof englishErrors> = {
   },
   connectionFailed: {
     title: 'Nie udało się połączyć z adapterem',
-    nextStep: 'Sprawdź, czy jest wpięty i znajduje się blisko telefonu, a potem spróbuj ponownie.',
+    nextStep: 'Sprawdź, czy jest w gnieździe i blisko telefonu, a potem spróbuj ponownie.',
   },
   connectionLost: {
     title: 'Utracono połączenie',
     nextStep:
-      'Sprawdź, czy adapter jest nadal wpięty i blisko telefonu, a potem połącz się ponownie.',
+      'Sprawdź, czy adapter jest nadal w gnieździe i blisko telefonu, a potem połącz się ponownie.',
   },
   handshakeFailed: {
     title: 'Adapter nie odpowiedział poprawnie',
@@ -38,11 +38,11 @@ export const errors: PolishMessages<typeof englishErrors> = {
   },
   ignitionOff: {
     title: 'Włącz zapłon',
-    nextStep: 'Adapter działa, ale samochód nie odpowiada. Nie musisz uruchamiać silnika.',
+    nextStep: 'Adapter działa, ale auto nie odpowiada. Nie musisz uruchamiać silnika.',
   },
   adapterTimeout: {
     title: 'Adapter przestał odpowiadać',
-    nextStep: 'Wyjmij go, wepnij z powrotem i połącz się ponownie.',
+    nextStep: 'Wyjmij go, włóż z powrotem i połącz się ponownie.',
   },
   adapterReset: {
     title: 'Adapter uruchomił się ponownie',
@@ -55,14 +55,14 @@ export const errors: PolishMessages<typeof englishErrors> = {
   },
   busError: {
     title: 'Adapter nie ma łączności z autem',
-    nextStep: 'Sprawdź, czy zapłon jest włączony, a adapter dobrze wpięty, i spróbuj ponownie.',
+    nextStep: 'Sprawdź, czy zapłon jest włączony, a adapter dociśnięty, i spróbuj ponownie.',
   },
   noResponse: {
-    title: 'Samochód nie odpowiedział',
+    title: 'Auto nie odpowiedziało',
     nextStep: 'Sprawdź, czy zapłon jest włączony, i spróbuj ponownie.',
   },
   negativeResponse: {
-    title: 'Samochód odrzucił polecenie',
+    title: 'Auto odrzuciło polecenie',
     nextStep: 'Wyłącz i włącz zapłon, a potem spróbuj ponownie.',
   },
   malformedResponse: {
@@ -74,11 +74,11 @@ export const errors: PolishMessages<typeof englishErrors> = {
     nextStep: 'Ten moduł nie ma takiej funkcji. Sprawdź model i rocznik pojazdu w Garażu.',
   },
   moduleBusy: {
-    title: 'Samochód jest zajęty',
+    title: 'Auto jest zajęte',
     nextStep: 'Odczekaj kilka sekund i spróbuj ponownie.',
   },
   conditionsNotMet: {
-    title: 'Samochód nie jest na to gotowy',
+    title: 'Auto nie jest na to gotowe',
     nextStep: 'Zaparkuj, zgaś silnik i zostaw włączony zapłon, a potem spróbuj ponownie.',
   },
   moduleLocked: {
@@ -94,7 +94,7 @@ export const errors: PolishMessages<typeof englishErrors> = {
     nextStep: 'Sprawdź, czy akumulator jest naładowany, i spróbuj ponownie.',
   },
   connectionBusy: {
-    title: 'Trwa inna czynność',
+    title: 'Trwa inna operacja',
     nextStep: 'Poczekaj na jej koniec lub ją anuluj, a potem spróbuj ponownie.',
   },
   proRequired: {

@@ -32,8 +32,8 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
     lighting: 'Oświetlenie',
     body: 'Elektronika nadwozia',
     infotainment: 'Multimedia i nawigacja',
-    network: 'Komunikacja między sterownikami',
-    other: 'Elektronika samochodu',
+    network: 'Komunikacja między modułami',
+    other: 'Elektronika auta',
   },
   nextSteps: {
     watchEngineLight:
@@ -77,7 +77,7 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
     charging:
       'Auto może zgasnąć lub się nie uruchomić. Zleć test akumulatora i ładowania. Zatrzymaj się, jeśli kontrolka akumulatora nie gaśnie lub kierownica stawia duży opór.',
     supplyVoltage:
-      'Najpierw zleć test akumulatora 12 V i jego zacisków. Słaby akumulator często wywołuje błędy także w innych sterownikach.',
+      'Najpierw zleć test akumulatora 12 V i jego zacisków. Słaby akumulator często wywołuje usterki także w innych modułach.',
     starting:
       'Następnym razem silnik może się nie uruchomić. Miej przy sobie zapasowy kluczyk i umów naprawę.',
     transmission:
@@ -117,7 +117,7 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
       'Można jechać dalej, o ile szyby nie parują. Ogrzewanie lub chłodzenie może działać słabiej.',
     cruiseControl: 'Do czasu naprawy nie używaj tempomatu. Poza tym można jechać dalej.',
     driverAssistance:
-      'Na razie nie polegaj na systemach wspomagania. Oczyść czujniki i kamery, a potem powtórz skanowanie.',
+      'Na razie nie polegaj na systemach wspomagania. Oczyść czujniki i kamery, a potem powtórz skan.',
     lighting: 'Sprawdź wszystkie światła zewnętrzne i nie jedź po zmroku, jeśli któreś nie działa.',
     body: 'Można jechać dalej, jeśli działają światła, wycieraczki, zamki i wskaźniki.',
     infotainment:
@@ -170,9 +170,9 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
     weakBattery: 'Słaby akumulator 12 V',
     alternator: 'Uszkodzony alternator lub regulator napięcia',
     driveBelt: 'Luźny lub zużyty pasek osprzętu',
-    controlModule: 'Uszkodzony lub zalany sterownik',
-    software: 'Nieaktualne lub zmodyfikowane oprogramowanie sterownika',
-    networkWiring: 'Przerwa lub zwarcie w przewodach między sterownikami',
+    controlModule: 'Uszkodzony lub zalany moduł',
+    software: 'Nieaktualne lub zmodyfikowane oprogramowanie modułu',
+    networkWiring: 'Przerwa lub zwarcie w przewodach między modułami',
     oilCondition: 'Za mało oleju lub zużyty olej',
     oilPump: 'Zużyta pompa oleju lub zatkany smok olejowy',
     oilPressureSensor: 'Uszkodzony czujnik ciśnienia oleju',
@@ -190,7 +190,7 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
     leakingInjector: 'Nieszczelny wtryskiwacz',
     compression: 'Niska kompresja w cylindrze',
     glowPlug: 'Przepalona świeca żarowa',
-    glowPlugModule: 'Uszkodzony sterownik świec żarowych',
+    glowPlugModule: 'Uszkodzony moduł świec żarowych',
     intakeLeak: 'Nieszczelny układ dolotowy',
     vacuumHose: 'Pęknięty przewód podciśnienia',
     crankcaseVentilation: 'Uszkodzony zawór odpowietrzania skrzyni korbowej (odma)',
@@ -242,7 +242,7 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
     transmissionFluid: 'Za mało oleju w skrzyni biegów lub zużyty olej',
     transmissionSolenoid: 'Zacinający się elektrozawór w skrzyni biegów',
     transmissionClutches: 'Zużyte sprzęgła w skrzyni biegów',
-    transmissionFault: 'Inna usterka zapisana w sterowniku skrzyni biegów',
+    transmissionFault: 'Inna usterka zapisana w module skrzyni biegów',
     torqueConverter: 'Zużyty konwerter momentu obrotowego',
     selectorSensor: 'Rozregulowany lub uszkodzony czujnik położenia dźwigni',
     brakeSwitch: 'Rozregulowany lub uszkodzony włącznik przy pedale hamulca',

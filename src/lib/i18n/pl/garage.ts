@@ -6,7 +6,7 @@ export const garage: PolishMessages<typeof englishGarage> = {
   addVehicle: 'Dodaj pojazd',
   empty: {
     title: 'Nie masz jeszcze pojazdów',
-    message: 'Dodaj samochód, aby odczytać jego usterki i zobaczyć, co jeszcze potrafi.',
+    message: 'Dodaj auto, aby odczytać jego usterki i zobaczyć, co jeszcze potrafi.',
     connect: 'Rozpoznaj przez adapter',
   },
   loadError: {
@@ -35,7 +35,7 @@ export const garage: PolishMessages<typeof englishGarage> = {
     message:
       'Jego skany, historia i wyeksportowane pliki też zostaną usunięte. Nie można tego cofnąć.',
     confirm: 'Usuń pojazd',
-    busy: 'Telltale pracuje z tym samochodem. Poczekaj, aż skończy.',
+    busy: 'W tym aucie trwa operacja. Poczekaj na jej koniec.',
     failed: 'Nie udało się usunąć pojazdu. Spróbuj ponownie.',
   },
   form: {
@@ -46,7 +46,7 @@ export const garage: PolishMessages<typeof englishGarage> = {
     model: 'Model',
     makeAndModel: 'Marka i model',
     year: 'Rok',
-    nickname: 'Nazwa własna',
+    nickname: 'Własna nazwa',
     engine: 'Silnik',
     optional: 'Opcjonalnie',
     suggestions: 'Podpowiedzi',
@@ -63,9 +63,9 @@ export const garage: PolishMessages<typeof englishGarage> = {
     discard: 'Odrzuć',
     keepEditing: 'Edytuj dalej',
   },
-  fuels: { petrol: 'Benzyna', diesel: 'Diesel', hybrid: 'Hybryda', electric: 'Prąd' },
+  fuels: { petrol: 'Benzyna', diesel: 'Diesel', hybrid: 'Hybryda', electric: 'Elektryk' },
   errors: {
-    makeRequired: 'Wybierz markę samochodu',
+    makeRequired: 'Wybierz markę auta',
     modelRequired: 'Wpisz model',
     yearRange: 'Podaj rok od %{firstYear} do %{lastYear}',
     textTooLong: 'Użyj najwyżej %{maxLength} znaków',

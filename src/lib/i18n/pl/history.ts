@@ -14,27 +14,27 @@ export const history: PolishMessages<typeof englishHistory> = {
     usedCarCheck: 'Kontrole',
   },
   showAll: 'Pokaż wszystko',
-  scanCar: 'Skanuj samochód',
+  scanCar: 'Skanuj auto',
   noVehicle: {
     title: 'Historia jest pusta',
-    message: 'Dodaj pojazd, a znajdziesz tu jego skany, zmiany i prace serwisowe.',
+    message: 'Dodaj pojazd, a znajdziesz tu jego skany, zmiany i procedury serwisowe.',
     action: 'Dodaj pojazd',
   },
   empty: {
     all: {
       title: 'Nic jeszcze nie zapisano',
-      message: 'Trafi tu każdy skan, zmiana, praca serwisowa, odczyt i kontrola tego samochodu.',
+      message: 'Trafi tu każdy skan, zmiana, procedura, odczyt i kontrola tego auta.',
     },
     scan: {
       title: 'Brak skanów',
-      message: 'Zeskanuj samochód w Diagnostyce, aby zobaczyć tu jego usterki.',
+      message: 'Zeskanuj auto w Diagnostyce, aby zobaczyć tu jego usterki.',
     },
     write: {
       title: 'Brak zmian',
       message: 'Pojawią się tu ustawienia zmienione lub przywrócone w Personalizacji.',
     },
     procedure: {
-      title: 'Brak prac serwisowych',
+      title: 'Brak procedur',
       message: 'Każda procedura uruchomiona w Serwisie pojawi się tu wraz z wynikiem.',
     },
     snapshot: {
@@ -43,12 +43,12 @@ export const history: PolishMessages<typeof englishHistory> = {
     },
     usedCarCheck: {
       title: 'Brak kontroli',
-      message: 'Sprawdź używane auto na karcie Pojazd, aby otrzymać raport.',
+      message: 'Uruchom kontrolę przed zakupem na karcie Pojazd, aby otrzymać raport.',
     },
   },
   loadError: {
     title: 'Nie udało się otworzyć historii',
-    message: 'Nic nie zginęło. Spróbuj jeszcze raz lub uruchom aplikację ponownie.',
+    message: 'Nic nie zostało usunięte. Spróbuj ponownie lub uruchom aplikację od nowa.',
   },
   pageError: 'Nie udało się wczytać części wpisów.',
   missing: {
@@ -59,11 +59,11 @@ export const history: PolishMessages<typeof englishHistory> = {
   export: {
     action: 'Eksportuj',
     share: 'Udostępnij',
-    message: 'Eksport zawiera nazwę samochodu oraz zapisany VIN i numer rejestracyjny.',
+    message: 'Eksport zawiera nazwę auta oraz zapisany VIN i numer rejestracyjny.',
     pdf: { title: 'Udostępnij jako PDF', subtitle: 'Raport A4 do wysłania lub wydruku' },
     mail: { title: 'Wyślij e-mailem', subtitle: 'Otwiera wiadomość z gotowym tekstem' },
     text: { title: 'Udostępnij jako tekst', subtitle: 'Plik tekstowy dla innej aplikacji' },
-    noMailApp: 'Brak aplikacji pocztowej, więc wybierzesz inną',
+    noMailApp: 'Brak aplikacji pocztowej. Wybierz inną',
     prepareFailed: {
       title: 'Nie udało się przygotować eksportu',
       message: 'Sprawdź, czy w telefonie jest wolne miejsce, i spróbuj ponownie.',
@@ -76,7 +76,7 @@ export const history: PolishMessages<typeof englishHistory> = {
     registration: 'Nr rejestracyjny',
     vin: 'VIN',
     footer:
-      'Sporządzono w Telltale z danych zgłoszonych wtedy przez samochód. Dokument nie zastępuje przeglądu u mechanika.',
+      'Sporządzono w Telltale z danych zgłoszonych wtedy przez auto. Dokument nie zastępuje przeglądu u mechanika.',
   },
   scan: {
     title: 'Skan',
@@ -91,10 +91,10 @@ export const history: PolishMessages<typeof englishHistory> = {
     healthyModules: 'Moduły bez usterek',
     noEmissionFaults: 'Brak usterek emisji',
     cleared: {
-      one: 'Skasowano %{count} usterkę; samochód nie powtórzył jeszcze testów',
-      few: 'Skasowano %{count} usterki; samochód nie powtórzył jeszcze testów',
-      many: 'Skasowano %{count} usterek; samochód nie powtórzył jeszcze testów',
-      other: 'Skasowano %{count} usterki; samochód nie powtórzył jeszcze testów',
+      one: 'Skasowano %{count} usterkę; auto nie powtórzyło jeszcze testów',
+      few: 'Skasowano %{count} usterki; auto nie powtórzyło jeszcze testów',
+      many: 'Skasowano %{count} usterek; auto nie powtórzyło jeszcze testów',
+      other: 'Skasowano %{count} usterki; auto nie powtórzyło jeszcze testów',
     },
     clearFailed: 'Próbowano skasować kody, ale nie potwierdzono ich usunięcia.',
     overlap: {
@@ -120,10 +120,10 @@ export const history: PolishMessages<typeof englishHistory> = {
   },
   snapshot: {
     valueCount: {
-      one: '%{count} wartość',
-      few: '%{count} wartości',
-      many: '%{count} wartości',
-      other: '%{count} wartości',
+      one: '%{count} parametr',
+      few: '%{count} parametry',
+      many: '%{count} parametrów',
+      other: '%{count} parametru',
     },
   },
 };

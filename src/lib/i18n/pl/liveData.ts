@@ -40,8 +40,8 @@ export const liveData: PolishMessages<typeof englishLiveData> = {
   },
   ignitionOff: { title: 'Zapłon jest wyłączony', message: 'Włącz go, a odczyty wrócą same.' },
   busy: {
-    title: 'Samochód jest zajęty',
-    message: 'Odczyty wrócą, gdy zakończy się trwająca czynność.',
+    title: 'Auto jest zajęte',
+    message: 'Odczyty wrócą, gdy zakończy się trwająca operacja.',
   },
   empty: {
     title: 'Nie wybrano parametrów',
@@ -49,7 +49,7 @@ export const liveData: PolishMessages<typeof englishLiveData> = {
   },
   emptyGroup: {
     title: 'Nic nie wybrano z tej grupy',
-    message: 'Zobacz, które parametry podaje ten samochód.',
+    message: 'Zobacz, które parametry podaje to auto.',
   },
   picker: {
     search: 'Szukaj parametrów',
@@ -62,15 +62,15 @@ export const liveData: PolishMessages<typeof englishLiveData> = {
       other: 'Pokaż %{count} parametru',
     },
     limitReached: 'Naraz można śledzić %{maxCount} parametrów. Najpierw odznacz jeden.',
-    checking: 'Sprawdzamy, co podaje ten samochód',
-    checkAgain: 'Sprawdź samochód ponownie',
+    checking: 'Sprawdzamy, co podaje to auto',
+    checkAgain: 'Sprawdź auto ponownie',
     footnote:
-      'Lista zawiera tylko parametry, które podaje ten samochód. Niektóre pojawiają się dopiero przy pracującym silniku lub po jeździe.',
+      'Lista zawiera tylko parametry, które podaje to auto. Niektóre pojawiają się dopiero przy pracującym silniku lub po jeździe.',
     noMatchTitle: 'Nic nie znaleziono',
     noMatchMessage: 'Wpisz inne słowo, np. olej, akumulator lub ciśnienie.',
     noneChosenTitle: 'Nic jeszcze nie wybrano',
     noneChosenMessage: 'Otwórz grupę i zaznacz parametry, które chcesz śledzić.',
-    noneTitle: 'Ten samochód nic tu nie podaje',
+    noneTitle: 'To auto nic tu nie podaje',
     noneMessage: 'Wybierz inną grupę albo sprawdź ponownie przy pracującym silniku.',
     saveFailed: 'Nie udało się zapisać wyboru. Spróbuj ponownie.',
   },
@@ -97,6 +97,6 @@ export const liveData: PolishMessages<typeof englishLiveData> = {
     remaining: 'Serwis',
     overdue: 'Teraz',
     oilLife: 'Olej',
-    distanceSinceOilService: 'Na oleju',
+    distanceSinceOilService: 'Od wymiany',
   },
 };

@@ -3,8 +3,8 @@ import type { PolishMessages } from '../messageTypes';
 
 export const paywall: PolishMessages<typeof englishPaywall> = {
   titles: {
-    general: 'Zrób więcej z Pro',
-    clearCodes: 'Kasuj błędy z Pro',
+    general: 'Więcej możliwości z Pro',
+    clearCodes: 'Kasuj kody z Pro',
     writeSetting: 'Zmieniaj ustawienia z Pro',
     runProcedure: 'Serwisuj auto z Pro',
     advancedDiagnostics: 'Zajrzyj głębiej z Pro',
@@ -26,13 +26,13 @@ export const paywall: PolishMessages<typeof englishPaywall> = {
       many: 'Wykonuj %{count} procedur serwisowych',
       other: 'Wykonuj %{count} procedury serwisowej',
     },
-    advancedDiagnostics: 'Korzystaj z zaawansowanej diagnostyki Forda',
-    makerAdapterRequired: 'W tym aucie usterki wymagają adaptera producenta',
+    advancedDiagnostics: 'Korzystaj z diagnostyki rozszerzonej Forda',
+    makerAdapterRequired: 'Diagnostyka tego auta wymaga adaptera producenta',
   },
   plans: { year: 'Roczny', quarter: '3 miesiące', month: 'Miesięczny' },
   monthlyPrice: '%{price} miesięcznie',
   billedMonthly: 'Płatność co miesiąc',
-  trialBadge: 'Miesiąc gratis',
+  trialBadge: 'Miesiąc za darmo',
   terms: {
     trial: 'Za darmo do %{date}, potem %{price} rocznie.',
     year: '%{price} dziś, a potem co rok.',
@@ -50,7 +50,7 @@ export const paywall: PolishMessages<typeof englishPaywall> = {
     'Zaloguj się, aby zobaczyć plany lub użyć posiadanego Pro. Twój garaż się nie zmieni.',
   freeFeatures: 'Odczyt usterek i danych na żywo jest zawsze bezpłatny.',
   refreshRequired: {
-    title: 'Połącz się, aby dalej używać Pro',
+    title: 'Włącz internet, aby dalej używać Pro',
     message:
       'Pro działa bez internetu przez 7 dni. Połącz się na chwilę, abyśmy mogli je potwierdzić.',
   },
@@ -59,5 +59,5 @@ export const paywall: PolishMessages<typeof englishPaywall> = {
     restored: 'Pro znów działa w tym telefonie',
     nothingFound: 'To konto nie ma subskrypcji do przywrócenia',
   },
-  activated: 'Pro jest włączone',
+  activated: 'Pro jest aktywne',
 };

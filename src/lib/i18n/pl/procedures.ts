@@ -62,7 +62,8 @@ export const procedures: PolishMessages<typeof englishProcedures> = {
     },
     dpfRegenerationDrive: {
       name: 'Regeneracja DPF: jazda',
-      description: 'Prowadzi przez jazdę, która oczyszcza filtr cząstek stałych, i mierzy sadzę.',
+      description:
+        'Podpowiada, jak jechać, aby oczyścić filtr cząstek stałych, i mierzy ilość sadzy.',
       safety:
         'Najważniejsza jest sytuacja na drodze. Wydech mocno się nagrzewa, więc nie stawaj nad trawą ani liśćmi.',
       success: 'Auto zakończyło regenerację. Jeśli kontrolka DPF nie zgaśnie, jedź do warsztatu.',
@@ -108,7 +109,7 @@ export const procedures: PolishMessages<typeof englishProcedures> = {
     },
   },
   ecuInformation: {
-    name: 'Szczegółowe dane sterowników',
+    name: 'Szczegółowe dane modułów',
     description: 'Numery części i wersje oprogramowania każdego modułu.',
   },
   preconditions: {
@@ -120,7 +121,7 @@ export const procedures: PolishMessages<typeof englishProcedures> = {
     engineOff: {
       label: 'Silnik wyłączony',
       failure: 'Silnik pracuje',
-      advice: 'Wyłącz silnik i zostaw włączony zapłon.',
+      advice: 'Zgaś silnik i zostaw włączony zapłon.',
     },
     engineRunning: {
       label: 'Silnik pracuje',
@@ -173,7 +174,7 @@ export const procedures: PolishMessages<typeof englishProcedures> = {
       advice: 'Przepełniony filtr może się zapalić. Oddaj auto do warsztatu.',
     },
     counterNotReset: {
-      label: 'Licznik jeszcze nieskasowany',
+      label: 'Licznik jeszcze niewyzerowany',
       failure: 'Nie ma czego resetować',
       advice: 'Licznik ma już wartość początkową.',
     },
@@ -204,7 +205,8 @@ export const procedures: PolishMessages<typeof englishProcedures> = {
       'Auto nie podało tej wartości. Sprawdź, czy zapłon jest włączony; niektóre auta jej nie udostępniają.',
   },
   confirmations: {
-    wheelsChocked: 'Auto stoi na płaskim, koła są zabezpieczone klinami, a hamulce złożone.',
+    wheelsChocked:
+      'Auto stoi na płaskim terenie, koła są zabezpieczone klinami, a hamulce złożone.',
     brakesReassembled: 'Oba tylne hamulce są w pełni złożone i nikt przy nich nie pracuje.',
     outdoors: 'Auto stoi na zewnątrz, a pod nim i za nim nie ma nic łatwopalnego.',
     dashboardChecked:
@@ -333,7 +335,7 @@ export const procedures: PolishMessages<typeof englishProcedures> = {
       nextStep: 'Możesz ją uruchomić ponownie w każdej chwili.',
     },
     timeout: {
-      title: 'Auto nie skończyło w ciągu 10 minut',
+      title: 'Procedura nie zakończyła się w 10 minut',
       nextStep: 'Przed kolejną próbą sprawdź usterki w Diagnostyce.',
     },
     noProgress: {
@@ -345,15 +347,15 @@ export const procedures: PolishMessages<typeof englishProcedures> = {
       nextStep: 'Nie zamykaj Telltale, dopóki procedura się nie skończy.',
     },
     leftBeforeStart: {
-      title: 'Aplikacja przeszła w tło przed startem',
+      title: 'Aplikację zminimalizowano przed startem',
       nextStep: 'Nic nie zostało uruchomione. Spróbuj ponownie i nie wychodź z Telltale.',
     },
     negativeResult: {
-      title: 'Auto nie mogło dokończyć',
+      title: 'Auto nie dokończyło procedury',
       nextStep: 'Przed kolejną próbą sprawdź usterki w Diagnostyce.',
     },
     notReset: {
-      title: 'Licznik nie został skasowany',
+      title: 'Licznik nie został wyzerowany',
       nextStep: 'Powtórz kroki. Jeśli instrukcja auta podaje inne, postępuj według niej.',
     },
     unverified: {

@@ -8,7 +8,7 @@ export const service: PolishMessages<typeof englishService> = {
     other: 'Pozostałe procedury',
     information: 'Informacje',
     unavailableNote: 'Telltale wysyła do auta tylko polecenia, które dla niego zweryfikowano.',
-    running: 'Trwa. Dotknij, aby do niej wrócić.',
+    running: 'Procedura trwa. Dotknij, aby do niej wrócić.',
   },
   modes: { commanded: 'Automatycznie', guided: 'Z instrukcją', readOnly: 'Tylko odczyt' },
   modeDescriptions: {
@@ -40,7 +40,7 @@ export const service: PolishMessages<typeof englishService> = {
   },
   sensors: {
     title: 'Identyfikatory czujników',
-    note: 'Te są teraz zapisane w aucie. Zmień identyfikatory wymienionych czujników.',
+    note: 'To identyfikatory zapisane w aucie. Wpisz nowe dla wymienionych czujników.',
     id: 'ID czujnika %{number}',
     newId: 'Nowe ID czujnika %{number}',
     name: 'Czujnik %{number}',
@@ -80,7 +80,7 @@ export const service: PolishMessages<typeof englishService> = {
     checking: 'Sprawdzanie',
     running: 'W toku',
     succeeded: 'Gotowe',
-    failed: 'Nieudane',
+    failed: 'Błąd',
     aborted: 'Anulowano',
   },
   result: {

@@ -18,7 +18,7 @@ export const settings: PolishMessages<typeof englishSettings> = {
     title: 'Subskrypcja',
     free: 'Bezpłatna',
     pro: 'Pro',
-    trial: 'Miesiąc gratis',
+    trial: 'Miesiąc za darmo',
     unconfirmed: 'Niepotwierdzona',
     freeSummary: 'Odczyt usterek i danych',
     status: 'Twoja subskrypcja',
@@ -86,7 +86,7 @@ export const settings: PolishMessages<typeof englishSettings> = {
     backupWarning:
       'Znikną też kopie modułów i zapis niedokończonych prac, więc Telltale nie przywróci dawnych ustawień auta.',
     accountNotice: 'Twoje konto i dostęp do Pro wygasną na każdym telefonie.',
-    dataNotice: 'Bez zalogowania konto pozostanie. Zaloguj się najpierw, aby usunąć także je.',
+    dataNotice: 'Bez zalogowania konto pozostanie. Zaloguj się najpierw, aby je też usunąć.',
     confirm: 'Usuń wszystko',
     done: 'Wszystko zostało usunięte',
   },

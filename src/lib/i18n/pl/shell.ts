@@ -13,7 +13,7 @@ export const shell: PolishMessages<typeof englishShell> = {
     pending: 'Oczekuje',
     running: 'W toku',
     passed: 'W porządku',
-    failed: 'Niepowodzenie',
+    failed: 'Błąd',
     warning: 'Wymaga uwagi',
     unknown: 'Brak danych',
   },
@@ -28,7 +28,7 @@ export const shell: PolishMessages<typeof englishShell> = {
       'Zapisane pojazdy i historia są bezpieczne. Spróbuj ponownie albo uruchom Telltale od nowa.',
   },
   notFound: {
-    title: 'Nie ma takiej strony',
+    title: 'Nie ma takiego ekranu',
     message: 'Link może być nieaktualny.',
     action: 'Przejdź do garażu',
   },

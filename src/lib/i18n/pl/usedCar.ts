@@ -40,10 +40,10 @@ export const usedCar: PolishMessages<typeof englishUsedCar> = {
       'Raport pokazuje to, co auto ma w pamięci. Nie zastępuje oględzin, jazdy próbnej ani dokumentów.',
   },
   outcomes: {
-    cancelled: 'Kontrolę zatrzymano przed końcem. Powtórz ją, aby dostać pełny raport.',
-    interrupted: 'Kontrola została przerwana. Powtórz ją, aby dostać pełny raport.',
+    cancelled: 'Kontrolę zatrzymano przed końcem. Powtórz ją, aby otrzymać pełny raport.',
+    interrupted: 'Kontrola została przerwana. Powtórz ją, aby otrzymać pełny raport.',
   },
-  missing: { title: 'Ten raport został usunięty', message: 'Powtórz kontrolę, aby dostać nowy.' },
+  missing: { title: 'Ten raport został usunięty', message: 'Powtórz kontrolę, aby otrzymać nowy.' },
   results: { passed: 'Bez uwag', flagged: 'Zapytaj sprzedawcę', notRead: 'Nie odczytano' },
   relations: {
     higher: 'Więcej niż na liczniku',

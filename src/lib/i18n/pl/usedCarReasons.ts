@@ -120,7 +120,7 @@ export const usedCarReasons: PolishMessages<typeof englishReasons> = {
   modulesUnread: {
     summary: 'Nie odczytano części modułów',
     explanation:
-      'W odczytanych modułach nic nie budzi uwag. Auto ma też inne, w których mogą być usterki.',
+      'W odczytanych modułach nic nie budzi zastrzeżeń. Auto ma też inne, w których mogą być usterki.',
   },
   serviceOverdue: {
     summary: 'Minął termin serwisu',

@@ -8,28 +8,27 @@ export const writeErrors: PolishMessages<typeof englishWriteErrors> = {
       'Nie przeszedł naszego testu. Użyj Telltale Link lub oryginalnego ELM327 w wersji 1.4 albo nowszej.',
   },
   otherCar: {
-    title: 'To wygląda na inny samochód',
-    nextStep: 'Połącz się z właściwym samochodem lub wybierz odpowiedni pojazd w Garażu.',
+    title: 'To wygląda na inne auto',
+    nextStep: 'Połącz się z właściwym autem lub wybierz odpowiedni pojazd w Garażu.',
   },
   carUnconfirmed: {
-    title: 'Potwierdź, który to samochód',
-    nextStep:
-      'Samochód nie podaje numeru VIN, więc przed zapisem potrzebujemy Twojego potwierdzenia.',
+    title: 'Potwierdź, które to auto',
+    nextStep: 'Auto nie podaje numeru VIN, więc przed zapisem potrzebujemy Twojego potwierdzenia.',
   },
   readyUnconfirmed: {
     title: 'Potwierdź, że tryb READY jest wyłączony',
-    nextStep: 'Wyłącz samochód i włącz go ponownie, nie wciskając hamulca.',
+    nextStep: 'Wyłącz auto i włącz je ponownie, nie wciskając hamulca.',
   },
   engineRunning: {
     title: 'Silnik pracuje',
-    nextStep: 'Wyłącz silnik, a potem włącz sam zapłon.',
+    nextStep: 'Zgaś silnik, a potem włącz sam zapłon.',
   },
   vehicleMoving: {
-    title: 'Samochód jest w ruchu',
+    title: 'Auto jest w ruchu',
     nextStep: 'Zaparkuj w bezpiecznym miejscu, wyłącz silnik i spróbuj ponownie.',
   },
   vehicleStateUnreadable: {
-    title: 'Nie udało się sprawdzić, czy samochód stoi',
+    title: 'Nie udało się sprawdzić, czy auto stoi',
     nextStep: 'Wyłącz i włącz zapłon, nie uruchamiaj silnika i spróbuj ponownie.',
   },
   lowBattery: {
@@ -53,7 +52,7 @@ export const writeErrors: PolishMessages<typeof englishWriteErrors> = {
       'Zapisane wartości pasują tylko do modułu i oprogramowania, z których pochodzą. Wybierz nowszą kopię.',
   },
   unstableRecord: {
-    title: 'Samochód podał dwie różne odpowiedzi',
+    title: 'Auto podało dwie różne odpowiedzi',
     nextStep: 'Dociśnij adapter, trzymaj telefon blisko niego i spróbuj ponownie.',
   },
   unknownCurrentValue: {
@@ -63,12 +62,12 @@ export const writeErrors: PolishMessages<typeof englishWriteErrors> = {
   },
   unfinishedWrite: {
     title: 'Wcześniejszy zapis nie został dokończony',
-    nextStep: 'Otwórz go u góry listy ustawień samochodu i najpierw przywróć poprzednie wartości.',
+    nextStep: 'Otwórz go u góry listy ustawień auta i najpierw przywróć poprzednie wartości.',
   },
   bonnetClosed: {
     title: 'Otwórz maskę',
     nextStep:
-      'Ten samochód przyjmuje zmiany tylko przy otwartej masce i zaciągniętym hamulcu postojowym. Potem spróbuj ponownie.',
+      'To auto przyjmuje zmiany tylko przy otwartej masce i zaciągniętym hamulcu postojowym. Potem spróbuj ponownie.',
   },
   loginRejected: {
     title: 'Moduł odrzucił kod dostępu',
@@ -81,7 +80,7 @@ export const writeErrors: PolishMessages<typeof englishWriteErrors> = {
       'Bez niego nie przyjmie zmiany, a my nigdy go nie wymyślamy. Tę zmianę może wykonać warsztat.',
   },
   readBackMismatch: {
-    title: 'Samochód nie zachował nowej wartości',
+    title: 'Auto nie zachowało nowej wartości',
     nextStep: 'Wyłącz i włącz zapłon, a potem sprawdź wartość jeszcze raz.',
   },
 };
