@@ -44,7 +44,7 @@ test('clearing in a moving car is refused with a next step', async () => {
   await renderScanResult({ account: 'pro', scenario: { speedKmh: 30 } });
   await pressButton('Clear codes');
   await confirmSheet('Clear codes');
-  expect(await screen.findByText('Stop the car first')).toBeOnTheScreen();
+  expect(await screen.findByText('The car is moving')).toBeOnTheScreen();
 });
 
 test('the engine light banner leads to the fault behind it and its freeze frame', async () => {

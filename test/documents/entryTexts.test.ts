@@ -11,8 +11,10 @@ function describeSummary<Kind extends HistoryKind>(kind: Kind, summary: HistoryS
   return describeEntry(localizer, entry as HistoryEntry);
 }
 
+const HEALTHY_SCAN = { faultCount: 0, clearedFaultCount: 0, newFaultCount: null, isComplete: true };
+
 test('a scan counts its faults and the new ones', () => {
-  expect(describeSummary('scan', { faultCount: 3, newFaultCount: 1, isComplete: true })).toEqual({
+  expect(describeSummary('scan', { ...HEALTHY_SCAN, faultCount: 3, newFaultCount: 1 })).toEqual({
     title: 'Full scan',
     detail: '1 new since last scan',
     status: { label: '3 faults', tone: 'danger' },
@@ -20,10 +22,17 @@ test('a scan counts its faults and the new ones', () => {
 });
 
 test('an incomplete scan is neither full nor healthy', () => {
-  const summary = { faultCount: 0, newFaultCount: null, isComplete: false };
+  const summary = { ...HEALTHY_SCAN, isComplete: false };
   expect(describeSummary('scan', summary)).toMatchObject({
     title: 'Scan',
     status: { tone: 'warning' },
+  });
+});
+
+test('a scan that cleared every fault is not healthy', () => {
+  expect(describeSummary('scan', { ...HEALTHY_SCAN, clearedFaultCount: 3 })).toMatchObject({
+    detail: '3 faults were cleared, and the car has not retested them yet',
+    status: { label: 'Not yet retested', tone: 'warning' },
   });
 });
 

@@ -37,6 +37,12 @@ export function insertScanEntry(
     vehicleId,
     kind: 'scan',
     createdAt,
-    summary: { faultCount: 0, newFaultCount: null, isComplete: true, ...summary },
+    summary: {
+      faultCount: 0,
+      clearedFaultCount: 0,
+      newFaultCount: null,
+      isComplete: true,
+      ...summary,
+    },
   });
 }

@@ -53,7 +53,7 @@ function ModuleSection({
 function ScanSummaryCard({ scan }: { scan: Scan }): ReactElement {
   const { formatMessage, formatNumber, formatDayAndTime } = useLocalizer();
   const previousScan = useScan(scan.previousScanId).data;
-  const { faultCount, isComplete } = summarizeScan(scan, null);
+  const { faultCount, clearedFaultCount, isComplete } = summarizeScan(scan, null);
   const faultyModuleCount = scan.modules.filter(
     (module) => listCountedFaults(module).length > 0,
   ).length;
@@ -79,6 +79,15 @@ function ScanSummaryCard({ scan }: { scan: Scan }): ReactElement {
         {...card}
         tone="danger"
         title={formatMessage('diagnostics.result.faults', { count: faultCount, inModules })}
+      />
+    );
+  }
+  if (clearedFaultCount > 0) {
+    return (
+      <SummaryCard
+        {...card}
+        numeral={formatNumber(clearedFaultCount)}
+        title={formatMessage('diagnostics.result.cleared', { count: clearedFaultCount })}
       />
     );
   }

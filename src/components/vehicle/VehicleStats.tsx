@@ -20,14 +20,15 @@ function createBatteryStat(voltage: number | null, localizer: Localizer): Stat {
   return { ...stat, value, tone: voltage < LOW_BATTERY_VOLTAGE ? 'warning' : 'success' };
 }
 
-/** The fault count of a partial scan is a lower bound, so it never reads "0". */
+/** The fault count of a partial scan or a clear is a lower bound, so it never reads "0". */
 function createFaultStat(lastScan: LastScan | null, { formatMessage }: Localizer): Stat {
   const stat = { icon: 'fault', caption: formatMessage('vehicle.stats.faults') } as const;
   if (!lastScan) return { ...stat, ...NO_READING };
-  const { faultCount, isComplete } = lastScan.summary;
+  const { faultCount, clearedFaultCount, isComplete } = lastScan.summary;
   if (faultCount > 0)
     return { ...stat, value: `${faultCount}${isComplete ? '' : '+'}`, tone: 'danger' };
-  if (isComplete) return { ...stat, icon: 'success', value: '0', tone: 'success' };
+  if (isComplete && clearedFaultCount === 0)
+    return { ...stat, icon: 'success', value: '0', tone: 'success' };
   return { ...stat, value: formatMessage('vehicle.stats.unknown'), tone: 'warning' };
 }
 

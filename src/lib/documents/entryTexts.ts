@@ -15,25 +15,36 @@ interface EntryDescription {
   status: DocumentStatus | null;
 }
 
-/** Only a complete scan can read "No faults". */
+/** Only a complete scan that cleared nothing can read "No faults". */
 export function describeScanStatus(
   { formatMessage }: Localizer,
-  { faultCount, isComplete }: ScanSummary,
+  { faultCount, clearedFaultCount, isComplete }: ScanSummary,
 ): DocumentStatus {
   if (faultCount > 0) {
     return { tone: 'danger', label: formatMessage('garage.scan.faults', { count: faultCount }) };
   }
+  if (clearedFaultCount > 0)
+    return { tone: 'warning', label: formatMessage('garage.scan.cleared') };
   return isComplete
     ? { tone: 'success', label: formatMessage('garage.scan.noFaults') }
     : { tone: 'warning', label: formatMessage('garage.scan.partial') };
 }
 
+function formatScanDetail(
+  { formatMessage }: Localizer,
+  { clearedFaultCount, newFaultCount }: ScanSummary,
+): string | null {
+  if (clearedFaultCount > 0) {
+    return formatMessage('history.scan.cleared', { count: clearedFaultCount });
+  }
+  return newFaultCount ? formatMessage('history.scan.newFaults', { count: newFaultCount }) : null;
+}
+
 function describeScan(localizer: Localizer, summary: ScanSummary): EntryDescription {
   const { formatMessage } = localizer;
-  const count = summary.newFaultCount;
   return {
     title: formatMessage(summary.isComplete ? 'history.scan.fullTitle' : 'history.scan.title'),
-    detail: count ? formatMessage('history.scan.newFaults', { count }) : null,
+    detail: formatScanDetail(localizer, summary),
     status: describeScanStatus(localizer, summary),
   };
 }

@@ -1,4 +1,5 @@
 import { findLatestScan } from '@/lib/db/scans';
+import { findVehicle } from '@/lib/db/vehicles';
 import {
   getClearProblem,
   listClearedFaults,
@@ -45,6 +46,13 @@ describe('preconditions', () => {
     expect(listClearRequests(car)).toEqual([]);
   });
 
+  test('refuses a car whose VIN is not that of the vehicle', async () => {
+    const { vehicle, runScan, runClear } = await prepareDiagnosis();
+    const otherVehicle = { ...vehicle, vin: 'WVWZZZAUZJW654321' };
+    const pendingClear = runClear(await runScan(), ['7E0'], { vehicle: otherVehicle });
+    await expect(pendingClear).rejects.toMatchObject({ code: 'otherCar' });
+  });
+
   test('refuses a moving car', async () => {
     const { car, runScan, runClear } = await prepareDiagnosis({ carState: { speedKmh: 5 } });
     const pendingClear = runClear(await runScan(), ['713']);
@@ -84,7 +92,7 @@ describe('preconditions', () => {
     const { car, runScan, runClear } = await prepareDiagnosis({ car: 'leaf' });
     car.getEcu('brakes').isSilent = true;
     await expect(runClear(await runScan(), ['79B'])).rejects.toMatchObject({
-      code: 'speedUnknown',
+      code: 'vehicleStateUnreadable',
     });
   });
 
@@ -173,6 +181,36 @@ describe('results', () => {
     expect(storedScan && getModule(storedScan, '713').faults).toMatchObject([
       { freezeFrame: { mileageKm: 37_651 } },
     ]);
+  });
+
+  test.each([
+    ['golf', '713'],
+    ['iso9141', '10'],
+  ] as const)(
+    'a clear of %s that loses the link is stored as unconfirmed',
+    async (car, address) => {
+      const { database, vehicle, transport, runScan, runClear } = await prepareDiagnosis({ car });
+      const scan = await runScan();
+      transport.injectFault({ kind: 'dropLink', timing: 'after', commandPattern: /^[01]4/ });
+      await expect(runClear(scan, [address])).rejects.toMatchObject({ code: 'connectionLost' });
+      const storedScan = await findLatestScan(database, vehicle.id);
+      expect(storedScan && getClearProblem(getModule(storedScan, address))).toBe('unconfirmed');
+    },
+  );
+
+  test('a K-line car is not cleared when its faults cannot be read first', async () => {
+    const { car, runScan, runClear } = await prepareDiagnosis({ car: 'iso9141' });
+    const scan = await runScan();
+    car.getEcu('engine').forceResponse('03', null);
+    await expect(runClear(scan, ['10'])).rejects.toMatchObject({ code: 'ignitionOff' });
+    expect(listClearRequests(car)).toEqual([]);
+  });
+
+  test('the stored summary counts the cleared faults', async () => {
+    const { database, vehicle, runScan, runClear } = await prepareDiagnosis();
+    await runClear(await runScan(), ['7E0', '713']);
+    const storedVehicle = await findVehicle(database, vehicle.id);
+    expect(storedVehicle?.lastScan?.summary).toMatchObject({ faultCount: 0, clearedFaultCount: 3 });
   });
 
   test('nothing is cleared when the faults cannot be stored', async () => {

@@ -38,6 +38,10 @@ export const diagnostics = {
       one: 'in %{count} module',
       other: 'in %{count} modules',
     },
+    cleared: {
+      one: 'fault cleared, not yet retested',
+      other: 'faults cleared, not yet retested',
+    },
     noFaults: 'faults found',
     noFaultsPartial: 'faults in the modules that were read',
     answered: {
@@ -259,14 +263,6 @@ export const diagnostics = {
       'Emissions readiness resets, and needs a few days of driving before an inspection',
     conditions: 'Park with the ignition on and the engine off',
     resultTitle: 'Result of clearing',
-    vehicleMoving: {
-      title: 'Stop the car first',
-      message: 'Nothing was cleared. Park, then try again.',
-    },
-    speedUnknown: {
-      title: 'The car did not report its speed',
-      message: 'Nothing was cleared. Check that the ignition is on, then try again.',
-    },
     refusedTitle: '%{moduleName}: not cleared',
     unconfirmedTitle: '%{moduleName}: clear not confirmed',
     refusals: {

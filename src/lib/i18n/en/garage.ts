@@ -19,6 +19,7 @@ export const garage = {
   scan: {
     faults: { one: '%{count} fault', other: '%{count} faults' },
     noFaults: 'No faults',
+    cleared: 'Not yet retested',
     partial: 'Partial scan',
   },
   deletion: {

@@ -47,6 +47,12 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
       many: 'w %{count} modułach',
       other: 'w %{count} modułu',
     },
+    cleared: {
+      one: 'skasowana usterka czeka na test',
+      few: 'skasowane usterki czekają na test',
+      many: 'skasowanych usterek czeka na test',
+      other: 'skasowanej usterki czeka na test',
+    },
     noFaults: 'wykrytych usterek',
     noFaultsPartial: 'usterek w odczytanych modułach',
     answered: {
@@ -285,14 +291,6 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
       'Gotowość testów emisji się wyzeruje: przed przeglądem trzeba pojeździć kilka dni',
     conditions: 'Zaparkuj, zgaś silnik i zostaw włączony zapłon',
     resultTitle: 'Wynik kasowania',
-    vehicleMoving: {
-      title: 'Najpierw zatrzymaj auto',
-      message: 'Niczego nie skasowano. Zaparkuj i spróbuj ponownie.',
-    },
-    speedUnknown: {
-      title: 'Auto nie podało prędkości',
-      message: 'Niczego nie skasowano. Sprawdź, czy zapłon jest włączony, i spróbuj ponownie.',
-    },
     refusedTitle: '%{moduleName}: nie skasowano',
     unconfirmedTitle: '%{moduleName}: brak potwierdzenia',
     refusals: {

@@ -27,6 +27,7 @@ export const garage: PolishMessages<typeof englishGarage> = {
       other: '%{count} usterki',
     },
     noFaults: 'Brak usterek',
+    cleared: 'Czeka na test',
     partial: 'Skan niepełny',
   },
   deletion: {

@@ -3,6 +3,7 @@ import { listKnownModules } from '../../db/modules';
 import type { ClearOutcome, Scan, ScanModule } from '../../db/scans';
 import { LinkError } from '../../protocol/errors';
 import { isCanProtocol } from '../../protocol/obdProtocol';
+import { assertSameCar } from '../coding/writePreconditions';
 import { readVehicleState } from '../connection/readVehicleState';
 import { createExpiringCheck } from '../expiringCheck';
 import { readQuantities } from '../liveData/readParameters';
@@ -30,12 +31,12 @@ export interface ClearRequest extends Omit<ScanRequest, 'signal'> {
   addresses: readonly string[];
 }
 
-export class VehicleNotStationaryError extends Error {
-  readonly code: 'vehicleMoving' | 'speedUnknown';
+class VehicleNotStationaryError extends Error {
+  readonly code: 'vehicleMoving' | 'vehicleStateUnreadable';
 
   constructor(vehicleSpeedKmh: number | null) {
     super(`Clearing requires vehicleSpeedKmh = 0, but it is ${vehicleSpeedKmh ?? 'unreadable'}`);
-    this.code = vehicleSpeedKmh === null ? 'speedUnknown' : 'vehicleMoving';
+    this.code = vehicleSpeedKmh === null ? 'vehicleStateUnreadable' : 'vehicleMoving';
   }
 }
 
@@ -81,48 +82,79 @@ async function saveFaultsBeforeClear(
   return saveScan(context.database, scan);
 }
 
-async function sendClearRequests(
+function saveClearAttempts(
   { database, clock }: OperationContext,
+  scan: Scan,
+  modules: readonly ScanModule[],
+  getOutcome: (module: ScanModule) => ClearOutcome,
+): Promise<Scan> {
+  const attemptedModules = modules.map<ScanModule>((module) => ({
+    ...module,
+    clearAttempt: { attemptedAt: clock.getTimeMs(), outcome: getOutcome(module) },
+    // Until the rescan reaches the module, its state is unknown.
+    readFailure: 'skipped',
+  }));
+  return saveScan(database, attemptedModules.reduce(replaceModule, scan));
+}
+
+async function clearModulesOnCan(
+  context: OperationContext,
   request: ClearRequest,
   initialScan: Scan,
 ): Promise<Scan> {
-  const { connection } = request;
-  const assertStillStationary = createExpiringCheck(clock, () => assertStationary(request));
-  // Reading the freeze frames takes seconds, in which the car can have started to move.
-  await assertStillStationary();
-  const outcomesBySourceId = isCanProtocol(connection.protocol)
-    ? null
-    : await clearEmissionModules(connection);
-
-  async function clearModule(module: ScanModule): Promise<ClearOutcome> {
-    if (outcomesBySourceId) return outcomesBySourceId.get(module.emissionSourceId) ?? 'unconfirmed';
-    if (module.readFailure) return 'notRead';
-    await assertStillStationary();
-    return clearCanModule(request, module);
-  }
-
+  const assertStillStationary = createExpiringCheck(context.clock, () => assertStationary(request));
   let scan = initialScan;
-  for (const module of listAffectedModules({ ...request, scan: initialScan })) {
-    const clearAttempt = { attemptedAt: clock.getTimeMs(), outcome: await clearModule(module) };
-    // Until the rescan reaches the module, its state is unknown.
-    scan = await saveScan(
-      database,
-      replaceModule(scan, { ...module, clearAttempt, readFailure: 'skipped' }),
-    );
+  for (const module of listAffectedModules({ ...request, scan })) {
+    if (module.readFailure) {
+      scan = await saveClearAttempts(context, scan, [module], () => 'notRead');
+      continue;
+    }
+    await assertStillStationary();
+    await saveClearAttempts(context, scan, [module], () => 'unconfirmed');
+    const outcome = await clearCanModule(request, module);
+    scan = await saveClearAttempts(context, scan, [module], () => outcome);
   }
   return scan;
 }
 
+/** One request clears every module, so it is withheld while a chosen module's faults are unread. */
+async function clearModulesOnSerialBus(
+  context: OperationContext,
+  request: ClearRequest,
+  scan: Scan,
+): Promise<Scan> {
+  const { modules } = scan;
+  if (
+    modules.some(({ address, readFailure }) => readFailure && request.addresses.includes(address))
+  ) {
+    return saveClearAttempts(context, scan, modules, () => 'notRead');
+  }
+  await assertStationary(request);
+  await saveClearAttempts(context, scan, modules, () => 'unconfirmed');
+  const outcomesBySourceId = await clearEmissionModules(request.connection);
+  return saveClearAttempts(
+    context,
+    scan,
+    modules,
+    ({ emissionSourceId }) => outcomesBySourceId.get(emissionSourceId) ?? 'unconfirmed',
+  );
+}
+
 /**
  * Stores the faults and freeze frames of the chosen modules, clears each module once, and reads the
- * car again. Resolves to a new scan in which each of them has a `clearAttempt`.
+ * car again. Resolves to a new scan in which each of them has a `clearAttempt`. An attempt is
+ * stored as `unconfirmed` before its request is sent, so an interruption cannot hide it.
  */
 export async function clearFaults(context: OperationContext, request: ClearRequest): Promise<Scan> {
   assertProAccess(request.entitlement, 'clearCodes');
+  assertSameCar(request);
   return request.connection.runExclusive('clear', async () => {
     await assertStationary(request);
     const scanBeforeClear = await saveFaultsBeforeClear(context, request);
-    const clearedScan = await sendClearRequests(context, request, scanBeforeClear);
+    const clearModules = isCanProtocol(request.connection.protocol)
+      ? clearModulesOnCan
+      : clearModulesOnSerialBus;
+    const clearedScan = await clearModules(context, request, scanBeforeClear);
     const shouldSearch = request.scan.outcome !== 'finished';
     return completeScan(context, { ...request, shouldSearch }, clearedScan);
   });

@@ -2,7 +2,7 @@ import type { ScanSummary } from '../../db/historyEntries';
 import type { Scan, ScanModule } from '../../db/scans';
 import type { MonitorState } from '../../protocol/obd/readiness';
 import { compareScans } from './compareScans';
-import { listCountedFaults, listPresentFaults } from './faultRules';
+import { listClearedFaults, listCountedFaults, listPresentFaults } from './faultRules';
 
 /** `partial` is a module of a supported make that gave its OBD-II codes but not its own memory. */
 export type ModuleStatus = 'ok' | 'faults' | 'partial' | 'noResponse' | 'notRead';
@@ -45,6 +45,7 @@ export function listMonitorStates(scan: Scan): MonitorState[] {
 export function summarizeScan(scan: Scan, previousScan: Scan | null): ScanSummary {
   return {
     faultCount: scan.modules.flatMap(listCountedFaults).length,
+    clearedFaultCount: scan.modules.flatMap(listClearedFaults).length,
     newFaultCount: previousScan && compareScans(previousScan, scan).newFaults.length,
     isComplete: isScanComplete(scan),
   };
