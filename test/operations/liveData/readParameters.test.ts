@@ -1,4 +1,5 @@
 import { readVehicleStats } from '@/lib/operations/liveData/readVehicleStats';
+import { listRecordRequests } from '@/lib/operations/liveData/recordRequests';
 import { NoResponseError } from '@/lib/protocol/errors';
 
 import { CARS, type CarId } from '../../simulator/cars';
@@ -56,11 +57,18 @@ test('a PID beyond an unanswered bitmap is requested', async () => {
   expect(await readQuantities(['batteryVoltage'])).toMatchObject([{ id: 'obd.42.batteryVoltage' }]);
 });
 
-test('a pass over 29-bit and 11-bit modules changes the protocol once', async () => {
-  const { transport, readAll } = await connectLiveCar({ car: 'rogue' });
-  transport.commandLog.length = 0;
-  await readAll();
-  expect(transport.commandLog.filter((command) => command.startsWith('ATTP'))).toEqual(['ATTP6']);
+test('requests to 29-bit modules are not interleaved with those to 11-bit modules', async () => {
+  const { readQuantities } = await connectLiveCar({ car: 'rogue' });
+  const parameters = [
+    ...(await readQuantities(['engineSpeed'])),
+    ...(await readQuantities(['airbagFaultCount'])),
+    ...(await readQuantities(['wheelSpeedFrontLeft'])),
+  ];
+  expect(listRecordRequests(parameters).map(({ module }) => module.address)).toEqual([
+    '18DA15F1',
+    '18DA2DF1',
+    '752',
+  ]);
 });
 
 test('an engine that ignores physical mode 01 requests is read functionally', async () => {
