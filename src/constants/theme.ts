@@ -4,6 +4,7 @@ export const colors = {
   screenBackground: '#120905',
   screenBackgroundTransparent: '#12090500',
   surface: '#1f130c',
+  surfaceTransparent: '#1f130c00',
   surfaceRaised: '#2b1f16',
   navigationBar: '#170d08',
   divider: '#ffffff14',

@@ -32,9 +32,12 @@ function PromptSheet({ car, writeId, onClose }: PromptSheetProps): ReactElement 
   };
   if (!undo) {
     return (
-      <Sheet isVisible {...sheetProps}>
+      <Sheet
+        isVisible
+        {...sheetProps}
+        footer={<Button label={formatMessage('common.close')} onPress={onClose} />}
+      >
         <ChangeList status="attempted" differences={rows} />
-        <Button label={formatMessage('common.close')} onPress={onClose} />
       </Sheet>
     );
   }

@@ -51,12 +51,21 @@ export function SettingSheet({
       title={formatMessage(`carSettings.${setting.name}.title`)}
       message={formatMessage(`carSettings.${setting.name}.description`)}
       onClose={onClose}
+      footer={
+        currentValue === null ? (
+          <Button variant="secondary" label={formatMessage('common.close')} onPress={onClose} />
+        ) : (
+          <Button
+            label={formatMessage('customize.sheet.write')}
+            isDisabled={!newValue}
+            isLoading={isRefreshing}
+            onPress={handleWrite}
+          />
+        )
+      }
     >
       {currentValue === null ? (
-        <>
-          <FailureBanner failure="unknownCurrentValue" tone="warning" />
-          <Button variant="secondary" label={formatMessage('common.close')} onPress={onClose} />
-        </>
+        <FailureBanner failure="unknownCurrentValue" tone="warning" />
       ) : (
         <>
           <RowGroup
@@ -83,12 +92,6 @@ export function SettingSheet({
               {formatMessage('customize.sheet.assurance')}
             </AppText>
           </View>
-          <Button
-            label={formatMessage('customize.sheet.write')}
-            isDisabled={!newValue}
-            isLoading={isRefreshing}
-            onPress={handleWrite}
-          />
         </>
       )}
     </Sheet>

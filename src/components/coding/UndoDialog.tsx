@@ -40,17 +40,23 @@ export function UndoDialog({
   }
 
   return (
-    <Sheet isVisible {...texts} onClose={onClose}>
+    <Sheet
+      isVisible
+      {...texts}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button variant="secondary" label={cancelLabel} onPress={onClose} />
+          <Button
+            label={formatMessage('customize.prompt.restore')}
+            isDisabled={!plan.isSuccess || plan.isFetching}
+            onPress={handleConfirm}
+          />
+        </ButtonRow>
+      }
+    >
       <PlannedChanges plan={plan} />
       <WriteConditions car={car} />
-      <ButtonRow>
-        <Button variant="secondary" label={cancelLabel} onPress={onClose} />
-        <Button
-          label={formatMessage('customize.prompt.restore')}
-          isDisabled={!plan.isSuccess || plan.isFetching}
-          onPress={handleConfirm}
-        />
-      </ButtonRow>
     </Sheet>
   );
 }

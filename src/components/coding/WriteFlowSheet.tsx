@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { WriteResultView } from '@/components/coding/WriteResultView';
+import { WriteResultActions, WriteResultView } from '@/components/coding/WriteResultView';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
-import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useScreenAwake } from '@/lib/hooks/useScreenAwake';
 import { useIsWriting, useWriteStore } from '@/lib/hooks/useWriteFlow';
@@ -28,31 +27,18 @@ function getHeaderKeys(flow: WriteFlow): [titleKey: MessageKey, messageKey: Mess
   return [`customize.results.${name}.title`, `customize.results.${name}.message`];
 }
 
-function QuestionView({
-  question,
-  vehicle,
-}: {
-  question: WriteQuestion;
-  vehicle: Vehicle;
-}): ReactElement {
+function QuestionActions({ question }: { question: WriteQuestion }): ReactElement {
   const { formatMessage } = useLocalizer();
   const { confirmQuestion, closeFlow } = useWriteStore((state) => state);
   return (
-    <>
-      {question === 'sameCar' && (
-        <RowGroup>
-          <ListRow icon="vehicle" title={vehicle.nickname} subtitle={formatVehicleModel(vehicle)} />
-        </RowGroup>
-      )}
-      <ButtonRow>
-        <Button variant="secondary" label={formatMessage('common.cancel')} onPress={closeFlow} />
-        <Button
-          variant={question === 'safetyReminder' ? 'destructive' : 'primary'}
-          label={formatMessage(`customize.confirmations.${question}.confirm`)}
-          onPress={() => confirmQuestion(question)}
-        />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <Button variant="secondary" label={formatMessage('common.cancel')} onPress={closeFlow} />
+      <Button
+        variant={question === 'safetyReminder' ? 'destructive' : 'primary'}
+        label={formatMessage(`customize.confirmations.${question}.confirm`)}
+        onPress={() => confirmQuestion(question)}
+      />
+    </ButtonRow>
   );
 }
 
@@ -76,6 +62,12 @@ function ProgressView({ currentStage }: { currentStage: WriteStage }): ReactElem
   );
 }
 
+function renderActions(flow: WriteFlow): ReactElement | null {
+  if (flow.phase === 'running') return null;
+  if (flow.phase === 'finished') return <WriteResultActions job={flow.job} result={flow.result} />;
+  return <QuestionActions key={flow.question} question={flow.question} />;
+}
+
 /**
  * Confirms, follows and reports a write above every route. While the write runs, it keeps the screen
  * awake and consumes touches and the Android back button.
@@ -87,6 +79,7 @@ export function WriteFlowSheet(): ReactElement | null {
   useScreenAwake(isWriting);
   if (!flow) return null;
   const [titleKey, messageKey] = getHeaderKeys(flow);
+  const { vehicle } = flow.job.car;
   return (
     <Sheet
       isVisible
@@ -94,12 +87,15 @@ export function WriteFlowSheet(): ReactElement | null {
       title={formatMessage(titleKey)}
       message={formatMessage(messageKey)}
       onClose={closeFlow}
+      footer={renderActions(flow)}
     >
-      {flow.phase === 'confirming' && (
-        <QuestionView key={flow.question} question={flow.question} vehicle={flow.job.car.vehicle} />
+      {flow.phase === 'confirming' && flow.question === 'sameCar' && (
+        <RowGroup>
+          <ListRow icon="vehicle" title={vehicle.nickname} subtitle={formatVehicleModel(vehicle)} />
+        </RowGroup>
       )}
       {flow.phase === 'running' && <ProgressView currentStage={flow.stage} />}
-      {flow.phase === 'finished' && <WriteResultView job={flow.job} result={flow.result} />}
+      {flow.phase === 'finished' && <WriteResultView result={flow.result} />}
     </Sheet>
   );
 }

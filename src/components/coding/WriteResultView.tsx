@@ -27,7 +27,7 @@ const PERMANENT_FAILURES: readonly ErrorKind[] = [
   'unknownModuleVersion',
 ];
 
-interface WriteResultViewProps {
+interface WriteResultActionsProps {
   job: WriteJob;
   result: WriteJobResult;
 }
@@ -45,7 +45,7 @@ function ReconnectButton(props: BlockNoticeProps): ReactElement {
 }
 
 /** An unfinished write is never offered again: its record has to be checked first. */
-function NextStepButton({ job, result }: WriteResultViewProps): ReactElement {
+function NextStepButton({ job, result }: WriteResultActionsProps): ReactElement {
   const { formatMessage } = useLocalizer();
   const { startJob, closeFlow } = useWriteStore((state) => state);
   const { vehicle } = job.car;
@@ -75,31 +75,29 @@ function NextStepButton({ job, result }: WriteResultViewProps): ReactElement {
   );
 }
 
-export function WriteResultView({ job, result }: WriteResultViewProps): ReactElement {
+export function WriteResultActions({ job, result }: WriteResultActionsProps): ReactElement {
   const { formatMessage } = useLocalizer();
   const closeFlow = useWriteStore((state) => state.closeFlow);
   const { outcome, failure } = result;
-  useEffect(() => playResultHaptic(failure ? 'error' : 'success'), [failure]);
-
-  if (!failure) {
-    return (
-      <>
-        <FadeInView style={styles.halo}>
-          <IconHalo icon="check" tone="success" />
-        </FadeInView>
-        <Button label={formatMessage('common.done')} onPress={closeFlow} />
-      </>
-    );
-  }
+  if (!failure) return <Button label={formatMessage('common.done')} onPress={closeFlow} />;
   const hasNextStep = outcome === 'unfinished' || !PERMANENT_FAILURES.includes(failure);
   return (
-    <>
-      <FailureBanner failure={failure} tone={outcome === 'refused' ? 'warning' : 'danger'} />
-      <ButtonRow>
-        <Button variant="secondary" label={formatMessage('common.close')} onPress={closeFlow} />
-        {hasNextStep && <NextStepButton job={job} result={result} />}
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <Button variant="secondary" label={formatMessage('common.close')} onPress={closeFlow} />
+      {hasNextStep && <NextStepButton job={job} result={result} />}
+    </ButtonRow>
+  );
+}
+
+export function WriteResultView({ result }: { result: WriteJobResult }): ReactElement {
+  const { outcome, failure } = result;
+  useEffect(() => playResultHaptic(failure ? 'error' : 'success'), [failure]);
+  if (failure)
+    return <FailureBanner failure={failure} tone={outcome === 'refused' ? 'warning' : 'danger'} />;
+  return (
+    <FadeInView style={styles.halo}>
+      <IconHalo icon="check" tone="success" />
+    </FadeInView>
   );
 }
 

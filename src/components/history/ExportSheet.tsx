@@ -64,6 +64,9 @@ export function ExportSheet({ entry, onClose }: ExportSheetProps): ReactElement 
       title={formatMessage('history.export.action')}
       message={formatMessage('history.export.message')}
       onClose={onClose}
+      footer={
+        <Button variant="secondary" label={formatMessage('common.cancel')} onPress={onClose} />
+      }
     >
       {preparation.isError && (
         <Banner
@@ -88,7 +91,6 @@ export function ExportSheet({ entry, onClose }: ExportSheetProps): ReactElement 
           />
         ))}
       </RowGroup>
-      <Button variant="secondary" label={formatMessage('common.cancel')} onPress={onClose} />
     </Sheet>
   );
 }

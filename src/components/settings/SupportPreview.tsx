@@ -50,8 +50,14 @@ export function SupportPreview(props: SupportPreviewProps): ReactElement {
           />
         )}
       </RowGroup>
-      <Sheet isVisible={isLogVisible} title={logTitle} onClose={closeLog}>
-        <Button variant="secondary" label={formatMessage('common.close')} onPress={closeLog} />
+      <Sheet
+        isVisible={isLogVisible}
+        title={logTitle}
+        onClose={closeLog}
+        footer={
+          <Button variant="secondary" label={formatMessage('common.close')} onPress={closeLog} />
+        }
+      >
         {log.match(LOG_BLOCK_PATTERN)?.map((block, index) => (
           <AppText key={index} variant="secondary">
             {block}

@@ -33,22 +33,28 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { formatMessage } = useLocalizer();
   return (
-    <Sheet {...sheetProps} isDismissible={!isLoading} onClose={onCancel}>
+    <Sheet
+      {...sheetProps}
+      isDismissible={!isLoading}
+      onClose={onCancel}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? formatMessage('common.cancel')}
+            isDisabled={isLoading}
+            onPress={onCancel}
+          />
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+        </ButtonRow>
+      }
+    >
       {children}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={cancelLabel ?? formatMessage('common.cancel')}
-          isDisabled={isLoading}
-          onPress={onCancel}
-        />
-        <Button
-          variant={isDestructive ? 'destructive' : 'primary'}
-          label={confirmLabel}
-          isLoading={isLoading}
-          onPress={onConfirm}
-        />
-      </ButtonRow>
     </Sheet>
   );
 }

@@ -21,24 +21,31 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useSheetRegistration } from '@/components/ui/SheetUnderlay';
 import { IsOnSurfaceContext } from '@/components/ui/Surface';
 import { WindowOverlay } from '@/components/ui/WindowOverlay';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 interface PresentedSheetProps {
   title: string;
   message?: string;
-  children: ReactNode;
+  children?: ReactNode;
+  /** Actions that stay visible while `children` scroll. */
+  footer?: ReactNode;
   /** Called when the user dismisses the sheet. It must make `isVisible` false. */
   onClose: () => void;
   /** False while work that must not be interrupted is running. */
   isDismissible?: boolean;
 }
 
-interface SheetContentProps extends Pick<PresentedSheetProps, 'title' | 'message' | 'children'> {
+interface SheetContentProps extends Pick<
+  PresentedSheetProps,
+  'title' | 'message' | 'children' | 'footer'
+> {
+  onEscape: () => void;
   /** A store, because the library stops updating these props during the closing animation. */
   isClosingStore: StoreApi<boolean>;
 }
@@ -60,23 +67,43 @@ function SheetContent({
   title,
   message,
   isClosingStore,
+  onEscape,
   children,
+  footer,
 }: SheetContentProps): ReactElement {
   const isClosing = useStore(isClosingStore);
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.gap;
+  const bottomInset = useSafeAreaInsets().bottom;
+  const [footerHeight, setFooterHeight] = useState(sizes.button + spacing.gap + bottomInset);
+  // The library sizes the sheet by its scrolled content, so that content reserves the footer's area.
+  const paddingBottom = spacing.screen + (footer ? footerHeight : bottomInset);
   return (
     <View
       role="dialog"
       aria-label={title}
       testID="sheet"
       aria-hidden={isClosing}
-      style={[styles.content, { paddingBottom }, isClosing && styles.closing]}
+      onAccessibilityEscape={onEscape}
+      style={[styles.dialog, isClosing && styles.closing]}
     >
-      <View style={styles.header}>
-        <AppText variant="heading">{title}</AppText>
-        {message ? <AppText tone="neutral">{message}</AppText> : null}
-      </View>
-      <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
+      <IsOnSurfaceContext value>
+        <BottomSheetScrollView>
+          <View style={[styles.content, { paddingBottom }]}>
+            <View style={styles.header}>
+              <AppText variant="heading">{title}</AppText>
+              {message ? <AppText tone="neutral">{message}</AppText> : null}
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        {footer ? (
+          <View
+            style={styles.footer}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            <ScreenFooter bottomInset={bottomInset}>{footer}</ScreenFooter>
+          </View>
+        ) : null}
+      </IsOnSurfaceContext>
     </View>
   );
 }
@@ -159,9 +186,7 @@ function PresentedSheet({
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView onAccessibilityEscape={requestClose}>
-        <SheetContent {...contentProps} isClosingStore={isClosingStore} />
-      </BottomSheetScrollView>
+      <SheetContent {...contentProps} isClosingStore={isClosingStore} onEscape={requestClose} />
     </BottomSheetModal>
   );
 }
@@ -189,6 +214,8 @@ const styles = StyleSheet.create({
   },
   handle: { alignItems: 'center', paddingVertical: 10 },
   grabber: { width: 38, height: 5, borderRadius: radii.pill, backgroundColor: colors.inactiveIcon },
+  dialog: { flex: 1 },
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.surface },
   content: { gap: spacing.gap, paddingHorizontal: spacing.screen },
   // A second tap on a button of a closing sheet must not repeat its action.
   closing: { pointerEvents: 'none' },

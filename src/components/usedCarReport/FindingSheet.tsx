@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
@@ -18,7 +19,7 @@ interface FindingSheetProps {
   onClose: () => void;
 }
 
-export function FindingSheet({ finding, ...sheetProps }: FindingSheetProps): ReactElement {
+export function FindingSheet({ finding, isVisible, onClose }: FindingSheetProps): ReactElement {
   const localizer = useLocalizer();
   const { title, status, summary, explanation, evidence, question } = formatFinding(
     localizer,
@@ -26,7 +27,19 @@ export function FindingSheet({ finding, ...sheetProps }: FindingSheetProps): Rea
   );
   const tone = getFindingTone(finding);
   return (
-    <Sheet title={title} message={summary} {...sheetProps}>
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      message={summary}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="secondary"
+          label={localizer.formatMessage('common.close')}
+          onPress={onClose}
+        />
+      }
+    >
       <BadgeRow>
         <StatusBadge label={status} tone={tone} />
       </BadgeRow>

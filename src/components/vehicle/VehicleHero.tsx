@@ -1,9 +1,10 @@
+import { BlurView } from 'expo-blur';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Hero } from '@/components/ui/Hero';
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
 import { getBodyStyle } from '@/lib/catalog/models';
 import type { Vehicle } from '@/lib/db/vehicles';
@@ -21,7 +22,11 @@ export function VehicleHero({ vehicle, badge }: VehicleHeroProps): ReactElement 
         <AppText variant="heading" style={styles.title}>
           {vehicle.nickname}
         </AppText>
-        {badge}
+        {badge ? (
+          <BlurView tint="dark" intensity={30} style={styles.badge}>
+            {badge}
+          </BlurView>
+        ) : null}
       </View>
       <AppText variant="secondary">
         {vehicle.engine ? `${modelText} · ${vehicle.engine}` : modelText}
@@ -33,4 +38,6 @@ export function VehicleHero({ vehicle, badge }: VehicleHeroProps): ReactElement 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   title: { flex: 1 },
+  // The blur hides the dot grid behind the translucent badge. Android draws only the tint.
+  badge: { borderRadius: radii.card, overflow: 'hidden' },
 });
