@@ -20,7 +20,7 @@ import { useSaveVehicle } from '@/lib/hooks/useVehicleMutations';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
 import { navigateBack } from '@/lib/navigateBack';
 import { listConfirmedGroups } from '@/lib/operations/garage/listConfirmedGroups';
-import { DuplicateVinError } from '@/lib/operations/garage/saveVehicle';
+import { VinRefusedError } from '@/lib/operations/garage/saveVehicle';
 import type { VehicleFormValues } from '@/lib/operations/garage/vehicleFormValues';
 
 interface VehicleFormProps {
@@ -52,8 +52,8 @@ export function VehicleForm({
 
   function handleSaveError(saveError: Error): void {
     playResultHaptic('error');
-    if (saveError instanceof DuplicateVinError) {
-      const message: MessageKey = 'garage.errors.vinDuplicate';
+    if (saveError instanceof VinRefusedError) {
+      const message: MessageKey = `garage.errors.${saveError.reason}`;
       form.setError('vin', { message }, { shouldFocus: true });
     }
   }
@@ -70,7 +70,7 @@ export function VehicleForm({
 
   const footer = (
     <>
-      {error && !(error instanceof DuplicateVinError) && (
+      {error && !(error instanceof VinRefusedError) && (
         <Banner tone="danger" message={formatMessage('garage.form.saveFailed')} />
       )}
       <Button

@@ -49,6 +49,8 @@ export interface SettingDefinition {
   field: BitField;
   /** The field's content, shifted to bit 0, for each value that can be written, in display order. */
   options: Partial<Record<SettingValue, number>>;
+  /** Values that are recognised but never written, because no source gives them for these cars. */
+  readOnlyOptions?: Partial<Record<SettingValue, number>>;
   /** Recognises a field that holds a different option for each driver profile. */
   isMixed?: (rawValue: number) => boolean;
   /** Returns false for a record whose content shows that the layout does not apply. */
@@ -67,7 +69,7 @@ export function getSettingId({ record, name }: SettingDefinition): string {
   return `${record.id}.${name}`;
 }
 
-export function listSettingValues({ options }: SettingDefinition): SettingValue[] {
+export function listSettingValues({ options }: Pick<SettingDefinition, 'options'>): SettingValue[] {
   return Object.keys(options) as SettingValue[];
 }
 
@@ -75,7 +77,8 @@ export function listSettingValues({ options }: SettingDefinition): SettingValue[
 export function decodeSetting(setting: SettingDefinition, bytes: Uint8Array): SettingValue | null {
   if (setting.valueGuard?.(bytes) === false) return null;
   const rawValue = readBitField(bytes, setting.field);
-  const value = listSettingValues(setting).find((option) => setting.options[option] === rawValue);
+  const options = { ...setting.options, ...setting.readOnlyOptions };
+  const value = listSettingValues({ options }).find((option) => options[option] === rawValue);
   return value ?? (setting.isMixed?.(rawValue) ? 'mixed' : null);
 }
 

@@ -11,11 +11,16 @@ export function createExpiringCheck(
   clock: Clock,
   runCheck: () => Promise<void>,
 ): () => Promise<void> {
-  let expiryTimeMs = -Infinity;
+  let passedAt = { monotonicMs: -Infinity, unixMs: -Infinity };
   return async () => {
-    const startTimeMs = clock.getMonotonicTimeMs();
-    if (startTimeMs < expiryTimeMs) return;
+    const startedAt = { monotonicMs: clock.getMonotonicTimeMs(), unixMs: clock.getTimeMs() };
+    // Monotonic time can stand still while the phone sleeps, and Unix time can be set back.
+    const ageMs = Math.max(
+      startedAt.monotonicMs - passedAt.monotonicMs,
+      startedAt.unixMs - passedAt.unixMs,
+    );
+    if (ageMs < MAX_CHECK_AGE_MS) return;
     await runCheck();
-    expiryTimeMs = startTimeMs + MAX_CHECK_AGE_MS;
+    passedAt = startedAt;
   };
 }

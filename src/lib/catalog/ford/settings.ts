@@ -98,12 +98,6 @@ const SYNC_3_1 = defineBlock(SYNC_3, 1, 10);
 const F150_ROWS: readonly SettingRow[] = [
   { name: 'autoLock', topic: 'doorLock', ...defineProfileSwitch(BODY_15, 0) },
   { name: 'autoUnlock', topic: 'doorLock', ...defineProfileSwitch(BODY_16, 0) },
-  {
-    name: 'autoRelock',
-    topic: 'doorLock',
-    ...defineProfileSwitch(BODY_15, 5),
-    isHiddenFeature: true,
-  },
   { name: 'singleDoorUnlock', topic: 'key', ...defineProfileSwitch(BODY_18, 5) },
   { name: 'mislockHorn', topic: 'sound', ...defineProfileSwitch(BODY_18, 0) },
   { name: 'doubleHorn', topic: 'sound', ...defineSwitch(BODY_41, 6, 0xff) },

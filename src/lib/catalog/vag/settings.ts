@@ -230,7 +230,8 @@ const PQ26_SETTINGS = [
     field: createBitField(6, 0x80),
     options: OFF_ON,
   } as const,
-  SEAT_BELT_WARNING,
+  // The source gives the "off" value only. An undo or a restore puts the car's own variant back.
+  { ...SEAT_BELT_WARNING, options: { off: 0 }, readOnlyOptions: { on: 1 } },
 ].map((setting): SettingDefinition => ({
   ...setting,
   ranges: [{ platform: 'vagPq26', make: 'skoda' }],

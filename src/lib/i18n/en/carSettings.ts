@@ -56,11 +56,6 @@ export const carSettings = {
     description:
       'All doors unlock when you park and open the driver’s door. This sets it for every driver profile.',
   },
-  autoRelock: {
-    title: 'Automatic relock',
-    description:
-      'The car locks again if you unlock it and open no door. From 2017 it can also need a change that Telltale does not make.',
-  },
   relockTime: {
     title: 'Automatic relock',
     description: 'How long the car waits before it locks again if you unlock it and open no door.',

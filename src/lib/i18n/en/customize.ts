@@ -22,6 +22,7 @@ export const customize = {
   },
   sheet: {
     currentValue: 'Current value',
+    undoOnly: 'To switch it back on, undo the change in History or restore a backup.',
     mixedValue: 'At the moment this differs between driver profiles.',
     assurance: 'We back up this module first, then read the value back to make sure it took.',
     write: 'Write',

@@ -58,11 +58,6 @@ export const carSettings: PolishMessages<typeof english.carSettings> = {
     description:
       'Po zaparkowaniu i otwarciu drzwi kierowcy otwierają się wszystkie zamki. Zmiana dotyczy wszystkich profili kierowców.',
   },
-  autoRelock: {
-    title: 'Ponowne ryglowanie',
-    description:
-      'Auto zamyka się ponownie, jeśli nie otworzysz drzwi. Od 2017 roku może to wymagać także zmiany, której Telltale nie wykonuje.',
-  },
   relockTime: {
     title: 'Ponowne ryglowanie',
     description: 'Po jakim czasie auto zamknie się ponownie, jeśli nie otworzysz żadnych drzwi.',

@@ -25,6 +25,7 @@ export const customize: PolishMessages<typeof englishCustomize> = {
   },
   sheet: {
     currentValue: 'Obecna wartość',
+    undoOnly: 'Aby włączyć to ponownie, cofnij zmianę w Historii lub przywróć kopię zapasową.',
     mixedValue: 'Obecnie to ustawienie różni się między profilami kierowców.',
     assurance:
       'Najpierw robimy kopię zapasową modułu, a po zapisie sprawdzamy, czy przyjął zmianę.',

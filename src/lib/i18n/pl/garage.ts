@@ -73,6 +73,8 @@ export const garage: PolishMessages<typeof englishGarage> = {
     registrationFormat: 'Użyj najwyżej 10 liter i cyfr',
     vinLength: 'VIN musi mieć 17 znaków',
     vinCharacters: 'VIN zawiera tylko litery i cyfry, bez I, O oraz Q',
+    vinHasBackups:
+      'Kopie zapasowe wymagają zapisanego numeru VIN. Inne auto dodaj jako nowy pojazd',
     vinDuplicate: 'Pojazd z tym numerem VIN jest już w Twoim garażu',
   },
 };

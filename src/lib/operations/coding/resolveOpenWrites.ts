@@ -8,6 +8,7 @@ import { formatHex } from '../../protocol/hex';
 import type { OperationContext } from '../operationContext';
 import { commitJournalRow, getJournalState, supersedeOpenRows } from './journal';
 import { readMatchingRecords } from './readMatchingRecords';
+import { enqueueRecordAccess } from './recordAccess';
 import type { ConnectedVehicle } from './writeRequest';
 
 /** An open repair is not shown: the write that it repairs is still open, and has the intact bytes. */
@@ -42,7 +43,10 @@ export async function resolveOpenWrites(
   context: OperationContext,
   car: ConnectedVehicle,
 ): Promise<string[]> {
-  const rows = await listOpenRows(context.database, car.vehicle.id);
+  // The row of a running write is open too, so the list waits for that write to end.
+  const rows = await enqueueRecordAccess(car.connection, () =>
+    listOpenRows(context.database, car.vehicle.id),
+  );
   for (const row of rows) {
     // A row that cannot be checked stays open, and must still raise its prompt.
     await resolveRow(context, car, row).catch(() => undefined);

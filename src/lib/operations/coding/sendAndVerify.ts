@@ -11,6 +11,11 @@ import type { WriteRequest, WriteResult } from './writeRequest';
 /** Some modules acknowledge a write before they have stored it. */
 const READ_BACK_DELAY_MS = 2000;
 
+interface SendOptions extends Pick<WriteRequest, 'onProgress'> {
+  /** The last check before the request. When it rejects, nothing is sent. */
+  assertPreconditions: () => Promise<void>;
+}
+
 interface ReadBack {
   state: JournalState;
   failure: ErrorKind | null;
@@ -21,9 +26,11 @@ async function sendOnce(
   context: OperationContext,
   channel: ModuleChannel,
   { vehicleId, identity, record, beforeHex, afterHex }: JournalRow,
+  assertPreconditions: SendOptions['assertPreconditions'],
 ): Promise<ErrorKind | null> {
   const bytes = { oldBytes: parseHex(beforeHex), newBytes: parseHex(afterHex) };
   try {
+    await assertPreconditions();
     await writeRecordBytes(channel, record.protocol, { context, vehicleId, identity, ...bytes });
     return null;
   } catch (error) {
@@ -66,10 +73,10 @@ export async function sendAndVerify(
   context: OperationContext,
   channel: ModuleChannel,
   row: JournalRow,
-  onProgress: WriteRequest['onProgress'],
+  { onProgress, assertPreconditions }: SendOptions,
 ): Promise<WriteResult> {
   onProgress?.('writing');
-  const sendFailure = await sendOnce(context, channel, row);
+  const sendFailure = await sendOnce(context, channel, row, assertPreconditions);
   onProgress?.('verifying');
   const { state, failure: readFailure } = await readBackRecord(context.clock, channel, row);
   const result: WriteResult =

@@ -6,15 +6,21 @@ export const MIN_WRITE_VOLTS = 12;
 
 const ENGINE_SPEED_PID = 0x0c;
 const VEHICLE_SPEED_PID = 0x0d;
+const HYBRID_BATTERY_PID = 0x5b;
 
 const REFUSALS_BY_CONFIRMATION: Record<WriteConfirmation, WriteRefusalCode> = {
   notReady: 'readyUnconfirmed',
   sameCar: 'carUnconfirmed',
 };
 
-/** A car of unknown fuel can be a hybrid too. */
-function mayHaveElectricDrive({ vehicle }: ConnectedVehicle): boolean {
-  return vehicle.fuel !== 'petrol' && vehicle.fuel !== 'diesel';
+function isPidSupported({ connection }: ConnectedVehicle, pid: number): boolean {
+  return connection.emissionModules.some(({ supportedPids }) => supportedPids.includes(pid));
+}
+
+/** A car of unknown fuel can be a hybrid too, and so can one that its owner saved as petrol. */
+function mayHaveElectricDrive(car: ConnectedVehicle): boolean {
+  const { fuel } = car.vehicle;
+  return (fuel !== 'petrol' && fuel !== 'diesel') || isPidSupported(car, HYBRID_BATTERY_PID);
 }
 
 export function listRequiredConfirmations(car: ConnectedVehicle): WriteConfirmation[] {
@@ -26,10 +32,7 @@ export function listRequiredConfirmations(car: ConnectedVehicle): WriteConfirmat
 
 /** An electric car can lack `pid`. The user's `notReady` confirmation then stands in for it. */
 function isReadingRequired(car: ConnectedVehicle, pid: number): boolean {
-  return (
-    !mayHaveElectricDrive(car) ||
-    car.connection.emissionModules.some(({ supportedPids }) => supportedPids.includes(pid))
-  );
+  return !mayHaveElectricDrive(car) || isPidSupported(car, pid);
 }
 
 /** The first precondition that `state` fails, or null. */

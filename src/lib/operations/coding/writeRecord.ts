@@ -150,7 +150,7 @@ async function runWriteSteps(
     await keepSessionOpen(channel, { protocol, clock: context.clock }, () =>
       commitBackupAndJournal(context, row, otherRecords),
     );
-    return sendAndVerify(context, channel, row, onProgress);
+    return sendAndVerify(context, channel, row, { onProgress, assertPreconditions });
   });
 }
 
