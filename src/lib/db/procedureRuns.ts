@@ -37,7 +37,8 @@ export type OutcomeCode =
 export type RunReason =
   | { kind: 'precondition'; check: PreconditionCheck }
   | { kind: 'outcome'; code: OutcomeCode }
-  | { kind: 'error'; code: ErrorKind };
+  /** With `isPartlyWritten`, some of the run's records have changed or may have. */
+  | { kind: 'error'; code: ErrorKind; isPartlyWritten?: boolean };
 
 interface BatteryDetails {
   capacityAh: number;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { ConnectionBusyError } from '@/lib/operations/connection/connectionBusyError';
 import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
 import type { ScanProgress } from '@/lib/operations/diagnostics/readAllModules';
 import { createTaskQueue } from '@/lib/taskQueue';
@@ -60,6 +61,8 @@ export function createDiagnosticsStore(): DiagnosticsStore {
 
       setState({ task, failure: null });
       try {
+        const { activity } = connection.getState();
+        if (activity) throw new ConnectionBusyError(activity);
         await queue.enqueueTask(() => run({ signal: controller.signal, updateTask }));
       } catch (error) {
         setOwnState({ failure: { vehicleId: task.vehicleId, connection, error } });

@@ -1,4 +1,4 @@
-import { performManualReset } from '../../simulator/driverActions';
+import { driveSlowly, performManualReset } from '../../simulator/driverActions';
 import { prepareProcedure } from '../../support/procedureCar';
 
 describe.each(['oilServiceReset', 'cbsReset', 'maintenanceReset', 'batteryMonitorReset'] as const)(
@@ -37,6 +37,18 @@ describe('a manual reset', () => {
     const run = await completeRun({
       stepActions: {
         manualReset: (car) => car.getEcu('cluster').dataIdentifiers.set(0x2244, '0000'),
+      },
+    });
+
+    expect(run.reason).toMatchObject({ code: 'notReset' });
+  });
+
+  it('does not succeed on a single reading of zero', async () => {
+    const { completeRun } = await prepareProcedure('batteryMonitorReset');
+
+    const run = await completeRun({
+      stepActions: {
+        manualReset: (car) => car.getEcu('body').forceResponse('224027', '6240270000', 1),
       },
     });
 
@@ -89,6 +101,29 @@ describe('the brake inspection', () => {
       expect((await completeRun()).findings).toContainEqual({ id: 'lamps', result });
     },
   );
+
+  it('does not pass a brake lamp while the parking brake state is unread', async () => {
+    const { completeRun, car } = await prepareProcedure('brakeInspection');
+    car.getEcu('brakes').localIdentifiers.set(0x3d, '40');
+    car.getEcu('brakes').forceResponse('211F', 0x12, 1);
+
+    expect((await completeRun()).findings).toContainEqual({ id: 'lamps', result: 'notReported' });
+  });
+
+  it('fails when the ABS lamp lights during the drive', async () => {
+    const { completeRun } = await prepareProcedure('brakeInspection');
+
+    const run = await completeRun({
+      stepActions: {
+        wheelSpeeds(car) {
+          driveSlowly(car);
+          car.getEcu('brakes').localIdentifiers.set(0x3d, '80');
+        },
+      },
+    });
+
+    expect(run.reason).toMatchObject({ code: 'inspectionFault' });
+  });
 
   it('does not succeed with a skipped check', async () => {
     const { completeRun } = await prepareProcedure('brakeInspection');

@@ -61,6 +61,37 @@ describe('the inspection reset', () => {
     expect(run).toMatchObject({ state: 'succeeded', readingsAfter: { daysSinceInspection: 0 } });
   });
 
+  it('writes nothing when the app went to the background before the first write', async () => {
+    const { completeRun, listCommands } = await prepareProcedure('inspectionReset');
+
+    const run = await completeRun({
+      stepActions: { write: (_, control) => control.setInBackground(true) },
+    });
+
+    expect(run.reason).toMatchObject({ code: 'leftBeforeStart' });
+    expect(listCommands()).toEqual([]);
+  });
+
+  it('is unfinished when the second counter is refused', async () => {
+    const { completeRun, car } = await prepareProcedure('inspectionReset');
+    car.getEcu('cluster').writes.addListener(() => car.setState({ fixedVoltage: 11.8 }));
+
+    expect(await completeRun()).toMatchObject({
+      reason: { code: 'lowBattery' },
+      isUnfinished: true,
+    });
+  });
+
+  it('is not unfinished when the first counter is refused', async () => {
+    const { completeRun, car } = await prepareProcedure('inspectionReset');
+    car.setState({ hasDiagnosticFirewall: true });
+
+    expect(await completeRun()).toMatchObject({
+      reason: { code: 'bonnetClosed' },
+      isUnfinished: false,
+    });
+  });
+
   it('is unfinished when the link drops during a write', async () => {
     const { completeRun, transport } = await prepareProcedure('inspectionReset');
     void transport.dropLinkDuringNextWrite();

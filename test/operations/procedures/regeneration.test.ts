@@ -8,6 +8,7 @@ import type { CarState } from '../../simulator/carState';
 import { startRoadDrive } from '../../simulator/driverActions';
 import { prepareProcedure } from '../../support/procedureCar';
 
+const REGENERATION_STATUS_PID = 0x8b;
 const SOOT_LIMIT_DID = 0x1abb;
 const FORTY_GRAMS = '0FA0';
 
@@ -130,6 +131,24 @@ describe('the guided drive', () => {
     clock.startTimer(1.5 * RUN_TIMEOUT_MS, () => startRoadDrive(car));
 
     expect((await completeRun({ stepActions: { drive: undefined } })).state).toBe('succeeded');
+  });
+
+  it('does not succeed on the status bit when a stop cut the regeneration short', async () => {
+    const { completeRun, car, clock } = await prepareProcedure('dpfRegenerationDrive', {
+      car: 'bmwG31',
+    });
+    const setDriveState = (speedKmh: number, statusHex: string) => {
+      car.setState({ speedKmh });
+      car.getEcu('engine').pids.set(REGENERATION_STATUS_PID, `01 ${statusHex} 00 0000 0000`);
+    };
+    setDriveState(0, '00');
+    clock.startTimer(60_000, () => setDriveState(80, '01'));
+    clock.startTimer(70_000, () => setDriveState(0, '00'));
+    clock.startTimer(80_000, () => setDriveState(80, '00'));
+
+    const run = await completeRun({ stepActions: { drive: undefined } });
+
+    expect(run.reason).toMatchObject({ code: 'noProgress' });
   });
 
   it('sends nothing in the background', async () => {

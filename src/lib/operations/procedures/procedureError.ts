@@ -34,5 +34,6 @@ export function isCancellation(reason: RunReason): boolean {
 export function wasRunInterrupted(run: Pick<ProcedureRun, 'reason' | 'isStopConfirmed'>): boolean {
   const { reason, isStopConfirmed } = run;
   if (isStopConfirmed !== null) return !isStopConfirmed;
+  if (reason?.kind === 'error' && reason.isPartlyWritten) return true;
   return reason !== null && 'code' in reason && INTERRUPTION_CODES.includes(reason.code);
 }

@@ -62,8 +62,10 @@ function getFlagResult(isFaulty: boolean | null): Result {
   return isFaulty ? 'failed' : 'passed';
 }
 
+/** Replaces an earlier finding of the same check. */
 function addFinding(activeRun: ActiveRun, finding: InspectionFinding): void {
-  activeRun.updateRun({ findings: [...activeRun.progress.run.findings, finding] });
+  const otherFindings = activeRun.progress.run.findings.filter(({ id }) => id !== finding.id);
+  activeRun.updateRun({ findings: [...otherFindings, finding] });
 }
 
 /** The brake lamp is no fault while the parking brake is applied. */
@@ -74,7 +76,9 @@ async function readLampFault(
   const isBrakeLampOn = await readStatusBits(channel, statusBits.brakeLamp);
   const isParkingBrakeApplied = await readStatusBits(channel, statusBits.parkingBrake);
   if (isBrakeLampOn && isParkingBrakeApplied === false) return true;
-  return readStatusBits(channel, statusBits.faultLamps);
+  const isFaultLampOn = await readStatusBits(channel, statusBits.faultLamps);
+  const isBrakeLampNormal = isBrakeLampOn === false || (isBrakeLampOn && isParkingBrakeApplied);
+  return isFaultLampOn || isBrakeLampNormal ? isFaultLampOn : null;
 }
 
 async function inspectAtRest(
@@ -146,6 +150,9 @@ export async function inspectBrakes(
     readSample: async () => listWheelSpeeds(await activeRun.readCurrentValues()),
     evaluateSamples: evaluateWheelSpeeds,
   });
+  // Some faults light a lamp only once the wheels turn or the parking brake is released.
+  if (await readLampFault(channel, binding))
+    addFinding(activeRun, { id: 'lamps', result: 'failed' });
 
   const results = activeRun.progress.run.findings.map(({ result }) => result);
   if (results.includes('failed')) throw createOutcomeError('inspectionFault');

@@ -32,7 +32,8 @@ export async function monitorDrive(activeRun: ActiveRun): Promise<void> {
       progressTimeMs = control.getForegroundTimeMs();
     }
     maxRemovedShare = Math.max(maxRemovedShare, removedShare);
-    wasActive ||= isActive;
+    // A regeneration that a stop has cut short does not count as complete when the car drives on.
+    wasActive = isActive || (wasActive && readings.vehicleSpeed !== 0);
     await control.waitForInterval(POLL_INTERVAL_MS);
   }
   throw createOutcomeError('noProgress');

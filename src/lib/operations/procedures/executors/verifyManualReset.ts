@@ -18,10 +18,14 @@ export async function verifyManualReset(
 
   activeRun.startStep('verify');
   const deadlineMs = control.getForegroundTimeMs() + VERIFICATION_TIMEOUT_MS;
-  while (control.getForegroundTimeMs() < deadlineMs) {
+  let wasReset = false;
+  while (wasReset || control.getForegroundTimeMs() < deadlineMs) {
     const readings = await activeRun.readCurrentValues();
     const resetCount = counters.filter((counter) => isCounterReset(readings, counter)).length;
-    if (resetCount > 0 && (resetScope === 'any' || resetCount === counters.length)) return;
+    const isReset = resetCount > 0 && (resetScope === 'any' || resetCount === counters.length);
+    // A second sample must agree, because a module that is starting can report default values.
+    if (isReset && wasReset) return;
+    wasReset = isReset;
     await control.waitForInterval(POLL_INTERVAL_MS);
   }
   const { readingsAfter } = activeRun.progress.run;

@@ -1,38 +1,54 @@
 import type { ProcedureBinding } from '../../../catalog/procedureBinding';
 import type { RecordDefinition } from '../../../catalog/recordDefinition';
+import { describeError } from '../../../i18n/describeError';
 import { encodeSensorIds } from '../../../protocol/maker/toyotaSensorIds';
 import { listRequiredConfirmations } from '../../coding/writePreconditions';
 import { writeRecord, type RecordWriteRequest } from '../../coding/writeRecord';
+import type { WriteResult } from '../../coding/writeRequest';
 import type { ActiveRun } from '../activeRun';
 import { INPUT_LIMITS } from '../inputSchemas';
 import { ProcedureError } from '../procedureError';
 
 /** A cancel counts until the first record is about to change. After that, all are written. */
+function writeOneRecord(
+  activeRun: ActiveRun,
+  record: RecordDefinition,
+  createBytes: RecordWriteRequest['createBytes'],
+): Promise<WriteResult> {
+  const { context, request } = activeRun;
+  return writeRecord(context, {
+    connection: request.connection,
+    vehicle: request.vehicle,
+    confirmations: listRequiredConfirmations(request).filter((confirmation) =>
+      request.confirmations.includes(confirmation),
+    ),
+    record,
+    createBytes(currentBytes) {
+      if (activeRun.progress.isCancellable) activeRun.control.assertRequestIsCurrent();
+      activeRun.updateProgress({ isCancellable: false });
+      return createBytes(currentBytes);
+    },
+  });
+}
+
 async function writeRecords(
   activeRun: ActiveRun,
   records: readonly RecordDefinition[],
   createBytes: RecordWriteRequest['createBytes'],
 ): Promise<void> {
-  const { context, request } = activeRun;
-  const confirmations = listRequiredConfirmations(request).filter((confirmation) =>
-    request.confirmations.includes(confirmation),
-  );
+  let isPartlyWritten = false;
   for (const record of records) {
-    const { failure } = await writeRecord(context, {
-      connection: request.connection,
-      vehicle: request.vehicle,
-      confirmations,
-      record,
-      createBytes(currentBytes) {
-        if (activeRun.progress.isCancellable) activeRun.control.assertNotInterrupted();
-        activeRun.updateProgress({ isCancellable: false });
-        return createBytes(currentBytes);
+    const { outcome, failure } = await writeOneRecord(activeRun, record, createBytes).catch(
+      (error: unknown): WriteResult => {
+        if (error instanceof ProcedureError) throw error;
+        return { outcome: 'failed', failure: describeError(error).kind };
       },
-    });
+    );
+    isPartlyWritten ||= outcome === 'verified' || outcome === 'unfinished';
     if (record === records.at(-1)) activeRun.startStep('verify');
     // The read-back has decided the write, so a link failure here only leaves older readings.
     await activeRun.readCurrentValues().catch(() => undefined);
-    if (failure) throw new ProcedureError({ kind: 'error', code: failure });
+    if (failure) throw new ProcedureError({ kind: 'error', code: failure, isPartlyWritten });
   }
 }
 
