@@ -3,6 +3,7 @@ import type { HistoryKind } from '@/lib/db/historyEntries';
 import { listHistoryPage } from '@/lib/db/historyPages';
 import { readScanDetails } from '@/lib/operations/diagnostics/readScanDetails';
 import { scanModules } from '@/lib/operations/diagnostics/scanModules';
+import type { LiveCar } from '@/lib/operations/liveData/liveParameter';
 import { readQuantities } from '@/lib/operations/liveData/readParameters';
 import { appendSample, EMPTY_SERIES } from '@/lib/operations/liveData/sampleSeries';
 import { saveSnapshot } from '@/lib/operations/liveData/saveSnapshot';
@@ -29,7 +30,11 @@ export async function recordScan({ clock, context, vehicle, request: { connectio
   await clock.runUntilSettled(readScanDetails(context, { connection, vehicle }, scan));
 }
 
-export async function recordSnapshot({ clock, context, request, vehicle }: CodedCar) {
+export async function recordSnapshot({
+  clock,
+  context,
+  request,
+}: Pick<CodedCar, 'clock' | 'context'> & { request: LiveCar }) {
   const readings = await clock.runUntilSettled(
     readQuantities(request, ['coolantTemperature', 'engineSpeed', 'batteryCharge', 'odometer']),
   );
@@ -37,7 +42,7 @@ export async function recordSnapshot({ clock, context, request, vehicle }: Coded
   const seriesById = Object.fromEntries(
     readings.map(({ id, value }) => [id, appendSample(EMPTY_SERIES, { timeMs, value })]),
   );
-  await saveSnapshot(context, vehicle.id, readings, seriesById);
+  return saveSnapshot(context, request.vehicle.id, readings, seriesById);
 }
 
 export function recordProcedure({ clock, context, request }: CodedCar, procedure: ProcedureCode) {
