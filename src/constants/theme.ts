@@ -9,6 +9,7 @@ export const colors = {
   navigationBar: '#170d08',
   divider: '#ffffff14',
   pressedOverlay: '#ffffff0d',
+  skeleton: '#a89a8833',
   primaryAction: '#e69c3a',
   primaryText: '#ece3d6',
   secondaryText: '#a89a88',

@@ -4,10 +4,10 @@ import type { OtpInputRef } from 'react-native-otp-entry';
 
 import { CodeInput } from '@/components/account/CodeInput';
 import { RequestErrorBanner } from '@/components/account/RequestErrorBanner';
-import { ScreenIntroduction } from '@/components/account/ScreenIntroduction';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { getApiFailure } from '@/lib/api/apiError';
 import { playResultHaptic } from '@/lib/haptics';
 import { useCountdown } from '@/lib/hooks/useCountdown';

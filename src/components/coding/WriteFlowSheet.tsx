@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { WriteResultActions, WriteResultView } from '@/components/coding/WriteResultView';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';
+import { IconHalo } from '@/components/ui/IconHalo';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
@@ -80,6 +81,7 @@ export function WriteFlowSheet(): ReactElement | null {
   if (!flow) return null;
   const [titleKey, messageKey] = getHeaderKeys(flow);
   const { vehicle } = flow.job.car;
+  const hasSucceeded = flow.phase === 'finished' && !flow.result.failure;
   return (
     <Sheet
       isVisible
@@ -87,6 +89,7 @@ export function WriteFlowSheet(): ReactElement | null {
       title={formatMessage(titleKey)}
       message={formatMessage(messageKey)}
       onClose={closeFlow}
+      illustration={hasSucceeded && <IconHalo icon="check" tone="success" size={120} />}
       footer={renderActions(flow)}
     >
       {flow.phase === 'confirming' && flow.question === 'sameCar' && (

@@ -1,12 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { FailureBanner } from '@/components/coding/FailureBanner';
 import { useBlockNotice, type BlockNoticeProps } from '@/components/connection/useBlockNotice';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { FadeInView } from '@/components/ui/FadeInView';
-import { IconHalo } from '@/components/ui/IconHalo';
 import { playResultHaptic } from '@/lib/haptics';
 import { useOpenRows } from '@/lib/hooks/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -92,13 +89,5 @@ export function WriteResultActions({ job, result }: WriteResultActionsProps): Re
 export function WriteResultView({ result }: { result: WriteJobResult }): ReactElement {
   const { outcome, failure } = result;
   useEffect(() => playResultHaptic(failure ? 'error' : 'success'), [failure]);
-  if (failure)
-    return <FailureBanner failure={failure} tone={outcome === 'refused' ? 'warning' : 'danger'} />;
-  return (
-    <FadeInView style={styles.halo}>
-      <IconHalo icon="check" tone="success" />
-    </FadeInView>
-  );
+  return <FailureBanner failure={failure} tone={outcome === 'refused' ? 'warning' : 'danger'} />;
 }
-
-const styles = StyleSheet.create({ halo: { alignItems: 'center' } });

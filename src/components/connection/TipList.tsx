@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/icons';
-import { IconTile } from '@/components/ui/IconTile';
+import { NoteRow } from '@/components/ui/NoteRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 const TIP_ICONS = {
@@ -30,16 +27,12 @@ export function TipList({ tipIds }: { tipIds: readonly TipId[] }): ReactElement 
   return (
     <RowGroup title={formatMessage('connection.tips.title')}>
       {tipIds.map((tipId) => (
-        <View key={tipId} style={styles.row}>
-          <IconTile icon={TIP_ICONS[tipId]} tone="neutral" />
-          <AppText style={styles.text}>{formatMessage(`connection.tips.${tipId}`)}</AppText>
-        </View>
+        <NoteRow
+          key={tipId}
+          icon={TIP_ICONS[tipId]}
+          text={formatMessage(`connection.tips.${tipId}`)}
+        />
       ))}
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.card },
-  text: { flex: 1, fontSize: 14, lineHeight: 20 },
-});

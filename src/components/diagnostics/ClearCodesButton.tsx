@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import type { ConnectedVehicle } from '@/components/connection/ConnectionGate';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { ListRow } from '@/components/ui/ListRow';
+import { NoteRow } from '@/components/ui/NoteRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Scan, ScanModule } from '@/lib/db/scans';
 import { formatModuleName } from '@/lib/documents/faultTexts';
@@ -56,21 +56,21 @@ function ClearCodesDialog({
       onCancel={onClose}
     >
       <RowGroup>
-        <ListRow
+        <NoteRow
           icon="key"
-          iconTone="neutral"
-          title={formatMessage('diagnostics.clear.conditions')}
+
+          text={formatMessage('diagnostics.clear.conditions')}
         />
-        <ListRow
+        <NoteRow
           icon="freezeFrame"
-          iconTone="success"
-          title={formatMessage('diagnostics.clear.savedFirst')}
+          tone="success"
+          text={formatMessage('diagnostics.clear.savedFirst')}
         />
         {affectedModules.some(({ emissionSourceId }) => emissionSourceId !== null) && (
-          <ListRow
+          <NoteRow
             icon="warning"
-            iconTone="warning"
-            title={formatMessage('diagnostics.clear.readinessResets')}
+            tone="warning"
+            text={formatMessage('diagnostics.clear.readinessResets')}
           />
         )}
       </RowGroup>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getModuleIcon } from '@/components/diagnostics/appearance';
 import {
@@ -7,18 +6,14 @@ import {
   openModule,
   type ScanModuleProps,
 } from '@/components/diagnostics/ModuleRow';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';
 import { FadeInView } from '@/components/ui/FadeInView';
-import { IconHalo } from '@/components/ui/IconHalo';
 import { ListRow } from '@/components/ui/ListRow';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ProgressCard } from '@/components/ui/ProgressCard';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { spacing } from '@/constants/theme';
 import type { ScanModule } from '@/lib/db/scans';
 import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useAppStores } from '@/lib/hooks/useAppStores';
@@ -59,7 +54,7 @@ function ProgressRow({
   );
 }
 
-function ProgressCard({ task: { kind, progress } }: { task: DiagnosticsTask }): ReactElement {
+function TaskProgress({ task: { kind, progress } }: { task: DiagnosticsTask }): ReactElement {
   const localizer = useLocalizer();
   const { formatMessage } = localizer;
   const clearTitleId = progress ? 'rescanTitle' : 'clearTitle';
@@ -75,21 +70,13 @@ function ProgressCard({ task: { kind, progress } }: { task: DiagnosticsTask }): 
   }
 
   return (
-    <Card>
-      <View style={styles.header}>
-        <IconHalo icon={kind === 'clear' ? 'erase' : 'diagnose'} size={80} isPulsing />
-        <View style={styles.texts}>
-          <AppText variant="heading">
-            {formatMessage(`diagnostics.progress.${kind === 'clear' ? clearTitleId : 'scanTitle'}`)}
-          </AppText>
-          <AppText variant="secondary">{formatStep()}</AppText>
-        </View>
-      </View>
-      <ProgressBar
-        progress={progress?.fraction ?? 0}
-        label={formatMessage('diagnostics.progress.label')}
-      />
-    </Card>
+    <ProgressCard
+      icon={kind === 'clear' ? 'erase' : 'diagnose'}
+      title={formatMessage(`diagnostics.progress.${kind === 'clear' ? clearTitleId : 'scanTitle'}`)}
+      currentStep={formatStep()}
+      progress={progress?.fraction ?? 0}
+      progressLabel={formatMessage('diagnostics.progress.label')}
+    />
   );
 }
 
@@ -115,7 +102,7 @@ export function ScanningScreen({
   );
   return (
     <Screen title={title} footer={footer}>
-      <ProgressCard task={task} />
+      <TaskProgress task={task} />
       {!scan || modules.length === 0 ? (
         <SkeletonRows rowCount={6} />
       ) : (
@@ -133,13 +120,3 @@ export function ScanningScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.card,
-    marginBottom: spacing.tiny,
-  },
-  texts: { flex: 1 },
-});

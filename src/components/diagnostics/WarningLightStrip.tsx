@@ -19,6 +19,8 @@ import {
 /** Unlit symbols fill the strip up to this count, so that it reads as a dashboard. */
 const MIN_LIGHT_COUNT = 5;
 const SYMBOL_SIZE = 52;
+/** Wider than the usual names, so that the symbols are evenly spaced. */
+const MIN_LIGHT_WIDTH = 68;
 
 /** Only a light that the car reports as on looks lit. */
 const SYMBOL_COLORS = {
@@ -96,12 +98,11 @@ const styles = StyleSheet.create({
   lights: {
     flexGrow: 1,
     justifyContent: 'space-around',
-    gap: spacing.small,
-    paddingHorizontal: spacing.screen,
+    paddingHorizontal: spacing.small,
     paddingTop: spacing.gap,
     paddingBottom: spacing.tiny,
   },
-  light: { alignItems: 'center' },
+  light: { minWidth: MIN_LIGHT_WIDTH, alignItems: 'center', paddingHorizontal: 3 },
   symbol: {
     width: SYMBOL_SIZE,
     height: SYMBOL_SIZE,

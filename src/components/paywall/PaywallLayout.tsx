@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ProBenefits } from '@/components/paywall/ProBenefits';
 import { useRestoreAction } from '@/components/paywall/useRestoreAction';
@@ -7,12 +7,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Hero } from '@/components/ui/Hero';
 import { Screen } from '@/components/ui/Screen';
 import { getBodyStyle } from '@/lib/catalog/models';
+import { useIsCompactWindow } from '@/lib/hooks/useIsCompactWindow';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useBlockedFeature } from '@/lib/hooks/useProGate';
 import { useActiveVehicle } from '@/lib/hooks/useVehicles';
-
-/** In a lower window the hero would push the plans out of view. */
-const MIN_WINDOW_HEIGHT_FOR_HERO = 740;
 
 interface PaywallLayoutProps {
   isPurchasing?: boolean;
@@ -28,7 +26,7 @@ export function PaywallLayout(props: PaywallLayoutProps): ReactElement {
   const { isRestoring, restorePurchases } = useRestoreAction();
   const feature = useBlockedFeature();
   const vehicle = useActiveVehicle();
-  const hasHero = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_HERO;
+  const hasHero = !useIsCompactWindow();
   const headerAction = {
     label: formatMessage('paywall.restore.action'),
     isDisabled: isRestoring || isPurchasing,

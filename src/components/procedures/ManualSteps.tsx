@@ -15,7 +15,7 @@ export function ManualSteps({ method }: { method: ManualMethod }): ReactElement 
     <RowGroup>
       {STEP_NUMBERS.map((number) => (
         <View key={number} accessible style={styles.row}>
-          <AppText variant="value" tone="accent">
+          <AppText variant="value" tone="neutral">
             {number}
           </AppText>
           <AppText style={styles.text}>

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { FindingList } from '@/components/procedures/FindingList';
 import { ValueRows } from '@/components/procedures/ValueRows';
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
-import { IconHalo } from '@/components/ui/IconHalo';
 import type { IconName } from '@/components/ui/icons';
-import { spacing } from '@/constants/theme';
+import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
+import { StatusBadge } from '@/components/ui/StatusBadge';
 import type { ProcedureRun, RunState } from '@/lib/db/procedureRuns';
 import {
   describeRunOutcome,
@@ -42,18 +40,14 @@ export function RunResult({ run, children }: RunResultProps): ReactElement {
   useAnnouncement(title);
   return (
     <>
-      <View style={styles.outcome}>
-        <IconHalo icon={STATE_ICONS[run.state]} tone={tone} size={120} />
-        <AppText variant="caption" tone={tone} style={styles.state}>
-          {label}
-        </AppText>
-        <AppText variant="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText tone="neutral" isCentered>
-          {nextStep}
-        </AppText>
-      </View>
+      <ScreenIntroduction
+        icon={STATE_ICONS[run.state]}
+        tone={tone}
+        title={title}
+        message={nextStep}
+      >
+        <StatusBadge label={label} tone={tone} />
+      </ScreenIntroduction>
       {wasRunInterrupted(run) && (
         <Banner
           tone="warning"
@@ -73,8 +67,3 @@ export function RunResult({ run, children }: RunResultProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  outcome: { alignItems: 'center', gap: spacing.tiny, padding: spacing.small },
-  state: { marginTop: spacing.small },
-});

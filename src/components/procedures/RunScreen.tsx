@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PROCEDURE_ICONS } from '@/components/procedures/appearance';
 import { CancelOnBackDialog } from '@/components/procedures/CancelOnBackDialog';
@@ -10,13 +10,12 @@ import { SafetyBanner } from '@/components/procedures/SafetyBanner';
 import { SootRing } from '@/components/procedures/SootRing';
 import { StepHeader } from '@/components/procedures/StepHeader';
 import { StepReadings } from '@/components/procedures/StepReadings';
-import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow, type ButtonAction } from '@/components/ui/Button';
 import { FadeInView } from '@/components/ui/FadeInView';
-import { IconHalo } from '@/components/ui/IconHalo';
 import type { IconName } from '@/components/ui/icons';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { spacing } from '@/constants/theme';
 import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
 import { REGENERATION_SPEED_KMH, type StepId } from '@/lib/catalog/procedureFlows';
@@ -42,37 +41,23 @@ interface RunScreenProps {
   binding: ProcedureBinding;
 }
 
-function StepIllustration({ progress }: { progress: RunProgress }): ReactElement | null {
+function StepInstruction({ progress }: { progress: RunProgress }): ReactElement {
   const { run, stepId, userAction } = progress;
-  if (stepId === 'manualReset') return null;
-  const hasSootRing = stepId === 'regenerate' || stepId === 'drive';
-  return (
-    <View style={[styles.illustration, !hasSootRing && styles.halo]}>
-      {hasSootRing ? (
-        <SootRing before={run.readingsBefore} current={run.readingsAfter} />
-      ) : (
-        <IconHalo
-          icon={STEP_ICONS[stepId] ?? PROCEDURE_ICONS[run.procedure]}
-          isPulsing={userAction !== 'confirm'}
-        />
-      )}
-    </View>
-  );
-}
-
-function StepInstruction({ stepId }: { stepId: StepId }): ReactElement {
   const { formatMessage, formatMeasurement } = useLocalizer();
   const speed = formatMeasurement({ value: REGENERATION_SPEED_KMH, unit: 'km/h' });
   const title = formatMessage(`procedures.steps.${stepId}.title`, { speed });
+  const hasSootRing = stepId === 'regenerate' || stepId === 'drive';
+  const hasIcon = !hasSootRing && stepId !== 'manualReset';
   useAnnouncement(title);
   return (
     <FadeInView key={stepId} style={styles.instruction}>
-      <AppText variant="heading" isCentered>
-        {title}
-      </AppText>
-      <AppText tone="neutral" isCentered>
-        {formatMessage(`procedures.steps.${stepId}.message`, { speed })}
-      </AppText>
+      {hasSootRing && <SootRing before={run.readingsBefore} current={run.readingsAfter} />}
+      <ScreenIntroduction
+        icon={hasIcon ? (STEP_ICONS[stepId] ?? PROCEDURE_ICONS[run.procedure]) : undefined}
+        isPulsing={userAction !== 'confirm'}
+        title={title}
+        message={formatMessage(`procedures.steps.${stepId}.message`, { speed })}
+      />
     </FadeInView>
   );
 }
@@ -129,8 +114,7 @@ export function RunScreen({ progress, binding }: RunScreenProps): ReactElement {
       footer={footer}
     >
       <StepHeader progress={progress} />
-      <StepIllustration progress={progress} />
-      <StepInstruction stepId={stepId} />
+      <StepInstruction progress={progress} />
       {stepId === 'manualReset' && binding.kind === 'manualReset' && (
         <ManualSteps method={binding.method} />
       )}
@@ -150,7 +134,5 @@ export function RunScreen({ progress, binding }: RunScreenProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignItems: 'center' },
-  halo: { marginTop: spacing.small },
-  instruction: { gap: spacing.tiny, marginBottom: spacing.tiny },
+  instruction: { alignItems: 'center', gap: spacing.gap, marginTop: spacing.tiny },
 });

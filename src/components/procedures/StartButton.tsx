@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { NoteRow } from '@/components/ui/NoteRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
 import { PROCEDURE_FLOWS } from '@/lib/catalog/procedureFlows';
 import type { ProcedureInput } from '@/lib/db/procedureRuns';
@@ -64,15 +65,17 @@ export function StartButton({ car, binding, submitInput }: StartButtonProps): Re
           onConfirm={() => startConfirmedRun(unconfirmedInput)}
           onCancel={() => setUnconfirmedInput(null)}
         >
-          {confirmations.map((confirmation) => (
-            <Banner
-              key={confirmation}
-              icon="shield"
-              message={formatMessage(`procedures.confirmations.${confirmation}`, {
-                name: car.vehicle.nickname,
-              })}
-            />
-          ))}
+          <RowGroup>
+            {confirmations.map((confirmation) => (
+              <NoteRow
+                key={confirmation}
+                icon="shield"
+                text={formatMessage(`procedures.confirmations.${confirmation}`, {
+                  name: car.vehicle.nickname,
+                })}
+              />
+            ))}
+          </RowGroup>
         </ConfirmDialog>
       )}
     </>

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { RequestErrorBanner } from '@/components/account/RequestErrorBanner';
-import { ScreenIntroduction } from '@/components/account/ScreenIntroduction';
 import { AccountGroup } from '@/components/settings/AccountGroup';
 import { DeletionGroup } from '@/components/settings/DeletionGroup';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useAccount } from '@/lib/hooks/useSession';
 import { useSignOut } from '@/lib/hooks/useSessionMutations';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ScreenIntroduction } from '@/components/account/ScreenIntroduction';
 import { ProBenefits } from '@/components/paywall/ProBenefits';
 import { RefreshRequiredBanner } from '@/components/paywall/RefreshRequiredBanner';
 import { useRestoreAction } from '@/components/paywall/useRestoreAction';
@@ -11,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { useAccountRefresh, useEntitlement } from '@/lib/hooks/useEntitlement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, toneColors, typography, type Tone } from '@/constants/theme';
+import { bindShortWords } from '@/lib/i18n/bindShortWords';
 
 type TextVariant = keyof typeof typography;
 
@@ -26,18 +27,23 @@ export function AppText({
   tone,
   isCentered = false,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const defaultColor =
     variant === 'secondary' || variant === 'caption' ? colors.secondaryText : colors.primaryText;
   const color = tone ? toneColors[tone].foreground : defaultColor;
+  // Selectable text is copied, so it keeps its characters.
+  const isProse = typeof children === 'string' && !textProps.selectable;
   return (
     <Text
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_BODY_FONT_SCALE}
       style={[styles[variant], { color }, isCentered && styles.centered, style]}
       {...textProps}
-    />
+    >
+      {isProse ? bindShortWords(children) : children}
+    </Text>
   );
 }
 

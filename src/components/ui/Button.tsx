@@ -37,14 +37,16 @@ export function Button({
   isLoading = false,
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
-  const color = LABEL_COLORS[variant];
+  const isInactive = isDisabled || isLoading;
+  const color = isInactive ? colors.secondaryText : LABEL_COLORS[variant];
   return (
     <HapticPressable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isInactive}
       onPress={onPress}
       style={[styles.button, styles[variant]]}
+      disabledStyle={variant !== 'text' && styles.inactive}
     >
       {isLoading && <ActivityIndicator color={color} />}
       {icon && !isLoading && <Icon name={icon} color={color} />}
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
   primary: { backgroundColor: colors.primaryAction },
   secondary: { backgroundColor: colors.surfaceRaised },
   destructive: { backgroundColor: colors.surfaceRaised },
+  inactive: { backgroundColor: colors.pressedOverlay },
   text: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -14,6 +14,7 @@ interface HapticPressableProps extends Omit<PressableProps, 'style' | 'onPress'>
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
+  disabledStyle?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: button role, pressed and disabled states, and a selection haptic. */
@@ -21,6 +22,7 @@ export function HapticPressable({
   onPress,
   style,
   pressedStyle = styles.pressed,
+  disabledStyle = styles.disabled,
   disabled,
   ...pressableProps
 }: HapticPressableProps): ReactElement {
@@ -34,7 +36,7 @@ export function HapticPressable({
       role="button"
       disabled={disabled}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && pressedStyle, disabled && disabledStyle]}
       {...pressableProps}
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
-import { colors, radii, sizes, type Tone } from '@/constants/theme';
+import { radii, sizes, toneColors, type Tone } from '@/constants/theme';
 
 interface IconTileProps {
   icon: IconName;
@@ -26,6 +26,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.iconTile,
     borderCurve: 'continuous',
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: toneColors.neutral.background,
   },
 });

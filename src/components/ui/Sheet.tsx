@@ -32,6 +32,8 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 interface PresentedSheetProps {
   title: string;
   message?: string;
+  /** Shown above the title, which is then centred. */
+  illustration?: ReactNode;
   children?: ReactNode;
   /** Actions that stay visible while `children` scroll. */
   footer?: ReactNode;
@@ -41,10 +43,7 @@ interface PresentedSheetProps {
   isDismissible?: boolean;
 }
 
-interface SheetContentProps extends Pick<
-  PresentedSheetProps,
-  'title' | 'message' | 'children' | 'footer'
-> {
+interface SheetContentProps extends Omit<PresentedSheetProps, 'onClose' | 'isDismissible'> {
   onEscape: () => void;
   /** A store, because the library stops updating these props during the closing animation. */
   isClosingStore: StoreApi<boolean>;
@@ -66,12 +65,14 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 function SheetContent({
   title,
   message,
+  illustration,
   isClosingStore,
   onEscape,
   children,
   footer,
 }: SheetContentProps): ReactElement {
   const isClosing = useStore(isClosingStore);
+  const isCentered = Boolean(illustration);
   const bottomInset = useSafeAreaInsets().bottom;
   const [footerHeight, setFooterHeight] = useState(sizes.button + spacing.gap + bottomInset);
   // The library sizes the sheet by its scrolled content, so that content reserves the footer's area.
@@ -88,9 +89,16 @@ function SheetContent({
       <IsOnSurfaceContext value>
         <BottomSheetScrollView>
           <View style={[styles.content, { paddingBottom }]}>
+            {illustration}
             <View style={styles.header}>
-              <AppText variant="heading">{title}</AppText>
-              {message ? <AppText tone="neutral">{message}</AppText> : null}
+              <AppText variant="heading" isCentered={isCentered}>
+                {title}
+              </AppText>
+              {message ? (
+                <AppText tone="neutral" isCentered={isCentered}>
+                  {message}
+                </AppText>
+              ) : null}
             </View>
             {children}
           </View>

@@ -49,7 +49,7 @@ export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  block: { borderRadius: radii.iconTile, backgroundColor: colors.divider },
+  block: { borderRadius: radii.iconTile, backgroundColor: colors.skeleton },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.card },
   lines: { flex: 1, gap: spacing.small },
 });

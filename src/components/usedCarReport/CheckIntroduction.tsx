@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ScreenIntroduction } from '@/components/account/ScreenIntroduction';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { CHECK_ICONS } from '@/components/usedCarReport/appearance';
 import type { CheckId } from '@/lib/db/usedCarFindings';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Screen } from '@/components/ui/Screen';
 import { StatStrip } from '@/components/ui/StatStrip';
-import { StatusBadge } from '@/components/ui/StatusBadge';
 import { VehicleHero } from '@/components/vehicle/VehicleHero';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { formatModuleName } from '@/lib/documents/faultTexts';
@@ -44,10 +41,7 @@ export function CheckProgressScreen({
   onStop,
 }: CheckProgressScreenProps): ReactElement {
   const localizer = useLocalizer();
-  const { formatMessage, formatMeasurement } = localizer;
-  const fraction = progress?.fraction ?? 0;
-  const title = formatMessage('usedCar.progress.title');
-  const percentage = formatMeasurement({ value: fraction * 100, unit: '%' });
+  const { formatMessage } = localizer;
   const moduleName = progress?.currentModule && formatModuleName(localizer, progress.currentModule);
   return (
     <Screen
@@ -61,18 +55,16 @@ export function CheckProgressScreen({
       }
     >
       <VehicleHero vehicle={vehicle} />
-      <Card
+      <ProgressCard
         icon="usedCar"
-        title={title}
-        status={<StatusBadge hasDot tone="accent" label={percentage} />}
-      >
-        <ProgressBar progress={fraction} label={title} />
-        <AppText variant="secondary">
-          {moduleName
+        title={formatMessage('usedCar.progress.title')}
+        currentStep={
+          moduleName
             ? formatMessage('usedCar.progress.reading', { moduleName })
-            : formatMessage('usedCar.progress.searching')}
-        </AppText>
-      </Card>
+            : formatMessage('usedCar.progress.searching')
+        }
+        progress={progress?.fraction ?? 0}
+      />
       <RecordCounts records={progress?.records} />
       <Banner icon="key" message={formatMessage('usedCar.progress.tip')} />
     </Screen>

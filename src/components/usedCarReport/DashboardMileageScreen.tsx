@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { ScreenIntroduction } from '@/components/account/ScreenIntroduction';
 import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { LabelledField } from '@/components/garage/LabelledField';
 import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { TextField } from '@/components/ui/TextField';
 import { ReportQueryState } from '@/components/usedCarReport/ReportQueryState';
 import type { UsedCarReport } from '@/lib/db/usedCarReports';

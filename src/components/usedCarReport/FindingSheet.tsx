@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -7,8 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
-import { EvidenceLine } from '@/components/usedCarReport/EvidenceLine';
-import { spacing } from '@/constants/theme';
+import { ValueRow } from '@/components/ui/ValueLine';
 import type { Finding } from '@/lib/db/usedCarFindings';
 import { formatFinding, getFindingTone } from '@/lib/documents/usedCarReport/reportTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -51,17 +49,10 @@ export function FindingSheet({ finding, isVisible, onClose }: FindingSheetProps)
       {evidence.length > 0 && (
         <RowGroup title={localizer.formatMessage('usedCar.evidence.title')}>
           {evidence.map((item, index) => (
-            <View key={index} accessible style={styles.evidence}>
-              <EvidenceLine evidence={item} flaggedTone={tone} />
-              {item.note ? <AppText variant="secondary">{item.note}</AppText> : null}
-            </View>
+            <ValueRow key={index} {...item} valueTone={item.isFlagged ? tone : undefined} />
           ))}
         </RowGroup>
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  evidence: { paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
-});

@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatusBadge } from '@/components/ui/StatusBadge';
+import { ValueLine } from '@/components/ui/ValueLine';
 import { CHECK_ICONS } from '@/components/usedCarReport/appearance';
-import { EvidenceLine } from '@/components/usedCarReport/EvidenceLine';
 import { spacing } from '@/constants/theme';
 import type { Finding } from '@/lib/db/usedCarFindings';
 import { formatMileages, type MileageText } from '@/lib/documents/usedCarReport/evidenceTexts';
@@ -26,7 +26,7 @@ interface MileageCardProps {
 function MileageBar({ mileage }: { mileage: MileageText }): ReactElement {
   return (
     <View style={styles.bar}>
-      <EvidenceLine evidence={mileage} flaggedTone="danger" />
+      <ValueLine {...mileage} valueTone={mileage.isFlagged ? 'danger' : undefined} />
       <View aria-hidden>
         <ProgressBar
           label={mileage.label}

@@ -8,6 +8,7 @@ import { radii, spacing } from '@/constants/theme';
 import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
 import { getBodyStyle } from '@/lib/catalog/models';
 import type { Vehicle } from '@/lib/db/vehicles';
+import { useIsCompactWindow } from '@/lib/hooks/useIsCompactWindow';
 
 interface VehicleHeroProps {
   vehicle: Vehicle;
@@ -16,8 +17,9 @@ interface VehicleHeroProps {
 
 export function VehicleHero({ vehicle, badge }: VehicleHeroProps): ReactElement {
   const modelText = formatVehicleModel(vehicle);
+  const artworkWidth = useIsCompactWindow() ? '64%' : undefined;
   return (
-    <Hero bodyStyle={getBodyStyle(vehicle)}>
+    <Hero bodyStyle={getBodyStyle(vehicle)} artworkWidth={artworkWidth}>
       <View style={styles.titleRow}>
         <AppText variant="heading" style={styles.title}>
           {vehicle.nickname}

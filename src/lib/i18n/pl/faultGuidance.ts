@@ -136,7 +136,7 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
     stability: 'ESP',
     airbag: 'Poduszki',
     battery: 'Akumulator',
-    hybrid: 'Napęd elektryczny',
+    hybrid: 'Napęd',
     tyrePressure: 'Opony',
     steering: 'Kierownica',
     coolant: 'Chłodzenie',
@@ -144,7 +144,7 @@ export const faultGuidance: PolishMessages<typeof englishFaultGuidance> = {
     dpf: 'DPF',
     adBlue: 'AdBlue',
     gearbox: 'Skrzynia',
-    glowPlug: 'Świece żarowe',
+    glowPlug: 'Świece',
   },
   lightBadges: {
     engine: 'Kontrolka silnika',

@@ -97,6 +97,6 @@ export const liveData: PolishMessages<typeof englishLiveData> = {
     remaining: 'Serwis',
     overdue: 'Teraz',
     oilLife: 'Olej',
-    distanceSinceOilService: 'Od wymiany',
+    distanceSinceOilService: 'Na oleju',
   },
 };
