@@ -1,8 +1,11 @@
+import type { AppStores } from '@/lib/stores/appStores';
+
 import type { DevServices } from './createDevServices';
 import type { ScenarioStore } from './scenario/scenarioStore';
 
 export interface DevEnvironment {
   services: DevServices;
+  stores: AppStores;
   scenarioStore: ScenarioStore;
 }
 

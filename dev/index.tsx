@@ -17,7 +17,7 @@ import { ScenarioPanel } from './scenarioPanel/ScenarioPanel';
 const services = createDevServices();
 const stores = createAppStores(services);
 const scenarioStore = createScenarioStore(services);
-globalThis.telltale = { services, scenarioStore };
+globalThis.telltale = { services, stores, scenarioStore };
 const testPreparation = globalThis.prepareTelltale?.();
 
 function DevApp(): ReactElement {

@@ -9,7 +9,7 @@ import {
   openCustomize,
   requestWrite,
 } from '../support/codingActions';
-import { openConnectedApp } from '../support/connectCar';
+import { connectCar, openConnectedApp } from '../support/connectCar';
 import { test } from '../support/fixtures';
 
 const FAILURES: [name: string, expectedKey: MessageKey, scenario: Partial<Scenario>][] = [
@@ -78,8 +78,26 @@ test('confirmations', async ({ app }) => {
   await saveState(app, 'confirm-ready', 'customize.confirmations.notReady.title');
 });
 
+test('a car without a VIN', async ({ app, page }) => {
+  const vehicle = createVehicleForCar('golf', { vin: null });
+  await app.openApp({
+    url: '/customize',
+    account: 'pro',
+    vehicles: [vehicle],
+    scenario: { link: 'instant' },
+  });
+  await page.evaluate(() => {
+    const engine = telltale.services.transport.car.getEcu('engine');
+    engine.vehicleInformation.delete(0x02);
+    engine.dataIdentifiers.delete(0xf190);
+  });
+  await connectCar(app, vehicle.nickname);
+  await requestWrite(app, 'needleSweep', 'on');
+  await saveState(app, 'confirm-car', 'customize.confirmations.sameCar.title');
+});
+
 test('an interrupted write', async ({ app, page }) => {
-  await openCustomize(app);
+  const vehicle = await openCustomize(app);
   await dropLinkDuringNextWrite(app);
   await requestWrite(app, 'needleSweep', 'on');
   await saveState(app, 'unfinished', 'customize.results.unfinished.title');
@@ -93,6 +111,14 @@ test('an interrupted write', async ({ app, page }) => {
   await saveState(app, 'disconnected', 'customize.unfinished.title');
   await app.getByRole('button', 'customize.unfinished.title').click();
   await saveState(app, 'write-unfinished', 'customize.changes.attempted');
+  await app.getButton('customize.write.dismiss').click();
+  await saveState(app, 'keep-as-is', 'customize.write.dismissTitle');
+  await page.goto(`/vehicle-form?vehicleId=${vehicle.id}`);
+  await app.getButton('garage.deletion.action', { name: vehicle.nickname }).click();
+  await saveState(app, 'vehicle-deletion', 'garage.deletion.message');
+  await page.goto('/settings');
+  await app.getButton('settings.deletion.accountAction').click();
+  await saveState(app, 'account-deletion', 'settings.deletion.message');
 });
 
 test('a car without settings', async ({ app }) => {

@@ -22,6 +22,11 @@ const SEARCH_STATES: ScreenState[] = [
     'errors.bluetoothOff.title',
     { scenario: { bluetoothObstacle: 'bluetoothOff' } },
   ],
+  [
+    'bluetooth-unavailable',
+    'errors.bluetoothUnsupported.title',
+    { scenario: { bluetoothObstacle: 'bluetoothUnsupported' } },
+  ],
   ['location-off', 'errors.locationOff.title', { scenario: { bluetoothObstacle: 'locationOff' } }],
 ];
 

@@ -1,6 +1,7 @@
 import type { InitialState } from '../../test/support/initialState';
 import { createVehicle, insertScanEntry } from '../../test/support/vehicleFixtures';
 import { openConnectedApp } from '../support/connectCar';
+import { injectQueryFault } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
 import { fillProfile, swipeCard } from '../support/garageActions';
 
@@ -17,6 +18,7 @@ const PICKUP = createVehicle({
   nickname: 'The pickup that tows the boat on Sundays',
   make: 'ford',
   model: 'F-150',
+  engine: '3.5 EcoBoost',
   createdAt: 1,
 });
 
@@ -39,6 +41,12 @@ test('empty garage', async ({ app, page }) => {
   await page.goto('/vehicle-form?vehicleId=deleted');
   await expect(app.getText('garage.form.missingTitle')).toBeVisible();
   await app.saveScreenshot('vehicle-form-missing');
+});
+
+test('loading garage', async ({ app, page }) => {
+  await app.openApp({ seedDatabase: () => injectQueryFault(page, 'pending', 'FROM vehicles') });
+  await app.getField('shell.loading').waitFor();
+  await app.saveScreenshot('garage-loading');
 });
 
 test('garage that cannot be read', async ({ app }) => {
@@ -98,6 +106,9 @@ test('compatibility check', async ({ app }) => {
 test('connected vehicle', async ({ app }) => {
   await openConnectedApp(app, FULL_GARAGE);
   await app.saveScreenshot('vehicle-connected');
+  await app.getByRole('tab', 'shell.tabs.garage').click();
+  await app.saveScreenshot('garage-connected');
+  await app.getByRole('tab', 'shell.tabs.vehicle').click();
   await app.getByRole('button', 'compatibility.summary').click();
   await app.saveScreenshot('compatibility-saved');
   await app.getButton('common.close').click();

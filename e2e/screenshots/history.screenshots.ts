@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import type { HistoryKind } from '@/lib/db/historyEntries';
+import { HISTORY_PAGE_SIZE } from '@/lib/db/historyPages';
 
 import { applyUsedCarCondition } from '../../test/simulator/usedCarConditions';
 import { prepareCoding, type CodedCar } from '../../test/support/codedCar';
@@ -15,9 +16,10 @@ import {
   recordScan,
   recordSnapshot,
 } from '../../test/support/recordedHistory';
-import { createVehicle } from '../../test/support/vehicleFixtures';
+import { createVehicle, insertScanEntry } from '../../test/support/vehicleFixtures';
 import { VirtualClock } from '../../test/support/virtualClock';
 import type { AppPage } from '../support/appPage';
+import { injectQueryFault } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
 
 const HOUR_MS = 60 * 60_000;
@@ -91,17 +93,34 @@ test('empty, loading and failed lists', async ({ app, page }) => {
   await app.getByRole('radio', 'history.filters.write').click();
   await app.saveScreenshot('history-empty-filter');
 
-  await page.evaluate(() => {
-    telltale.services.database.selectRows = () => Promise.reject(new Error('SQLITE_IOERR'));
-  });
+  await injectQueryFault(page, 'error', 'FROM history_entries');
   await app.getByRole('radio', 'history.filters.scan').click();
   await app.saveScreenshot('history-error');
 
-  await page.evaluate(() => {
-    telltale.services.database.selectRows = () => new Promise(() => undefined);
-  });
+  await injectQueryFault(page, 'pending', 'FROM history_entries');
   await app.getByRole('radio', 'history.filters.procedure').click();
   await app.saveScreenshot('history-loading');
+});
+
+test('a second page that cannot be loaded', async ({ app, page }) => {
+  const vehicle = createVehicle();
+  await app.openApp({
+    url: '/history',
+    vehicles: [vehicle],
+    async seedDatabase(database) {
+      for (let index = 0; index <= HISTORY_PAGE_SIZE; index++)
+        await insertScanEntry(database, vehicle.id, { createdAt: Date.now() - index * HOUR_MS });
+    },
+  });
+  await app.getText('history.scan.fullTitle').first().waitFor();
+  await injectQueryFault(page, 'error', 'FROM history_entries');
+  await expect(async () => {
+    await page.getByTestId('history-list').evaluate((list) => {
+      list.scrollTop = list.scrollHeight;
+    });
+    await expect(app.getButton('common.retry')).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+  await app.saveScreenshot('history-page-error');
 });
 
 test('the list, each kind of entry and the export sheet', async ({ app, page }) => {

@@ -4,6 +4,7 @@ import type { Scenario } from '../../dev/scenario/scenario';
 import { createVehicle } from '../../test/support/vehicleFixtures';
 import type { AppPage } from '../support/appPage';
 import { openConnectedApp, selectAdapter } from '../support/connectCar';
+import { injectQueryFault } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
 
 const URL = '/used-car-check';
@@ -82,4 +83,19 @@ test('a dashboard that cannot be read', async ({ app }) => {
   await app.saveScreenshot('used-car-dashboard-entered');
   await app.getButton('usedCar.actions.checkAgain').scrollIntoViewIfNeeded();
   await app.saveScreenshot('used-car-end');
+});
+
+for (const fault of ['pending', 'error'] as const) {
+  test(`report query: ${fault}`, async ({ app, page }) => {
+    await app.openApp({ url: '/vehicle', vehicles: [createVehicle()] });
+    await injectQueryFault(page, fault, 'FROM used_car_reports');
+    await app.getByRole('button', 'usedCar.title').click();
+    await app.saveScreenshot(`used-car-report-${fault}`);
+  });
+}
+
+test('deleted report', async ({ app }) => {
+  await app.openApp({ url: `${URL}/mileage?reportId=deleted` });
+  await expect(app.getText('usedCar.missing.title')).toBeVisible();
+  await app.saveScreenshot('used-car-report-deleted');
 });

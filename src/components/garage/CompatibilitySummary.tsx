@@ -15,7 +15,7 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 const SUPPORT_TONES = {
   confirmed: 'success',
-  expected: 'accent',
+  expected: 'neutral',
   notAvailable: 'neutral',
   notAvailableYet: 'neutral',
 } as const;
@@ -23,7 +23,11 @@ const SUPPORT_TONES = {
 function SupportBadge({ support }: { support: keyof typeof SUPPORT_TONES }): ReactElement {
   const { formatMessage } = useLocalizer();
   return (
-    <StatusBadge tone={SUPPORT_TONES[support]} label={formatMessage(`compatibility.${support}`)} />
+    <StatusBadge
+      tone={SUPPORT_TONES[support]}
+      icon={support === 'expected' ? 'check' : undefined}
+      label={formatMessage(`compatibility.${support}`)}
+    />
   );
 }
 

@@ -35,7 +35,7 @@ export function VehicleCard({ vehicle, isActive }: VehicleCardProps): ReactEleme
           <StatusBadge hasDot tone="success" label={formatMessage('connection.status.connected')} />
         )}
         {isActive && !isConnected && (
-          <StatusBadge tone="accent" label={formatMessage('garage.card.active')} />
+          <StatusBadge icon="check" label={formatMessage('garage.card.active')} />
         )}
       </View>
       <View style={styles.artwork}>

@@ -45,7 +45,7 @@ export function EmptyState({
         ) : null}
       </View>
       {(action ?? secondaryAction) && (
-        <View style={[styles.column, styles.actions]}>
+        <View style={styles.actions}>
           {action && <Button {...action} />}
           {secondaryAction && <Button variant="text" {...secondaryAction} />}
         </View>
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.screen,
   },
   column: { gap: spacing.small, paddingHorizontal: spacing.screen },
-  actions: { marginTop: spacing.small },
+  actions: { gap: spacing.small, marginTop: spacing.small },
 });

@@ -13,7 +13,7 @@ export const compatibility = {
   },
   itemCounts: {
     customizations: { one: '%{count} setting', other: '%{count} settings' },
-    diagnostics: { one: 'Looks for %{count} module', other: 'Looks for %{count} modules' },
+    diagnostics: { one: '%{count} module', other: 'Up to %{count} modules' },
     liveData: { one: '%{count} value', other: 'Up to %{count} values' },
     service: { one: '%{count} procedure', other: '%{count} procedures' },
   },

@@ -55,7 +55,7 @@ export const diagnostics = {
     more: 'More',
     cancelled: {
       title: 'The scan was stopped',
-      message: 'Some modules may not have been read. Scan again for the full result.',
+      message: 'Scan again to read the remaining modules.',
     },
     interrupted: {
       title: 'The scan was interrupted',
@@ -68,11 +68,11 @@ export const diagnostics = {
   },
   limitations: {
     title: 'Some modules are out of reach',
-    tp20: 'Some did not answer. Older Volkswagen Group modules use a protocol that Telltale cannot read, and they may hold faults.',
+    tp20: 'Older Volkswagen Group modules cannot be read by Telltale, and they may hold faults.',
     kLine:
-      'Some did not answer. On older cars they use a separate wire that Telltale cannot read, and they may hold faults.',
+      'On older cars some use a separate wire that Telltale cannot read, and they may hold faults.',
     secondCanBus:
-      'Some did not answer. Many Fords keep the brakes, airbags or body on a second network that Telltale cannot read. They may hold faults.',
+      'Many Fords keep the brakes, airbags or body on a second network that Telltale cannot read. They may hold faults.',
     genericObd:
       'On this car Telltale reads engine and emission faults only. Brakes, airbags and other systems were not checked.',
     unaddressableNodes:

@@ -59,7 +59,7 @@ export const garage = {
   errors: {
     makeRequired: 'Choose the make of your car',
     modelRequired: 'Enter the model',
-    yearRange: 'Year must be from %{firstYear} to %{lastYear}',
+    yearRange: 'Year must be %{firstYear}–%{lastYear}',
     textTooLong: 'Use %{maxLength} characters or fewer',
     registrationFormat: 'Use up to 10 letters and digits',
     vinLength: 'VIN must be 17 characters',

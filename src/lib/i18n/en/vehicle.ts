@@ -1,6 +1,6 @@
 export const vehicle = {
   stats: { battery: 'Battery', faults: 'Faults', unknown: 'Unknown' },
-  enterDetails: 'Enter its details',
+  enterDetails: 'Enter vehicle details',
   scanned: 'Scanned %{date}',
   partlyScanned: 'Partly scanned %{date}',
 };

@@ -22,10 +22,10 @@ export const compatibility: PolishMessages<typeof englishCompatibility> = {
       other: '%{count} ustawienia',
     },
     diagnostics: {
-      one: 'Szuka %{count} modułu',
-      few: 'Szuka %{count} modułów',
-      many: 'Szuka %{count} modułów',
-      other: 'Szuka %{count} modułu',
+      one: '%{count} moduł',
+      few: 'Do %{count} modułów',
+      many: 'Do %{count} modułów',
+      other: '%{count} modułu',
     },
     liveData: {
       one: '%{count} parametr',

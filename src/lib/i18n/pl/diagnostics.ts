@@ -68,7 +68,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
     more: 'Więcej',
     cancelled: {
       title: 'Skan został zatrzymany',
-      message: 'Część modułów mogła nie zostać odczytana. Skanuj ponownie, aby poznać pełny wynik.',
+      message: 'Powtórz go, aby odczytać pozostałe moduły.',
     },
     interrupted: {
       title: 'Skan został przerwany',
@@ -81,11 +81,11 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
   },
   limitations: {
     title: 'Część modułów jest niedostępna',
-    tp20: 'Część nie odpowiedziała. Starsze moduły grupy Volkswagen używają protokołu, którego Telltale nie odczytuje, a mogą zawierać usterki.',
+    tp20: 'Telltale nie odczytuje starszych modułów grupy Volkswagen, a mogą one zawierać usterki.',
     kLine:
-      'Część nie odpowiedziała. W starszych autach używają osobnej linii, której Telltale nie odczytuje, a mogą zawierać usterki.',
+      'W starszych autach niektóre używają osobnej linii, której Telltale nie odczytuje, a mogą zawierać usterki.',
     secondCanBus:
-      'Część nie odpowiedziała. W wielu Fordach hamulce, poduszki lub nadwozie są w drugiej sieci, której Telltale nie odczytuje. Mogą zawierać usterki.',
+      'W wielu Fordach hamulce, poduszki lub nadwozie są w drugiej sieci, której Telltale nie odczytuje. Mogą zawierać usterki.',
     genericObd:
       'W tym aucie Telltale odczytuje tylko usterki silnika i emisji. Hamulce, poduszki i inne układy nie zostały sprawdzone.',
     unaddressableNodes:

@@ -68,7 +68,7 @@ export const garage: PolishMessages<typeof englishGarage> = {
   errors: {
     makeRequired: 'Wybierz markę auta',
     modelRequired: 'Wpisz model',
-    yearRange: 'Podaj rok od %{firstYear} do %{lastYear}',
+    yearRange: 'Podaj rok %{firstYear}–%{lastYear}',
     textTooLong: 'Użyj najwyżej %{maxLength} znaków',
     registrationFormat: 'Użyj najwyżej 10 liter i cyfr',
     vinLength: 'VIN musi mieć 17 znaków',
