@@ -35,6 +35,7 @@ export function SnapshotDetail({ snapshotId }: { snapshotId: string }): ReactEle
           key={paramId}
           accessible
           icon={GROUP_ICONS[QUANTITIES[quantity].group]}
+          iconTone="neutral"
           title={formatMessage(`quantities.${quantity}`)}
           subtitle={formatMessage(`modules.${moduleKind}`)}
           trailing={<AppText variant="value">{formatQuantity(localizer, quantity, value)}</AppText>}

@@ -61,7 +61,7 @@ export const liveData = {
     checkAgain: 'Check the car again',
     footnote:
       'Only values that this car reports are listed. Some appear only with the engine running or after a drive.',
-    noMatchTitle: 'No value matches',
+    noMatchTitle: 'No matching values',
     noMatchMessage: 'Try another word, such as oil, battery or pressure.',
     noneChosenTitle: 'Nothing chosen yet',
     noneChosenMessage: 'Open a group and tick the values that you want to watch.',

@@ -94,7 +94,7 @@ export const quantities = {
   clutchPressure2: 'Clutch 2 pressure',
   clutchPressureTarget1: 'Target clutch 1 pressure',
   clutchPressureTarget2: 'Target clutch 2 pressure',
-  boostPressure: 'Boost pressure (absolute)',
+  boostPressure: 'Boost (absolute)',
   boostPressureTarget: 'Target boost (absolute)',
   manifoldPressure: 'Manifold pressure',
   barometricPressure: 'Air pressure outside',

@@ -66,7 +66,7 @@ export const liveData: PolishMessages<typeof englishLiveData> = {
     checkAgain: 'Sprawdź auto ponownie',
     footnote:
       'Lista zawiera tylko parametry, które podaje to auto. Niektóre pojawiają się dopiero przy pracującym silniku lub po jeździe.',
-    noMatchTitle: 'Nic nie znaleziono',
+    noMatchTitle: 'Brak pasujących parametrów',
     noMatchMessage: 'Wpisz inne słowo, np. olej, akumulator lub ciśnienie.',
     noneChosenTitle: 'Nic jeszcze nie wybrano',
     noneChosenMessage: 'Otwórz grupę i zaznacz parametry, które chcesz śledzić.',
