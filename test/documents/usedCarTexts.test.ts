@@ -28,6 +28,12 @@ test.each([
   );
 });
 
+test('a passed mileage states the change that it cannot detect', async () => {
+  const finding = getFinding(await (await prepareCheck()).runCheck(), 'mileage');
+  const { explanation } = formatFinding(getLocalizer('en'), { ...finding, dashboardKm: 300_000 });
+  expect(explanation).toContain('up to 9,000\u00a0km');
+});
+
 test('a stored report follows the distance unit', async () => {
   const report = await (await prepareCheck()).runCheck();
   const [dashboard] = formatFinding(

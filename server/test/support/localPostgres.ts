@@ -40,3 +40,18 @@ export async function createTemporaryDatabase() {
     },
   };
 }
+
+/** Returns every row of the application's tables as text, keyed by table name. */
+export async function dumpTables(databaseUrl: string) {
+  const tables = await runQuery<{ name: string }>(
+    databaseUrl,
+    `SELECT tablename AS name FROM pg_tables
+     WHERE schemaname = 'public' AND tablename NOT LIKE 'kysely%'`,
+  );
+  const dump: Record<string, string[]> = {};
+  for (const { name } of tables) {
+    const sql = `SELECT entry::text AS text FROM ${name} AS entry`;
+    dump[name] = (await runQuery<{ text: string }>(databaseUrl, sql)).map(({ text }) => text);
+  }
+  return dump;
+}

@@ -7,7 +7,7 @@ import { parseSettings, serverSettingsSchema } from '../../src/settings.ts';
 import { startServer } from '../../src/startServer.ts';
 import { addMinutes } from '../../src/time.ts';
 import { fakeRegistrationLookup } from '../fakeRegistrationLookup.ts';
-import { createTemporaryDatabase, runQuery } from './localPostgres.ts';
+import { createTemporaryDatabase, dumpTables } from './localPostgres.ts';
 import { createLocalEnvironment } from './localSettings.ts';
 import { startOutageProxy } from './outageProxy.ts';
 import { findSignInCode, type ReceivedMail, startSmtpServer } from './smtpServer.ts';
@@ -33,21 +33,6 @@ function createMailbox() {
     },
     getLastMail: () => mails.at(-1) ?? assert.fail('No mail was delivered'),
   };
-}
-
-/** Returns every row of the application's tables as text, keyed by table name. */
-async function dumpTables(databaseUrl: string) {
-  const tables = await runQuery<{ name: string }>(
-    databaseUrl,
-    `SELECT tablename AS name FROM pg_tables
-     WHERE schemaname = 'public' AND tablename NOT LIKE 'kysely%'`,
-  );
-  const dump: Record<string, string[]> = {};
-  for (const { name } of tables) {
-    const sql = `SELECT entry::text AS text FROM ${name} AS entry`;
-    dump[name] = (await runQuery<{ text: string }>(databaseUrl, sql)).map(({ text }) => text);
-  }
-  return dump;
 }
 
 /** Starts a server with its own database, SMTP server and clock, and removes them after the test. */

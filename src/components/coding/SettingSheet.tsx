@@ -14,6 +14,7 @@ import { listSettingValues, type SettingValue } from '@/lib/catalog/settingDefin
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProGate } from '@/lib/hooks/useProGate';
 import { useWriteActions } from '@/lib/hooks/useWriteFlow';
+import type { MessageKey } from '@/lib/i18n/messageFormatter';
 import type { SettingReading } from '@/lib/operations/coding/readSettings';
 import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
 
@@ -22,6 +23,11 @@ interface SettingSheetProps {
   reading: SettingReading;
   isRefreshing: boolean;
   onClose: () => void;
+}
+
+function getFootnoteKey({ setting, value }: SettingReading): MessageKey | undefined {
+  if (value === 'mixed') return 'customize.sheet.mixedValue';
+  return setting.readOnlyOptions && 'customize.sheet.undoOnly';
 }
 
 export function SettingSheet({
@@ -35,6 +41,7 @@ export function SettingSheet({
   const runWithPro = useProGate();
   const { startSettingWrite } = useWriteActions(car);
   const [chosenValue, setChosenValue] = useState<SettingValue | null>(null);
+  const footnoteKey = getFootnoteKey(reading);
   const newValue = chosenValue === currentValue ? null : chosenValue;
 
   function handleWrite(): void {
@@ -68,11 +75,7 @@ export function SettingSheet({
         <FailureBanner failure="unknownCurrentValue" tone="warning" />
       ) : (
         <>
-          <RowGroup
-            footnote={
-              currentValue === 'mixed' ? formatMessage('customize.sheet.mixedValue') : undefined
-            }
-          >
+          <RowGroup footnote={footnoteKey && formatMessage(footnoteKey)}>
             {listSettingValues(setting).map((value) => (
               <OptionRow
                 key={value}

@@ -240,3 +240,12 @@ describe('an unfinished write', () => {
     expect(await listRecoveryData(database, null)).toEqual({ backups: [], unfinishedWrites: [] });
   });
 });
+
+test('a restore through an adapter that truncates requests blames the adapter', async () => {
+  const coding = await prepareCoding();
+  await coding.runWrite('vagMqb.cluster.lapTimer', 'on');
+  const { runRestore } = await prepareCoding({ adapterModel: 'sendsTwoRequestBytes' });
+  await expect(runRestore(await coding.getFirstBackup())).rejects.toMatchObject({
+    code: 'adapterNotGenuine',
+  });
+});

@@ -1,6 +1,7 @@
 import type { Finding, FindingResult } from '../../db/usedCarFindings';
 import type { UsedCarReportSummary } from '../../db/usedCarReports';
 import type { Localizer } from '../../i18n/localizer';
+import { getMaxDriftKm } from '../../operations/usedCarReport/checks/mileage';
 import type { DocumentTone } from '../exportDocument';
 import { formatEvidence, type EvidenceText } from './evidenceTexts';
 import { formatSummaryDetail } from './summaryDetail';
@@ -38,6 +39,16 @@ export function getFindingTone({ checkId, result }: Finding): DocumentTone {
   return result === 'flagged' && checkId !== 'mileage' ? 'warning' : RESULT_TONES[result];
 }
 
+function formatExplanation(localizer: Localizer, finding: Finding): string {
+  const dashboardKm = finding.checkId === 'mileage' ? finding.dashboardKm : null;
+  return localizer.formatMessage(`usedCarReasons.${finding.reason}.explanation`, {
+    drift:
+      dashboardKm === null
+        ? ''
+        : localizer.formatMeasurement({ value: getMaxDriftKm(dashboardKm), unit: 'km' }, 0),
+  });
+}
+
 export function formatFinding(localizer: Localizer, finding: Finding): FindingText {
   const { formatMessage } = localizer;
   const { checkId, result, reason } = finding;
@@ -46,7 +57,7 @@ export function formatFinding(localizer: Localizer, finding: Finding): FindingTe
     title: formatMessage(`usedCar.checks.${checkId}.title`),
     status: formatMessage(`usedCar.${checkId === 'mileage' ? 'mileage' : 'results'}.${result}`),
     summary: formatMessage(`usedCarReasons.${reason}.summary`, { detail }),
-    explanation: formatMessage(`usedCarReasons.${reason}.explanation`),
+    explanation: formatExplanation(localizer, finding),
     evidence: formatEvidence(localizer, finding),
     question: formatMessage(
       finding.result === 'flagged'

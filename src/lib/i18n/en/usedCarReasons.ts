@@ -19,7 +19,7 @@ export const usedCarReasons = {
   mileageMatches: {
     summary: 'Matches the mileage in %{detail}',
     explanation:
-      'No record that was read is above the dashboard, allowing for normal drift. A change made in every module would not show here.',
+      'Modules count separately, so a difference of up to %{drift} is allowed. A smaller change, or one made in every module, would not show here.',
   },
   dashboardUnread: {
     summary: 'The dashboard could not be read',

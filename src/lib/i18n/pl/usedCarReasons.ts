@@ -21,7 +21,7 @@ export const usedCarReasons: PolishMessages<typeof englishReasons> = {
   mileageMatches: {
     summary: 'Zgodny z przebiegiem w %{detail}',
     explanation:
-      'Żaden odczytany zapis nie przekracza stanu licznika o więcej niż zwykłą różnicę. Zmiany we wszystkich modułach naraz nie da się tu wykryć.',
+      'Moduły liczą osobno, więc dopuszczamy różnicę do %{drift}. Mniejszej zmiany ani zmiany we wszystkich modułach naraz nie da się tu wykryć.',
   },
   dashboardUnread: {
     summary: 'Nie udało się odczytać licznika',

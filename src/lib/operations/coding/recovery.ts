@@ -53,6 +53,10 @@ export async function planRecovery(
   if (recovery.vehicleId !== car.vehicle.id) {
     throw new WriteRefusedError('otherCar', `The bytes belong to vehicle ${recovery.vehicleId}`);
   }
+  // Such an adapter can garble the reads below, which would then be blamed on the car.
+  if (car.connection.adapter.kind === 'unknown') {
+    throw new WriteRefusedError('adapterNotGenuine', 'connection.adapter.kind is "unknown"');
+  }
   const targets = await readMatchingRecords(car, recovery.identity, recovery.targets);
   const steps = targets.flatMap(({ record, rawHex, currentBytes }) =>
     listStepFields(recovery, record).map((field) => ({

@@ -24,6 +24,11 @@ interface Interpretation {
   deviation: number;
 }
 
+/** A rollback by less than this cannot be told from drift. */
+export function getMaxDriftKm(dashboardKm: number): number {
+  return Math.max(MIN_DRIFT_KM, dashboardKm * DRIFT_RATIO);
+}
+
 function isDashboardRecord({ module, source }: MileageRecord): boolean {
   return module.kind === 'instruments' && source === 'odometer';
 }
@@ -33,7 +38,7 @@ function listInterpretations(dashboard: Counter, record: Counter): Interpretatio
   const resolutionKm = dashboard.resolutionKm + record.resolutionKm;
   return dashboard.candidatesKm
     .flatMap((dashboardKm) => {
-      const toleranceKm = Math.max(MIN_DRIFT_KM, dashboardKm * DRIFT_RATIO) + resolutionKm;
+      const toleranceKm = getMaxDriftKm(dashboardKm) + resolutionKm;
       return record.candidatesKm.map((mileageKm) => ({
         dashboardKm,
         mileageKm,
