@@ -4,6 +4,7 @@ import { LinkError, NegativeResponseError, NoResponseError } from '../protocol/e
 import { formatHexNumber } from '../protocol/hex';
 import type { ModuleAddress } from '../protocol/moduleAddress';
 import { isCanProtocol, type ObdProtocol } from '../protocol/obdProtocol';
+import { VIN_DID } from '../protocol/vin';
 import { createTaskQueue } from '../taskQueue';
 import type { AdapterDriver, AdapterKind, EcuResponse, RequestOptions } from './adapterDriver';
 import {
@@ -36,13 +37,15 @@ import {
 } from './route';
 import type { TrafficLog } from './trafficLog';
 
-/** The request bytes that an adapter with `zeroesThirdByte` transmits correctly. */
+/** The request bytes that an adapter with `mayZeroThirdByte` transmits correctly. */
 const INTACT_BYTE_COUNT = 2;
 
 /** A read with a constant single-frame response. A null `address` means all emission modules. */
 export interface ProbeRequest {
   address: ModuleAddress | null;
   payload: Uint8Array;
+  /** A DID that the module at `address` answers. The default is that of the VIN. */
+  supportedDid?: number;
 }
 
 /** Drives an ELM327 over a connected transport. `runHandshake` comes before any other call. */
@@ -55,7 +58,7 @@ export class Elm327Driver implements AdapterDriver {
   private genuineness: GenuinenessResult = {
     kind: 'unknown',
     isRawModeUsable: true,
-    zeroesThirdByte: false,
+    mayZeroThirdByte: false,
   };
   private wasLastRequestAnswered = false;
 
@@ -87,20 +90,24 @@ export class Elm327Driver implements AdapterDriver {
   }
 
   /** Runs the genuineness test, whose result decides which requests the driver allows. */
-  testGenuineness({ address, payload }: ProbeRequest): Promise<AdapterKind> {
+  testGenuineness({
+    address,
+    payload,
+    supportedDid = VIN_DID,
+  }: ProbeRequest): Promise<AdapterKind> {
     const route = address
       ? createPhysicalRoute(this.protocol, address)
       : createObdRoute(this.protocol);
     return this.enqueueWithRetry(async () => {
       const plan = createPlan(route, payload);
-      this.genuineness = await runGenuinenessTest(this.link, this.firmware, plan);
+      this.genuineness = await runGenuinenessTest(this.link, this.firmware, plan, supportedDid);
       return this.genuineness.kind;
     });
   }
 
   /** Reuses the result of a test that this adapter passed on an earlier connection. */
   restoreGenuineness(kind: Exclude<AdapterKind, 'unknown'>): void {
-    this.genuineness = { kind, isRawModeUsable: true, zeroesThirdByte: false };
+    this.genuineness = { kind, isRawModeUsable: true, mayZeroThirdByte: false };
   }
 
   async sendRequest(
@@ -167,7 +174,7 @@ export class Elm327Driver implements AdapterDriver {
   }
 
   private assertAdapterCanSend(route: Route, payload: Uint8Array): void {
-    const { isRawModeUsable, zeroesThirdByte } = this.genuineness;
+    const { isRawModeUsable, mayZeroThirdByte } = this.genuineness;
     if (!isRawModeUsable && needsSegmentation(route, payload)) {
       throw new LinkError(
         'adapterUnsupported',
@@ -175,7 +182,7 @@ export class Elm327Driver implements AdapterDriver {
       );
     }
     // Other responses repeat their identifier, which reveals a zeroed byte.
-    if (zeroesThirdByte && isFaultListRequest(payload) && payload.length > INTACT_BYTE_COUNT) {
+    if (mayZeroThirdByte && isFaultListRequest(payload) && payload.length > INTACT_BYTE_COUNT) {
       throw new LinkError(
         'adapterUnsupported',
         `A request to ${formatRoute(route)} has ${payload.length} bytes; the adapter sends ${INTACT_BYTE_COUNT}`,

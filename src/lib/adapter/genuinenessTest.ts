@@ -1,6 +1,7 @@
 import { areBytesEqual } from '../protocol/bytes';
 import { LinkError } from '../protocol/errors';
 import { encodeCurrentDataRequest } from '../protocol/obd/currentData';
+import { encodeReadDataByIdentifier } from '../protocol/uds/readDataByIdentifier';
 import type { AdapterKind } from './adapterDriver';
 import { queryAdapter } from './adapterQueries';
 import { FLOW_CONTROL_MODES, OFF, ON, type SettingName } from './adapterSettings';
@@ -9,6 +10,7 @@ import type { AdapterLink, ExchangePlan } from './exchangePlan';
 import { parseFirmwareVersion } from './replyLines';
 import { parseReply } from './replyParser';
 import { hasErrorCode } from './requestPolicy';
+import { isPositiveResponse } from './responseMatching';
 import { isPhysicalRoute } from './route';
 
 const MIN_FIRMWARE_VERSION = 1.4;
@@ -39,31 +41,49 @@ export interface GenuinenessResult {
   /** An adapter that keeps formatting in raw mode would send each PCI byte as a service. */
   isRawModeUsable: boolean;
   /** Such an adapter would turn a status mask into 00, to which every module reports no faults. */
-  zeroesThirdByte: boolean;
+  mayZeroThirdByte: boolean;
 }
 
-/** `probePlan` is a read with a constant single-frame response. It is sent on CAN only. */
+/**
+ * `probePlan` is a read with a constant single-frame response. It is sent on CAN only.
+ * `supportedDid` is read when that plan addresses one module.
+ */
 export async function runGenuinenessTest(
   link: AdapterLink,
   firmware: string,
   probePlan: ExchangePlan,
+  supportedDid: number,
 ): Promise<GenuinenessResult> {
   await link.settings.restoreReplyFormat();
   const hasRequiredVersion = (parseFirmwareVersion(firmware) ?? 0) >= MIN_FIRMWARE_VERSION;
   const hasRequiredCommands = hasRequiredVersion && (await testRequiredSettings(link));
   const isCan = probePlan.route.bus === 'can';
   const isRawModeUsable = isCan && (await testRawMode(link, probePlan));
-  const zeroesThirdByte = isCan && (await detectZeroedThirdByte(link, probePlan));
-  if (!hasRequiredCommands || zeroesThirdByte || (isCan && !isRawModeUsable))
-    return { kind: 'unknown', isRawModeUsable, zeroesThirdByte };
+  const mayZeroThirdByte = isCan && !(await testThirdByte(link, probePlan, supportedDid));
+  if (!hasRequiredCommands || mayZeroThirdByte || (isCan && !isRawModeUsable))
+    return { kind: 'unknown', isRawModeUsable, mayZeroThirdByte };
 
   const isMaker = (await queryAdapter(link, 'AT@2')) === MAKER_DEVICE_IDENTIFIER;
-  return { kind: isMaker ? 'maker' : 'thirdParty', isRawModeUsable, zeroesThirdByte };
+  return { kind: isMaker ? 'maker' : 'thirdParty', isRawModeUsable, mayZeroThirdByte };
 }
 
-/** Whether a module answers PID 00, which was not requested. Needs a car that answers OBD-II. */
-async function detectZeroedThirdByte(link: AdapterLink, plan: ExchangePlan): Promise<boolean> {
-  if (isPhysicalRoute(plan.route)) return false;
+/** Without OBD-II, the only proof is a response that repeats both bytes of `supportedDid`. */
+async function testThirdByte(
+  link: AdapterLink,
+  plan: ExchangePlan,
+  supportedDid: number,
+): Promise<boolean> {
+  if (!isPhysicalRoute(plan.route)) return !(await detectZeroedPid(link, plan));
+  const didPlan = { ...plan, payload: encodeReadDataByIdentifier(supportedDid) };
+  for (let attempt = 0; attempt < COMPARISON_ATTEMPT_COUNT; attempt += 1) {
+    const { responses } = await runExchange(link, didPlan);
+    if (responses.some(isPositiveResponse)) return true;
+  }
+  return false;
+}
+
+/** Whether an emission module answers PID 00, which was not requested. */
+async function detectZeroedPid(link: AdapterLink, plan: ExchangePlan): Promise<boolean> {
   const { lines } = await runExchange(link, { ...plan, payload: THREE_BYTE_REQUEST });
   const { responses } = parseReply(lines, plan.route, ZEROED_REQUEST);
   return responses.some(({ payload }) =>

@@ -3,6 +3,8 @@ import type { ModuleAddress } from '../protocol/moduleAddress';
 export interface ProbeModule extends ModuleAddress {
   /** Set when the VIN is in this local identifier instead of the standard DID. */
   vinLocalId?: number;
+  /** Set with `vinLocalId`: a DID that the module does answer, for the genuineness test. */
+  supportedDid?: number;
 }
 
 /**
@@ -13,7 +15,8 @@ export interface ProbeModule extends ModuleAddress {
  * openvehicles/Open-Vehicle-Monitoring-System-3.
  */
 export const IGNITION_PROBE_MODULES: readonly ProbeModule[] = [
-  { requestId: 0x797, responseId: 0x79a, vinLocalId: 0x81 }, // Nissan Leaf vehicle control
+  // Nissan Leaf vehicle control
+  { requestId: 0x797, responseId: 0x79a, vinLocalId: 0x81, supportedDid: 0x1103 },
   { requestId: 0x710, responseId: 0x77a }, // VAG gateway
   { requestId: 0x7d2, responseId: 0x7da }, // Toyota hybrid and electric drive control
   { requestId: 0x7e0, responseId: 0x7e8 }, // powertrain, any make

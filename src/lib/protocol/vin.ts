@@ -1,4 +1,5 @@
 export const VIN_LENGTH = 17;
+export const VIN_DID = 0xf190;
 
 /** ISO 3779 excludes I, O and Q, which resemble digits. */
 export const VIN_CHARACTERS_PATTERN = /^[A-HJ-NPR-Z0-9]*$/;

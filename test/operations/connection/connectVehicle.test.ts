@@ -109,6 +109,25 @@ describe('the genuineness test', () => {
     ).rejects.toMatchObject({ code: 'adapterUnsupported' });
   });
 
+  it.each([
+    ['genuine', 'thirdParty'],
+    ['sendsTwoRequestBytes', 'unknown'],
+  ] as const)('classifies adapter %s as %s on a car without OBD-II', async (adapterModel, kind) => {
+    const { connection } = await connectSimulatedCar({ car: 'leaf', adapterModel });
+    expect(connection.adapter.kind).toBe(kind);
+  });
+
+  it('sends no status mask to a car without OBD-II while the third byte is unproven', async () => {
+    const { connection, clock } = await connectSimulatedCar({
+      car: 'leaf',
+      adapterModel: 'sendsTwoRequestBytes',
+    });
+    const vehicleControl = { requestId: 0x797, responseId: 0x79a };
+    await expect(
+      clock.runUntilSettled(connection.driver.sendRequest(vehicleControl, parseHex('1902AE'))),
+    ).rejects.toMatchObject({ code: 'adapterUnsupported' });
+  });
+
   it('does not blame the adapter when the ignition has been switched off', async () => {
     const { connection, clock, car } = await connectSimulatedCar();
     car.setState({ isIgnitionOn: false });

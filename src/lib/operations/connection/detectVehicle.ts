@@ -63,7 +63,9 @@ export async function findRespondingModule(
   for (const encodeRequest of [encodeTesterPresent, encodeVinRequest]) {
     for (const address of IGNITION_PROBE_MODULES) {
       const payload = encodeRequest(address);
-      if (await probeModule(driver, address, payload)) return { address, payload };
+      if (await probeModule(driver, address, payload)) {
+        return { address, payload, supportedDid: address.supportedDid };
+      }
     }
   }
   return null;

@@ -18,10 +18,8 @@ import {
   decodeReadDataByIdentifier,
   encodeReadDataByIdentifier,
 } from '../../protocol/uds/readDataByIdentifier';
-import { parseReportedVin, VIN_LENGTH } from '../../protocol/vin';
+import { parseReportedVin, VIN_DID, VIN_LENGTH } from '../../protocol/vin';
 import type { DetectedVehicle } from './detectVehicle';
-
-const VIN_DID = 0xf190;
 
 /** Modules can disagree and answer in any order, so the lowest address, the engine, decides. */
 async function readObdVin(driver: AdapterDriver): Promise<string | null> {
