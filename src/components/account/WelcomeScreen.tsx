@@ -27,7 +27,7 @@ export function WelcomeScreen(): ReactElement {
     <>
       <RequestErrorBanner error={skip.error} />
       <EmailForm
-        onCodeSent={(email) => router.push({ pathname: '/sign-in-code', params: { email } })}
+        onCodeSent={(email) => router.navigate({ pathname: '/sign-in-code', params: { email } })}
       />
       <Button variant="text" label={formatMessage('account.welcome.skip')} onPress={skip.mutate} />
     </>

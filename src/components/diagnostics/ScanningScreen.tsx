@@ -6,7 +6,6 @@ import {
   openModule,
   type ScanModuleProps,
 } from '@/components/diagnostics/ModuleRow';
-import { Button } from '@/components/ui/Button';
 import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';
 import { FadeInView } from '@/components/ui/FadeInView';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,6 +13,7 @@ import { ProgressCard } from '@/components/ui/ProgressCard';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { StopButton } from '@/components/ui/StopButton';
 import type { ScanModule } from '@/lib/db/scans';
 import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useAppStores } from '@/lib/hooks/useAppStores';
@@ -94,11 +94,7 @@ export function ScanningScreen({
   const modules = scan?.modules ?? [];
   const readCount = modules.filter((module) => module.readFailure === null).length;
   const footer = task.kind === 'scan' && (
-    <Button
-      variant="secondary"
-      label={formatMessage('diagnostics.actions.stop')}
-      onPress={cancelTask}
-    />
+    <StopButton label={formatMessage('diagnostics.actions.stop')} onPress={cancelTask} />
   );
   return (
     <Screen title={title} footer={footer}>

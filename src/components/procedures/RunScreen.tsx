@@ -10,22 +10,20 @@ import { SafetyBanner } from '@/components/procedures/SafetyBanner';
 import { SootRing } from '@/components/procedures/SootRing';
 import { StepHeader } from '@/components/procedures/StepHeader';
 import { StepReadings } from '@/components/procedures/StepReadings';
-import { Button, ButtonRow, type ButtonAction } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { FadeInView } from '@/components/ui/FadeInView';
 import type { IconName } from '@/components/ui/icons';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
+import { StopButton } from '@/components/ui/StopButton';
 import { spacing } from '@/constants/theme';
 import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
 import { REGENERATION_SPEED_KMH, type StepId } from '@/lib/catalog/procedureFlows';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
-import { useCountdown } from '@/lib/hooks/useCountdown';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
 import type { RunProgress } from '@/lib/operations/procedures/runRequest';
-
-const DOUBLE_TAP_GUARD_SECONDS = 1;
 
 const STEP_ICONS: Partial<Record<StepId, IconName>> = {
   checks: 'shield',
@@ -76,14 +74,6 @@ function StepButton({ progress }: { progress: RunProgress }): ReactElement {
   );
 }
 
-/** It appears where Start or Continue was, so it briefly ignores the second tap of a double tap. */
-function CancelButton({ isDisabled, ...action }: ButtonAction): ReactElement {
-  const { remainingSeconds } = useCountdown(DOUBLE_TAP_GUARD_SECONDS);
-  return (
-    <Button variant="destructive" isDisabled={remainingSeconds > 0 || isDisabled} {...action} />
-  );
-}
-
 export function RunScreen({ progress, binding }: RunScreenProps): ReactElement {
   const { formatMessage } = useLocalizer();
   const control = useProcedureStore((state) => state.control);
@@ -97,8 +87,9 @@ export function RunScreen({ progress, binding }: RunScreenProps): ReactElement {
 
   const footer = (
     <ButtonRow>
-      <CancelButton
+      <StopButton
         key={userAction}
+        variant="destructive"
         label={formatMessage('common.cancel')}
         isDisabled={!isCancellable}
         isLoading={isCancelling}

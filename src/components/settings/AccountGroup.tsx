@@ -23,7 +23,7 @@ export function AccountGroup(): ReactElement {
     if (session.account) {
       const title = formatMessage('settings.account.title');
       const subtitle = session.account.email;
-      return { title, subtitle, onPress: () => router.push('/settings/account') };
+      return { title, subtitle, onPress: () => router.navigate('/settings/account') };
     }
     const isExpired = session.status === 'expired';
     return {

@@ -25,7 +25,7 @@ export function ProGroup(): ReactElement {
         title={formatMessage('settings.subscription.title')}
         subtitle={summary}
         trailing={<SubscriptionBadge />}
-        onPress={() => router.push('/settings/subscription')}
+        onPress={() => router.navigate('/settings/subscription')}
       />
       {plan === null && (
         <ListRow

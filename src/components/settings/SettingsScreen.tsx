@@ -18,7 +18,9 @@ interface PageRowProps {
 
 function PageRow({ page, ...rowProps }: PageRowProps): ReactElement {
   const title = useLocalizer().formatMessage(`settings.${page}.title`);
-  return <ListRow title={title} onPress={() => router.push(`/settings/${page}`)} {...rowProps} />;
+  return (
+    <ListRow title={title} onPress={() => router.navigate(`/settings/${page}`)} {...rowProps} />
+  );
 }
 
 export function SettingsScreen(): ReactElement {

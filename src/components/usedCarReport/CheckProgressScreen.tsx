@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Screen } from '@/components/ui/Screen';
 import { StatStrip } from '@/components/ui/StatStrip';
+import { StopButton } from '@/components/ui/StopButton';
 import { VehicleHero } from '@/components/vehicle/VehicleHero';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { formatModuleName } from '@/lib/documents/faultTexts';
@@ -46,13 +46,7 @@ export function CheckProgressScreen({
   return (
     <Screen
       title={formatMessage('usedCar.title')}
-      footer={
-        <Button
-          variant="secondary"
-          label={formatMessage('usedCar.actions.stop')}
-          onPress={onStop}
-        />
-      }
+      footer={<StopButton label={formatMessage('usedCar.actions.stop')} onPress={onStop} />}
     >
       <VehicleHero vehicle={vehicle} />
       <ProgressCard
