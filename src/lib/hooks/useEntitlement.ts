@@ -16,10 +16,10 @@ import type { Clock } from '@/lib/device/clock';
 import { useServices } from '@/lib/hooks/useServices';
 import {
   ACCOUNT_QUERY_KEY,
-  createSessionQuery,
   PERSISTED_QUERY_OPTIONS,
   SESSION_QUERY_KEY,
   useAccount,
+  useSessionQueryOptions,
   type SessionState,
 } from '@/lib/hooks/useSession';
 
@@ -63,7 +63,7 @@ interface AccountRefresh {
 /** Fetches the session and the entitlement again when the caller mounts. */
 export function useAccountRefresh(): AccountRefresh {
   const mountOptions = { refetchOnMount: 'always', retryOnMount: true } as const;
-  const session = useQuery({ ...createSessionQuery(useServices()), ...mountOptions });
+  const session = useQuery({ ...useSessionQueryOptions(), ...mountOptions });
   const entitlement = useQuery({ ...useEntitlementQueryOptions(), ...mountOptions });
   return {
     isRefreshing: session.isFetching || entitlement.isFetching,

@@ -6,8 +6,8 @@ import {
 } from '@tanstack/react-query';
 
 import { getApiFailure } from '@/lib/api/apiError';
+import { useAppStores } from '@/lib/hooks/useAppStores';
 import { useServices } from '@/lib/hooks/useServices';
-import type { Services } from '@/lib/services';
 
 import type { Account } from '../../../contract/account';
 
@@ -31,13 +31,14 @@ export const PERSISTED_QUERY_OPTIONS = {
   retryOnMount: false,
 } as const;
 
-export function createSessionQuery({
-  apiClient,
-  tokenStore,
-}: Services): UseQueryOptions<SessionState> {
+export function useSessionQueryOptions(): UseQueryOptions<SessionState> {
+  const { apiClient, tokenStore } = useServices();
+  const { preferences } = useAppStores();
   return {
     queryKey: SESSION_QUERY_KEY,
     async queryFn() {
+      // The iOS keychain keeps the token of an earlier installation.
+      if (!preferences.getState().hasCompletedWelcome) return SIGNED_OUT_SESSION;
       if ((await tokenStore.getToken()) === null) return SIGNED_OUT_SESSION;
       try {
         return { status: 'signedIn', account: await apiClient.getAccount() };
@@ -52,7 +53,7 @@ export function createSessionQuery({
 
 /** Has no data while a stored token is neither cached nor confirmed by the server. */
 export function useSession(): UseQueryResult<SessionState> {
-  return useQuery(createSessionQuery(useServices()));
+  return useQuery(useSessionQueryOptions());
 }
 
 export function useAccount(): Account | null {
