@@ -23,6 +23,10 @@ export class TrafficLog {
     if (this.entries.length > MAX_ENTRY_COUNT) this.entries.shift();
   }
 
+  clearEntries(): void {
+    this.entries.length = 0;
+  }
+
   /** One line per entry, oldest first, with control characters escaped. Empty without traffic. */
   formatEntries(): string {
     return this.entries

@@ -19,6 +19,7 @@ export function useDeleteAllData(): UseMutationResult<void, Error, void> {
     if (account) await apiClient.deleteAccount();
     await tokenStore.deleteToken();
     await replaceSession(queryClient, SIGNED_OUT_SESSION);
+    await stores.diagnostics.getState().discardTask();
     await files.deleteAllFiles();
     await deleteAllRows(database);
   }
@@ -32,6 +33,7 @@ export function useDeleteAllData(): UseMutationResult<void, Error, void> {
         await deleteStoredData();
       }
       await resetConnection();
+      stores.procedure.getState().dismissResult();
       stores.preferences.getState().resetPreferences();
       // A reset would return the session to the state in which it was restored from storage.
       await queryClient.resetQueries({ predicate: ({ meta }) => meta?.persist !== true });

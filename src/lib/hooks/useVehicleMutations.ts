@@ -26,19 +26,32 @@ export function useSaveVehicle(
   });
 }
 
-/** Rejects with `ConnectionBusyError` while a clear, write or procedure runs on the vehicle. */
+/**
+ * Also ends the vehicle's scan and connection, and clears the traffic log, which can hold its VIN.
+ * Rejects with `ConnectionBusyError` while a clear, write or procedure runs on the vehicle.
+ */
 export function useDeleteVehicle(): UseMutationResult<void, Error, Vehicle> {
   const services = useServices();
   const stores = useAppStores();
   const queryClient = useQueryClient();
 
+  async function deleteStoredData(vehicleId: string): Promise<void> {
+    const { task, discardTask } = stores.diagnostics.getState();
+    if (task?.vehicleId === vehicleId) await discardTask();
+    await deleteVehicleData(services, vehicleId);
+  }
+
   return useMutation({
-    mutationFn(vehicle) {
+    async mutationFn(vehicle) {
       const state = stores.connection.getState();
-      const connection =
-        selectVehicleStatus(state, vehicle) === 'connected' ? state.connection : null;
-      if (!connection) return deleteVehicleData(services, vehicle.id);
-      return connection.runExclusive('write', () => deleteVehicleData(services, vehicle.id));
+      const status = selectVehicleStatus(state, vehicle);
+      if (state.connection && status === 'connected') {
+        await state.connection.runExclusive('write', () => deleteStoredData(vehicle.id));
+      } else {
+        await deleteStoredData(vehicle.id);
+      }
+      if (status !== 'disconnected') await state.disconnect();
+      state.trafficLog.clearEntries();
     },
     async onSuccess() {
       await queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });

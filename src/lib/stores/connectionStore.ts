@@ -119,9 +119,9 @@ export function createConnectionStore(context: Required<ConnectContext>): Connec
       setState(DISCONNECTED_SNAPSHOT);
       return transportQueue.enqueueTask(async () => connection?.disconnect());
     },
-    resetConnection() {
-      setState({ trafficLog: new TrafficLog(context.clock) });
-      return getState().disconnect();
+    async resetConnection() {
+      await getState().disconnect();
+      getState().trafficLog.clearEntries();
     },
   }));
 }

@@ -29,6 +29,8 @@ export interface DiagnosticsState {
     run: (controls: TaskControls) => Promise<void>,
   ) => Promise<void>;
   cancelTask: () => void;
+  /** Aborts the current task, waits until it has stopped storing rows, and discards its failure. */
+  discardTask: () => Promise<void>;
 }
 
 export type DiagnosticsStore = StoreApi<DiagnosticsState>;
@@ -43,6 +45,11 @@ export function createDiagnosticsStore(): DiagnosticsStore {
     task: null,
     failure: null,
     cancelTask: () => currentController?.abort(),
+    async discardTask() {
+      currentController?.abort();
+      await queue.enqueueTask(() => Promise.resolve());
+      setState({ failure: null });
+    },
     async startTask(task, connection, run) {
       // A clear cannot be aborted, and a second press must not queue another one.
       if (getState().task?.kind === 'clear') return;
