@@ -1,10 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ConnectedLayout, type ConnectionProps } from '@/components/connection/ConnectedLayout';
 import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { NoVinView } from '@/components/connection/NoVinView';
-import { useFinishConnect } from '@/components/connection/useFinishConnect';
+import { useFinishConnect, useIsForUsedCarCheck } from '@/components/connection/useFinishConnect';
 import { Button } from '@/components/ui/Button';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -27,23 +27,12 @@ function CreateVehicleButton({ vin, variant }: { vin: string; variant?: 'text' }
   );
 }
 
-/** Closes Connect, or continues to the used-car check when Connect was opened for it. */
-function FinishButton({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const { formatMessage } = useLocalizer();
-  const { purpose } = useLocalSearchParams<{ purpose?: string }>();
-  const finishConnect = useFinishConnect();
-  return purpose === 'usedCarCheck' ? (
-    <Button
-      label={formatMessage('usedCar.actions.start')}
-      onPress={() => router.dismissTo('/used-car-check?start=true')}
-    />
-  ) : (
-    <Button label={formatMessage('common.done')} onPress={() => finishConnect(vehicle.id)} />
-  );
-}
-
 function ActiveVehicleView({ connection, vehicle }: VehicleViewProps): ReactElement {
   const { formatMessage } = useLocalizer();
+  const finishConnect = useFinishConnect();
+  const actionLabel = formatMessage(
+    useIsForUsedCarCheck() ? 'usedCar.actions.start' : 'common.done',
+  );
   return (
     <ConnectedLayout
       connection={connection}
@@ -51,7 +40,7 @@ function ActiveVehicleView({ connection, vehicle }: VehicleViewProps): ReactElem
       tone="success"
       title={formatMessage('connection.connected.title', { name: vehicle.nickname })}
       message={formatMessage('connection.connected.message')}
-      footer={<FinishButton vehicle={vehicle} />}
+      footer={<Button label={actionLabel} onPress={() => finishConnect(vehicle.id)} />}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DeleteVehicleDialog } from '@/components/garage/DeleteVehicleDialog';
 import { EmptyGarage } from '@/components/garage/EmptyGarage';
@@ -10,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { UsedCarCheckLink } from '@/components/usedCarReport/UsedCarCheckLink';
+import { spacing } from '@/constants/theme';
 import type { GarageVehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { usePreferences } from '@/lib/hooks/usePreferences';
@@ -18,17 +20,21 @@ import { useActiveVehicle, useVehicles } from '@/lib/hooks/useVehicles';
 /** Enough cards to fill the tallest phone screen. */
 const INITIAL_CARD_COUNT = 4;
 
-function CompatibilityLink(): ReactElement {
+/** The tools for a car that is not in the garage yet. */
+function OtherCarLinks(): ReactElement {
   const { formatMessage } = useLocalizer();
   return (
-    <RowGroup>
-      <ListRow
-        icon="compatibility"
-        title={formatMessage('compatibility.question')}
-        subtitle={formatMessage('compatibility.invitation')}
-        onPress={() => router.navigate('/compatibility')}
-      />
-    </RowGroup>
+    <View style={styles.links}>
+      <UsedCarCheckLink href="/connect?purpose=usedCarCheck" />
+      <RowGroup>
+        <ListRow
+          icon="compatibility"
+          title={formatMessage('compatibility.question')}
+          subtitle={formatMessage('compatibility.invitation')}
+          onPress={() => router.navigate('/compatibility')}
+        />
+      </RowGroup>
+    </View>
   );
 }
 
@@ -66,7 +72,7 @@ export function GarageScreen(): ReactElement {
           data={vehicles}
           initialNumToRender={INITIAL_CARD_COUNT}
           windowSize={5}
-          ListFooterComponent={CompatibilityLink}
+          ListFooterComponent={OtherCarLinks}
           renderItem={({ item: vehicle }) => (
             <SwipeableVehicleCard
               vehicle={vehicle}
@@ -79,8 +85,7 @@ export function GarageScreen(): ReactElement {
       ) : (
         <GarageQueryState>
           <EmptyGarage />
-          <UsedCarCheckLink href="/connect?purpose=usedCarCheck" />
-          <CompatibilityLink />
+          <OtherCarLinks />
         </GarageQueryState>
       )}
       {activeVehicle && vehicleToDelete && (
@@ -93,3 +98,7 @@ export function GarageScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { gap: spacing.gap },
+});
