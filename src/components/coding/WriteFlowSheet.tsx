@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { WriteResultActions, WriteResultView } from '@/components/coding/WriteResultView';
+import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';
 import { IconHalo } from '@/components/ui/IconHalo';
@@ -96,6 +97,9 @@ export function WriteFlowSheet(): ReactElement | null {
         <RowGroup>
           <ListRow icon="vehicle" title={vehicle.nickname} subtitle={formatVehicleModel(vehicle)} />
         </RowGroup>
+      )}
+      {flow.phase === 'confirming' && flow.question === 'notReady' && vehicle.fuel === null && (
+        <Banner message={formatMessage('customize.confirmations.notReady.unknownFuel')} />
       )}
       {flow.phase === 'running' && <ProgressView currentStage={flow.stage} />}
       {flow.phase === 'finished' && <WriteResultView result={flow.result} />}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
-import { ClearCodesButton } from '@/components/diagnostics/ClearCodesButton';
 import { FaultBadges, type ScanFaultProps } from '@/components/diagnostics/FaultBadges';
 import { FreezeFrameCard } from '@/components/diagnostics/FreezeFrameCard';
 import { ModuleInformationLink } from '@/components/diagnostics/ModuleInformationRow';
 import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
+import { useModuleActions } from '@/components/diagnostics/useModuleActions';
 import { useScannedCar } from '@/components/diagnostics/useScannedCar';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -29,7 +29,6 @@ import {
   findScanModule,
   formatFaultKey,
   getFaultIdentity,
-  listClearableFaults,
 } from '@/lib/operations/diagnostics/faultRules';
 import { formatHexNumber } from '@/lib/protocol/hex';
 import { showToast } from '@/lib/toast';
@@ -97,9 +96,7 @@ function FaultDetail(props: ScanFaultProps): ReactElement {
   const guidance = getFaultGuidance(identity, module.kind);
   const failureType =
     fault.failureType === null ? null : describeFailureType(fault.failureType, language);
-  const footer = car && listClearableFaults(module).length > 0 && (
-    <ClearCodesButton {...car} scan={scan} modules={[module]} />
-  );
+  const footer = useModuleActions(scan, module);
 
   return (
     <Screen title={fault.code} footer={footer}>

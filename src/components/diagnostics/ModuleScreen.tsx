@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { ClearCodesButton } from '@/components/diagnostics/ClearCodesButton';
 import { FaultList } from '@/components/diagnostics/FaultList';
 import { ModuleInformationLink } from '@/components/diagnostics/ModuleInformationRow';
 import type { ScanModuleProps } from '@/components/diagnostics/ModuleRow';
 import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
-import { RetryButton } from '@/components/diagnostics/RetryButton';
 import { TaskErrorBanner } from '@/components/diagnostics/TaskErrorBanner';
+import { useModuleActions } from '@/components/diagnostics/useModuleActions';
 import { useScannedCar } from '@/components/diagnostics/useScannedCar';
 import { Banner } from '@/components/ui/Banner';
-import { ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useScan } from '@/lib/hooks/useScans';
-import { findScanModule, listClearableFaults } from '@/lib/operations/diagnostics/faultRules';
+import { findScanModule } from '@/lib/operations/diagnostics/faultRules';
 import { isFullyRead } from '@/lib/operations/diagnostics/summarizeScan';
 
 function ReadNotice({ scan, module }: ScanModuleProps): ReactElement | null {
@@ -50,14 +48,8 @@ function ModuleDetail({ scan, module }: ScanModuleProps): ReactElement {
   const car = useScannedCar(scan);
   const faults = module.faults.map((fault) => ({ module, fault }));
   const uncountedCount = module.faults.filter(({ overlap }) => overlap === 'uncounted').length;
-  const canClear = listClearableFaults(module).length > 0;
   const canRetry = !isFullyRead(scan, module);
-  const footer = car && (canClear || canRetry) && (
-    <ButtonRow>
-      {canClear && <ClearCodesButton {...car} scan={scan} modules={[module]} />}
-      {canRetry && <RetryButton {...car} scan={scan} module={module} variant="primary" />}
-    </ButtonRow>
-  );
+  const footer = useModuleActions(scan, module, { canRetry });
 
   return (
     <Screen title={formatModuleName(localizer, module)} footer={footer}>

@@ -9,22 +9,25 @@ import { formatScanChanges } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useScan } from '@/lib/hooks/useScans';
 import { useActiveVehicle } from '@/lib/hooks/useVehicles';
-import { compareScans } from '@/lib/operations/diagnostics/compareScans';
-import { listMonitorStates } from '@/lib/operations/diagnostics/summarizeScan';
+import { compareScans, countScanChanges } from '@/lib/operations/diagnostics/compareScans';
+import { listMonitorStates, summarizeScan } from '@/lib/operations/diagnostics/summarizeScan';
 
 export function ScanLinks({ scan }: { scan: Scan }): ReactElement | null {
   const { formatMessage } = useLocalizer();
   const activeVehicle = useActiveVehicle();
   const previousScan = useScan(scan.previousScanId).data;
   const changes = previousScan && compareScans(previousScan, scan);
+  // Cleared faults do not count as gone, so "0 new, 0 gone" would contradict the clear's result.
+  const isComparisonShown =
+    changes && (countScanChanges(changes) > 0 || summarizeScan(scan, null).clearedFaultCount === 0);
   const monitors = listMonitorStates(scan);
   const isActiveVehicle = activeVehicle?.id === scan.vehicleId;
   const params = { scanId: scan.id };
-  if (!changes && monitors.length === 0 && !isActiveVehicle) return null;
+  if (!isComparisonShown && monitors.length === 0 && !isActiveVehicle) return null;
 
   return (
     <RowGroup title={formatMessage('diagnostics.result.more')}>
-      {changes && (
+      {isComparisonShown && (
         <ListRow
           icon="history"
           title={formatMessage('diagnostics.changes.title')}

@@ -13,7 +13,7 @@ import { formatScanChanges } from '@/lib/documents/faultTexts';
 import { useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useScan } from '@/lib/hooks/useScans';
-import { compareScans } from '@/lib/operations/diagnostics/compareScans';
+import { compareScans, countScanChanges } from '@/lib/operations/diagnostics/compareScans';
 import { listCountedFaults } from '@/lib/operations/diagnostics/faultRules';
 import {
   getModuleStatus,
@@ -69,7 +69,7 @@ function ScanSummaryCard({ scan }: { scan: Scan }): ReactElement {
     ],
   };
   const changes = previousScan && compareScans(previousScan, scan);
-  if (changes && changes.newFaults.length + changes.goneFaults.length > 0) {
+  if (changes && countScanChanges(changes) > 0) {
     card.details.push(formatScanChanges({ formatMessage }, changes));
   }
   if (faultCount > 0) {

@@ -48,6 +48,8 @@ export const customize = {
       message:
         'A hybrid or electric car in READY can move or start its engine at any time. Switch it on without pressing the brake pedal, so that READY stays off.',
       confirm: 'READY is off',
+      unknownFuel:
+        'Petrol and diesel cars have no READY light. Choose the fuel in Edit vehicle to skip this question.',
     },
     sameCar: {
       title: 'Is this the right car?',

@@ -52,6 +52,8 @@ export const customize: PolishMessages<typeof englishCustomize> = {
       message:
         'Hybryda lub auto elektryczne w trybie READY może w każdej chwili ruszyć albo uruchomić silnik. Włącz zapłon bez wciskania hamulca, aby kontrolka READY nie świeciła.',
       confirm: 'Tak, zgaszona',
+      unknownFuel:
+        'Auta benzynowe i diesle nie mają kontrolki READY. Wybierz paliwo w „Edytuj pojazd”, aby pominąć to pytanie.',
     },
     sameCar: {
       title: 'Czy to właściwe auto?',

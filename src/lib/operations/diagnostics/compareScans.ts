@@ -38,6 +38,10 @@ export function compareScans(previousScan: Scan, scan: Scan): ScanChanges {
   };
 }
 
+export function countScanChanges({ newFaults, goneFaults }: ScanChanges): number {
+  return newFaults.length + goneFaults.length;
+}
+
 /** Most faults need a drive to return, so the scan after a clear is compared with it too. */
 export function markReturnedFaults(previousScan: Scan, scan: Scan): Scan {
   const modules = scan.modules.map((module) => {
