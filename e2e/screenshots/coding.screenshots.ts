@@ -127,3 +127,9 @@ test('a car without settings', async ({ app }) => {
   await app.getButton('customize.backups.title').click();
   await saveState(app, 'no-backups', 'customize.backups.empty.title');
 });
+
+test('a setting that only an undo switches back on', async ({ app }) => {
+  await openCustomize(app, { scenario: { car: 'fabia' } });
+  await chooseValue(app, 'seatBeltWarning', 'off');
+  await saveState(app, 'undo-only', 'customize.sheet.undoOnly');
+});

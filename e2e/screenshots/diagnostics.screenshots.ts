@@ -105,6 +105,19 @@ test('clearing', async ({ app }) => {
   await app.saveScreenshot('diagnostics-clear-result');
 });
 
+test('every fault cleared', async ({ app }) => {
+  await openScanResult(app, { account: 'pro' });
+  await clearCodes(app);
+  await expect(app.getText('diagnostics.result.cleared', { count: 3 })).toBeVisible();
+  await app.saveScreenshot('diagnostics-cleared');
+  await goBack(app);
+  for (const tabId of ['garage', 'history'] as const) {
+    await app.getByRole('tab', `shell.tabs.${tabId}`).click();
+    await expect(app.getText('garage.scan.cleared').last()).toBeVisible();
+    await app.saveScreenshot(`diagnostics-cleared-${tabId}`);
+  }
+});
+
 test('Ford without Pro', async ({ app }) => {
   await openScanResult(app, { scenario: { car: 'f150' } });
   await app.saveScreenshot('diagnostics-ford-result');

@@ -22,7 +22,7 @@ async function openFixture(context: TestContext) {
   return { url, database };
 }
 
-void test('migrating the first schema keeps the one row of each table', async (context) => {
+await test('migrating the first schema keeps the one row of each table', async (context) => {
   const { url, database } = await openFixture(context);
   const tableNames = Object.keys(await dumpTables(url));
 
@@ -35,7 +35,7 @@ void test('migrating the first schema keeps the one row of each table', async (c
   );
 });
 
-void test('a subscriber of the first schema stays signed in with Pro', async (context) => {
+await test('a subscriber of the first schema stays signed in with Pro', async (context) => {
   const { database } = await openFixture(context);
 
   await migrateDatabase(database);

@@ -81,7 +81,7 @@ async function runCase(
   const { fixture, runOperation } = await prepareOperation();
   const { database, transport, request } = fixture;
   await database.executeScript('DELETE FROM connection_cache');
-  await copyAllRows(await storedDatabase, database);
+  await copyAllRows(storedDatabase, database);
   await applyCondition(fixture);
   const rowsBefore = await listStoredRows(
     fixture,
