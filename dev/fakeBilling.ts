@@ -3,7 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import type { BillingDependencies } from '@/lib/billing/backendBilling';
 import { PurchaseError, type BillingService, type PlanOffer } from '@/lib/billing/billingService';
 import { isTrialOffered, TRIAL_MONTH_COUNT, type TrialEligibility } from '@/lib/billing/trial';
-import { getMakerAdapterSeen } from '@/lib/db/adapters';
+import { wasMakerAdapterSeen } from '@/lib/db/adapters';
 import { waitForDelay, type Clock } from '@/lib/device/clock';
 
 import {
@@ -77,7 +77,7 @@ export class FakeBilling implements BillingService {
   }
 
   private async getTrialEligibility(): Promise<TrialEligibility> {
-    const makerAdapterSeen = await getMakerAdapterSeen(this.dependencies.database);
+    const makerAdapterSeen = await wasMakerAdapterSeen(this.dependencies.database);
     return { makerAdapterSeen, hasUsedTrial: this.hasUsedTrial };
   }
 }

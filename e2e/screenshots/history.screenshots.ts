@@ -1,7 +1,6 @@
 import path from 'node:path';
 
-import type { HistoryKind } from '@/lib/db/historyEntries';
-import { HISTORY_PAGE_SIZE } from '@/lib/db/historyPages';
+import { HISTORY_PAGE_SIZE, type HistoryKind } from '@/lib/db/historyEntries';
 
 import { applyUsedCarCondition } from '../../test/simulator/usedCarConditions';
 import { prepareCoding, type CodedCar } from '../../test/support/codedCar';

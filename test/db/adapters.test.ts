@@ -1,6 +1,6 @@
 import {
   findLastAdapter,
-  getMakerAdapterSeen,
+  wasMakerAdapterSeen,
   saveAdapter,
   type StoredAdapter,
 } from '@/lib/db/adapters';
@@ -36,10 +36,10 @@ it('finds the most recently used adapter', async () => {
 });
 
 it('does not count a third-party adapter as a maker adapter', async () => {
-  expect(await getMakerAdapterSeen(await createDatabaseWithAdapters({}))).toBe(false);
+  expect(await wasMakerAdapterSeen(await createDatabaseWithAdapters({}))).toBe(false);
 });
 
 it('keeps makerAdapterSeen after the same adapter fails a later test', async () => {
   const database = await createDatabaseWithAdapters({ kind: 'maker' }, { kind: 'unknown' });
-  expect(await getMakerAdapterSeen(database)).toBe(true);
+  expect(await wasMakerAdapterSeen(database)).toBe(true);
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { listBackups } from '@/lib/db/backups';
 import { createDatabase } from '@/lib/db/database';
-import { listHistoryPage } from '@/lib/db/historyPages';
+import { listHistoryPage } from '@/lib/db/historyEntries';
 import type { SqlExecutor } from '@/lib/db/sqlExecutor';
 import { listVehicles } from '@/lib/db/vehicles';
 import { systemClock } from '@/lib/device/clock';

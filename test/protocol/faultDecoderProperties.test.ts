@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { getDiagnosticProfile } from '@/lib/catalog/diagnostics';
-import { decodeOptional } from '@/lib/operations/diagnostics/decodeOptional';
 import { decodeSnapshot } from '@/lib/operations/diagnostics/readFreezeFrames';
 import { concatBytes } from '@/lib/protocol/bytes';
+import { decodeOptional } from '@/lib/protocol/errors';
 import { parseHex } from '@/lib/protocol/hex';
 import { decodeReadDtcs } from '@/lib/protocol/kwp/readDtcs';
 import { decodeReadDtcsByStatus } from '@/lib/protocol/kwp/readDtcsByStatus';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
 import type { Database } from '@/lib/db/database';
-import { HISTORY_PAGE_SIZE } from '@/lib/db/historyPages';
 
+import { HISTORY_PAGE_SIZE } from '@/lib/db/historyEntries';
 import { openRoute, pressButton } from '../support/accountActions';
 import type { CodedCar } from '../support/codedCar';
 import { copyAllRows } from '../support/memoryDatabase';

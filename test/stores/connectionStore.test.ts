@@ -1,4 +1,4 @@
-import { findLastAdapter, getMakerAdapterSeen } from '@/lib/db/adapters';
+import { findLastAdapter, wasMakerAdapterSeen } from '@/lib/db/adapters';
 import { createConnectionStore, selectVehicleStatus } from '@/lib/stores/connectionStore';
 
 import { FakeAdapter } from '../fakeAdapter';
@@ -55,7 +55,7 @@ it('mirrors a lost link', async () => {
 it('records a maker adapter', async () => {
   const { database, connect } = await setUpStore();
   await connect();
-  expect(await getMakerAdapterSeen(database)).toBe(true);
+  expect(await wasMakerAdapterSeen(database)).toBe(true);
 });
 
 it('connects when the adapter cannot be saved', async () => {

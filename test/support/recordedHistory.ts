@@ -1,9 +1,8 @@
 import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
-import type { HistoryKind } from '@/lib/db/historyEntries';
-import { listHistoryPage } from '@/lib/db/historyPages';
+import { listHistoryPage, type HistoryKind } from '@/lib/db/historyEntries';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { readScanDetails } from '@/lib/operations/diagnostics/readScanDetails';
 import { scanModules } from '@/lib/operations/diagnostics/scanModules';
-import type { LiveCar } from '@/lib/operations/liveData/liveParameter';
 import { readQuantities } from '@/lib/operations/liveData/readParameters';
 import { appendSample, EMPTY_SERIES } from '@/lib/operations/liveData/sampleSeries';
 import { saveSnapshot } from '@/lib/operations/liveData/saveSnapshot';
@@ -34,7 +33,7 @@ export async function recordSnapshot({
   clock,
   context,
   request,
-}: Pick<CodedCar, 'clock' | 'context'> & { request: LiveCar }) {
+}: Pick<CodedCar, 'clock' | 'context'> & { request: ConnectedVehicle }) {
   const readings = await clock.runUntilSettled(
     readQuantities(request, ['coolantTemperature', 'engineSpeed', 'batteryCharge', 'odometer']),
   );

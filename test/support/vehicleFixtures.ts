@@ -1,4 +1,5 @@
-import { saveHistoryEntry, type ScanSummary } from '@/lib/db/historyEntries';
+import { saveHistoryEntry } from '@/lib/db/historyEntries';
+import type { ScanSummary } from '@/lib/db/scans';
 import type { SqlExecutor } from '@/lib/db/sqlExecutor';
 import { insertVehicle, type Vehicle } from '@/lib/db/vehicles';
 

@@ -22,7 +22,7 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { ToolAccess } from '@/lib/hooks/useToolAccess';
 import { useIsWriting, useWriteActions } from '@/lib/hooks/useWriteFlow';
 import { createRestore } from '@/lib/operations/coding/restoreBackup';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { parseHex } from '@/lib/protocol/hex';
 
 function SavedValues({ backup }: { backup: Backup }): ReactElement | null {

@@ -11,7 +11,7 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useWriteStore } from '@/lib/hooks/useWriteFlow';
 import { getWriteOutcome } from '@/lib/operations/coding/journal';
 import { createUndo } from '@/lib/operations/coding/undoWrite';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 interface PromptSheetProps {
   car: ConnectedVehicle;

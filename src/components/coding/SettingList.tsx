@@ -15,7 +15,7 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { MessageFormatter } from '@/lib/i18n/messageFormatter';
 import { matchesSearchQuery } from '@/lib/i18n/normalizeSearchText';
 import type { ModuleSettings } from '@/lib/operations/coding/readSettings';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 const VALUE_SKELETON_WIDTH = 28;
 

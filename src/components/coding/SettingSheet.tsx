@@ -16,7 +16,7 @@ import { useProGate } from '@/lib/hooks/useProGate';
 import { useWriteActions } from '@/lib/hooks/useWriteFlow';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
 import type { SettingReading } from '@/lib/operations/coding/readSettings';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 interface SettingSheetProps {
   car: ConnectedVehicle;

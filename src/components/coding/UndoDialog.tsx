@@ -8,7 +8,7 @@ import { useRecoveryPlan } from '@/lib/hooks/useCodingReads';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useWriteActions } from '@/lib/hooks/useWriteFlow';
 import type { Recovery } from '@/lib/operations/coding/recovery';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 interface UndoDialogProps {
   car: ConnectedVehicle;

@@ -7,7 +7,7 @@ import { usePolledVehicleState } from '@/lib/hooks/useCodingReads';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { Localizer } from '@/lib/i18n/localizer';
 import { findStateRefusal, MIN_WRITE_VOLTS } from '@/lib/operations/coding/writePreconditions';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import type { VehicleState } from '@/lib/operations/connection/readVehicleState';
 
 /** The highest voltage shown for a failed check, so that 11.96 V does not read "12.0 V". */

@@ -11,7 +11,7 @@ import { RowGroupItem, SectionTitle } from '@/components/ui/RowGroup';
 import { ScreenList } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
-import type { HistoryFilter } from '@/lib/db/historyPages';
+import type { HistoryFilter } from '@/lib/db/historyEntries';
 import { useHistoryEntries, useNextPageRequest } from '@/lib/hooks/useHistory';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 

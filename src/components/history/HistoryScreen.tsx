@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
-import type { HistoryFilter } from '@/lib/db/historyPages';
+import type { HistoryFilter } from '@/lib/db/historyEntries';
 import { useHistoryRefresh } from '@/lib/hooks/useHistory';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useActiveVehicle } from '@/lib/hooks/useVehicles';

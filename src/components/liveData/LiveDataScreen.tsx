@@ -11,7 +11,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useSelectedParameters } from '@/lib/hooks/useLiveParameters';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import type { LiveCar } from '@/lib/operations/liveData/liveParameter';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { MAX_POLLED_PARAMETER_COUNT } from '@/lib/operations/liveData/pollParameters';
 
 function LiveDataSkeleton(): ReactElement {
@@ -29,7 +29,7 @@ function LiveDataSkeleton(): ReactElement {
   );
 }
 
-function ConnectedLiveData({ car }: { car: LiveCar }): ReactElement {
+function ConnectedLiveData({ car }: { car: ConnectedVehicle }): ReactElement {
   const { formatMessage } = useLocalizer();
   const { data: parameters, error, failureCount, refetch } = useSelectedParameters(car);
 

@@ -12,7 +12,8 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useLivePolling } from '@/lib/hooks/useLivePolling';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import type { LiveCar, LiveParameter } from '@/lib/operations/liveData/liveParameter';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
+import type { LiveParameter } from '@/lib/operations/liveData/liveParameter';
 import { MAX_POLLED_PARAMETER_COUNT } from '@/lib/operations/liveData/pollParameters';
 import type { LiveStore } from '@/lib/stores/liveStore';
 
@@ -33,7 +34,7 @@ function InterruptionBanner({ store }: { store: LiveStore }): ReactElement | nul
 }
 
 interface LiveSessionProps {
-  car: LiveCar;
+  car: ConnectedVehicle;
   parameters: readonly LiveParameter[];
 }
 

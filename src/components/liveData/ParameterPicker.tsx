@@ -14,7 +14,7 @@ import { searchParameters } from '@/lib/documents/parameterTexts';
 import { useSaveSelection, useSupportedParameters } from '@/lib/hooks/useLiveParameters';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { navigateBack } from '@/lib/navigateBack';
-import type { LiveCar } from '@/lib/operations/liveData/liveParameter';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { listParameterChoices } from '@/lib/operations/liveData/parameterSelection';
 import { MAX_POLLED_PARAMETER_COUNT } from '@/lib/operations/liveData/pollParameters';
 import { showToast } from '@/lib/toast';
@@ -22,7 +22,7 @@ import { showToast } from '@/lib/toast';
 const GROUP_FILTERS = ['all', 'chosen', ...PARAMETER_GROUPS] as const;
 
 interface ParameterPickerProps {
-  car: LiveCar;
+  car: ConnectedVehicle;
   initialIds: readonly string[];
   initialGroup: string | undefined;
 }

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useStoredSelection } from '@/lib/hooks/useLiveParameters';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import type { LiveCar } from '@/lib/operations/liveData/liveParameter';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 interface ParameterPickerScreenProps {
   initialGroup: string | undefined;
@@ -16,7 +16,7 @@ interface ParameterPickerScreenProps {
 function SelectionLoader({
   car,
   initialGroup,
-}: ParameterPickerScreenProps & { car: LiveCar }): ReactElement {
+}: ParameterPickerScreenProps & { car: ConnectedVehicle }): ReactElement {
   const { formatMessage } = useLocalizer();
   const { data: storedIds, isError, refetch } = useStoredSelection(car.vehicle.id);
   if (storedIds)

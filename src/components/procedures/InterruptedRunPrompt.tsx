@@ -12,7 +12,7 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
 import { useRunUpdate } from '@/lib/hooks/useRunLifecycle';
 import { useServices } from '@/lib/hooks/useServices';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import {
   acknowledgeRun,
   isStoppable,

@@ -5,7 +5,7 @@ import { InterruptedRunPrompt } from '@/components/procedures/InterruptedRunProm
 import { useConnectedVehicle } from '@/lib/hooks/useConnectedVehicle';
 import { useInterruptedRuns } from '@/lib/hooks/useProcedureRuns';
 import { useRunLifecycle } from '@/lib/hooks/useRunLifecycle';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 /** Mounted for the life of one connection. It waits for Connect to close, since a prompt navigates. */
 function InterruptedRunQueue({ car }: { car: ConnectedVehicle }): ReactElement | null {

@@ -10,7 +10,7 @@ import type { ProcedureInput } from '@/lib/db/procedureRuns';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
 import { useProGate } from '@/lib/hooks/useProGate';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import type { ProAccess } from '@/lib/operations/proAccess';
 import { listRunConfirmations } from '@/lib/operations/procedures/runRequest';
 

@@ -1,7 +1,6 @@
-import { LinkError } from '../protocol/errors';
+import { hasErrorCode, LinkError } from '../protocol/errors';
 import { type CommandChannel, RESET_COMMAND } from './commandChannel';
 import { ACCEPTED_REPLY, isResetLine, parseFirmwareVersion, REJECTED_REPLY } from './replyLines';
-import { hasErrorCode } from './requestPolicy';
 
 /** Every setting that the driver changes. Only `savedProtocol` outlasts a reset. */
 const SETTING_COMMANDS = {

@@ -1,6 +1,11 @@
 import type { Clock } from '../device/clock';
 import { readUnsigned } from '../protocol/bytes';
-import { LinkError, NegativeResponseError, NoResponseError } from '../protocol/errors';
+import {
+  hasErrorCode,
+  LinkError,
+  NegativeResponseError,
+  NoResponseError,
+} from '../protocol/errors';
 import { formatHexNumber } from '../protocol/hex';
 import type { ModuleAddress } from '../protocol/moduleAddress';
 import { isCanProtocol, type ObdProtocol } from '../protocol/obdProtocol';
@@ -22,7 +27,6 @@ import { ReadExecutor } from './readExecutor';
 import { extractResponses } from './replyErrors';
 import {
   assertRequestAllowed,
-  hasErrorCode,
   isFaultListRequest,
   isReadOnlyRequest,
   retryOnce,

@@ -1,5 +1,5 @@
 import { areBytesEqual } from '../protocol/bytes';
-import { LinkError } from '../protocol/errors';
+import { hasErrorCode, LinkError } from '../protocol/errors';
 import { encodeCurrentDataRequest } from '../protocol/obd/currentData';
 import { encodeReadDataByIdentifier } from '../protocol/uds/readDataByIdentifier';
 import type { AdapterKind } from './adapterDriver';
@@ -9,7 +9,6 @@ import { runExchange } from './exchange';
 import type { AdapterLink, ExchangePlan } from './exchangePlan';
 import { parseFirmwareVersion } from './replyLines';
 import { parseReply } from './replyParser';
-import { hasErrorCode } from './requestPolicy';
 import { isPositiveResponse } from './responseMatching';
 import { isPhysicalRoute } from './route';
 

@@ -1,4 +1,4 @@
-import { LinkError } from '../protocol/errors';
+import { hasErrorCode, LinkError } from '../protocol/errors';
 import { formatHex } from '../protocol/hex';
 import type { AdapterKind } from './adapterDriver';
 import { MAX_PAYLOAD_LENGTH } from './isoTp/segmentation';
@@ -50,8 +50,4 @@ export async function retryOnce<Result>(task: () => Promise<Result>): Promise<Re
     if (!hasErrorCode(error, ['adapterTimeout', 'adapterReset'])) throw error;
     return task();
   }
-}
-
-export function hasErrorCode(error: unknown, codes: readonly LinkError['code'][]): boolean {
-  return error instanceof LinkError && codes.includes(error.code);
 }

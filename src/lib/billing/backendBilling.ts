@@ -1,5 +1,5 @@
 import type { ApiClient } from '../api/apiClient';
-import { getMakerAdapterSeen } from '../db/adapters';
+import { wasMakerAdapterSeen } from '../db/adapters';
 import type { SqlExecutor } from '../db/sqlExecutor';
 import type { NetworkStatus } from '../device/networkStatus';
 import { PurchaseError, type BillingService, type Entitlement } from './billingService';
@@ -20,7 +20,7 @@ export function createBackendBilling(dependencies: BillingDependencies): Billing
   return {
     async getPlans() {
       const plans = await apiClient.getPlans();
-      const makerAdapterSeen = await getMakerAdapterSeen(database);
+      const makerAdapterSeen = await wasMakerAdapterSeen(database);
       return plans.map((plan) => ({
         ...plan,
         hasTrial: isTrialOffered(plan.code, { makerAdapterSeen, hasUsedTrial: false }),

@@ -1,6 +1,16 @@
+import type { MakeCode } from './makes';
 import { findModel } from './models';
-import type { ModelRange } from './settingDefinition';
+import type { PlatformCode } from './platforms';
 import type { VehicleProfile } from './vehicleProfile';
+
+/** Cars of one platform, narrowed by each other field that is set. */
+export interface ModelRange {
+  platform: PlatformCode;
+  make?: MakeCode;
+  model?: string;
+  firstYear?: number;
+  lastYear?: number;
+}
 
 /** The `entries` that have a range which includes `profile`. */
 export function filterByModelRange<Entry extends { ranges: readonly ModelRange[] }>(

@@ -1,8 +1,8 @@
 import type { ModuleAddress } from '../protocol/moduleAddress';
 import type { Evidence } from './evidence';
+import type { ModelRange } from './modelRange';
 import type { ProcedureCode } from './procedureFlows';
 import type { RecordDefinition } from './recordDefinition';
-import type { ModelRange } from './settingDefinition';
 
 export const BATTERY_TECHNOLOGIES = ['flooded', 'efb', 'agm'] as const;
 export type BatteryTechnology = (typeof BATTERY_TECHNOLOGIES)[number];

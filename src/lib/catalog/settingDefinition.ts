@@ -1,8 +1,7 @@
 import type { carSettings, settingValues } from '../i18n/en/carSettings';
 import { readBitField, replaceBitField, type BitField } from '../protocol/bitField';
 import type { Evidence } from './evidence';
-import type { MakeCode } from './makes';
-import type { PlatformCode } from './platforms';
+import type { ModelRange } from './modelRange';
 import type { RecordDefinition } from './recordDefinition';
 
 /** Selects the messages `carSettings.<name>`. Equivalent settings of different cars share it. */
@@ -30,15 +29,6 @@ type SettingTopic =
   | 'temperature'
   | 'timer'
   | 'wiper';
-
-/** Cars of one platform, narrowed by each other field that is set. */
-export interface ModelRange {
-  platform: PlatformCode;
-  make?: MakeCode;
-  model?: string;
-  firstYear?: number;
-  lastYear?: number;
-}
 
 export interface SettingDefinition {
   name: SettingName;

@@ -36,7 +36,7 @@ export async function findLastAdapter(executor: SqlExecutor): Promise<StoredAdap
 }
 
 /** Whether a maker's adapter was ever connected, even if it failed a later genuineness test. */
-export async function getMakerAdapterSeen(executor: SqlExecutor): Promise<boolean> {
+export async function wasMakerAdapterSeen(executor: SqlExecutor): Promise<boolean> {
   const rows = await executor.selectRows('SELECT 1 FROM adapters WHERE was_ever_maker LIMIT 1');
   return rows.length > 0;
 }

@@ -46,6 +46,16 @@ export interface Scan {
   modules: ScanModule[];
 }
 
+export interface ScanSummary {
+  faultCount: number;
+  /** The faults that this scan cleared. The car has not retested them, so they prove no repair. */
+  clearedFaultCount: number;
+  /** Null when the vehicle has no earlier scan to compare with. */
+  newFaultCount: number | null;
+  /** False when the scan was interrupted or a module was not read. It then never means healthy. */
+  isComplete: boolean;
+}
+
 type ScanRow = Omit<Scan, 'modules'> & { modulesJson: string };
 
 const SELECT_SCANS = `

@@ -1,5 +1,5 @@
 import type { VehicleProfile } from '../catalog/vehicleProfile';
-import type { ScanSummary } from './historyEntries';
+import type { ScanSummary } from './scans';
 import type { SqlExecutor } from './sqlExecutor';
 
 export interface Vehicle extends VehicleProfile {

@@ -117,30 +117,3 @@ export async function saveJournalRow(executor: SqlExecutor, row: JournalRow): Pr
     ],
   );
 }
-
-export interface RecentWrite extends WriteSummary {
-  writeId: string;
-  createdAt: number;
-}
-
-/** The newest `maxCount` writes, restores and undos of a vehicle. */
-export async function listRecentWrites(
-  executor: SqlExecutor,
-  vehicleId: string,
-  maxCount: number,
-): Promise<RecentWrite[]> {
-  const rows = await executor.selectRows<{
-    writeId: string;
-    createdAt: number;
-    summaryJson: string;
-  }>(
-    `SELECT id AS writeId, created_at AS createdAt, summary_json AS summaryJson
-     FROM history_entries WHERE vehicle_id = ? AND kind = 'write'
-     ORDER BY created_at DESC, id DESC LIMIT ?`,
-    [vehicleId, maxCount],
-  );
-  return rows.map(({ summaryJson, ...row }) => ({
-    ...row,
-    ...(JSON.parse(summaryJson) as WriteSummary),
-  }));
-}

@@ -1,5 +1,6 @@
-import type { HistoryEntry, ScanSummary } from '../db/historyEntries';
+import type { HistoryEntry } from '../db/historyEntries';
 import type { ProcedureSummary } from '../db/procedureRuns';
+import type { ScanSummary } from '../db/scans';
 import type { SnapshotSummary } from '../db/snapshots';
 import type { UsedCarReportSummary } from '../db/usedCarReports';
 import type { WriteSummary } from '../db/writeJournal';

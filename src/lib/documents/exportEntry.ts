@@ -1,7 +1,6 @@
 import { format } from 'date-fns/format';
 
-import type { HistoryEntry, HistoryKind } from '../db/historyEntries';
-import { findHistoryEntry } from '../db/historyPages';
+import { findHistoryEntry, type HistoryEntry, type HistoryKind } from '../db/historyEntries';
 import type { SqlExecutor } from '../db/sqlExecutor';
 import type { FileLocation, FileService, ShareableMimeType } from '../device/fileService';
 import type { MailDraft, MailService } from '../device/mailService';

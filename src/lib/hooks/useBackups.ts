@@ -7,15 +7,10 @@ import {
 } from '@tanstack/react-query';
 
 import { listBackups, type Backup } from '@/lib/db/backups';
+import { listRecentWrites, type RecentWrite } from '@/lib/db/historyEntries';
 import { listRecoveryData, type RecoveryData } from '@/lib/db/recoveryData';
 import type { SqlExecutor } from '@/lib/db/sqlExecutor';
-import {
-  listOpenRows,
-  listRecentWrites,
-  listWriteRows,
-  type JournalRow,
-  type RecentWrite,
-} from '@/lib/db/writeJournal';
+import { listOpenRows, listWriteRows, type JournalRow } from '@/lib/db/writeJournal';
 import { useServices } from '@/lib/hooks/useServices';
 import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
 import { dismissOpenWrite, omitRepairs } from '@/lib/operations/coding/resolveOpenWrites';

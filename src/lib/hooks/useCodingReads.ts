@@ -7,7 +7,7 @@ import { readSettings, type ModuleSettings } from '@/lib/operations/coding/readS
 import type { RecordDifference } from '@/lib/operations/coding/recordChanges';
 import { planRecovery, type Recovery } from '@/lib/operations/coding/recovery';
 import { resolveOpenWrites } from '@/lib/operations/coding/resolveOpenWrites';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { readVehicleState, type VehicleState } from '@/lib/operations/connection/readVehicleState';
 
 /** The prefix of the queries that a write makes stale. */

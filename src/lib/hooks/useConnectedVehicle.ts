@@ -1,7 +1,7 @@
 import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
 import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
 import { useVehicles } from '@/lib/hooks/useVehicles';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { selectVehicleStatus } from '@/lib/stores/connectionStore';
 
 /** The saved vehicle that the live connection is to. It need not be the active one. */

@@ -9,14 +9,14 @@ import {
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
-import type { HistoryEntry } from '@/lib/db/historyEntries';
 import {
   findHistoryEntry,
   listHistoryPage,
   type HistoryCursor,
+  type HistoryEntry,
   type HistoryFilter,
   type HistoryPage,
-} from '@/lib/db/historyPages';
+} from '@/lib/db/historyEntries';
 import { useServices } from '@/lib/hooks/useServices';
 
 const HISTORY_QUERY_KEY = ['history'] as const;

@@ -7,18 +7,19 @@ import {
 } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
-import { hasErrorCode } from '@/lib/adapter/requestPolicy';
 import { findSelectedIds, saveSelectedIds, type ParameterSummary } from '@/lib/db/liveParameters';
 import { useIsScreenActive } from '@/lib/hooks/useIsScreenActive';
 import { useServices } from '@/lib/hooks/useServices';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import {
   discoverParameters,
   loadSupportedParameters,
   summarizeParameter,
 } from '@/lib/operations/liveData/discoverParameters';
-import type { LiveCar, LiveParameter } from '@/lib/operations/liveData/liveParameter';
+import type { LiveParameter } from '@/lib/operations/liveData/liveParameter';
 import { loadSelectedIds } from '@/lib/operations/liveData/parameterSelection';
 import { resolveParameterIds } from '@/lib/operations/liveData/resolveParameters';
+import { hasErrorCode } from '@/lib/protocol/errors';
 
 const IGNITION_RETRY_INTERVAL_MS = 2000;
 
@@ -31,7 +32,7 @@ const LIVE_QUERY_OPTIONS = {
 };
 
 /** The parameters to poll. A changed selection is resolved when the caller's screen is active again. */
-export function useSelectedParameters(car: LiveCar): UseQueryResult<LiveParameter[]> {
+export function useSelectedParameters(car: ConnectedVehicle): UseQueryResult<LiveParameter[]> {
   const { database } = useServices();
   return useQuery({
     ...LIVE_QUERY_OPTIONS,
@@ -72,7 +73,7 @@ export interface Discovery {
   refresh: () => void;
 }
 
-export function useSupportedParameters(car: LiveCar): Discovery {
+export function useSupportedParameters(car: ConnectedVehicle): Discovery {
   const { database } = useServices();
   const isRefreshRef = useRef(false);
   const [partialResult, setPartialResult] = useState<Pick<Discovery, 'parameters' | 'progress'>>({

@@ -3,13 +3,14 @@ import { useStore } from 'zustand';
 
 import { useIsScreenActive } from '@/lib/hooks/useIsScreenActive';
 import { useScreenAwake } from '@/lib/hooks/useScreenAwake';
-import type { LiveCar, LiveParameter } from '@/lib/operations/liveData/liveParameter';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
+import type { LiveParameter } from '@/lib/operations/liveData/liveParameter';
 import { EMPTY_SERIES, type SampleSeries } from '@/lib/operations/liveData/sampleSeries';
 import { createLiveStore, type LiveStore } from '@/lib/stores/liveStore';
 
 /** Polls `parameters` into the returned store while the screen is active and not paused. */
 export function useLivePolling(
-  { connection, vehicle }: LiveCar,
+  { connection, vehicle }: ConnectedVehicle,
   parameters: readonly LiveParameter[],
   isPaused: boolean,
 ): LiveStore {

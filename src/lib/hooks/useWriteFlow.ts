@@ -15,8 +15,8 @@ import {
 } from '@/lib/operations/coding/recordChanges';
 import { restoreBackup } from '@/lib/operations/coding/restoreBackup';
 import { undoWrite } from '@/lib/operations/coding/undoWrite';
-import type { ConnectedVehicle } from '@/lib/operations/coding/writeRequest';
 import { writeSetting } from '@/lib/operations/coding/writeSetting';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import type { WriteJob, WriteState } from '@/lib/stores/writeStore';
 
 /** `plan` is what the user was shown as about to change. */

@@ -57,6 +57,10 @@ export class NoResponseError extends LinkError {
   }
 }
 
+export function hasErrorCode(error: unknown, codes: readonly LinkErrorCode[]): boolean {
+  return error instanceof LinkError && codes.includes(error.code);
+}
+
 /** Whether `error` concerns one request only, so that the link is usable for the next request. */
 export function isModuleError(
   error: unknown,
@@ -74,6 +78,27 @@ export async function readOptional<Value>(read: () => Promise<Value>): Promise<V
     return await read();
   } catch (error) {
     if (isModuleError(error)) return null;
+    throw error;
+  }
+}
+
+/** Resolves to null when `read` fails in one of the ways that it does with the ignition off. */
+export async function readUnlessSilent<Value>(read: () => Promise<Value>): Promise<Value | null> {
+  try {
+    return await read();
+  } catch (error) {
+    if (hasErrorCode(error, ['noResponse', 'malformedResponse', 'busError', 'ignitionOff']))
+      return null;
+    throw error;
+  }
+}
+
+/** Returns null when `decode` finds its bytes malformed. Any other failure is rethrown. */
+export function decodeOptional<Value>(decode: () => Value): Value | null {
+  try {
+    return decode();
+  } catch (error) {
+    if (error instanceof MalformedResponseError) return null;
     throw error;
   }
 }

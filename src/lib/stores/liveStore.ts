@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { waitForDelay, type Clock } from '@/lib/device/clock';
-import type { ConnectedCar } from '@/lib/operations/diagnostics/connectedCar';
+import type { ConnectedCar } from '@/lib/operations/connection/connectedCar';
 import type { LiveParameter } from '@/lib/operations/liveData/liveParameter';
 import {
   pollParameters,

@@ -4,11 +4,11 @@ import { describeError, type ErrorKind } from '@/lib/i18n/describeError';
 import type { RecoveryResult } from '@/lib/operations/coding/recovery';
 import { listRequiredConfirmations } from '@/lib/operations/coding/writePreconditions';
 import type {
-  ConnectedVehicle,
   WriteConfirmation,
   WriteRequest,
   WriteStage,
 } from '@/lib/operations/coding/writeRequest';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 /** A write, restore or undo that the user has asked for. */
 export interface WriteJob {

@@ -21,7 +21,7 @@ import { areBytesEqual } from '../../protocol/bytes';
 import { readOptional } from '../../protocol/errors';
 import { formatHex } from '../../protocol/hex';
 import { formatModuleAddress } from '../../protocol/moduleAddress';
-import type { ModuleChannel } from '../diagnostics/moduleSession';
+import type { ModuleChannel } from '../diagnostics/moduleChannel';
 import { isSameIdentity } from './moduleIdentity';
 import { readRecordBytes } from './protocols/writeProtocols';
 import { WriteRefusedError } from './writeRefusedError';

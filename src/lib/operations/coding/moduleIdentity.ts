@@ -9,7 +9,7 @@ import { listKnownModules, type ModuleIdentification } from '../../db/modules';
 import type { SqlExecutor } from '../../db/sqlExecutor';
 import type { Vehicle } from '../../db/vehicles';
 import { formatModuleAddress } from '../../protocol/moduleAddress';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
+import type { ConnectedCar } from '../connection/connectedCar';
 import { readIdentification } from '../diagnostics/readIdentification';
 import { WriteRefusedError } from './writeRefusedError';
 

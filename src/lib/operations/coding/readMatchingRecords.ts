@@ -1,6 +1,7 @@
 import type { ModuleIdentity, StoredRecord } from '../../db/backups';
 import { parseHex } from '../../protocol/hex';
-import { createChannel } from '../diagnostics/moduleSession';
+import type { ConnectedVehicle } from '../connection/connectedCar';
+import { createModuleChannel } from '../diagnostics/moduleChannel';
 import { readStableBytes } from './moduleBackup';
 import {
   assertSameIdentity,
@@ -10,7 +11,6 @@ import {
 } from './moduleIdentity';
 import { enqueueRecordAccess } from './recordAccess';
 import { WriteRefusedError } from './writeRefusedError';
-import type { ConnectedVehicle } from './writeRequest';
 
 interface ComparedRecord extends StoredRecord {
   currentBytes: Uint8Array;
@@ -20,7 +20,7 @@ async function readComparedRecord(
   car: ConnectedVehicle,
   { record, rawHex }: StoredRecord,
 ): Promise<ComparedRecord> {
-  const currentBytes = await readStableBytes(createChannel(car, record.address), record);
+  const currentBytes = await readStableBytes(createModuleChannel(car, record.address), record);
   if (currentBytes.length === parseHex(rawHex).length) return { record, rawHex, currentBytes };
   throw new WriteRefusedError('moduleChanged', `The length of record ${record.id} has changed`);
 }

@@ -13,8 +13,8 @@ import { listSettingRecords, listSettings } from '../../catalog/settings';
 import type { ModuleIdentification } from '../../db/modules';
 import { describeError } from '../../i18n/describeError';
 import { isModuleError } from '../../protocol/errors';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
-import { createChannel } from '../diagnostics/moduleSession';
+import type { ConnectedCar } from '../connection/connectedCar';
+import { createModuleChannel } from '../diagnostics/moduleChannel';
 import { listGuardFieldIds, readModuleFields } from './moduleIdentity';
 import { readRecordBytes } from './protocols/writeProtocols';
 import { enqueueRecordAccess } from './recordAccess';
@@ -35,7 +35,7 @@ type RecordReading = Uint8Array | SettingUnavailability;
 
 async function readRecord(car: ConnectedCar, record: RecordDefinition): Promise<RecordReading> {
   try {
-    const bytes = await readRecordBytes(createChannel(car, record.address), record.protocol);
+    const bytes = await readRecordBytes(createModuleChannel(car, record.address), record.protocol);
     return hasExpectedLength(record, bytes) ? bytes : 'unknownModuleVersion';
   } catch (error) {
     if (!isModuleError(error)) throw error;

@@ -5,6 +5,7 @@ import { listOpenRows, type JournalRow, type WriteOrigin } from '../../db/writeJ
 import { describeError, type ErrorKind } from '../../i18n/describeError';
 import { copyBitField, type BitField } from '../../protocol/bitField';
 import { formatHex, parseHex } from '../../protocol/hex';
+import type { ConnectedVehicle } from '../connection/connectedCar';
 import type { OperationContext } from '../operationContext';
 import { assertNoOpenRow, commitAfterWrite, getJournalState, supersedeOpenRows } from './journal';
 import { listWritableFields } from './protocols/writeProtocols';
@@ -12,7 +13,7 @@ import { readMatchingRecords } from './readMatchingRecords';
 import type { RecordDifference } from './recordChanges';
 import { writeRecord } from './writeRecord';
 import { WriteRefusedError } from './writeRefusedError';
-import type { ConnectedVehicle, WriteRequest, WriteResult } from './writeRequest';
+import type { WriteRequest, WriteResult } from './writeRequest';
 
 /** Stored bytes to put back into one module. It needs neither Pro nor a known current value. */
 export interface Recovery {

@@ -5,11 +5,11 @@ import {
   type JournalRow,
 } from '../../db/writeJournal';
 import { formatHex } from '../../protocol/hex';
+import type { ConnectedVehicle } from '../connection/connectedCar';
 import type { OperationContext } from '../operationContext';
 import { commitJournalRow, getJournalState, supersedeOpenRows } from './journal';
 import { readMatchingRecords } from './readMatchingRecords';
 import { enqueueRecordAccess } from './recordAccess';
-import type { ConnectedVehicle } from './writeRequest';
 
 /** An open repair is not shown: the write that it repairs is still open, and has the intact bytes. */
 export function omitRepairs(openRows: readonly JournalRow[]): JournalRow[] {

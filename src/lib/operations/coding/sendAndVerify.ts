@@ -2,7 +2,7 @@ import type { JournalRow, JournalState } from '../../db/writeJournal';
 import { waitForDelay, type Clock } from '../../device/clock';
 import { describeError, type ErrorKind } from '../../i18n/describeError';
 import { formatHex, parseHex } from '../../protocol/hex';
-import type { ModuleChannel } from '../diagnostics/moduleSession';
+import type { ModuleChannel } from '../diagnostics/moduleChannel';
 import type { OperationContext } from '../operationContext';
 import { commitAfterWrite, commitJournalRow, getJournalState, supersedeOpenRows } from './journal';
 import { readRecordBytes, writeRecordBytes } from './protocols/writeProtocols';

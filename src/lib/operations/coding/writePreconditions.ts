@@ -1,6 +1,7 @@
+import type { ConnectedVehicle } from '../connection/connectedCar';
 import { readVehicleState, type VehicleState } from '../connection/readVehicleState';
 import { WriteRefusedError, type WriteRefusalCode } from './writeRefusedError';
-import type { ConnectedVehicle, WriteConfirmation, WriteRequest } from './writeRequest';
+import type { WriteConfirmation, WriteRequest } from './writeRequest';
 
 export const MIN_WRITE_VOLTS = 12;
 

@@ -10,7 +10,7 @@ import type { JournalRow, WriteOrigin } from '../../db/writeJournal';
 import { areBytesEqual } from '../../protocol/bytes';
 import { formatHex } from '../../protocol/hex';
 import { formatModuleAddress } from '../../protocol/moduleAddress';
-import { createChannel, type ModuleChannel } from '../diagnostics/moduleSession';
+import { createModuleChannel, type ModuleChannel } from '../diagnostics/moduleChannel';
 import { createExpiringCheck } from '../expiringCheck';
 import type { OperationContext } from '../operationContext';
 import { commitJournalRow } from './journal';
@@ -131,7 +131,7 @@ async function runWriteSteps(
   await assertPreconditions();
   const fieldIds = [...IDENTITY_FIELD_IDS, ...listGuardFieldIds(record.identityGuard)];
   const fields = await readModuleFields(request, record, fieldIds);
-  const channel = createChannel(request, record.address);
+  const channel = createModuleChannel(request, record.address);
 
   return runInWriteSession(channel, protocol, async () => {
     const identity = await checkModule(context, request, fields);

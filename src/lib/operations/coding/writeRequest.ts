@@ -1,17 +1,11 @@
-import type { Vehicle } from '../../db/vehicles';
 import type { ErrorKind } from '../../i18n/describeError';
-import type { VehicleConnection } from '../connection/vehicleConnection';
+import type { ConnectedVehicle } from '../connection/connectedCar';
 
 /** What the car cannot tell: that a hybrid is not in READY, and which car it is without a VIN. */
 export type WriteConfirmation = 'notReady' | 'sameCar';
 
 export const WRITE_STAGES = ['checking', 'backingUp', 'writing', 'verifying'] as const;
 export type WriteStage = (typeof WRITE_STAGES)[number];
-
-export interface ConnectedVehicle {
-  connection: VehicleConnection;
-  vehicle: Vehicle;
-}
 
 export interface WriteRequest extends ConnectedVehicle {
   /** What the user has confirmed, out of `listRequiredConfirmations`. */

@@ -2,7 +2,7 @@ import type { WriteProtocol } from '../../catalog/recordDefinition';
 import { waitForDelay, type Clock } from '../../device/clock';
 import { encodeDiagnosticSessionControl } from '../../protocol/uds/diagnosticSessionControl';
 import { encodeTesterPresent } from '../../protocol/uds/testerPresent';
-import type { ModuleChannel } from '../diagnostics/moduleSession';
+import type { ModuleChannel } from '../diagnostics/moduleChannel';
 import { WRITE_PROTOCOLS } from './protocols/writeProtocols';
 
 /** A module leaves a session after 5 s without a request. */

@@ -1,9 +1,13 @@
 import type { AdapterDriver, EcuResponse } from '../../adapter/adapterDriver';
 import type { Elm327Driver, ProbeRequest } from '../../adapter/elm327Driver';
-import { hasErrorCode } from '../../adapter/requestPolicy';
 import { IGNITION_PROBE_MODULES, type ProbeModule } from '../../catalog/ignitionProbes';
 import type { CachedConnection, ModulePids } from '../../db/connectionCache';
-import { LinkError, NegativeResponseError } from '../../protocol/errors';
+import {
+  hasErrorCode,
+  LinkError,
+  NegativeResponseError,
+  readUnlessSilent,
+} from '../../protocol/errors';
 import { encodeCurrentDataRequest } from '../../protocol/obd/currentData';
 import type { ObdProtocol } from '../../protocol/obdProtocol';
 import { encodeTesterPresent } from '../../protocol/uds/testerPresent';
@@ -22,17 +26,6 @@ export interface DetectedVehicle {
   firstBitmaps: ModulePids[];
   /** A read that this car answers. */
   probe: ProbeRequest & { address: ProbeModule | null };
-}
-
-/** Resolves to null when `read` fails in one of the ways that it does with the ignition off. */
-export async function readUnlessSilent<Value>(read: () => Promise<Value>): Promise<Value | null> {
-  try {
-    return await read();
-  } catch (error) {
-    if (hasErrorCode(error, ['noResponse', 'malformedResponse', 'busError', 'ignitionOff']))
-      return null;
-    throw error;
-  }
 }
 
 /** Resolves to the responses to `01 00`, positive or negative. */

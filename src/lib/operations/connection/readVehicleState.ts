@@ -1,5 +1,6 @@
 import { readUnsigned } from '../../protocol/bytes';
-import { findRespondingModule, probeEmissionModules, readUnlessSilent } from './detectVehicle';
+import { readUnlessSilent } from '../../protocol/errors';
+import { findRespondingModule, probeEmissionModules } from './detectVehicle';
 import { type ObdConnection, readPids } from './readPids';
 
 /** An isolated `NO DATA` also occurs with the ignition on. */

@@ -76,7 +76,7 @@ async function saveFaultsBeforeClear(
   };
   const reader = createModuleReader(request);
   for (const location of listAffectedModules(request)) {
-    const module = await reader.readModule(location, true);
+    const module = await reader.readExpectedModule(location);
     scan = replaceModule(scan, await readFreezeFrames(request, module));
   }
   return saveScan(context.database, scan);
@@ -118,7 +118,7 @@ async function clearModulesOnCan(
 }
 
 /** One request clears every module, so it is withheld while a chosen module's faults are unread. */
-async function clearModulesOnSerialBus(
+async function clearModulesOnPreCanBus(
   context: OperationContext,
   request: ClearRequest,
   scan: Scan,
@@ -153,7 +153,7 @@ export async function clearFaults(context: OperationContext, request: ClearReque
     const scanBeforeClear = await saveFaultsBeforeClear(context, request);
     const clearModules = isCanProtocol(request.connection.protocol)
       ? clearModulesOnCan
-      : clearModulesOnSerialBus;
+      : clearModulesOnPreCanBus;
     const clearedScan = await clearModules(context, request, scanBeforeClear);
     const shouldSearch = request.scan.outcome !== 'finished';
     return completeScan(context, { ...request, shouldSearch }, clearedScan);

@@ -3,15 +3,15 @@ import { MODULE_KINDS, type ModuleKind } from '../../catalog/moduleKinds';
 import { findModuleKind, listModules } from '../../catalog/modules';
 import type { VehicleProfile } from '../../catalog/vehicleProfile';
 import type { ModuleLocation } from '../../db/modules';
-import { LinkError, readOptional } from '../../protocol/errors';
+import { hasErrorCode, readOptional } from '../../protocol/errors';
 import { formatHexNumber } from '../../protocol/hex';
 import { formatModuleAddress, type ModuleAddress } from '../../protocol/moduleAddress';
 import { isCanProtocol } from '../../protocol/obdProtocol';
 import { encodeTesterPresent } from '../../protocol/uds/testerPresent';
+import type { ConnectedCar } from '../connection/connectedCar';
 import type { EmissionModule } from '../connection/vehicleConnection';
-import type { ConnectedCar } from './connectedCar';
+import { createModuleChannel, readDid } from './moduleChannel';
 import type { ModuleReader } from './moduleReader';
-import { createChannel, readDid } from './moduleSession';
 
 /** The transmission's `sourceId` on 11-bit CAN, 29-bit CAN, and K-line or J1850. */
 const TRANSMISSION_SOURCE_IDS = [0x7e9, 0x18daf118, 0x18];
@@ -57,7 +57,7 @@ async function readOptionalList<Item>(readList: () => Promise<Item[]>): Promise<
   try {
     return (await readOptional(readList)) ?? [];
   } catch (error) {
-    if (error instanceof LinkError && error.code === 'adapterUnsupported') return [];
+    if (hasErrorCode(error, ['adapterUnsupported'])) return [];
     throw error;
   }
 }
@@ -69,7 +69,7 @@ async function readGatewayList({
   const { gatewayList } = getDiagnosticProfile(vehicle);
   if (!gatewayList || !isCanProtocol(connection.protocol)) return [];
   const { address, did, decodeNodes, getNodeAddress } = gatewayList;
-  const record = await readDid(createChannel({ connection, vehicle }, address), did);
+  const record = await readDid(createModuleChannel({ connection, vehicle }, address), did);
   // The gateway has just answered, but does not always list itself.
   return [address, ...decodeNodes(record).map(getNodeAddress)];
 }

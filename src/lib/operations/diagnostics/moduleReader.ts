@@ -4,17 +4,21 @@ import { ESSENTIAL_KINDS } from '../../catalog/moduleKinds';
 import type { ModuleLocation } from '../../db/modules';
 import type { ScanModule } from '../../db/scans';
 import { isCanProtocol } from '../../protocol/obdProtocol';
-import type { ConnectedCar } from './connectedCar';
+import type { ConnectedCar } from '../connection/connectedCar';
 import { mergeFaults } from './mergeFaults';
-import { createChannel } from './moduleSession';
+import { createModuleChannel } from './moduleChannel';
 import { readEmissionFaults, type EmissionReport } from './readEmissionFaults';
 import { createFailedReport, readMakerFaults, type MakerFaultReport } from './readMakerFaults';
 
+type Presence = 'expected' | 'candidate';
+
 /** Reads modules for one pass over a car. It reads the OBD-II codes of all of them only once. */
 export interface ModuleReader {
-  /** `isExpected` is true for a module that the car lists or that has answered before. */
-  readModule(location: ModuleLocation, isExpected: boolean): Promise<ScanModule>;
-  /** Whether the address gives a fault memory. The next `readModule` of it reuses that read. */
+  /** For a module that the car lists or that has answered before. Retries after silence. */
+  readExpectedModule(location: ModuleLocation): Promise<ScanModule>;
+  /** For a catalog address, at which most cars have no module. */
+  readCandidateModule(location: ModuleLocation): Promise<ScanModule>;
+  /** Whether the address gives a fault memory. The next read of it reuses the response. */
   probeModule(location: ModuleLocation): Promise<boolean>;
 }
 
@@ -58,19 +62,20 @@ export function createModuleReader(car: ConnectedCar): ModuleReader {
 
   async function readMakerReport(
     { canAddress, kind }: ModuleLocation,
-    isExpected: boolean,
+    presence: Presence,
   ): Promise<MakerFaultReport> {
     if (!canAddress || !isCanProtocol(connection.protocol)) return createFailedReport('noResponse');
-    const channel = createChannel(car, canAddress);
+    const channel = createModuleChannel(car, canAddress);
+    const isExpected = presence === 'expected';
     const isExhaustive = isExpected || hasIgnoredProtocol || missingKinds.has(kind);
     // The first protocol of a profile has one request, so it costs least at a silent address.
     const protocols = isExpected ? recentProtocols : profile.faultProtocols;
-    const report = await readMakerFaults(channel, protocols, isExhaustive);
+    const report = await readMakerFaults(channel, protocols, { isExhaustive });
     if (report.readFailure !== 'noResponse') missingKinds.delete(kind);
     hasIgnoredProtocol ||= report.readFailure === null && report.hasIgnoredProtocol;
     const isTransient =
       report.readFailure === 'malformed' || (report.readFailure === 'noResponse' && isExpected);
-    return isTransient ? readMakerFaults(channel, protocols, true) : report;
+    return isTransient ? readMakerFaults(channel, protocols, { isExhaustive: true }) : report;
   }
 
   async function getEmissionReport(sourceId: number | null): Promise<EmissionReport | undefined> {
@@ -79,31 +84,33 @@ export function createModuleReader(car: ConnectedCar): ModuleReader {
     return emissionReports.get(sourceId);
   }
 
+  async function readModule(location: ModuleLocation, presence: Presence): Promise<ScanModule> {
+    const makerReport =
+      probedReports.get(location.address) ?? (await readMakerReport(location, presence));
+    probedReports.delete(location.address);
+    const protocol = findFaultProtocol(profile, makerReport);
+    // Most modules of one car use the same protocol, so the next one is probed with it first.
+    if (protocol) recentProtocols = [...new Set([protocol, ...recentProtocols])];
+
+    const emissionReport = await getEmissionReport(location.emissionSourceId);
+    const obdFaults = emissionReport?.faults ?? null;
+    return {
+      ...createSkippedModule(location),
+      readFailure: obdFaults ? null : makerReport.readFailure,
+      faultService: makerReport.faultService,
+      isObdRead: obdFaults !== null,
+      readiness: emissionReport?.readiness ?? null,
+      faults: mergeFaults(makerReport.faults, obdFaults ?? [], protocol?.statusFormat ?? 'none'),
+    };
+  }
+
   return {
+    readExpectedModule: (location) => readModule(location, 'expected'),
+    readCandidateModule: (location) => readModule(location, 'candidate'),
     async probeModule(location) {
-      const report = await readMakerReport(location, false);
+      const report = await readMakerReport(location, 'candidate');
       if (report.faultService) probedReports.set(location.address, report);
       return report.faultService !== null;
-    },
-
-    async readModule(location, isExpected) {
-      const makerReport =
-        probedReports.get(location.address) ?? (await readMakerReport(location, isExpected));
-      probedReports.delete(location.address);
-      const protocol = findFaultProtocol(profile, makerReport);
-      // Most modules of one car speak the same protocol, so the next one is probed with it first.
-      if (protocol) recentProtocols = [...new Set([protocol, ...recentProtocols])];
-
-      const emissionReport = await getEmissionReport(location.emissionSourceId);
-      const obdFaults = emissionReport?.faults ?? null;
-      return {
-        ...createSkippedModule(location),
-        readFailure: obdFaults ? null : makerReport.readFailure,
-        faultService: makerReport.faultService,
-        isObdRead: obdFaults !== null,
-        readiness: emissionReport?.readiness ?? null,
-        faults: mergeFaults(makerReport.faults, obdFaults ?? [], protocol?.statusFormat ?? 'none'),
-      };
     },
   };
 }

@@ -15,11 +15,11 @@ import {
 } from '../../protocol/obd/monitorResults';
 import { PIDS_PER_BITMAP } from '../../protocol/obd/supportedPids';
 import { RESPONSE_CODES } from '../../protocol/uds/responseCodes';
+import type { ConnectedCar } from '../connection/connectedCar';
 import { assertProAccess, type ProAccess } from '../proAccess';
-import type { ConnectedCar } from './connectedCar';
 import type { LocatedFault } from './faultRules';
+import { createModuleChannel, readDid, sendReadRequest, type ModuleChannel } from './moduleChannel';
 import { createModuleReader } from './moduleReader';
-import { createChannel, readDid, sendReadRequest, type ModuleChannel } from './moduleSession';
 import { readDtcDetail } from './readFreezeFrames';
 
 const MISFIRE_TOTAL_LENGTH = 4;
@@ -116,9 +116,9 @@ async function readFaultRecords(
   const records: ExtendedFaultRecord[] = [];
   for (const location of locations) {
     if (request.signal?.aborted) break;
-    const module = await reader.readModule(location, true);
+    const module = await reader.readExpectedModule(location);
     if (!module.canAddress || module.faultService !== 'readDtcInformation') continue;
-    const channel = createChannel(request, module.canAddress);
+    const channel = createModuleChannel(request, module.canAddress);
     for (const fault of module.faults) {
       const dtcNumber = fault.makerRecord?.dtcNumber;
       if (dtcNumber === undefined) continue;
@@ -137,7 +137,7 @@ export async function readAdvancedDiagnostics(
   const { misfireTotalDid } = authorizeRequest(request);
   const engineAddress = request.connection.emissionModules[0]?.address;
   if (!engineAddress) throw new NoResponseError('No emission module answers on CAN');
-  const channel = createChannel(request, engineAddress);
+  const channel = createModuleChannel(request, engineAddress);
   const results = await readMonitorResults(channel);
   const totalRecord = await readOptional(() => readDid(channel, misfireTotalDid));
   return {
@@ -163,7 +163,7 @@ export async function readAsBuiltData(
     if (request.signal?.aborted || blockNumber - lastBlockNumber > MAX_BLOCK_GAP) break;
     try {
       const block = await readDid(
-        createChannel(request, address),
+        createModuleChannel(request, address),
         firstAsBuiltDid + blockNumber - 1,
       );
       lines.push(...formatAsBuiltLines(address.requestId, blockNumber, block));

@@ -4,8 +4,8 @@ import { ESSENTIAL_KINDS } from '../../catalog/moduleKinds';
 import type { ModuleLocation } from '../../db/modules';
 import type { Scan, ScanLimitation, ScanModule } from '../../db/scans';
 import { LinkError } from '../../protocol/errors';
+import type { ConnectedCar } from '../connection/connectedCar';
 import { applyModuleRead } from './applyModuleRead';
-import type { ConnectedCar } from './connectedCar';
 import {
   discoverModules,
   findFunctionalResponders,
@@ -33,7 +33,7 @@ export interface ReadAllRequest extends ConnectedCar {
   signal?: AbortSignal;
   onProgress?: (progress: ScanProgress) => void;
   /** Runs after a module has answered, while the adapter is still set up for its address. */
-  readModuleDetails?: (module: ScanModule) => Promise<void>;
+  onModuleAnswered?: (module: ScanModule) => Promise<void>;
 }
 
 /** Holds the scan as it grows, so that the caller keeps what was read when the link fails. */
@@ -76,14 +76,17 @@ async function readLocations(
     const fraction = visitedAddresses.size / plannedAddresses.size;
     request.onProgress?.({ scan: draft.scan, phase, currentAddress: location.address, fraction });
 
-    const module = await reader.readModule(location, phase === 'reading');
+    const module =
+      phase === 'reading'
+        ? await reader.readExpectedModule(location)
+        : await reader.readCandidateModule(location);
     visitedAddresses.add(location.address);
     if (phase === 'reading' || hasAnswered(module)) {
       draft.scan = applyModuleRead(draft.scan, module);
     } else if (module.readFailure === 'adapterUnsupported') {
       draft.scan = { ...draft.scan, limitation: 'adapter' };
     }
-    if (hasAnswered(module)) await request.readModuleDetails?.(module);
+    if (hasAnswered(module)) await request.onModuleAnswered?.(module);
   }
 }
 
@@ -108,7 +111,7 @@ async function readExpectedModules(
 async function assertCarAnswers({ draft, reader }: ScanPass): Promise<void> {
   const referenceModule = draft.scan.modules.find((module) => module.faultService !== null);
   const isAnswering = referenceModule
-    ? hasAnswered(await reader.readModule({ ...referenceModule, emissionSourceId: null }, true))
+    ? hasAnswered(await reader.readExpectedModule({ ...referenceModule, emissionSourceId: null }))
     : draft.scan.modules.some(hasAnswered);
   if (!isAnswering) throw new LinkError('ignitionOff', 'No module answers at the end of the scan');
 }

@@ -1,7 +1,7 @@
 import type { EcuResponse } from '../../adapter/adapterDriver';
 import type { Fault } from '../../db/faults';
 import type { FaultStatus } from '../../protocol/dtcStatus';
-import { readOptional } from '../../protocol/errors';
+import { decodeOptional, readOptional } from '../../protocol/errors';
 import { decodeCurrentData, encodeCurrentDataRequest } from '../../protocol/obd/currentData';
 import { decodeReadiness, READINESS_PID, type Readiness } from '../../protocol/obd/readiness';
 import {
@@ -12,7 +12,6 @@ import {
 import { isCanProtocol, type ObdProtocol } from '../../protocol/obdProtocol';
 import type { VehicleConnection } from '../connection/vehicleConnection';
 import { createFault } from './createFault';
-import { decodeOptional } from './decodeOptional';
 import { selectPositivePayloads } from './emissionRequests';
 
 const CODE_LISTS: readonly TroubleCodeList[] = ['confirmed', 'pending', 'permanent'];

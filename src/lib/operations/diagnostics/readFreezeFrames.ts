@@ -35,11 +35,11 @@ import {
   type DtcDetail,
   type DtcDetailReport,
 } from '../../protocol/uds/readDtcInformation';
+import type { ConnectedCar } from '../connection/connectedCar';
 import type { EmissionModule } from '../connection/vehicleConnection';
-import type { ConnectedCar } from './connectedCar';
+import { createModuleChannel, sendReadRequest, type ModuleChannel } from './moduleChannel';
 import { findFaultProtocol } from './moduleReader';
 import { sendEmissionRequest } from './emissionRequests';
-import { createChannel, sendReadRequest, type ModuleChannel } from './moduleSession';
 
 /** Toyota hybrids leave frame 0 empty and use frame 1. */
 const FRAME_NUMBERS = [0, 1];
@@ -102,7 +102,7 @@ export async function readMakerFreezeFrame(
   if (!module.canAddress || !fault.makerRecord) return freezeFrame;
   const { dtcNumber } = fault.makerRecord;
   const profile = getDiagnosticProfile(car.vehicle);
-  const channel = createChannel(car, module.canAddress);
+  const channel = createModuleChannel(car, module.canAddress);
   const isDieselEngine = module.kind === 'engine' && car.vehicle.fuel === 'diesel';
   for (const source of findFaultProtocol(profile, module)?.detailSources ?? []) {
     if (source === 'bmwDieselEnvironment' && !isDieselEngine) continue;

@@ -7,11 +7,7 @@ import {
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import type { ModuleIdentification, ModuleLocation } from '../../db/modules';
 import { decodeAscii } from '../../protocol/bytes';
-import { readOptional } from '../../protocol/errors';
-import {
-  decodeReadDataByLocalIdentifier,
-  encodeReadDataByLocalIdentifier,
-} from '../../protocol/kwp/readDataByLocalIdentifier';
+import { decodeOptional, readOptional } from '../../protocol/errors';
 import {
   decodeReadEcuIdentification,
   encodeReadEcuIdentification,
@@ -23,10 +19,15 @@ import {
   INFO_TYPES,
 } from '../../protocol/obd/vehicleInformation';
 import { parseReportedVin } from '../../protocol/vin';
-import { decodeOptional } from './decodeOptional';
-import type { ConnectedCar } from './connectedCar';
+import type { ConnectedCar } from '../connection/connectedCar';
 import { sendEmissionRequest } from './emissionRequests';
-import { createChannel, readDid, sendReadRequest, type ModuleChannel } from './moduleSession';
+import {
+  createModuleChannel,
+  readDid,
+  readLocalId,
+  sendReadRequest,
+  type ModuleChannel,
+} from './moduleChannel';
 
 const OBD_FIELDS = [
   {
@@ -43,13 +44,7 @@ async function readRecord(
   source: IdentificationRecord['source'],
 ): Promise<Uint8Array> {
   if ('did' in source) return readDid(channel, source.did);
-  if ('localId' in source) {
-    const response = await sendReadRequest(
-      channel,
-      encodeReadDataByLocalIdentifier(source.localId),
-    );
-    return decodeReadDataByLocalIdentifier(response, source.localId);
-  }
+  if ('localId' in source) return readLocalId(channel, source.localId);
   const response = await sendReadRequest(channel, encodeReadEcuIdentification(source.option));
   return decodeReadEcuIdentification(response, source.option);
 }
@@ -63,7 +58,7 @@ async function readMakerFields(
   const identification: ModuleIdentification = {};
   if (!canAddress) return identification;
   const { identificationRecords } = getDiagnosticProfile(car.vehicle);
-  const channel = { ...createChannel(car, canAddress), requestOptions };
+  const channel = { ...createModuleChannel(car, canAddress), requestOptions };
   for (const { source, fields, moduleKind = kind } of identificationRecords) {
     const missingFieldIds = fieldIds.filter(
       (fieldId) => fields[fieldId] && !identification[fieldId],

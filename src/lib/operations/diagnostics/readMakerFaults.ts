@@ -25,7 +25,7 @@ import {
 } from '../../protocol/uds/readDtcInformation';
 import { RESPONSE_CODES } from '../../protocol/uds/responseCodes';
 import { createFault } from './createFault';
-import { runInSession, sendReadRequest, type ModuleChannel } from './moduleSession';
+import { runInSession, sendReadRequest, type ModuleChannel } from './moduleChannel';
 
 interface FaultCodec {
   encode: (parameters: readonly number[]) => Uint8Array;
@@ -161,7 +161,7 @@ async function readRecords(channel: ModuleChannel, protocol: FaultProtocol): Pro
 export async function readMakerFaults(
   channel: ModuleChannel,
   protocols: readonly FaultProtocol[],
-  isExhaustive: boolean,
+  { isExhaustive }: { isExhaustive: boolean },
 ): Promise<MakerFaultReport> {
   let hasRejected = false;
   let hasIgnoredProtocol = false;

@@ -1,7 +1,6 @@
 import { listKnownModules } from '../../db/modules';
 import { findLatestScan, type Scan, type ScanModule } from '../../db/scans';
-import type { Vehicle } from '../../db/vehicles';
-import type { VehicleConnection } from '../connection/vehicleConnection';
+import type { ConnectedVehicle } from '../connection/connectedCar';
 import type { OperationContext } from '../operationContext';
 import { applyModuleRead } from './applyModuleRead';
 import { createModuleReader } from './moduleReader';
@@ -9,9 +8,7 @@ import { createScanDraft, readAllModules, type ScanProgress } from './readAllMod
 import { saveScan } from './saveScan';
 import { hasAnswered } from './summarizeScan';
 
-export interface ScanRequest {
-  connection: VehicleConnection;
-  vehicle: Vehicle;
+export interface ScanRequest extends ConnectedVehicle {
   signal?: AbortSignal;
   onProgress?: (progress: ScanProgress) => void;
   /** Called whenever the unfinished scan has been stored. */
@@ -55,7 +52,7 @@ export async function completeScan(
     await readAllModules(draft, {
       ...request,
       knownLocations: knownModules.map(({ location }) => location),
-      readModuleDetails: savePartialScan,
+      onModuleAnswered: savePartialScan,
     });
   } finally {
     if (draft.scan.modules.some(hasAnswered))
@@ -85,7 +82,7 @@ export async function retryModule(
   module: ScanModule,
 ): Promise<Scan> {
   const reader = createModuleReader(request);
-  const retriedModule = await reader.readModule(module, true);
+  const retriedModule = await reader.readExpectedModule(module);
   if (retriedModule.readFailure && !module.readFailure) return scan;
   return saveScan(context.database, applyModuleRead(scan, retriedModule));
 }

@@ -3,17 +3,17 @@ import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import type { ClearOutcome, ScanModule } from '../../db/scans';
 import { areBytesEqual } from '../../protocol/bytes';
 import {
+  hasErrorCode,
   isModuleError,
-  LinkError,
   NegativeResponseError,
   readOptional,
 } from '../../protocol/errors';
 import { encodeClearTroubleCodes } from '../../protocol/obd/clearTroubleCodes';
 import { NEGATIVE_RESPONSE_SERVICE_ID, RESPONSE_CODES } from '../../protocol/uds/responseCodes';
+import type { ConnectedCar } from '../connection/connectedCar';
 import type { VehicleConnection } from '../connection/vehicleConnection';
-import type { ConnectedCar } from './connectedCar';
+import { createModuleChannel, runInSession, type ModuleChannel } from './moduleChannel';
 import { findFaultProtocol } from './moduleReader';
-import { createChannel, runInSession, type ModuleChannel } from './moduleSession';
 
 function getRefusal(responseCode: number | undefined): ClearOutcome {
   switch (responseCode) {
@@ -28,7 +28,7 @@ function getRefusal(responseCode: number | undefined): ClearOutcome {
   }
 }
 
-async function sendOnce(
+async function sendClearRequest(
   { driver, address }: Omit<ModuleChannel, 'session'>,
   request: Uint8Array,
 ): Promise<ClearOutcome> {
@@ -37,8 +37,7 @@ async function sendOnce(
     return 'accepted';
   } catch (error) {
     if (error instanceof NegativeResponseError) return getRefusal(error.responseCode);
-    const isTimeout = error instanceof LinkError && error.code === 'adapterTimeout';
-    if (isModuleError(error) || isTimeout) return 'unconfirmed';
+    if (isModuleError(error) || hasErrorCode(error, ['adapterTimeout'])) return 'unconfirmed';
     throw error;
   }
 }
@@ -55,8 +54,10 @@ export async function clearCanModule(car: ConnectedCar, module: ScanModule): Pro
   const isAdapterTrusted = adapter.kind !== 'unknown';
 
   if (protocol && module.canAddress && isAdapterTrusted) {
-    const channel = createChannel(car, module.canAddress);
-    const outcome = await runInSession(channel, () => sendOnce(channel, protocol.clearRequest));
+    const channel = createModuleChannel(car, module.canAddress);
+    const outcome = await runInSession(channel, () =>
+      sendClearRequest(channel, protocol.clearRequest),
+    );
     const wasObdClear = areBytesEqual(protocol.clearRequest, encodeClearTroubleCodes());
     if (outcome !== 'unsupported' || wasObdClear) return outcome;
   }
@@ -64,7 +65,7 @@ export async function clearCanModule(car: ConnectedCar, module: ScanModule): Pro
     ({ sourceId }) => sourceId === module.emissionSourceId,
   )?.address;
   if (obdAddress && module.isObdRead)
-    return sendOnce({ driver, address: obdAddress }, encodeClearTroubleCodes());
+    return sendClearRequest({ driver, address: obdAddress }, encodeClearTroubleCodes());
   return isAdapterTrusted ? 'unsupported' : 'unknownAdapter';
 }
 

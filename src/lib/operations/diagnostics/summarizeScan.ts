@@ -1,5 +1,4 @@
-import type { ScanSummary } from '../../db/historyEntries';
-import type { Scan, ScanModule } from '../../db/scans';
+import type { Scan, ScanModule, ScanSummary } from '../../db/scans';
 import type { MonitorState } from '../../protocol/obd/readiness';
 import { compareScans } from './compareScans';
 import { listClearedFaults, listCountedFaults, listPresentFaults } from './faultRules';

@@ -5,8 +5,9 @@ import {
   type ParameterSummary,
 } from '../../db/liveParameters';
 import type { SqlExecutor } from '../../db/sqlExecutor';
+import type { ConnectedVehicle } from '../connection/connectedCar';
 import { assertIgnitionOn } from './assertIgnitionOn';
-import type { LiveCar, LiveParameter } from './liveParameter';
+import type { LiveParameter } from './liveParameter';
 import { readParameters, type ReadOptions } from './readParameters';
 import { resolveParameters } from './resolveParameters';
 
@@ -15,7 +16,7 @@ export function summarizeParameter({ id, quantity, module }: LiveParameter): Par
 }
 
 /** Changes when the vehicle is edited or an update extends its catalog. */
-function getCacheKey({ vehicle }: LiveCar): string {
+function getCacheKey({ vehicle }: ConnectedVehicle): string {
   const { make, model, year, fuel, vin } = vehicle;
   return JSON.stringify([make, model, year, fuel, vin, listParameterDefinitions(vehicle).length]);
 }
@@ -23,7 +24,7 @@ function getCacheKey({ vehicle }: LiveCar): string {
 /** Asks the car for every parameter. The result is stored only when the pass was complete. */
 export async function discoverParameters(
   database: SqlExecutor,
-  car: LiveCar,
+  car: ConnectedVehicle,
   options: ReadOptions = {},
 ): Promise<ParameterSummary[]> {
   const readings = await readParameters(car, await resolveParameters(car), options);
@@ -37,7 +38,7 @@ export async function discoverParameters(
 /** The parameters that this car answers, from its last discovery or else from a new one. */
 export async function loadSupportedParameters(
   database: SqlExecutor,
-  car: LiveCar,
+  car: ConnectedVehicle,
   options?: ReadOptions,
 ): Promise<ParameterSummary[]> {
   const storedParameters = await findSupportedParameters(

@@ -3,8 +3,8 @@ import { QUANTITIES } from '../../catalog/quantities';
 import { findSelectedIds, saveSelectedIds, type ParameterSummary } from '../../db/liveParameters';
 import type { SqlExecutor } from '../../db/sqlExecutor';
 import { groupBy } from '../../groupBy';
+import type { ConnectedVehicle } from '../connection/connectedCar';
 import { assertIgnitionOn } from './assertIgnitionOn';
-import type { LiveCar } from './liveParameter';
 import { MAX_POLLED_PARAMETER_COUNT } from './pollParameters';
 import { readQuantities } from './readParameters';
 
@@ -40,7 +40,10 @@ export function listParameterChoices(
 }
 
 /** The user's selection for this vehicle. The first time, it is what the car has of the overview. */
-export async function loadSelectedIds(database: SqlExecutor, car: LiveCar): Promise<string[]> {
+export async function loadSelectedIds(
+  database: SqlExecutor,
+  car: ConnectedVehicle,
+): Promise<string[]> {
   const storedIds = await findSelectedIds(database, car.vehicle.id);
   if (storedIds) return storedIds;
   const readings = await readQuantities(car, PARAMETER_PRESETS.overview.flat());

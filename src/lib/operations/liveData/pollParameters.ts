@@ -1,7 +1,7 @@
 import { waitForDelay } from '../../device/clock';
 import { decodeSignal } from '../../protocol/signal';
+import type { ConnectedCar } from '../connection/connectedCar';
 import { detectIgnition } from '../connection/readVehicleState';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
 import type { LiveParameter } from './liveParameter';
 import { RecordReader, type Batch, type RecordResult } from './recordReader';
 import { listRecordRequests, type RecordRequest } from './recordRequests';

@@ -1,8 +1,8 @@
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import type { ModuleLocation } from '../../db/modules';
 import { NoResponseError } from '../../protocol/errors';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
-import { createChannel } from '../diagnostics/moduleSession';
+import type { ConnectedCar } from '../connection/connectedCar';
+import { createModuleChannel } from '../diagnostics/moduleChannel';
 import { readMakerFaults } from '../diagnostics/readMakerFaults';
 
 const MAX_FAULT_COUNT = 0xff;
@@ -17,7 +17,10 @@ export async function readFaultSummary(
 ): Promise<Uint8Array> {
   const { faultProtocols } = getDiagnosticProfile(car.vehicle);
   const report =
-    canAddress && (await readMakerFaults(createChannel(car, canAddress), faultProtocols, false));
+    canAddress &&
+    (await readMakerFaults(createModuleChannel(car, canAddress), faultProtocols, {
+      isExhaustive: false,
+    }));
   if (!report || report.readFailure)
     throw new NoResponseError(`Module ${address} sent no fault list`);
 

@@ -1,6 +1,6 @@
 import type { QuantityId } from '../../catalog/quantities';
 import { decodeSignal } from '../../protocol/signal';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
+import type { ConnectedCar } from '../connection/connectedCar';
 import type { LiveParameter, ParameterReading } from './liveParameter';
 import { RecordReader, type Batch, type RecordResult } from './recordReader';
 import { getServiceKey, listRecordRequests, type RecordRequest } from './recordRequests';

@@ -1,6 +1,6 @@
 import type { QuantityId } from '../../catalog/quantities';
 import type { Measurement } from '../../units/measurement';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
+import type { ConnectedCar } from '../connection/connectedCar';
 import type { ParameterReading } from './liveParameter';
 import { findReading, readQuantities } from './readParameters';
 

@@ -1,6 +1,6 @@
-import { hasErrorCode } from '../../adapter/requestPolicy';
 import { groupBy } from '../../groupBy';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
+import { hasErrorCode } from '../../protocol/errors';
+import type { ConnectedCar } from '../connection/connectedCar';
 import { readFaultSummary } from './readFaultSummary';
 import { getServiceKey, RECORD_CODECS, type RecordRequest } from './recordRequests';
 import { RequestSender } from './requestSender';

@@ -4,8 +4,8 @@ import type { ModuleLocation } from '../../db/modules';
 import { NegativeResponseError, NoResponseError, readOptional } from '../../protocol/errors';
 import type { ModuleAddress } from '../../protocol/moduleAddress';
 import { encodeDiagnosticSessionControl } from '../../protocol/uds/diagnosticSessionControl';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
-import { isSessionRequired } from '../diagnostics/moduleSession';
+import type { ConnectedCar } from '../connection/connectedCar';
+import { isSessionRequired } from '../diagnostics/moduleChannel';
 import type { RecordRequest } from './recordRequests';
 
 /** Sends reads, and keeps the addressing and the session that each module turned out to need. */

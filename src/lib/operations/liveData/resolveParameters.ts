@@ -5,14 +5,14 @@ import { getProfileEngineType, listParameterDefinitions } from '../../catalog/pa
 import { QUANTITIES } from '../../catalog/quantities';
 import type { ModuleLocation } from '../../db/modules';
 import { groupBy } from '../../groupBy';
+import { readUnlessSilent } from '../../protocol/errors';
 import { formatHexNumber } from '../../protocol/hex';
 import { formatModuleAddress } from '../../protocol/moduleAddress';
 import { isCanProtocol } from '../../protocol/obdProtocol';
 import { getByteCount } from '../../protocol/signal';
-import { readUnlessSilent } from '../connection/detectVehicle';
+import type { ConnectedCar } from '../connection/connectedCar';
 import { findPidSource } from '../connection/readEmissionModules';
 import { readPids } from '../connection/readPids';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
 import { assertIgnitionOn } from './assertIgnitionOn';
 import type { LiveParameter } from './liveParameter';
 

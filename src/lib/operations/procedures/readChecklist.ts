@@ -3,7 +3,7 @@ import { PROCEDURE_FLOWS } from '../../catalog/procedureFlows';
 import { isBrakeOpen } from '../../db/openParkingBrakes';
 import type { PreconditionCheck } from '../../db/procedureRuns';
 import type { SqlExecutor } from '../../db/sqlExecutor';
-import type { ConnectedVehicle } from '../coding/writeRequest';
+import type { ConnectedVehicle } from '../connection/connectedCar';
 import type { ParameterReading } from '../liveData/liveParameter';
 import { evaluatePreconditions } from './preconditions';
 import { readProcedureState } from './readProcedureState';

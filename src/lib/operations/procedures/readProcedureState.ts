@@ -4,15 +4,14 @@ import { PROCEDURE_FLOWS, type PreconditionId } from '../../catalog/procedureFlo
 import type { QuantityId } from '../../catalog/quantities';
 import type { WriteProtocol } from '../../catalog/recordDefinition';
 import type { Readings } from '../../db/procedureRuns';
-import { readOptional } from '../../protocol/errors';
+import { readOptional, readUnlessSilent } from '../../protocol/errors';
 import { decodeSensorIds } from '../../protocol/maker/toyotaSensorIds';
 import { formatModuleAddress } from '../../protocol/moduleAddress';
 import { readRecordBytes } from '../coding/protocols/writeProtocols';
-import { readUnlessSilent } from '../connection/detectVehicle';
+import type { ConnectedCar } from '../connection/connectedCar';
 import { readVehicleState, type VehicleState } from '../connection/readVehicleState';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
+import { createModuleChannel, type ModuleChannel } from '../diagnostics/moduleChannel';
 import { createModuleReader } from '../diagnostics/moduleReader';
-import { createChannel, type ModuleChannel } from '../diagnostics/moduleSession';
 import type { ParameterReading } from '../liveData/liveParameter';
 import { readEngineType } from '../liveData/resolveParameters';
 import { createReadings, readSources } from './readings';
@@ -61,7 +60,7 @@ async function readBlockingFault(
     canAddress: address,
     emissionSourceId: car.connection.emissionModules[0]?.sourceId ?? null,
   } as const;
-  const module = await readUnlessSilent(() => createModuleReader(car).readModule(location, true));
+  const module = await readUnlessSilent(() => createModuleReader(car).readExpectedModule(location));
   if (!module || module.readFailure) return null;
   // A maker's number that was joined with its OBD-II code is in `makerRecord` only.
   const presentCodes = module.faults
@@ -90,7 +89,7 @@ export async function readProcedureState(
   if (!state.isIgnitionOn) return state;
 
   const { preconditions, quantities } = PROCEDURE_FLOWS[binding.procedure];
-  const channel = createChannel(car, binding.address);
+  const channel = createModuleChannel(car, binding.address);
   const checkedQuantities = preconditions.flatMap((id) => QUANTITIES_BY_PRECONDITION[id] ?? []);
   state.sources = await readSources(car, [...quantities, ...checkedQuantities]);
   state.readings = createReadings(state.sources);

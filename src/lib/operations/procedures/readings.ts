@@ -1,7 +1,7 @@
 import { QUANTITIES, type QuantityId } from '../../catalog/quantities';
 import type { Readings } from '../../db/procedureRuns';
 import type { Measurement } from '../../units/measurement';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
+import type { ConnectedCar } from '../connection/connectedCar';
 import type { ParameterReading } from '../liveData/liveParameter';
 import { findReading, readQuantities } from '../liveData/readParameters';
 

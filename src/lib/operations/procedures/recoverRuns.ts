@@ -8,7 +8,7 @@ import {
   type ProcedureRun,
 } from '../../db/procedureRuns';
 import { assertSameCar } from '../coding/writePreconditions';
-import type { ConnectedVehicle } from '../coding/writeRequest';
+import type { ConnectedVehicle } from '../connection/connectedCar';
 import { stopRoutine } from './routineRequests';
 
 /** Fails each run that an app exit left active. `activeRunId` is the run of this app process. */

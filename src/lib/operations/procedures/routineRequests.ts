@@ -1,6 +1,6 @@
 import type { AdapterDriver } from '../../adapter/adapterDriver';
 import type { ProcedureBinding } from '../../catalog/procedureBinding';
-import { NegativeResponseError, readOptional } from '../../protocol/errors';
+import { NegativeResponseError, readOptional, readUnlessSilent } from '../../protocol/errors';
 import {
   encodeDiagnosticSessionControl,
   SESSION_TYPES,
@@ -11,7 +11,6 @@ import {
   encodeRoutineControl,
   type RoutineAction,
 } from '../../protocol/uds/routineControl';
-import { readUnlessSilent } from '../connection/detectVehicle';
 
 type RoutineBinding = ProcedureBinding<'routine'>;
 

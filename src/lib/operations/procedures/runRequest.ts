@@ -8,7 +8,8 @@ import {
 import { findBinding } from '../../catalog/procedures';
 import type { PreconditionCheck, ProcedureInput, ProcedureRun } from '../../db/procedureRuns';
 import { assertSameCar, listRequiredConfirmations } from '../coding/writePreconditions';
-import type { ConnectedVehicle, WriteConfirmation } from '../coding/writeRequest';
+import type { WriteConfirmation } from '../coding/writeRequest';
+import type { ConnectedVehicle } from '../connection/connectedCar';
 import { assertProAccess, type ProAccess } from '../proAccess';
 import type { RunControl } from './runControl';
 

@@ -3,8 +3,8 @@ import type { ModuleLocation } from '../../db/modules';
 import type { ScanModule } from '../../db/scans';
 import { groupBy } from '../../groupBy';
 import { LinkError } from '../../protocol/errors';
+import type { ConnectedCar } from '../connection/connectedCar';
 import { detectIgnition } from '../connection/readVehicleState';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
 import { findScanModule } from '../diagnostics/faultRules';
 import { createScanDraft, readAllModules, type ScanDraft } from '../diagnostics/readAllModules';
 import { readMakerFreezeFrame } from '../diagnostics/readFreezeFrames';
@@ -79,7 +79,7 @@ export class CarRecordsReader {
     await readAllModules(this.scanDraft, {
       ...request,
       shouldSearch: true,
-      readModuleDetails: (module) => this.readModuleDetails(module),
+      onModuleAnswered: (module) => this.readModuleDetails(module),
       onProgress: ({ fraction, scan, currentAddress }) =>
         request.onProgress?.({
           fraction: fraction * SCAN_PROGRESS_SHARE,

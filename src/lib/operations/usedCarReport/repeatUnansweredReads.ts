@@ -1,7 +1,7 @@
 import type { AdapterDriver } from '../../adapter/adapterDriver';
 import { isReadOnlyRequest } from '../../adapter/requestPolicy';
 import { NoResponseError } from '../../protocol/errors';
-import type { ConnectedCar } from '../diagnostics/connectedCar';
+import type { ConnectedCar } from '../connection/connectedCar';
 
 /**
  * Returns `car` with a driver that sends an unanswered physical read a second time. It is for a

@@ -1,7 +1,7 @@
 import type { ManufacturerSession } from '../../../catalog/diagnosticProfile';
 import type { ModuleIdentity } from '../../../db/backups';
 import type { BitField } from '../../../protocol/bitField';
-import type { ModuleChannel } from '../../diagnostics/moduleSession';
+import type { ModuleChannel } from '../../diagnostics/moduleChannel';
 import type { OperationContext } from '../../operationContext';
 
 /** One change of one record, after its journal row has been committed. */

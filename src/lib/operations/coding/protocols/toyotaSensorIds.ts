@@ -12,7 +12,7 @@ import {
   encodeSensorRegistration,
 } from '../../../protocol/maker/toyotaSensorIds';
 import { encodeDiagnosticSessionControl } from '../../../protocol/uds/diagnosticSessionControl';
-import type { ModuleChannel } from '../../diagnostics/moduleSession';
+import type { ModuleChannel } from '../../diagnostics/moduleChannel';
 import type { ProtocolFunctions } from './protocolFunctions';
 
 // Sequence and timing: roosht3/tpms-relearn. It reads outside the session and never ends it.

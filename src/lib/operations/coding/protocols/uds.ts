@@ -1,7 +1,7 @@
 import type { WriteProtocolParameters } from '../../../catalog/recordDefinition';
 import { SESSION_TYPES } from '../../../protocol/uds/diagnosticSessionControl';
 import { encodeWriteDataByIdentifier } from '../../../protocol/uds/writeDataByIdentifier';
-import { readDid } from '../../diagnostics/moduleSession';
+import { readDid } from '../../diagnostics/moduleChannel';
 import type { ProtocolFunctions } from './protocolFunctions';
 
 export const UDS_PROTOCOL: ProtocolFunctions<WriteProtocolParameters['uds']> = {

@@ -15,7 +15,7 @@ import {
   encodeSeedRequest,
 } from '../../../protocol/uds/securityAccess';
 import { encodeWriteDataByIdentifier } from '../../../protocol/uds/writeDataByIdentifier';
-import { readDid, type ModuleChannel } from '../../diagnostics/moduleSession';
+import { readDid, type ModuleChannel } from '../../diagnostics/moduleChannel';
 import { WriteRefusedError } from '../writeRefusedError';
 import type { ProtocolFunctions, RecordChange } from './protocolFunctions';
 import { UDS_PROTOCOL } from './uds';

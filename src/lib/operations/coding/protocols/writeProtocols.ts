@@ -4,7 +4,7 @@ import type {
   WriteProtocolParameters,
 } from '../../../catalog/recordDefinition';
 import type { BitField } from '../../../protocol/bitField';
-import type { ModuleChannel } from '../../diagnostics/moduleSession';
+import type { ModuleChannel } from '../../diagnostics/moduleChannel';
 import { KWP_PROTOCOL } from './kwp';
 import { KWP_FIELDS_PROTOCOL } from './kwpFields';
 import type { ProtocolFunctions, RecordChange } from './protocolFunctions';

@@ -2,7 +2,7 @@ import type { ProcedureBinding } from '../../../catalog/procedureBinding';
 import type { StepId } from '../../../catalog/procedureFlows';
 import type { InspectionFinding, Readings } from '../../../db/procedureRuns';
 import { decodeZeroPoints } from '../../../protocol/maker/toyotaZeroPoints';
-import { createChannel, type ModuleChannel } from '../../diagnostics/moduleSession';
+import { createModuleChannel, type ModuleChannel } from '../../diagnostics/moduleChannel';
 import type { ActiveRun } from '../activeRun';
 import { createOutcomeError } from '../procedureError';
 import { readOptionalRecord, readStatusBits } from '../readProcedureState';
@@ -128,7 +128,7 @@ export async function inspectBrakes(
   activeRun: ActiveRun,
   binding: InspectionBinding,
 ): Promise<void> {
-  const channel = createChannel(activeRun.request, binding.address);
+  const channel = createModuleChannel(activeRun.request, binding.address);
   await inspectAtRest(activeRun, channel, binding);
   await runCheck(activeRun, {
     id: 'brakePedal',

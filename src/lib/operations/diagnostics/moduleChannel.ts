@@ -2,6 +2,10 @@ import type { AdapterDriver, RequestOptions } from '../../adapter/adapterDriver'
 import type { ManufacturerSession } from '../../catalog/diagnosticProfile';
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import { NegativeResponseError, readOptional } from '../../protocol/errors';
+import {
+  decodeReadDataByLocalIdentifier,
+  encodeReadDataByLocalIdentifier,
+} from '../../protocol/kwp/readDataByLocalIdentifier';
 import type { ModuleAddress } from '../../protocol/moduleAddress';
 import { encodeDiagnosticSessionControl } from '../../protocol/uds/diagnosticSessionControl';
 import {
@@ -9,7 +13,7 @@ import {
   encodeReadDataByIdentifier,
 } from '../../protocol/uds/readDataByIdentifier';
 import { RESPONSE_CODES } from '../../protocol/uds/responseCodes';
-import type { ConnectedCar } from './connectedCar';
+import type { ConnectedCar } from '../connection/connectedCar';
 
 /** "Service not supported in the active session", in UDS and in KWP2000. */
 const SESSION_REQUIRED_CODES = [RESPONSE_CODES.serviceNotSupportedInActiveSession, 0x80];
@@ -23,7 +27,7 @@ export interface ModuleChannel {
   requestOptions?: RequestOptions;
 }
 
-export function createChannel(
+export function createModuleChannel(
   { connection, vehicle }: ConnectedCar,
   address: ModuleAddress,
 ): ModuleChannel {
@@ -74,4 +78,9 @@ export async function sendReadRequest(
 export async function readDid(channel: ModuleChannel, did: number): Promise<Uint8Array> {
   const response = await sendReadRequest(channel, encodeReadDataByIdentifier(did));
   return decodeReadDataByIdentifier(response, did);
+}
+
+export async function readLocalId(channel: ModuleChannel, localId: number): Promise<Uint8Array> {
+  const response = await sendReadRequest(channel, encodeReadDataByLocalIdentifier(localId));
+  return decodeReadDataByLocalIdentifier(response, localId);
 }

@@ -1,12 +1,12 @@
-import { saveHistoryEntry } from '@/lib/db/historyEntries';
 import {
   findHistoryEntry,
   HISTORY_PAGE_SIZE,
   listHistoryPage,
+  saveHistoryEntry,
   type HistoryCursor,
   type HistoryFilter,
   type HistoryPage,
-} from '@/lib/db/historyPages';
+} from '@/lib/db/historyEntries';
 import type { SqlExecutor } from '@/lib/db/sqlExecutor';
 
 import { createMemoryDatabase } from '../support/memoryDatabase';
