@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { confirmSheet, openRoute, pressButton } from '../support/accountActions';
+import { confirmSheet, openRoute, pressButton, typeText } from '../support/accountActions';
 import { createVehicleForCar } from '../support/connectedState';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
@@ -43,6 +43,14 @@ describe('the used-car check from a Garage that has vehicles', () => {
     await pressButton('Switch to Daily Golf');
     expect(await screen.findByText('Share report')).toBeOnTheScreen();
   });
+});
+
+test('a vehicle without a model asks for it, and then offers its settings', async () => {
+  await renderApp({ url: '/vehicle', vehicles: [createVehicleForCar('f150', { model: '' })] });
+  await pressButton(/Which model is it/);
+  await typeText('Model', 'f150');
+  await pressButton('Save');
+  expect(await screen.findByText(/^\d+ settings$/)).toBeOnTheScreen();
 });
 
 test.each([

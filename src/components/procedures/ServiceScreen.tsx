@@ -12,6 +12,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { MissingModelBanner } from '@/components/vehicle/MissingModelBanner';
 import { listProcedures } from '@/lib/catalog/procedures';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -74,6 +75,7 @@ export function ServiceScreen(): ReactElement {
           <OpenBrakeBanner vehicleId={vehicle.id} />
           <ActiveRunBanner vehicleId={vehicle.id} />
           <UnknownAdapterBanner vehicle={vehicle} />
+          <MissingModelBanner vehicle={vehicle} />
           <ProcedureList vehicle={vehicle} />
         </Screen>
       )}

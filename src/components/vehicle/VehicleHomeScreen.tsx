@@ -9,6 +9,7 @@ import { ActiveRunBanner } from '@/components/procedures/ActiveRunBanner';
 import { OpenBrakeBanner } from '@/components/procedures/OpenBrakeBanner';
 import { Screen } from '@/components/ui/Screen';
 import { UsedCarCheckLink } from '@/components/usedCarReport/UsedCarCheckLink';
+import { MissingModelBanner } from '@/components/vehicle/MissingModelBanner';
 import { NoVehicleState } from '@/components/vehicle/NoVehicleState';
 import { ToolGrid } from '@/components/vehicle/ToolGrid';
 import { VehicleActions } from '@/components/vehicle/VehicleActions';
@@ -31,6 +32,7 @@ function VehicleHome({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
       <ActiveRunBanner vehicleId={vehicle.id} />
       <UnknownAdapterBanner vehicle={vehicle} />
       <EngineLightBanner vehicle={vehicle} />
+      <MissingModelBanner vehicle={vehicle} />
       <ToolGrid vehicle={vehicle} />
       <UsedCarCheckLink href="/used-car-check" />
       <VehicleActions vehicle={vehicle} />
