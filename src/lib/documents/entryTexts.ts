@@ -36,7 +36,7 @@ function formatScanDetail(
   { clearedFaultCount, newFaultCount }: ScanSummary,
 ): string | null {
   if (clearedFaultCount > 0) {
-    return formatMessage('history.scan.cleared', { count: clearedFaultCount });
+    return formatMessage('history.scan.clearedCount', { count: clearedFaultCount });
   }
   return newFaultCount ? formatMessage('history.scan.newFaults', { count: newFaultCount }) : null;
 }

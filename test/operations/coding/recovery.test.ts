@@ -249,3 +249,18 @@ test('a restore through an adapter that truncates requests blames the adapter', 
     code: 'adapterNotGenuine',
   });
 });
+
+test('an unfinished write stays open when bits outside the writable fields are wrong', async () => {
+  const coding = await prepareCoding({ car: 'pathfinder' });
+  const records = coding.car.getEcu('bodySettings').localIdentifiers;
+  coding.transport.dropLinkDuringNextWrite();
+  await coding.runWrite('nissanR51.body.remoteHorn', 'on');
+  records.set(0x01, `${records.getHex(0x01)?.slice(0, -2)}FF`);
+  await coding.reconnectCar();
+
+  expect(await coding.runRestore()).toEqual({
+    outcome: 'interrupted',
+    failure: 'unrepairableRecord',
+  });
+  expect(await coding.listOpenRows()).toHaveLength(1);
+});

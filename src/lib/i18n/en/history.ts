@@ -79,6 +79,7 @@ export const history = {
     unreadModules: 'Modules not fully read',
     healthyModules: 'Modules without faults',
     noEmissionFaults: 'No emission faults',
+    clearedCount: '%{count} cleared',
     cleared: {
       one: '%{count} fault was cleared, and the car has not retested it yet',
       other: '%{count} faults were cleared, and the car has not retested them yet',

@@ -78,6 +78,10 @@ export const writeErrors = {
     nextStep:
       'It needs one to accept a change, and Telltale never makes one up. A workshop can make this change.',
   },
+  unrepairableRecord: {
+    title: 'The module holds other changes',
+    nextStep: 'Telltale cannot write those values. Have a workshop check the module.',
+  },
   readBackMismatch: {
     title: 'The car did not keep the new value',
     nextStep: 'Switch the ignition off and on, then check the value again.',

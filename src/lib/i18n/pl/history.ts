@@ -90,6 +90,7 @@ export const history: PolishMessages<typeof englishHistory> = {
     unreadModules: 'Moduły nieodczytane w pełni',
     healthyModules: 'Moduły bez usterek',
     noEmissionFaults: 'Brak usterek emisji',
+    clearedCount: 'Skasowano: %{count}',
     cleared: {
       one: 'Skasowano %{count} usterkę; auto nie powtórzyło jeszcze testów',
       few: 'Skasowano %{count} usterki; auto nie powtórzyło jeszcze testów',

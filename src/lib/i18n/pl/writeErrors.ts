@@ -79,6 +79,10 @@ export const writeErrors: PolishMessages<typeof englishWriteErrors> = {
     nextStep:
       'Bez niego nie przyjmie zmiany, a my nigdy go nie wymyślamy. Tę zmianę może wykonać warsztat.',
   },
+  unrepairableRecord: {
+    title: 'W module są też inne zmiany',
+    nextStep: 'Telltale nie może zapisać tych wartości. Zleć sprawdzenie modułu w warsztacie.',
+  },
   readBackMismatch: {
     title: 'Auto nie zachowało nowej wartości',
     nextStep: 'Wyłącz i włącz zapłon, a potem sprawdź wartość jeszcze raz.',

@@ -122,6 +122,27 @@ async function writeSteps(
   return { outcome: 'verified', failure: null };
 }
 
+/** Whether an unfinished write has left bits wrong that lie outside every writable field. */
+async function hasUnrepairableBits(
+  { database }: OperationContext,
+  car: ConnectedVehicle,
+  recovery: Recovery,
+): Promise<boolean> {
+  const openRows = await listOpenRows(database, recovery.vehicleId);
+  const doubtfulTargets = recovery.targets.filter(
+    ({ record }) =>
+      listWritableFields(record.protocol) && openRows.some((row) => row.record.id === record.id),
+  );
+  const targets = await readMatchingRecords(car, recovery.identity, doubtfulTargets);
+  return targets.some(({ record, rawHex, currentBytes }) => {
+    const repairedBytes = listStepFields(recovery, record).reduce(
+      (bytes, field) => applyTarget(rawHex, bytes, field),
+      currentBytes,
+    );
+    return formatHex(repairedBytes) !== rawHex;
+  });
+}
+
 /**
  * Writes each record that differs, and stops at the first write that is not verified. A rejection
  * means that no state-changing request was sent.
@@ -134,8 +155,10 @@ export function runRecovery(
   const { vehicleId, setting, targets } = recovery;
   return request.connection.runExclusive('write', async () => {
     if (setting) await assertNoOpenRow(context.database, vehicleId, setting.record.id);
+    const isUnrepairable = await hasUnrepairableBits(context, request, recovery);
     const result = await writeSteps(context, request, recovery);
     if (result.failure || setting) return result;
+    if (isUnrepairable) return { outcome: 'interrupted', failure: 'unrepairableRecord' };
     await commitAfterWrite(context.database, async (transaction) => {
       for (const { record } of targets) {
         await supersedeOpenRows(transaction, vehicleId, record.id);
