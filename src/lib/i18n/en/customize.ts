@@ -93,7 +93,7 @@ export const customize = {
     },
     interrupted: {
       title: 'Only some values were restored',
-      message: 'The others are as they were. Try again to restore the rest.',
+      message: 'The others are as they were.',
     },
   },
   unfinished: {

@@ -96,7 +96,7 @@ export const customize: PolishMessages<typeof englishCustomize> = {
     },
     interrupted: {
       title: 'Przywrócono tylko część wartości',
-      message: 'Pozostałe się nie zmieniły. Spróbuj ponownie, aby przywrócić resztę.',
+      message: 'Pozostałe się nie zmieniły.',
     },
   },
   unfinished: {
