@@ -155,7 +155,7 @@ describe('an entry', () => {
 describe('the export sheet', () => {
   test('says when there is no mail app, and shares the text instead', async () => {
     const { standIns } = await openScanExport({ scenario: { hasMailApp: false } });
-    await pressButton(/No mail app is set up/);
+    await pressButton(/No e-mail app is set up/);
     await waitFor(() =>
       expect(standIns.files.sharedFiles).toMatchObject([{ mimeType: 'text/plain' }]),
     );

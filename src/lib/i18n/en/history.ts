@@ -15,7 +15,7 @@ export const history = {
   noVehicle: {
     title: 'No history yet',
     message: 'Add a vehicle, and its scans, changes and service procedures are kept here.',
-    action: 'Add vehicle',
+    action: 'Add a vehicle',
   },
   empty: {
     all: {
