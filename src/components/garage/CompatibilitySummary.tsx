@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { describeFeatureGroup, FEATURE_ICONS } from '@/components/garage/featureGroups';
+import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StatusBadge } from '@/components/ui/StatusBadge';
@@ -13,22 +15,16 @@ import {
 import { useCompatibility } from '@/lib/hooks/useCompatibility';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
-const SUPPORT_TONES = {
-  confirmed: 'success',
-  expected: 'neutral',
-  notAvailable: 'neutral',
-  notAvailableYet: 'neutral',
-} as const;
+/** With larger text, a row's icon leaves too little width for its title beside the badge. */
+const MAX_FONT_SCALE_WITH_ICON = 1.15;
 
-function SupportBadge({ support }: { support: keyof typeof SUPPORT_TONES }): ReactElement {
-  const { formatMessage } = useLocalizer();
-  return (
-    <StatusBadge
-      tone={SUPPORT_TONES[support]}
-      icon={support === 'expected' ? 'check' : undefined}
-      label={formatMessage(`compatibility.${support}`)}
-    />
-  );
+type Support = 'confirmed' | 'expected' | 'notAvailable' | 'notAvailableYet';
+
+function SupportBadge({ support }: { support: Support }): ReactElement {
+  const label = useLocalizer().formatMessage(`compatibility.${support}`);
+  if (support === 'confirmed') return <StatusBadge tone="success" label={label} />;
+  if (support === 'expected') return <StatusBadge label={label} />;
+  return <AppText variant="secondary">{label}</AppText>;
 }
 
 interface FeatureGroupRowProps {
@@ -43,6 +39,7 @@ function FeatureGroupRow({
   isConfirmed,
 }: FeatureGroupRowProps): ReactElement {
   const { formatMessage } = useLocalizer();
+  const { fontScale } = useWindowDimensions();
   const { itemCount, requiresMakerAdapter } = compatibility.groups[group];
   const isAvailable = itemCount > 0;
   const availableSupport = isConfirmed ? 'confirmed' : 'expected';
@@ -53,7 +50,7 @@ function FeatureGroupRow({
   return (
     <ListRow
       accessible
-      icon={FEATURE_ICONS[group]}
+      icon={fontScale <= MAX_FONT_SCALE_WITH_ICON ? FEATURE_ICONS[group] : undefined}
       iconTone={isAvailable ? 'accent' : 'neutral'}
       title={formatMessage(`compatibility.groups.${group}`)}
       subtitle={subtitleLines.join('\n')}

@@ -26,7 +26,7 @@ export function PaywallLayout(props: PaywallLayoutProps): ReactElement {
   const { isRestoring, restorePurchases } = useRestoreAction();
   const feature = useBlockedFeature();
   const vehicle = useActiveVehicle();
-  const hasHero = !useIsCompactWindow();
+  const hasHero = !useIsCompactWindow() || isHeroExpanded;
   const headerAction = {
     label: formatMessage('paywall.restore.action'),
     isDisabled: isRestoring || isPurchasing,

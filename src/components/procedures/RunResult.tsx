@@ -43,11 +43,10 @@ export function RunResult({ run, children }: RunResultProps): ReactElement {
       <ScreenIntroduction
         icon={STATE_ICONS[run.state]}
         tone={tone}
+        badge={<StatusBadge label={label} tone={tone} />}
         title={title}
         message={nextStep}
-      >
-        <StatusBadge label={label} tone={tone} />
-      </ScreenIntroduction>
+      />
       {wasRunInterrupted(run) && (
         <Banner
           tone="warning"

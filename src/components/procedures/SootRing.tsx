@@ -31,7 +31,7 @@ export function SootRing({
       progress={getRemovedShare(before, current)}
       label={formatMessage('service.run.sootRemoved')}
     >
-      <AppText variant="numeral" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="numeral" maxFontSizeMultiplier={1} numberOfLines={1} adjustsFontSizeToFit>
         {level ? formatMeasurementParts(level).value : NO_READING.value}
       </AppText>
       <AppText variant="secondary" isCentered>

@@ -7,6 +7,7 @@ import { UnfinishedWorkNotice } from '@/components/procedures/UnfinishedWorkNoti
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
+import { NoteRow } from '@/components/ui/NoteRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useDeleteAllData } from '@/lib/hooks/useDeleteAllData';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -52,12 +53,18 @@ export function DeletionGroup(): ReactElement {
         onConfirm={() => deletion.mutate(undefined, { onSuccess: showWelcome })}
         onCancel={() => setIsConfirming(false)}
       >
-        <Banner tone="warning" message={formatMessage('settings.deletion.backupWarning')} />
         <UnfinishedWorkNotice vehicleId={null} />
         <RecoveryDataNotice vehicleId={null} />
-        {sessionStatus !== 'signedOut' && (
-          <Banner icon="account" message={formatMessage(`settings.deletion.${scope}Notice`)} />
-        )}
+        <RowGroup>
+          <NoteRow
+            icon="warning"
+            tone="warning"
+            text={formatMessage('settings.deletion.backupWarning')}
+          />
+          {sessionStatus !== 'signedOut' && (
+            <NoteRow icon="account" text={formatMessage(`settings.deletion.${scope}Notice`)} />
+          )}
+        </RowGroup>
         {deletion.error instanceof ConnectionBusyError ? (
           <Banner tone="danger" message={formatMessage('garage.deletion.busy')} />
         ) : (

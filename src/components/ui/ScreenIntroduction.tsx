@@ -13,6 +13,8 @@ export interface ScreenIntroductionProps {
   icon?: IconName;
   tone?: Tone;
   isPulsing?: boolean;
+  /** Shown between the icon and the heading. */
+  badge?: ReactNode;
   title: string;
   message: string;
   children?: ReactNode;
@@ -21,6 +23,7 @@ export interface ScreenIntroductionProps {
 /** The centred icon, heading and explanation at the top of a screen. */
 export function ScreenIntroduction({
   icon,
+  badge,
   title,
   message,
   children,
@@ -32,6 +35,7 @@ export function ScreenIntroduction({
       {icon && (
         <View style={styles.illustration}>
           <IconHalo icon={icon} size={haloSize} {...haloProps} />
+          {badge}
         </View>
       )}
       <AppText variant="heading" isCentered>
@@ -40,13 +44,12 @@ export function ScreenIntroduction({
       <AppText tone="neutral" isCentered>
         {message}
       </AppText>
-      {children ? <View style={styles.accessory}>{children}</View> : null}
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.tiny, marginBottom: spacing.tiny },
-  illustration: { marginBottom: spacing.small },
-  accessory: { alignItems: 'center', marginTop: 2 },
+  illustration: { alignItems: 'center', gap: spacing.small, marginBottom: spacing.small },
 });

@@ -22,7 +22,12 @@ export function ToolTile({ icon, title, subtitle, badge, onPress }: ToolTileProp
       <View style={styles.icon}>
         <IconTile icon={icon} tone={onPress ? 'accent' : 'neutral'} />
       </View>
-      <AppText variant="button" tone={onPress ? undefined : 'neutral'}>
+      <AppText
+        variant="label"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        tone={onPress ? undefined : 'neutral'}
+      >
         {title}
       </AppText>
       <AppText variant="secondary">{subtitle}</AppText>
@@ -47,11 +52,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '40%',
     gap: 2,
-    padding: spacing.card,
+    padding: spacing.gap,
     borderWidth: 1,
     borderColor: colors.surface,
   },
   disabledTile: { backgroundColor: colors.navigationBar, borderColor: colors.divider },
   icon: { marginBottom: spacing.small },
-  badge: { position: 'absolute', top: spacing.card + 6, right: spacing.card },
+  badge: { position: 'absolute', top: spacing.gap + 6, right: spacing.gap },
 });

@@ -224,7 +224,7 @@ export const diagnostics: PolishMessages<typeof englishDiagnostics> = {
   lights: {
     title: 'Kontrolki',
     lit: 'Świeci',
-    banner: 'Świeci kontrolka silnika. Sprawdź, dlaczego',
+    banner: 'Świeci kontrolka silnika. Dlaczego?',
     faults: 'Powiązane usterki',
     on: {
       title: 'Auto zgłasza, że ta kontrolka świeci',

@@ -61,7 +61,7 @@ export const history: PolishMessages<typeof englishHistory> = {
     share: 'Udostępnij',
     message: 'Eksport zawiera nazwę auta oraz zapisany VIN i numer rejestracyjny.',
     pdf: { title: 'Udostępnij jako PDF', subtitle: 'Raport A4 do wysłania lub wydruku' },
-    mail: { title: 'Wyślij e-mailem', subtitle: 'Otwiera wiadomość z gotowym tekstem' },
+    mail: { title: 'Wyślij e-mailem', subtitle: 'Wiadomość z gotowym tekstem' },
     text: { title: 'Udostępnij jako tekst', subtitle: 'Plik tekstowy dla innej aplikacji' },
     noMailApp: 'Brak aplikacji pocztowej. Wybierz inną',
     prepareFailed: {

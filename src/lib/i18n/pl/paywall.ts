@@ -32,7 +32,7 @@ export const paywall: PolishMessages<typeof englishPaywall> = {
   plans: { year: 'Roczny', quarter: '3 miesiące', month: 'Miesięczny' },
   monthlyPrice: '%{price} miesięcznie',
   billedMonthly: 'Płatność co miesiąc',
-  trialBadge: 'Miesiąc za darmo',
+  trialBadge: 'Miesiąc gratis',
   terms: {
     trial: 'Za darmo do %{date}, potem %{price} rocznie.',
     year: '%{price} dziś, a potem co rok.',
@@ -42,7 +42,7 @@ export const paywall: PolishMessages<typeof englishPaywall> = {
   },
   startTrial: 'Zacznij darmowy miesiąc',
   subscribe: 'Subskrybuj',
-  pending: 'Czekamy na sklep',
+  pending: 'Przetwarzanie zakupu',
   cancelled: 'Zakup anulowany. Nie pobraliśmy opłaty.',
   refused:
     'Zakup został odrzucony. Nie pobraliśmy opłaty. Spróbuj później lub napisz do nas z Ustawień.',

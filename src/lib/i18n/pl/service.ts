@@ -25,11 +25,11 @@ export const service: PolishMessages<typeof englishService> = {
   },
   actions: {
     start: 'Rozpocznij',
-    confirmStart: 'Potwierdź i rozpocznij',
+    confirmStart: 'Tak, rozpocznij',
     checkResult: 'Sprawdź wynik',
     skipStep: 'Pomiń ten krok',
   },
-  confirmationTitle: 'Potwierdź',
+  confirmationTitle: 'Czy wszystko się zgadza?',
   battery: {
     title: 'Nowy akumulator',
     capacity: 'Pojemność',

@@ -18,7 +18,7 @@ export const settings: PolishMessages<typeof englishSettings> = {
     title: 'Subskrypcja',
     free: 'Bezpłatna',
     pro: 'Pro',
-    trial: 'Miesiąc za darmo',
+    trial: 'Miesiąc gratis',
     unconfirmed: 'Niepotwierdzona',
     freeSummary: 'Odczyt usterek i danych',
     status: 'Twoja subskrypcja',
