@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { calculateChecksum } from '@/lib/adapter/legacyMessages';
+import { calculateChecksum } from '@/lib/adapter/preCanMessages';
 import { parseProtocolNumber } from '@/lib/adapter/protocolNumbers';
 import { removeSpaces } from '@/lib/adapter/replyLines';
 import { formatHexNumber, parseHex } from '@/lib/protocol/hex';
@@ -47,7 +47,7 @@ export function getProtocol(fieldCase: FieldCase): ObdProtocol {
   return parseProtocolNumber(fieldCase.protocol ?? '') ?? 'can11Bit500k';
 }
 
-function addLegacyHeader(hex: string, protocol: ObdProtocol): string {
+function addPreCanHeader(hex: string, protocol: ObdProtocol): string {
   const header =
     protocol === 'iso9141' ? '486B10' : `${formatHexNumber(0x80 + Math.ceil(hex.length / 2))}F110`;
   const hasWholeBytes = hex.length % 2 === 0;
@@ -70,7 +70,7 @@ export function restateReply(fieldCase: FieldCase): string {
 
   const text = reply.replace(/^[0-9A-F ]{4,}$/gm, (line) => {
     const hex = removeSpaces(line);
-    if (!isCanProtocol(protocol)) return addLegacyHeader(hex, protocol);
+    if (!isCanProtocol(protocol)) return addPreCanHeader(hex, protocol);
 
     responseId += 1;
     const unpaddedHex =

@@ -1,6 +1,6 @@
 import { readUnsigned } from '@/lib/protocol/bytes';
 
-export interface Comparison {
+interface Comparison {
   record: Uint8Array;
   /** What the catalog decodes. */
   value: number | null;
@@ -9,7 +9,7 @@ export interface Comparison {
 }
 
 /** A case in which the catalog deliberately does not give OBDb's value. */
-export interface Difference {
+interface Difference {
   idPattern: RegExp;
   reason: string;
   isApplicable: (comparison: Comparison) => boolean;

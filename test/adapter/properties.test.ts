@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { getFrameCapacity } from '@/lib/adapter/isoTp/frameLayout';
 import { countFrames, segmentPayload } from '@/lib/adapter/isoTp/segmentation';
-import { calculateChecksum } from '@/lib/adapter/legacyMessages';
+import { calculateChecksum } from '@/lib/adapter/preCanMessages';
 import { splitReplyLines } from '@/lib/adapter/replyLines';
 import { parseReply } from '@/lib/adapter/replyParser';
 import { createObdRoute, createPhysicalRoute, formatCanId } from '@/lib/adapter/route';

@@ -4,7 +4,10 @@ import type { ModuleAddress } from '../protocol/moduleAddress';
 export type AdapterKind = 'maker' | 'thirdParty' | 'unknown';
 
 export interface RequestOptions {
-  /** How long the adapter waits for the module (`ATST`). The default is 200. From 400 it is waited out in full. */
+  /**
+   * How long the adapter waits for the module (`ATST`). The default is 200. A value of 400 or more
+   * also disables adaptive timing.
+   */
   responseTimeoutMs?: number;
   /**
    * Byte count of the positive response, service identifier included. It lets the adapter return

@@ -1,5 +1,6 @@
 import { formatHex } from '../protocol/hex';
 import { encodeCurrentDataRequest } from '../protocol/obd/currentData';
+import { FIRST_BITMAP_PID } from '../protocol/obd/supportedPids';
 import { isCanProtocol, type ObdProtocol } from '../protocol/obdProtocol';
 import { isAcknowledgement } from './adapterSettings';
 import type { AdapterLink } from './exchangePlan';
@@ -12,6 +13,7 @@ export const PROTOCOL_SEARCH_TIMEOUT_MS = 15_000;
 
 /** An adapter does not run outside this range, so such a reading is a measuring fault. */
 const PLAUSIBLE_VOLTS = { min: 6, max: 32 };
+const VOLTAGE_PATTERN = /^(\d+\.\d+) ?V?$/i;
 
 /** Sends an AT command that returns a value, and resolves to the last line of the reply. */
 export async function queryAdapter(link: AdapterLink, command: string): Promise<string> {
@@ -26,7 +28,8 @@ export async function queryAdapter(link: AdapterLink, command: string): Promise<
 }
 
 export async function querySupplyVoltage(link: AdapterLink): Promise<number | null> {
-  const volts = Number(/^(\d+\.\d+) ?V?$/i.exec(await queryAdapter(link, 'ATRV'))?.[1]);
+  const reply = await queryAdapter(link, 'ATRV');
+  const volts = Number(VOLTAGE_PATTERN.exec(reply)?.[1]);
   return volts >= PLAUSIBLE_VOLTS.min && volts <= PLAUSIBLE_VOLTS.max ? volts : null;
 }
 
@@ -39,7 +42,7 @@ export async function runProtocolSearch(link: AdapterLink): Promise<ObdProtocol 
   settings.invalidateValues(['protocol']);
   await channel.sendAtCommand('ATSP0', isAcknowledgement);
 
-  const command = formatHex(encodeCurrentDataRequest(0x00));
+  const command = formatHex(encodeCurrentDataRequest(FIRST_BITMAP_PID));
   const lines = await channel.sendData(command, PROTOCOL_SEARCH_TIMEOUT_MS);
   channel.assertNoReset();
   if (findErrorCode(lines) === 'adapterTimeout') assertNoErrorText(lines);

@@ -28,13 +28,13 @@ const SETTING_COMMANDS = {
   silentMonitoring: 'ATCSM',
 } as const;
 
-export type SettingName = keyof typeof SETTING_COMMANDS;
+export type AdapterSettingName = keyof typeof SETTING_COMMANDS;
 
 export const ON = '1';
 export const OFF = '0';
 export const FLOW_CONTROL_MODES = { automatic: '0', custom: '1' } as const;
 
-const VALUES_AFTER_RESET: readonly (readonly [SettingName, string])[] = [
+const VALUES_AFTER_RESET = new Map<AdapterSettingName, string>([
   ['priority', '18'],
   ['extendedAddress', ''],
   ['autoFormatting', ON],
@@ -42,7 +42,7 @@ const VALUES_AFTER_RESET: readonly (readonly [SettingName, string])[] = [
   ['flowControlMode', FLOW_CONTROL_MODES.automatic],
   ['responseTimeout', '32'],
   ['adaptiveTiming', ON],
-];
+]);
 
 export function isAcknowledgement(lines: readonly string[]): boolean {
   return lines.some((line) => line.endsWith(ACCEPTED_REPLY) || line === REJECTED_REPLY);
@@ -56,7 +56,7 @@ function isResetReply(lines: readonly string[]): boolean {
 /** Mirrors the adapter's settings, so that a command that would change nothing is not sent. */
 export class AdapterSettings {
   /** Null marks a setting that was changed but whose value is no longer certain. */
-  private values = new Map<SettingName, string | null>();
+  private values = new Map<AdapterSettingName, string | null>();
   private readonly rejectedCommands = new Set<string>();
   private isInitialized = false;
 
@@ -77,7 +77,7 @@ export class AdapterSettings {
   async restoreReplyFormat(): Promise<void> {
     if (!this.isInitialized || this.channel.hasDetectedReset()) await this.resetAdapter();
     if (this.channel.mayHaveStaleReply()) this.requestCheckpoint();
-    await this.applyRequired('headers', ON);
+    await this.applyRequiredValue('headers', ON);
   }
 
   /**
@@ -88,27 +88,26 @@ export class AdapterSettings {
     this.invalidateValues(['headers']);
   }
 
-  getValue(name: SettingName): string | null | undefined {
+  /** Null is an uncertain value. Undefined is a setting that has not been sent since the reset. */
+  getValue(name: AdapterSettingName): string | null | undefined {
     return this.values.get(name);
   }
 
-  hasResetValue(name: SettingName): boolean {
-    return VALUES_AFTER_RESET.some(
-      ([resetName, value]) => resetName === name && value === this.values.get(name),
-    );
+  hasResetValue(name: AdapterSettingName): boolean {
+    return VALUES_AFTER_RESET.has(name) && VALUES_AFTER_RESET.get(name) === this.values.get(name);
   }
 
   /** Records a value that the adapter has selected by itself. */
-  recordValue(name: SettingName, value: string): void {
+  recordValue(name: AdapterSettingName, value: string): void {
     this.values.set(name, value);
   }
 
-  invalidateValues(names: readonly SettingName[]): void {
+  invalidateValues(names: readonly AdapterSettingName[]): void {
     for (const name of names) if (this.values.has(name)) this.values.set(name, null);
   }
 
   /** Sends the command even when it would change nothing. Returns whether it was accepted. */
-  async sendSetting(name: SettingName, value: string): Promise<boolean> {
+  async sendSetting(name: AdapterSettingName, value: string): Promise<boolean> {
     const previousValue = this.values.get(name);
     this.values.set(name, null);
     const command = SETTING_COMMANDS[name] + value;
@@ -119,7 +118,7 @@ export class AdapterSettings {
   }
 
   /** Returns whether the setting is in effect. A rejected command is not sent again. */
-  async applyOptional(name: SettingName, value: string): Promise<boolean> {
+  async applyOptionalValue(name: AdapterSettingName, value: string): Promise<boolean> {
     if (this.values.get(name) === value) return true;
     const command = SETTING_COMMANDS[name] + value;
     const isAccepted = !this.rejectedCommands.has(command) && (await this.sendSetting(name, value));
@@ -127,7 +126,7 @@ export class AdapterSettings {
     return isAccepted;
   }
 
-  async applyRequired(name: SettingName, value: string): Promise<void> {
+  async applyRequiredValue(name: AdapterSettingName, value: string): Promise<void> {
     if (this.values.get(name) === value || (await this.sendSetting(name, value))) return;
     throw new LinkError(
       'adapterUnsupported',
@@ -135,14 +134,14 @@ export class AdapterSettings {
     );
   }
 
-  /** Like `applyOptional`, with the equivalent command `fallbackName` where `name` is rejected. */
-  async applyWithFallback(
-    name: SettingName,
-    fallbackName: SettingName,
+  /** Like `applyOptionalValue`, with the equivalent command `fallbackName` where `name` is rejected. */
+  async applyValueWithFallback(
+    name: AdapterSettingName,
+    fallbackName: AdapterSettingName,
     value: string,
   ): Promise<boolean> {
     const isAccepted =
-      (await this.applyOptional(name, value)) || (await this.sendSetting(fallbackName, value));
+      (await this.applyOptionalValue(name, value)) || (await this.sendSetting(fallbackName, value));
     if (isAccepted) this.recordValue(name, value);
     return isAccepted;
   }
@@ -155,9 +154,9 @@ export class AdapterSettings {
       lines = await this.channel.sendAtCommand(RESET_COMMAND, isResetReply);
     this.values = new Map(VALUES_AFTER_RESET);
     this.rejectedCommands.clear();
-    await this.applyOptional('echo', OFF);
-    await this.applyOptional('spaces', OFF);
-    await this.applyRequired('headers', ON);
+    await this.applyOptionalValue('echo', OFF);
+    await this.applyOptionalValue('spaces', OFF);
+    await this.applyRequiredValue('headers', ON);
     this.isInitialized = true;
     return lines.find((line) => parseFirmwareVersion(line) !== null) ?? lines.join(' ');
   }

@@ -21,7 +21,12 @@ import { AdapterSettings } from './adapterSettings';
 import type { AdapterTransport } from './adapterTransport';
 import { CommandChannel } from './commandChannel';
 import { runSlowExchange } from './exchange';
-import { type AdapterLink, createPlan, type ExchangePlan, needsSegmentation } from './exchangePlan';
+import {
+  type AdapterLink,
+  createExchangePlan,
+  type ExchangePlan,
+  needsSegmentation,
+} from './exchangePlan';
 import { type GenuinenessResult, runGenuinenessTest } from './genuinenessTest';
 import { ReadExecutor } from './readExecutor';
 import { extractResponses } from './replyErrors';
@@ -29,7 +34,7 @@ import {
   assertRequestAllowed,
   isFaultListRequest,
   isReadOnlyRequest,
-  retryOnce,
+  runWithOneRetry,
 } from './requestPolicy';
 import { getResponseCode } from './responseMatching';
 import {
@@ -75,7 +80,7 @@ export class Elm327Driver implements AdapterDriver {
   /** Resets the adapter and resolves to its version banner. */
   async runHandshake(): Promise<string> {
     try {
-      this.firmware = await this.enqueueWithRetry(() => this.link.settings.resetAdapter());
+      this.firmware = await this.enqueueRetryableTask(() => this.link.settings.resetAdapter());
       return this.firmware;
     } catch (cause) {
       if (!hasErrorCode(cause, ['adapterTimeout', 'adapterReset', 'adapterUnsupported']))
@@ -86,7 +91,7 @@ export class Elm327Driver implements AdapterDriver {
 
   /** Resolves to null when the adapter finds no protocol. Pass a result to `selectProtocol`. */
   searchProtocol(): Promise<ObdProtocol | null> {
-    return this.enqueueWithRetry(() => runProtocolSearch(this.link));
+    return this.enqueueRetryableTask(() => runProtocolSearch(this.link));
   }
 
   selectProtocol(protocol: ObdProtocol): void {
@@ -102,8 +107,8 @@ export class Elm327Driver implements AdapterDriver {
     const route = address
       ? createPhysicalRoute(this.protocol, address)
       : createObdRoute(this.protocol);
-    return this.enqueueWithRetry(async () => {
-      const plan = createPlan(route, payload);
+    return this.enqueueRetryableTask(async () => {
+      const plan = createExchangePlan(route, payload);
       this.genuineness = await runGenuinenessTest(this.link, this.firmware, plan, supportedDid);
       return this.genuineness.kind;
     });
@@ -145,7 +150,7 @@ export class Elm327Driver implements AdapterDriver {
   }
 
   readSupplyVoltage(): Promise<number | null> {
-    return this.enqueueWithRetry(() => querySupplyVoltage(this.link));
+    return this.enqueueRetryableTask(() => querySupplyVoltage(this.link));
   }
 
   /** Rejects the running call and all later ones with `connectionLost`. */
@@ -153,8 +158,8 @@ export class Elm327Driver implements AdapterDriver {
     this.link.channel.close();
   }
 
-  private enqueueWithRetry<Result>(task: () => Promise<Result>): Promise<Result> {
-    return this.queue.enqueueTask(() => retryOnce(task));
+  private enqueueRetryableTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.queue.enqueueTask(() => runWithOneRetry(task));
   }
 
   private enqueueRequest(
@@ -169,8 +174,9 @@ export class Elm327Driver implements AdapterDriver {
       if (route.bus === 'can' && !isCanProtocol(this.protocol)) return [];
 
       const plan = this.planExchange(route, payload, options);
+      const readOptions = { ...options, isRawModeUsable };
       const reply = isReadOnlyRequest(payload)
-        ? await retryOnce(() => this.readExecutor.runRead(plan, options, isRawModeUsable))
+        ? await runWithOneRetry(() => this.readExecutor.runRead(plan, readOptions))
         : await runSlowExchange(this.link, plan);
       this.wasLastRequestAnswered = reply.responses.length > 0;
       return extractResponses(reply);
@@ -196,11 +202,11 @@ export class Elm327Driver implements AdapterDriver {
 
   private planExchange(route: Route, payload: Uint8Array, options: RequestOptions): ExchangePlan {
     this.assertAdapterCanSend(route, payload);
-    const defaultPlan = createPlan(route, payload, options);
+    const defaultPlan = createExchangePlan(route, payload, options);
     const plan = this.genuineness.isRawModeUsable
       ? defaultPlan
       : { ...defaultPlan, isRawMode: false };
-    const mayInitializeBus = route.bus === 'legacy' && !this.wasLastRequestAnswered;
+    const mayInitializeBus = route.bus === 'preCan' && !this.wasLastRequestAnswered;
     return mayInitializeBus ? { ...plan, commandTimeoutMs: PROTOCOL_SEARCH_TIMEOUT_MS } : plan;
   }
 }

@@ -8,14 +8,14 @@ import {
 import { RawTransfer } from './rawTransfer';
 import { assertNoErrorText } from './replyErrors';
 import { type ParsedReply, parseReply } from './replyParser';
-import { retryOnce } from './requestPolicy';
+import { runWithOneRetry } from './requestPolicy';
 import { applyFlowControl, applyFraming, applyResponseTimeout, applyRoute } from './routeSettings';
 
 /** P2* of ISO 14229-2: a module follows "response pending" with a message within this time. */
 export const PENDING_TIMEOUT_MS = 5000;
 const MAX_PENDING_MONITOR_COUNT = 6;
 
-/** Brings the adapter's settings in line with `plan`. Transmits nothing to the car. */
+/** Applies the adapter settings that `plan` requires. Transmits nothing to the car. */
 async function prepareAdapter({ settings }: AdapterLink, plan: ExchangePlan): Promise<void> {
   const { route } = plan;
   await settings.restoreReplyFormat();
@@ -25,7 +25,7 @@ async function prepareAdapter({ settings }: AdapterLink, plan: ExchangePlan): Pr
     if (!plan.isRawMode) await applyFlowControl(settings, route, plan.isSingleFrameExpected);
   }
   if (plan.timing !== 'unchanged') {
-    await settings.applyOptional('adaptiveTiming', plan.timing === 'adaptive' ? ON : OFF);
+    await settings.applyOptionalValue('adaptiveTiming', plan.timing === 'adaptive' ? ON : OFF);
   }
   await applyResponseTimeout(settings, plan.responseTimeoutMs);
 }
@@ -55,11 +55,8 @@ async function monitorWhilePending(
   firstReply: ParsedReply,
 ): Promise<ParsedReply> {
   let reply = firstReply;
-  for (
-    let count = 0;
-    reply.isPending && !reply.incompleteMessage && count < MAX_PENDING_MONITOR_COUNT;
-    count += 1
-  ) {
+  for (let monitorCount = 0; monitorCount < MAX_PENDING_MONITOR_COUNT; monitorCount += 1) {
+    if (!reply.isPending || reply.incompleteMessage) break;
     const lines = await channel.monitorBus(PENDING_TIMEOUT_MS);
     reply = parseReply([...reply.lines, ...lines], route, payload);
     const isPendingRepeated = parseReply(lines, route, payload).isPending;
@@ -78,10 +75,10 @@ export async function runExchange(link: AdapterLink, plan: ExchangePlan): Promis
 export async function runSlowExchange(link: AdapterLink, plan: ExchangePlan): Promise<ParsedReply> {
   const slowPlan = maximizeTimeouts(plan);
   link.settings.requestCheckpoint();
-  await retryOnce(async () => {
+  await runWithOneRetry(async () => {
     await prepareAdapter(link, slowPlan);
     // Behind a gateway no other node acknowledges the frames that arrive during monitoring.
-    await link.settings.applyOptional('silentMonitoring', OFF);
+    await link.settings.applyOptionalValue('silentMonitoring', OFF);
   });
   return monitorWhilePending(link, slowPlan, await transmitRequest(link, slowPlan));
 }

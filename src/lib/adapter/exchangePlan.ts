@@ -47,7 +47,7 @@ export function needsSegmentation(route: Route, payload: Uint8Array): boolean {
 }
 
 /** A plan that assumes nothing about the response. */
-export function createPlan(
+export function createExchangePlan(
   route: Route,
   payload: Uint8Array,
   options: RequestOptions = {},

@@ -4,7 +4,7 @@ import { encodeCurrentDataRequest } from '../protocol/obd/currentData';
 import { encodeReadDataByIdentifier } from '../protocol/uds/readDataByIdentifier';
 import type { AdapterKind } from './adapterDriver';
 import { queryAdapter } from './adapterQueries';
-import { FLOW_CONTROL_MODES, OFF, ON, type SettingName } from './adapterSettings';
+import { FLOW_CONTROL_MODES, OFF, ON, type AdapterSettingName } from './adapterSettings';
 import { runExchange } from './exchange';
 import type { AdapterLink, ExchangePlan } from './exchangePlan';
 import { parseFirmwareVersion } from './replyLines';
@@ -23,7 +23,7 @@ const ZEROED_REQUEST = encodeCurrentDataRequest(0x20, 0x00);
 const BITMAP_PID_OFFSETS = [1, 6];
 
 /** The commands of version 1.4 that the driver relies on and that defective clones reject. */
-const REQUIRED_SETTINGS: readonly (readonly [SettingName, string])[] = [
+const REQUIRED_SETTINGS: readonly (readonly [AdapterSettingName, string])[] = [
   ['longMessages', ''],
   ['priority', '18'],
   ['flowControlHeader', '7E0'],
@@ -59,8 +59,10 @@ export async function runGenuinenessTest(
   const isCan = probePlan.route.bus === 'can';
   const isRawModeUsable = isCan && (await testRawMode(link, probePlan));
   const mayZeroThirdByte = isCan && !(await testThirdByte(link, probePlan, supportedDid));
-  if (!hasRequiredCommands || mayZeroThirdByte || (isCan && !isRawModeUsable))
+  const hasCanDefect = isCan && (!isRawModeUsable || mayZeroThirdByte);
+  if (!hasRequiredCommands || hasCanDefect) {
     return { kind: 'unknown', isRawModeUsable, mayZeroThirdByte };
+  }
 
   const isMaker = (await queryAdapter(link, 'AT@2')) === MAKER_DEVICE_IDENTIFIER;
   return { kind: isMaker ? 'maker' : 'thirdParty', isRawModeUsable, mayZeroThirdByte };

@@ -26,6 +26,10 @@ const MAX_ESTIMATE_COUNT = 3;
 /** Covers the jitter of the link when the adapter's wait is compared with its timeout. */
 const TIMEOUT_TOLERANCE_MS = 15;
 
+interface ReadOptions extends RequestOptions {
+  isRawModeUsable: boolean;
+}
+
 function isComplete(reply: ParsedReply): boolean {
   return reply.responses.length > 0;
 }
@@ -44,7 +48,7 @@ function isRequestAccepted({ responses, incompleteMessage, isPending }: ParsedRe
   return responses.some(isPositiveResponse) || incompleteMessage !== null || isPending;
 }
 
-function isDamaged(reply: ParsedReply): boolean {
+function isCorrupt(reply: ParsedReply): boolean {
   const isUnrelated = reply.hasUnrelatedMessage && !reply.isPending && !isComplete(reply);
   return isUnrelated || reply.incompleteMessage !== null || reply.errorCode === 'malformedResponse';
 }
@@ -63,8 +67,7 @@ export class ReadExecutor {
 
   async runRead(
     plan: ExchangePlan,
-    { expectedResponseLength, expectedSourceIds }: RequestOptions,
-    isRawModeUsable: boolean,
+    { expectedResponseLength, expectedSourceIds, isRawModeUsable }: ReadOptions,
   ): Promise<ParsedReply> {
     const { route } = plan;
     const isPhysical = route.bus === 'can' && isPhysicalRoute(route);
@@ -74,13 +77,11 @@ export class ReadExecutor {
     if (isPhysical && isComplete(reply)) return reply;
 
     const hasCanError = route.bus === 'can' && reply.errorCode === 'busError';
-    if (isDamaged(reply) || hasCanError) {
+    if (isCorrupt(reply) || hasCanError) {
       // Raw mode receives in blocks, which avoids both a full buffer and the adapter's flow control.
       const prefersRawMode = isPhysical && isRawModeUsable && reply.incompleteMessage !== null;
-      reply = await this.runAttempt(
-        { ...plan, isRawMode: plan.isRawMode || prefersRawMode },
-        reply,
-      );
+      const isRawMode = plan.isRawMode || prefersRawMode;
+      reply = await this.runAttempt({ ...plan, isRawMode }, reply);
     }
     if (reply.isPending && plan.timing !== 'fixed') {
       reply = await this.runAttempt({ ...plan, timing: 'fixed' }, reply);
@@ -129,6 +130,7 @@ export class ReadExecutor {
     );
   }
 
+  /** The measured size of an earlier response to the same request overrides `expectedLength`. */
   private async runPhysicalRead(
     plan: ExchangePlan,
     route: CanRoute,
@@ -139,29 +141,23 @@ export class ReadExecutor {
       this.estimatesByRequest.get(requestKey) ??
       estimateResponse(route, plan.payload, expectedLength);
     const reply = estimate
-      ? await this.runEstimated(plan, route, estimate)
+      ? await this.runEstimatedRead(plan, route, estimate)
       : await this.runAttempt(plan);
     if (isComplete(reply)) this.estimatesByRequest.set(requestKey, measureResponse(route, reply));
     return reply;
   }
 
-  private async runEstimated(
+  /** Raises the estimate while it truncates the response, then falls back to `plan` itself. */
+  private async runEstimatedRead(
     plan: ExchangePlan,
     route: CanRoute,
     firstEstimate: ResponseEstimate,
   ): Promise<ParsedReply> {
     let estimate: ResponseEstimate | null = firstEstimate;
     let reply: ParsedReply | undefined;
-    for (
-      let estimateCount = 0;
-      estimate && estimateCount < MAX_ESTIMATE_COUNT;
-      estimateCount += 1
-    ) {
-      const optimizedPlan = optimizePlan(
-        plan,
-        estimate,
-        this.responseCountSupport !== 'unsupported',
-      );
+    for (let attempt = 0; estimate && attempt < MAX_ESTIMATE_COUNT; attempt += 1) {
+      const isResponseCountUsable = this.responseCountSupport !== 'unsupported';
+      const optimizedPlan = optimizePlan(plan, estimate, { isResponseCountUsable });
       const isProbe =
         optimizedPlan.responseCount !== null && this.responseCountSupport === 'untested';
       reply = isProbe
@@ -188,7 +184,7 @@ export class ReadExecutor {
     return uncountedReply;
   }
 
-  /** A repetition that goes unanswered resolves to `previousReply`, which says more than silence. */
+  /** Resolves to `previousReply` when the module accepted that attempt and ignores this one. */
   private async runAttempt(plan: ExchangePlan, previousReply?: ParsedReply): Promise<ParsedReply> {
     const runPlan = (): Promise<ParsedReply> => runExchange(this.link, plan);
     let reply = await this.repeatWhileBusy(runPlan);

@@ -16,8 +16,8 @@ export function assertNoErrorText(lines: readonly string[]): void {
 }
 
 /**
- * Returns the complete responses in `reply`, whatever stands beside them. Without one it throws
- * the reason, or returns an empty list when the modules were merely silent.
+ * Returns the complete responses in `reply`, also beside error text. Without one it throws the
+ * error of `reply`, or returns an empty list when no module responded.
  */
 export function extractResponses(reply: ParsedReply): EcuResponse[] {
   if (reply.responses.length > 0) return reply.responses;

@@ -4,10 +4,10 @@ import type { EcuResponse } from './adapterDriver';
 import { parseCanFrames } from './canFrames';
 import { getFrameCapacity } from './isoTp/frameLayout';
 import { countMissingBytes, type IsoTpMessage, reassembleMessages } from './isoTp/reassembly';
-import { parseLegacyMessages } from './legacyMessages';
+import { parsePreCanMessages } from './preCanMessages';
 import { findErrorCode } from './replyLines';
 import { getResponseCode, isPositiveResponse, isResponseTo } from './responseMatching';
-import type { CanRoute, Route } from './route';
+import type { Route } from './route';
 
 /** On K-line and J1850 these services answer in several messages that carry no total count. */
 const MULTI_MESSAGE_SERVICE_IDS = [0x03, 0x06, 0x07, 0x09, 0x0a];
@@ -30,7 +30,7 @@ export interface ParsedReply {
 
 interface BusMessages {
   messages: EcuResponse[];
-  incompleteMessages?: IsoTpMessage[];
+  incompleteMessages: IsoTpMessage[];
   hasCorruptLine: boolean;
 }
 
@@ -39,31 +39,33 @@ export function parseReply(
   route: Route,
   request: Uint8Array,
 ): ParsedReply {
-  const { messages, incompleteMessages, hasCorruptLine }: BusMessages =
-    route.bus === 'can'
-      ? parseCanMessages(lines, route)
-      : parseLegacyMessages(lines, route.protocol);
+  const { messages, incompleteMessages, hasCorruptLine } = parseBusMessages(lines, route);
   const errorCode = findErrorCode(lines) ?? (hasCorruptLine ? 'malformedResponse' : null);
-  const related = messages.filter(({ payload }) => isResponseTo(request, payload));
-  const final = related.filter(
+  const responses = messages.filter(({ payload }) => isResponseTo(request, payload));
+  const finalResponses = responses.filter(
     ({ payload }) => getResponseCode(payload) !== RESPONSE_CODES.responsePending,
   );
+  const finishedSourceIds = finalResponses.map(({ sourceId }) => sourceId);
   const incompleteMessage =
-    incompleteMessages?.find(({ bytes }) => isResponseTo(request, Uint8Array.from(bytes))) ?? null;
-  const legacyResponses = errorCode === null ? final : selectIntactResponses(final, request);
-
+    incompleteMessages.find(({ bytes }) => isResponseTo(request, Uint8Array.from(bytes))) ?? null;
   return {
     lines,
-    responses: route.bus === 'can' ? selectCanResponses(final, incompleteMessage) : legacyResponses,
+    responses:
+      route.bus === 'can'
+        ? selectCanResponses(finalResponses, incompleteMessage)
+        : selectPreCanResponses(finalResponses, request, errorCode),
     incompleteMessage,
-    hasPendingFrame: final.length < related.length,
-    isPending: related.some(({ sourceId }) => !final.some((other) => other.sourceId === sourceId)),
-    hasUnrelatedMessage: related.length < messages.length,
+    hasPendingFrame: finalResponses.length < responses.length,
+    isPending: responses.some(({ sourceId }) => !finishedSourceIds.includes(sourceId)),
+    hasUnrelatedMessage: responses.length < messages.length,
     errorCode,
   };
 }
 
-function parseCanMessages(lines: readonly string[], route: CanRoute): BusMessages {
+function parseBusMessages(lines: readonly string[], route: Route): BusMessages {
+  if (route.bus === 'preCan') {
+    return { ...parsePreCanMessages(lines, route.protocol), incompleteMessages: [] };
+  }
   const { frames, hasCorruptLine } = parseCanFrames(lines, route);
   const isoTpMessages = reassembleMessages(frames, getFrameCapacity(route));
   return {
@@ -94,12 +96,13 @@ function selectCanResponses(
   return [...new Map(candidates.map((response) => [response.sourceId, response])).values()];
 }
 
-/** The K-line or J1850 responses that can be trusted although a line beside them was lost. */
-function selectIntactResponses(
-  responses: readonly EcuResponse[],
+/** After an error a line may be lost, so only positive single-message responses are kept. */
+function selectPreCanResponses(
+  responses: EcuResponse[],
   request: Uint8Array,
+  errorCode: LinkErrorCode | null,
 ): EcuResponse[] {
-  return MULTI_MESSAGE_SERVICE_IDS.includes(request[0] ?? 0)
-    ? []
-    : responses.filter(isPositiveResponse);
+  if (errorCode === null) return responses;
+  const [serviceId = 0] = request;
+  return MULTI_MESSAGE_SERVICE_IDS.includes(serviceId) ? [] : responses.filter(isPositiveResponse);
 }

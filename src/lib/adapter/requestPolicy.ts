@@ -43,7 +43,7 @@ export function assertRequestAllowed(payload: Uint8Array, adapterKind: AdapterKi
 }
 
 /** Runs `task` a second time after an adapter timeout or reset. `task` must not change the car. */
-export async function retryOnce<Result>(task: () => Promise<Result>): Promise<Result> {
+export async function runWithOneRetry<Result>(task: () => Promise<Result>): Promise<Result> {
   try {
     return await task();
   } catch (error) {

@@ -11,7 +11,7 @@ const MAX_RESPONSE_COUNT = 0xf;
 /** Session control and tester present. */
 const SHORT_RESPONSE_PATTERN = /^(10|3E)/;
 
-/** The frames that a request is expected to bring. */
+/** The expected size of a response. */
 export interface ResponseEstimate {
   frameCount: number;
   hasPendingFrame: boolean;
@@ -61,7 +61,7 @@ export function addResponseCount(plan: ExchangePlan, responseCount: number): Exc
 export function optimizePlan(
   plan: ExchangePlan,
   { frameCount, hasPendingFrame }: ResponseEstimate,
-  isResponseCountUsable: boolean,
+  { isResponseCountUsable }: { isResponseCountUsable: boolean },
 ): ExchangePlan {
   // In raw mode a response pauses after its first frame until the host sends flow control.
   const totalFrameCount = (plan.isRawMode ? 1 : frameCount) + (hasPendingFrame ? 1 : 0);

@@ -3,7 +3,7 @@ import { formatModuleAddress, type ModuleAddress } from '../protocol/moduleAddre
 import { isCanProtocol, type ObdProtocol } from '../protocol/obdProtocol';
 
 /** Where a request goes, and from where its responses are accepted. */
-export type Route = CanRoute | LegacyRoute;
+export type Route = CanRoute | PreCanRoute;
 
 /** Responses are accepted from `responseId` up to `lastResponseId`. */
 export interface CanRoute extends ModuleAddress {
@@ -13,8 +13,8 @@ export interface CanRoute extends ModuleAddress {
 }
 
 /** K-line or J1850, where the adapter's default header addresses all emission modules. */
-interface LegacyRoute {
-  bus: 'legacy';
+interface PreCanRoute {
+  bus: 'preCan';
   protocol: ObdProtocol;
 }
 
@@ -69,7 +69,7 @@ function selectCanProtocol(vehicleProtocol: ObdProtocol, requestId: number): Obd
 }
 
 export function createObdRoute(protocol: ObdProtocol): Route {
-  if (!isCanProtocol(protocol)) return { bus: 'legacy', protocol };
+  if (!isCanProtocol(protocol)) return { bus: 'preCan', protocol };
   const obdIds = protocol.startsWith('can29Bit') ? OBD_29_BIT_IDS : OBD_11_BIT_IDS;
   return { bus: 'can', protocol, ...obdIds };
 }

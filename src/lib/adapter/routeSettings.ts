@@ -6,7 +6,7 @@ import {
   FLOW_CONTROL_MODES,
   OFF,
   ON,
-  type SettingName,
+  type AdapterSettingName,
 } from './adapterSettings';
 import { encodeFlowControl, UNLIMITED_BLOCK_SIZE } from './isoTp/flowControl';
 import { PROTOCOL_NUMBERS } from './protocolNumbers';
@@ -30,7 +30,7 @@ const RECEIVE_MASK_29_BIT = 0x1fffff00;
 const DOUBLE_RANGE_MASK = 0x600;
 
 /** These depend on the identifier size, or some adapters reset them at a protocol change. */
-const PROTOCOL_DEPENDENT_SETTINGS: readonly SettingName[] = [
+const PROTOCOL_DEPENDENT_SETTINGS: readonly AdapterSettingName[] = [
   'requestHeader',
   'receiveFilter',
   'receiveMask',
@@ -49,15 +49,15 @@ export async function applyRoute(settings: AdapterSettings, route: Route): Promi
       PROTOCOL_DEPENDENT_SETTINGS.filter((name) => !settings.hasResetValue(name)),
     );
   }
-  if (!(await settings.applyWithFallback('protocol', 'savedProtocol', protocolNumber))) {
+  if (!(await settings.applyValueWithFallback('protocol', 'savedProtocol', protocolNumber))) {
     throw new LinkError('adapterUnsupported', `The adapter rejected protocol ${route.protocol}`);
   }
-  if (route.bus === 'legacy') return;
+  if (route.bus === 'preCan') return;
 
   // The eight-digit form of ATSH needs version 2.0, so ATCP sets the first byte.
   const header = formatCanId(route.requestId);
-  if (is29BitId(route.requestId)) await settings.applyRequired('priority', header.slice(0, 2));
-  await settings.applyRequired('requestHeader', header.slice(-6));
+  if (is29BitId(route.requestId)) await settings.applyRequiredValue('priority', header.slice(0, 2));
+  await settings.applyRequiredValue('requestHeader', header.slice(-6));
   await applyReceiveFilter(settings, route);
 }
 
@@ -75,15 +75,15 @@ async function applyReceiveFilter(settings: AdapterSettings, route: CanRoute): P
 
   const mask = selectReceiveMask(settings, route);
   const isWideFilterSet =
-    (await settings.applyOptional('receiveFilter', formatCanId(route.responseId & mask))) &&
-    (await settings.applyOptional('receiveMask', formatCanId(mask)));
+    (await settings.applyOptionalValue('receiveFilter', formatCanId(route.responseId & mask))) &&
+    (await settings.applyOptionalValue('receiveMask', formatCanId(mask)));
   if (isWideFilterSet) return;
 
   // ATCRA overwrites the filter and mask. Without an argument it restores their defaults.
   settings.invalidateValues(['receiveFilter', 'receiveMask']);
   if (isPhysicalRoute(route))
-    await settings.applyOptional('receiveAddress', formatCanId(route.responseId));
-  else await settings.applyWithFallback('receiveAddress', 'automaticReceive', '');
+    await settings.applyOptionalValue('receiveAddress', formatCanId(route.responseId));
+  else await settings.applyValueWithFallback('receiveAddress', 'automaticReceive', '');
 }
 
 /**
@@ -96,14 +96,15 @@ export async function applyFraming(
   isRawMode: boolean,
 ): Promise<void> {
   const address = isRawMode ? undefined : route.extendedAddress;
-  await settings.applyRequired(
+  await settings.applyRequiredValue(
     'extendedAddress',
     address ? formatHexNumber(address.requestByte) : '',
   );
-  if (address) await settings.applyOptional('testerAddress', formatHexNumber(address.responseByte));
-  await settings.applyRequired('autoFormatting', isRawMode ? OFF : ON);
-  await settings.applyOptional('autoFlowControl', isRawMode ? OFF : ON);
-  if (isRawMode) await settings.applyOptional('longMessages', '');
+  if (address)
+    await settings.applyOptionalValue('testerAddress', formatHexNumber(address.responseByte));
+  await settings.applyRequiredValue('autoFormatting', isRawMode ? OFF : ON);
+  await settings.applyOptionalValue('autoFlowControl', isRawMode ? OFF : ON);
+  if (isRawMode) await settings.applyOptionalValue('longMessages', '');
 }
 
 /**
@@ -123,10 +124,10 @@ export async function applyFlowControl(
   const frameData = formatHex(concatBytes(addressBytes, encodeFlowControl(UNLIMITED_BLOCK_SIZE)));
   const isCustomFrameSet =
     needsCustomMode &&
-    (await settings.applyOptional('flowControlHeader', formatCanId(route.requestId))) &&
-    (await settings.applyOptional('flowControlData', frameData));
+    (await settings.applyOptionalValue('flowControlHeader', formatCanId(route.requestId))) &&
+    (await settings.applyOptionalValue('flowControlData', frameData));
   const mode = isCustomFrameSet ? FLOW_CONTROL_MODES.custom : FLOW_CONTROL_MODES.automatic;
-  await settings.applyOptional('flowControlMode', mode);
+  await settings.applyOptionalValue('flowControlMode', mode);
 }
 
 export async function applyResponseTimeout(
@@ -134,5 +135,5 @@ export async function applyResponseTimeout(
   timeoutMs: number,
 ): Promise<void> {
   const unitCount = Math.ceil(Math.min(timeoutMs, MAX_RESPONSE_TIMEOUT_MS) / TIMEOUT_UNIT_MS);
-  await settings.applyOptional('responseTimeout', formatHexNumber(unitCount));
+  await settings.applyOptionalValue('responseTimeout', formatHexNumber(unitCount));
 }

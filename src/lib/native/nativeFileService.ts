@@ -28,7 +28,7 @@ function prepareFile({ directoryName, fileName }: FileLocation): File {
   return new File(directory, fileName);
 }
 
-function deleteIfPresent(directory: Directory): void {
+function deleteDirectoryIfPresent(directory: Directory): void {
   if (directory.exists) directory.delete();
 }
 
@@ -53,6 +53,6 @@ export const nativeFileService: FileService = {
   },
   shareFile: (uri, mimeType) =>
     shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] }),
-  deleteDirectory: (name) => runAsync(() => deleteIfPresent(getExportDirectory(name))),
-  deleteAllFiles: () => runAsync(() => deleteIfPresent(getExportDirectory())),
+  deleteDirectory: (name) => runAsync(() => deleteDirectoryIfPresent(getExportDirectory(name))),
+  deleteAllFiles: () => runAsync(() => deleteDirectoryIfPresent(getExportDirectory())),
 };

@@ -5,7 +5,7 @@ interface NetworkState {
 }
 
 /** The subset of expo-network that the app calls. */
-export interface NetworkClient {
+interface NetworkClient {
   getNetworkStateAsync(): Promise<NetworkState>;
   addNetworkStateListener(listener: (state: NetworkState) => void): unknown;
 }

@@ -1,4 +1,4 @@
-import { readUnsigned } from './bytes';
+import { isBitSet, readUnsigned } from './bytes';
 
 const BITS_FROM_HIGHEST = [0x80, 0x40, 0x20, 0x10, 0x08, 0x04, 0x02, 0x01];
 
@@ -37,10 +37,9 @@ export function replaceBitField(bytes: Uint8Array, field: BitField, value: numbe
     throw new RangeError(`value ${value} does not fit in ${bitsFromLowest.length} bits`);
   }
   const newBytes = bytes.slice();
-  bitsFromLowest.forEach(({ offset, bit }, position) => {
-    const isSet = Math.floor(value / 2 ** position) % 2 === 1;
+  bitsFromLowest.forEach(({ offset, bit }, bitIndex) => {
     const byte = readUnsigned(newBytes, offset);
-    newBytes[offset] = isSet ? byte | bit : byte & ~bit;
+    newBytes[offset] = isBitSet(value, bitIndex) ? byte | bit : byte & ~bit;
   });
   return newBytes;
 }

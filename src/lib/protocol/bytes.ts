@@ -30,6 +30,21 @@ export function encodeUnsigned(value: number, byteCount: number): Uint8Array {
   );
 }
 
+/** Returns `bitCount` bits of `value` from bit `lowestBit` up. Unlike `>>`, it works beyond 32 bits. */
+export function extractBits(value: number, lowestBit: number, bitCount: number): number {
+  return Math.floor(value / 2 ** lowestBit) % 2 ** bitCount;
+}
+
+/** Bit 0 is the least significant one. */
+export function isBitSet(value: number, bitIndex: number): boolean {
+  return extractBits(value, bitIndex, 1) === 1;
+}
+
+/** The sum of `bytes` modulo 256. */
+export function calculateByteSum(bytes: Uint8Array): number {
+  return bytes.reduce((sum, byte) => sum + byte, 0) % 256;
+}
+
 /** Decodes a fixed-width ASCII field, without its padding (spaces, NUL or FF). */
 export function decodeAscii(bytes: Uint8Array): string {
   const printableBytes = bytes.filter((byte) => byte >= 0x20 && byte <= 0x7e);

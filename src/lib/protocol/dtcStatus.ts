@@ -23,7 +23,7 @@ export const STATUS_BITS = {
   lampRequested: 0x80,
 } as const;
 
-export type StatusFlag = keyof typeof STATUS_BITS;
+type StatusFlag = keyof typeof STATUS_BITS;
 
 /** The masks of a KWP2000 status byte. All `present` bits are set while the fault is present. */
 const KWP_STATUS_MASKS = {
@@ -64,7 +64,6 @@ export function decodeDtcStatus(
   }
   const flags = listStatusFlags(statusByte);
   const status = selectFaultStatus(flags);
-  return (
-    status && { status, isStatusReported: true, isLampRequested: flags.includes('lampRequested') }
-  );
+  if (!status) return null;
+  return { status, isStatusReported: true, isLampRequested: flags.includes('lampRequested') };
 }

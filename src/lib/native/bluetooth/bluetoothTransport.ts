@@ -113,11 +113,11 @@ export class BluetoothTransport implements AdapterTransport {
           [...this.replyListeners].forEach((listener) => listener(reply));
         }
       },
-      onDisconnect: () => this.reportLostSession(session),
+      onDisconnect: () => this.handleLostSession(session),
     };
   }
 
-  private reportLostSession(session: Session): void {
+  private handleLostSession(session: Session): void {
     if (this.session !== session) return;
     void this.disconnect();
     [...this.disconnectListeners].forEach((listener) => listener());
@@ -136,7 +136,7 @@ export class BluetoothTransport implements AdapterTransport {
       } catch (error) {
         // The adapter may hold part of `text`. The next command would be appended to that part and
         // reach the car as a different request, so the connection ends here.
-        this.reportLostSession(session);
+        this.handleLostSession(session);
         throw new LinkError('connectionLost', `Write failed: ${String(error)}`, { cause: error });
       }
     });

@@ -1,6 +1,7 @@
 import { readUnsigned } from '../bytes';
-import { splitCountedRecords, type DtcRecord } from '../dtcRecords';
+import type { DtcRecord } from '../dtcRecords';
 import { extractResponseData } from '../positiveResponse';
+import { splitCountedRecords } from '../splitRecords';
 
 const SERVICE_ID = 0x13;
 const DTC_LENGTH = 2;

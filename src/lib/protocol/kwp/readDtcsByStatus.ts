@@ -1,5 +1,6 @@
-import { decodeDtcWithStatus, splitCountedRecords, type DtcRecord } from '../dtcRecords';
+import { decodeDtcWithStatus, type DtcRecord } from '../dtcRecords';
 import { extractResponseData } from '../positiveResponse';
+import { splitCountedRecords } from '../splitRecords';
 
 const SERVICE_ID = 0x18;
 const RECORD_LENGTH = 3;

@@ -1,6 +1,7 @@
 import { concatBytes, encodeUnsigned } from '../bytes';
-import { decodeDtcWithStatus, splitCountedRecords, type DtcRecord } from '../dtcRecords';
+import { decodeDtcWithStatus, type DtcRecord } from '../dtcRecords';
 import { extractResponseData } from '../positiveResponse';
+import { splitCountedRecords } from '../splitRecords';
 
 const SERVICE_ID = 0x17;
 const DTC_LENGTH = 2;

@@ -1,4 +1,4 @@
-import { readUnsigned } from '../bytes';
+import { extractBits, readUnsigned } from '../bytes';
 
 /** When and how often a fault occurred. A field that the module does not record is absent. */
 export interface FaultOccurrence {
@@ -14,11 +14,13 @@ const BMW_OCCURRENCE_RECORD = 0x02;
 const BMW_MILEAGE_UNAVAILABLE = 0xffff;
 const BMW_MILEAGE_RESOLUTION_KM = 8;
 
-/** Bit fields from the top: year - 2000 (6), month (4), day (5), hour (5), minute (6), second (6). */
 function decodeVagTimestamp(bits: number): string | undefined {
-  const year = 2000 + (bits >>> 26);
-  const [month, day] = [(bits >>> 22) & 0x0f, (bits >>> 17) & 0x1f];
-  const [hour, minute, second] = [(bits >>> 12) & 0x1f, (bits >>> 6) & 0x3f, bits & 0x3f];
+  const year = 2000 + extractBits(bits, 26, 6);
+  const month = extractBits(bits, 22, 4);
+  const day = extractBits(bits, 17, 5);
+  const hour = extractBits(bits, 12, 5);
+  const minute = extractBits(bits, 6, 6);
+  const second = extractBits(bits, 0, 6);
   const date = new Date(Date.UTC(year, month - 1, day, hour, minute, second));
   const isValid = date.getUTCMonth() === month - 1 && hour < 24 && minute < 60 && second < 60;
   return isValid ? date.toISOString().replace('.000Z', '') : undefined;

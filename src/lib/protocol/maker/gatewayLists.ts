@@ -1,4 +1,4 @@
-import { readUnsigned } from '../bytes';
+import { isBitSet, readUnsigned } from '../bytes';
 import { MalformedResponseError } from '../errors';
 
 const VAG_BITMAP_LENGTH = 32;
@@ -14,8 +14,9 @@ function assertRecordLength(record: Uint8Array, expectedLength: number): void {
 /** Node n is bit n % 8 of byte n / 8. Node 0 is always set and is not a module. */
 export function decodeVagNodeBitmap(record: Uint8Array): number[] {
   assertRecordLength(record, VAG_BITMAP_LENGTH);
-  return Array.from({ length: VAG_BITMAP_LENGTH * 8 }, (_, node) => node).filter(
-    (node) => node !== 0 && readUnsigned(record, Math.floor(node / 8)) & (1 << (node % 8)),
+  const nodes = Array.from({ length: VAG_BITMAP_LENGTH * 8 }, (_, node) => node);
+  return nodes.filter(
+    (node) => node !== 0 && isBitSet(readUnsigned(record, Math.floor(node / 8)), node % 8),
   );
 }
 

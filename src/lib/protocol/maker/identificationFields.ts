@@ -1,9 +1,9 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
-import { decodeAscii, readUnsigned } from '../bytes';
-import { splitCountedRecords, splitRecords } from '../dtcRecords';
+import { decodeAscii, extractBits, readUnsigned } from '../bytes';
 import { formatHex } from '../hex';
+import { splitCountedRecords, splitRecords } from '../splitRecords';
 import { parseReportedVin, VIN_LENGTH } from '../vin';
 
 // Each decoder turns one identification record into text, or null when the field is not set.
@@ -48,9 +48,9 @@ export function decodeBcdDate(record: Uint8Array): string | null {
 export function decodeVagWorkshopCode(record: Uint8Array): string | null {
   const bits = readUnsigned(record, 0, 6);
   if (bits === VAG_WORKSHOP_CODE_UNSET) return null;
-  const workshop = String(bits % 2 ** 17).padStart(5, '0');
-  const importer = String(Math.floor(bits / 2 ** 17) % 2 ** 10).padStart(3, '0');
-  const equipment = String(Math.floor(bits / 2 ** 27)).padStart(5, '0');
+  const workshop = String(extractBits(bits, 0, 17)).padStart(5, '0');
+  const importer = String(extractBits(bits, 17, 10)).padStart(3, '0');
+  const equipment = String(extractBits(bits, 27, 21)).padStart(5, '0');
   return `${workshop} ${importer} ${equipment}`;
 }
 

@@ -2,6 +2,7 @@
 import { concatBytes, encodeUnsigned, readUnsigned } from '../bytes';
 import { MalformedResponseError } from '../errors';
 import { formatHex, formatHexNumber } from '../hex';
+import { splitRecords } from '../splitRecords';
 
 export const SENSOR_ID_DIGIT_COUNT = 7;
 
@@ -33,9 +34,7 @@ export function encodeSensorIds(sensorIds: readonly string[]): Uint8Array {
 }
 
 export function decodeSensorIds(bytes: Uint8Array): string[] {
-  return Array.from({ length: bytes.length / ID_BYTE_COUNT }, (_, index) =>
-    decodeSensorId(bytes.subarray(index * ID_BYTE_COUNT, (index + 1) * ID_BYTE_COUNT)),
-  );
+  return splitRecords(bytes, ID_BYTE_COUNT).map(decodeSensorId);
 }
 
 /** The data of the registration request: the count, then five slots of two zero bytes and an ID. */

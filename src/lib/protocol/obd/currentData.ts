@@ -1,5 +1,5 @@
-import { splitIdentifiedRecords } from '../identifiedRecords';
 import { extractResponseData } from '../positiveResponse';
+import { splitIdentifiedRecords } from '../splitRecords';
 
 const SERVICE_ID = 0x01;
 

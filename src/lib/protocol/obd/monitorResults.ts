@@ -1,6 +1,6 @@
 import { readUnsigned } from '../bytes';
-import { splitRecords } from '../dtcRecords';
 import { extractResponseData } from '../positiveResponse';
+import { splitRecords } from '../splitRecords';
 import { decodeSupportedPids } from './supportedPids';
 
 const SERVICE_ID = 0x06;

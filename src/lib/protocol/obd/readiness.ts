@@ -27,7 +27,8 @@ const COMPRESSION_MONITORS = [
 ] as const;
 
 const MIL_BIT = 0x80;
-const COMPRESSION_IGNITION_BIT = 0x08;
+/** In the second data byte. */
+export const COMPRESSION_IGNITION_BIT = 0x08;
 
 export type MonitorId = NonNullable<
   (typeof CONTINUOUS_MONITORS | typeof SPARK_MONITORS | typeof COMPRESSION_MONITORS)[number]

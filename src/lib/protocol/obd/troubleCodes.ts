@@ -1,8 +1,8 @@
 import { readUnsigned } from '../bytes';
 import { formatSaeCode } from '../dtcCode';
-import { splitCountedRecords, splitRecords } from '../dtcRecords';
 import { isCanProtocol, type ObdProtocol } from '../obdProtocol';
 import { extractResponseData } from '../positiveResponse';
+import { splitCountedRecords, splitRecords } from '../splitRecords';
 
 const SERVICE_IDS = { confirmed: 0x03, pending: 0x07, permanent: 0x0a } as const;
 const DTC_LENGTH = 2;

@@ -1,9 +1,9 @@
 import { concatBytes, encodeUnsigned } from '../bytes';
-import { splitIdentifiedRecords } from '../identifiedRecords';
 import { extractResponseData } from '../positiveResponse';
+import { splitIdentifiedRecords } from '../splitRecords';
 
 const SERVICE_ID = 0x22;
-const DID_LENGTH = 2;
+export const DID_LENGTH = 2;
 
 export function encodeReadDataByIdentifier(...dids: readonly number[]): Uint8Array {
   return concatBytes([SERVICE_ID], ...dids.map((did) => encodeUnsigned(did, DID_LENGTH)));

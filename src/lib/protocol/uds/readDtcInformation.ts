@@ -1,12 +1,13 @@
 import { concatBytes, encodeUnsigned, readUnsigned } from '../bytes';
-import { decodeDtcWithStatus, splitRecords, type DtcRecord } from '../dtcRecords';
+import { decodeDtcWithStatus, type DtcRecord } from '../dtcRecords';
 import { extractResponseData } from '../positiveResponse';
+import { splitRecords } from '../splitRecords';
+import { DID_LENGTH } from './readDataByIdentifier';
 
 const SERVICE_ID = 0x19;
 const REPORT_TYPES = { byStatusMask: 0x02, snapshot: 0x04, extendedData: 0x06 } as const;
 const ALL_RECORDS = 0xff;
 const DTC_LENGTH = 3;
-const DID_LENGTH = 2;
 
 export type DtcDetailReport = 'snapshot' | 'extendedData';
 

@@ -3,11 +3,8 @@ export const NEGATIVE_RESPONSE_SERVICE_ID = 0x7f;
 
 /** Negative response codes (NRC) of ISO 14229-1. KWP2000 and OBD-II use the same values. */
 export const RESPONSE_CODES = {
-  generalReject: 0x10,
   serviceNotSupported: 0x11,
   subFunctionNotSupported: 0x12,
-  incorrectMessageLength: 0x13,
-  responseTooLong: 0x14,
   busyRepeatRequest: 0x21,
   conditionsNotCorrect: 0x22,
   requestSequenceError: 0x24,
@@ -18,6 +15,5 @@ export const RESPONSE_CODES = {
   requiredTimeDelayNotExpired: 0x37,
   generalProgrammingFailure: 0x72,
   responsePending: 0x78,
-  subFunctionNotSupportedInActiveSession: 0x7e,
   serviceNotSupportedInActiveSession: 0x7f,
 } as const;

@@ -28,7 +28,7 @@ export function calculateChecksum(bytes: Uint8Array, protocol: ObdProtocol): num
 }
 
 /** Parses K-line or J1850 messages, one a line. */
-export function parseLegacyMessages(
+export function parsePreCanMessages(
   lines: readonly string[],
   protocol: ObdProtocol,
 ): { messages: EcuResponse[]; hasCorruptLine: boolean } {
