@@ -1,7 +1,7 @@
 import { getCompatibility } from '@/lib/catalog/compatibility';
 import type { Evidence } from '@/lib/catalog/evidence';
 import { MAKES, type FamilyCode, type SupportedMakeCode } from '@/lib/catalog/makes';
-import { CURRENT, type Generation } from '@/lib/catalog/modelDefinition';
+import { IN_PRODUCTION, type Generation } from '@/lib/catalog/modelDefinition';
 import type { ModelRange } from '@/lib/catalog/modelRange';
 import { MODELS_BY_MAKE } from '@/lib/catalog/models';
 import { PLATFORMS, type PlatformCode } from '@/lib/catalog/platforms';
@@ -45,7 +45,7 @@ function listGenerations(platform: PlatformCode): ModelGeneration[] {
 }
 
 function formatInterval(first: number, last: number): string {
-  return first === last ? String(first) : `${first}–${last === CURRENT ? '' : last}`;
+  return first === last ? String(first) : `${first}–${last === IN_PRODUCTION ? '' : last}`;
 }
 
 /** The lowest and the highest count among the models and fuels of `platform`. */

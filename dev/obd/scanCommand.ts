@@ -2,7 +2,7 @@ import { describeFault } from '@/lib/catalog/dtc/describeFault';
 import type { Scan, ScanModule } from '@/lib/db/scans';
 import { formatModuleName } from '@/lib/documents/faultTexts';
 import { createMessageFormatter } from '@/lib/i18n/messageFormatter';
-import { compareModules } from '@/lib/operations/diagnostics/discoverModules';
+import { compareModuleOrder } from '@/lib/operations/diagnostics/discoverModules';
 import { getFaultIdentity, listCountedFaults } from '@/lib/operations/diagnostics/faultRules';
 import { createScanDraft, readAllModules } from '@/lib/operations/diagnostics/readAllModules';
 import { getModuleStatus } from '@/lib/operations/diagnostics/summarizeScan';
@@ -39,7 +39,7 @@ async function printScan({ connection, profile, printLine }: ObdCommandContext):
       shouldSearch: true,
     });
   } finally {
-    for (const module of [...draft.scan.modules].sort(compareModules))
+    for (const module of [...draft.scan.modules].sort(compareModuleOrder))
       printLine(createModuleLine(draft.scan, module));
   }
 }

@@ -72,14 +72,14 @@ export function getCompatibility(
 ): Compatibility {
   const procedures = describeProcedures(profile, bindings);
   const coverage = getCoverage(profile);
-  const itemCounts: Partial<Record<FeatureGroup, number>> = {
+  const itemCounts: Record<FeatureGroup, number> = {
     customizations: listSettings(profile).length,
     diagnostics: isGenericObdOnly(coverage) ? GENERIC_MODULE_COUNT : countModuleKinds(profile),
-    liveData: countQuantities(profile, isGenericObdOnly(coverage)),
+    liveData: countQuantities(profile, { isGenericObdOnly: isGenericObdOnly(coverage) }),
     service: procedures.filter(({ isAvailable }) => isAvailable).length,
   };
   const describeGroup = (group: FeatureGroup): GroupCompatibility => ({
-    itemCount: itemCounts[group] ?? 0,
+    itemCount: itemCounts[group],
     requiresMakerAdapter: requiresMakerAdapter(profile, group),
   });
   const groups = {

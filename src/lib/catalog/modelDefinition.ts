@@ -3,7 +3,7 @@ import type { PlatformCode } from './platforms';
 export type BodyStyle = 'hatchback' | 'sedan' | 'suv' | 'pickup';
 
 /** The `lastYear` of a generation that is still built. */
-export const CURRENT = Number.POSITIVE_INFINITY;
+export const IN_PRODUCTION = Number.POSITIVE_INFINITY;
 
 /**
  * The generations of a model do not overlap: a changeover year is listed under the generation that

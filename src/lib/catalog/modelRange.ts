@@ -21,9 +21,9 @@ export function filterByModelRange<Entry extends { ranges: readonly ModelRange[]
   const model = findModel(profile);
   const isInRange = (range: ModelRange): boolean =>
     range.platform === model?.platform &&
-    make === (range.make ?? make) &&
-    model.name === (range.model ?? model.name) &&
-    year >= (range.firstYear ?? year) &&
-    year <= (range.lastYear ?? year);
+    (range.make === undefined || range.make === make) &&
+    (range.model === undefined || range.model === model.name) &&
+    (range.firstYear === undefined || year >= range.firstYear) &&
+    (range.lastYear === undefined || year <= range.lastYear);
   return entries.filter(({ ranges }) => ranges.some(isInRange));
 }

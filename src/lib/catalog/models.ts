@@ -37,8 +37,10 @@ const MODEL_YEAR_TOLERANCE = 1;
 
 /** Markets change generation up to two years apart: North America sold the Golf Mk7 until 2021. */
 const CHANGEOVER_TOLERANCE_YEARS = 2;
+/** The indexes of VIN positions 7 and 8. */
+const VIN_MODEL_CODE = { start: 6, end: 8 };
 
-export interface CatalogModel {
+interface CatalogModel {
   /** The catalog's spelling, such as `F-150` for a typed "f150". */
   name: string;
   bodyStyle: BodyStyle;
@@ -53,7 +55,7 @@ function coversYear(generation: Generation, year: number, toleranceYears: number
 }
 
 function hasVinCode(generation: Generation, vin: string): boolean {
-  return generation.vinCodes.includes(vin.slice(6, 8));
+  return generation.vinCodes.includes(vin.slice(VIN_MODEL_CODE.start, VIN_MODEL_CODE.end));
 }
 
 /**

@@ -69,4 +69,9 @@ export const MODULE_KINDS = [
 export type ModuleKind = (typeof MODULE_KINDS)[number];
 
 /** Every supported car has these. One that does not answer is on a bus that the adapter lacks. */
-export const ESSENTIAL_KINDS: readonly ModuleKind[] = ['brakes', 'airbag', 'instruments', 'body'];
+export const ESSENTIAL_MODULE_KINDS: readonly ModuleKind[] = [
+  'brakes',
+  'airbag',
+  'instruments',
+  'body',
+];

@@ -36,10 +36,14 @@ export function getProfileEngineType({ fuel }: VehicleProfile): EngineType | nul
 }
 
 /** The number of distinct quantities that the app can ask this car for. */
-export function countQuantities(profile: VehicleProfile, isGenericObdOnly: boolean): number {
+export function countQuantities(
+  profile: VehicleProfile,
+  { isGenericObdOnly }: { isGenericObdOnly: boolean },
+): number {
   const profileEngineType = getProfileEngineType(profile);
-  const definitions = (
-    isGenericObdOnly ? STANDARD_PARAMETERS : listParameterDefinitions(profile)
-  ).filter(({ engineType }) => !engineType || engineType === profileEngineType);
-  return new Set(definitions.map(({ quantity }) => quantity)).size;
+  const definitions = isGenericObdOnly ? STANDARD_PARAMETERS : listParameterDefinitions(profile);
+  const quantities = definitions
+    .filter(({ engineType }) => !engineType || engineType === profileEngineType)
+    .map(({ quantity }) => quantity);
+  return new Set(quantities).size;
 }

@@ -44,7 +44,7 @@ export const PLATFORMS = {
 
   toyotaPreCan: { ...PRE_CAN, family: 'toyota' },
   toyotaKwp: { ...CAN, family: 'toyota' },
-  /** The engine and usually the meter speak UDS. Other modules may still speak KWP2000. */
+  /** The engine and usually the meter use UDS. Other modules may still use KWP2000. */
   toyotaUds: { ...CAN, family: 'toyota' },
 
   nissanPreCan: { ...PRE_CAN, family: 'nissan' },
@@ -54,7 +54,7 @@ export const PLATFORMS = {
   nissanR51: { ...CAN, family: 'nissan' },
   /** Services 21 and 22 on 11-bit identifiers, DTCs through service 19. */
   nissanMixed: { ...CAN, family: 'nissan' },
-  /** The powertrain or the ABS speaks UDS on 29-bit identifiers. */
+  /** The powertrain or the ABS uses UDS on 29-bit identifiers. */
   nissan29Bit: { ...CAN, family: 'nissan' },
 
   fordPreCan: { ...PRE_CAN, family: 'ford' },

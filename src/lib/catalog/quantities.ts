@@ -51,7 +51,7 @@ const SIGNED_RATIO: Dimension = { unit: 'ratio', min: -2, max: 2 };
 const GEAR_RATIO: Dimension = { unit: 'ratio', min: 0, max: 15.9 };
 const SENSOR_VOLTAGE: Dimension = { unit: 'V', min: 0, max: 7.9, fractionDigits: 2 };
 const SUPPLY_VOLTAGE: Dimension = { unit: 'V', min: 6.01, max: 18 };
-const CURRENT: Dimension = { unit: 'A', min: -1000, max: 1000 };
+const IN_PRODUCTION: Dimension = { unit: 'A', min: -1000, max: 1000 };
 const TOTAL_CHARGE: Dimension = { unit: 'Ah', min: 0, max: 200_000 };
 /** VAG engines without a stored mileage report 0FFFFF, which is 1,048,575 km. */
 const ODOMETER: Dimension = { unit: 'km', min: 1, max: 1_048_000 };
@@ -199,7 +199,7 @@ export const QUANTITIES = {
   ...defineGroup('battery', {
     batteryVoltage: SUPPLY_VOLTAGE,
     batteryCharge: PERCENTAGE,
-    batteryCurrent: CURRENT,
+    batteryCurrent: IN_PRODUCTION,
     batteryTemperature: { unit: '°C', min: -39.9, max: 100 },
     batteryRestVoltage: { unit: 'V', min: 9.1, max: 16 },
     batteryResistance: { unit: 'mΩ', min: 0.2, max: 50 },
@@ -212,15 +212,15 @@ export const QUANTITIES = {
     batteryTotalDischarge: TOTAL_CHARGE,
     quiescentCurrent: { unit: 'mA', min: -999, max: 5000 },
     secondBatteryVoltage: SUPPLY_VOLTAGE,
-    secondBatteryCurrent: CURRENT,
+    secondBatteryCurrent: IN_PRODUCTION,
     alternatorVoltageTarget: SUPPLY_VOLTAGE,
-    alternatorCurrent: CURRENT,
+    alternatorCurrent: IN_PRODUCTION,
     alternatorLoad: PERCENTAGE,
     stopStartBlockedByBattery: FLAG,
     highVoltageCharge: PERCENTAGE,
     highVoltageHealth: { unit: '%', min: 1, max: 110 },
     highVoltageVoltage: { unit: 'V', min: 20, max: 1000 },
-    highVoltageCurrent: CURRENT,
+    highVoltageCurrent: IN_PRODUCTION,
     highVoltageTemperature: TEMPERATURE,
   }),
   ...defineGroup('wheels', {

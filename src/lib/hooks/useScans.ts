@@ -5,7 +5,7 @@ import { findLatestScan, findScan, type Scan } from '@/lib/db/scans';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useServices } from '@/lib/hooks/useServices';
 import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
-import { compareModules } from '@/lib/operations/diagnostics/discoverModules';
+import { compareModuleOrder } from '@/lib/operations/diagnostics/discoverModules';
 
 // These keys extend that of the vehicles, so deleting or editing a vehicle invalidates them too.
 export const KNOWN_MODULES_QUERY_KEY = [...VEHICLES_QUERY_KEY, 'modules'] as const;
@@ -34,7 +34,7 @@ export function useKnownModules(vehicle: Vehicle | null): UseQueryResult<KnownMo
     queryKey: [...KNOWN_MODULES_QUERY_KEY, vehicle?.id, vehicle?.make],
     async queryFn() {
       const modules = vehicle ? await listKnownModules(database, vehicle) : [];
-      return modules.sort((left, right) => compareModules(left.location, right.location));
+      return modules.sort((left, right) => compareModuleOrder(left.location, right.location));
     },
   });
 }

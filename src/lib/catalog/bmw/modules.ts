@@ -21,14 +21,14 @@ export const BMW_ENGINE = createBmwAddress(0x12);
 export const BMW_TRANSMISSION = createBmwAddress(0x18);
 export const BMW_BRAKES = createBmwAddress(0x29);
 export const BMW_AIRBAG = createBmwAddress(0x01);
-export const BMW_STEERING = createBmwAddress(0x30);
+const BMW_STEERING = createBmwAddress(0x30);
 export const BMW_INSTRUMENTS = createBmwAddress(0x60);
 export const BMW_BODY = createBmwAddress(0x40);
 export const BMW_GATEWAY = createBmwAddress(0x10);
-export const BMW_PARKING_BRAKE = createBmwAddress(0x2a);
+const BMW_PARKING_BRAKE = createBmwAddress(0x2a);
 export const BMW_HIGH_VOLTAGE_BATTERY = createBmwAddress(0x07);
-export const BMW_CLIMATE = createBmwAddress(0x78);
-export const BMW_INFOTAINMENT = createBmwAddress(0x63);
+const BMW_CLIMATE = createBmwAddress(0x78);
+const BMW_INFOTAINMENT = createBmwAddress(0x63);
 
 export const BMW_MODULES: readonly ModuleDefinition[] = [
   { kind: 'engine', address: BMW_ENGINE },

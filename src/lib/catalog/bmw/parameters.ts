@@ -20,6 +20,8 @@ import {
   BMW_TRANSMISSION,
 } from './modules';
 
+// Each row is [identifier, quantity, format, scale, offset, options].
+
 const SERVICE_ITEM_LENGTH = 12;
 const REMAINING_PERCENTAGE_OFFSET = 5;
 

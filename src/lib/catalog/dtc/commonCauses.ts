@@ -1,6 +1,6 @@
 import type { faultGuidance } from '../../i18n/en/faultGuidance';
 
-export type CauseId = keyof typeof faultGuidance.causes;
+type CauseId = keyof typeof faultGuidance.causes;
 
 /** Model-written causes of frequent generic codes, the most likely first. */
 export const COMMON_CAUSES: Readonly<Record<string, readonly CauseId[]>> = {

@@ -17,7 +17,7 @@ import type { WarningLight } from './warningLights';
 
 const NETWORK_CODE_PREFIX = 'U0';
 
-export interface FaultGuidance {
+interface FaultGuidance {
   urgency: Urgency;
   systemKey: MessageKey;
   /** The heading of the advice, such as "Have it checked soon". */

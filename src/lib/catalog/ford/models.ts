@@ -2,12 +2,12 @@
  * Sources: OBDb (Ford-* generations.yaml) and commaai/opendbc (ford/values.py).
  * Other rows are model-written from public production years.
  */
-import { CURRENT, defineModel, type ModelDefinition } from '../modelDefinition';
+import { IN_PRODUCTION, defineModel, type ModelDefinition } from '../modelDefinition';
 
 export const FORD_MODELS: readonly ModelDefinition[] = [
   defineModel('B-Max', 'hatchback', [[2012, 2017, 'fordUds']]),
-  defineModel('Bronco', 'suv', [[2021, CURRENT, 'fordUds']]),
-  defineModel('Bronco Sport', 'suv', [[2021, CURRENT, 'fordUds']]),
+  defineModel('Bronco', 'suv', [[2021, IN_PRODUCTION, 'fordUds']]),
+  defineModel('Bronco Sport', 'suv', [[2021, IN_PRODUCTION, 'fordUds']]),
   defineModel(
     'C-Max',
     'hatchback',
@@ -25,28 +25,28 @@ export const FORD_MODELS: readonly ModelDefinition[] = [
   defineModel('Escape', 'suv', [
     [2001, 2004, 'fordPreCan'],
     [2005, 2012, 'fordEarlyCan'],
-    [2013, CURRENT, 'fordUds'],
+    [2013, IN_PRODUCTION, 'fordUds'],
   ]),
   defineModel('Expedition', 'suv', [
     [1997, 2004, 'fordPreCan'],
     [2005, 2014, 'fordEarlyCan'],
-    [2015, CURRENT, 'fordUds'],
+    [2015, IN_PRODUCTION, 'fordUds'],
   ]),
   defineModel('Explorer', 'suv', [
     [1996, 2003, 'fordPreCan'],
     [2004, 2010, 'fordEarlyCan'],
-    [2011, CURRENT, 'fordUds'],
+    [2011, IN_PRODUCTION, 'fordUds'],
   ]),
   defineModel('F-150', 'pickup', [
     [1996, 2003, 'fordPreCan'],
     [2004, 2010, 'fordEarlyCan'],
     [2011, 2014, 'fordUds'],
     [2015, 2020, 'fordF150Gen13'],
-    [2021, CURRENT, 'fordF150Gen14'],
+    [2021, IN_PRODUCTION, 'fordF150Gen14'],
   ]),
   defineModel('F-150 Lightning', 'pickup', [
     [1999, 2004, 'fordPreCan'],
-    [2022, CURRENT, 'fordF150Gen14'],
+    [2022, IN_PRODUCTION, 'fordF150Gen14'],
   ]),
   defineModel(
     'F-250',
@@ -54,14 +54,14 @@ export const FORD_MODELS: readonly ModelDefinition[] = [
     [
       [1996, 2004, 'fordPreCan'],
       [2005, 2010, 'fordEarlyCan'],
-      [2011, CURRENT, 'fordUds'],
+      [2011, IN_PRODUCTION, 'fordUds'],
     ],
     ['Super Duty'],
   ),
   defineModel('F-350', 'pickup', [
     [1996, 2004, 'fordPreCan'],
     [2005, 2010, 'fordEarlyCan'],
-    [2011, CURRENT, 'fordUds'],
+    [2011, IN_PRODUCTION, 'fordUds'],
   ]),
   defineModel('Fiesta', 'hatchback', [
     [1996, 2002, 'fordPreCan'],
@@ -94,9 +94,9 @@ export const FORD_MODELS: readonly ModelDefinition[] = [
   defineModel('Kuga', 'suv', [
     [2008, 2012, 'fordEarlyCan', 'Mk1'],
     [2013, 2019, 'fordUds', 'Mk2'],
-    [2020, CURRENT, 'fordUds', 'Mk3'],
+    [2020, IN_PRODUCTION, 'fordUds', 'Mk3'],
   ]),
-  defineModel('Maverick', 'pickup', [[2022, CURRENT, 'fordUds']]),
+  defineModel('Maverick', 'pickup', [[2022, IN_PRODUCTION, 'fordUds']]),
   defineModel('Mondeo', 'sedan', [
     [1996, 2006, 'fordPreCan', 'Mk3'],
     [2007, 2014, 'fordEarlyCan', 'Mk4'],
@@ -106,17 +106,17 @@ export const FORD_MODELS: readonly ModelDefinition[] = [
     [1996, 2004, 'fordPreCan'],
     [2005, 2014, 'fordEarlyCan', 'S197'],
     [2015, 2023, 'fordUds', 'S550'],
-    [2024, CURRENT, 'fordUds', 'S650'],
+    [2024, IN_PRODUCTION, 'fordUds', 'S650'],
   ]),
-  defineModel('Mustang Mach-E', 'suv', [[2021, CURRENT, 'fordUds']], ['Mach-E']),
+  defineModel('Mustang Mach-E', 'suv', [[2021, IN_PRODUCTION, 'fordUds']], ['Mach-E']),
   defineModel('Puma', 'suv', [
     [1997, 2002, 'fordPreCan'],
-    [2020, CURRENT, 'fordUds'],
+    [2020, IN_PRODUCTION, 'fordUds'],
   ]),
   defineModel('Ranger', 'pickup', [
     [1996, 2004, 'fordPreCan'],
     [2005, 2011, 'fordEarlyCan'],
-    [2012, CURRENT, 'fordUds'],
+    [2012, IN_PRODUCTION, 'fordUds'],
   ]),
   defineModel('S-Max', 'suv', [
     [2006, 2014, 'fordEarlyCan', 'Mk1'],
@@ -130,11 +130,11 @@ export const FORD_MODELS: readonly ModelDefinition[] = [
   defineModel('Transit', 'suv', [
     [1996, 2006, 'fordPreCan'],
     [2007, 2013, 'fordEarlyCan'],
-    [2014, CURRENT, 'fordUds'],
+    [2014, IN_PRODUCTION, 'fordUds'],
   ]),
   defineModel('Transit Connect', 'suv', [
     [2003, 2013, 'fordEarlyCan'],
     [2014, 2023, 'fordUds'],
   ]),
-  defineModel('Transit Custom', 'suv', [[2013, CURRENT, 'fordUds']], ['Tourneo Custom']),
+  defineModel('Transit Custom', 'suv', [[2013, IN_PRODUCTION, 'fordUds']], ['Tourneo Custom']),
 ];

@@ -22,6 +22,8 @@ import {
   FORD_TRANSMISSION,
 } from './modules';
 
+// Each row is [identifier, quantity, format, scale, offset, options].
+
 const ODOMETER_ROW: ParameterRow = [0xdd01, 'odometer', 'u24'];
 const TRANSMISSION_TEMPERATURE_ROW: ParameterRow = [
   0x1e1c,

@@ -28,6 +28,8 @@ import {
   NISSAN_VEHICLE_CONTROL,
 } from './modules';
 
+// Each row is [identifier, quantity, format, scale, offset, options].
+
 const QUARTER_PSI = KILOPASCALS_PER_PSI / 4;
 
 /** FF is "no reading" in a field of one byte. */

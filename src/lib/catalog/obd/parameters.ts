@@ -9,6 +9,8 @@ import {
   type RowOptions,
 } from '../parameterDefinition';
 
+// Each row is [identifier, quantity, format, scale, offset, options].
+
 /** Options for a PID whose first byte has a support bit for each of its fields. */
 function locateOptionalField(supportBit: number, byteOffset: number, length: number): RowOptions {
   const conditions = [{ byteOffset: 0, mask: supportBit, value: supportBit }];
@@ -135,7 +137,7 @@ export function listMirrorRows(baseDid: number, pids: readonly number[]): Parame
 }
 
 /** Unless the byte of `pid` is zero, it times `scale` is the value at the highest raw value. */
-export interface FullScaleOverride {
+interface FullScaleOverride {
   pid: number;
   byteOffset: number;
   scale: number;

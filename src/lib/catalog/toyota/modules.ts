@@ -22,14 +22,14 @@ export const TOYOTA_TRANSMISSION_KWP = createAddress(0x7e1);
 export const TOYOTA_TRANSMISSION_UDS = createAddress(0x701);
 export const TOYOTA_HYBRID_CONTROL_KWP = createAddress(0x7e2);
 export const TOYOTA_HYBRID_CONTROL_UDS = createAddress(0x7d2);
-export const TOYOTA_HIGH_VOLTAGE_BATTERY_KWP = createAddress(0x7e3);
+const TOYOTA_HIGH_VOLTAGE_BATTERY_KWP = createAddress(0x7e3);
 export const TOYOTA_HIGH_VOLTAGE_BATTERY_UDS = createAddress(0x747);
 export const TOYOTA_BRAKES = createAddress(0x7b0);
 export const TOYOTA_AIRBAG = createAddress(0x780);
 export const TOYOTA_STEERING_ANGLE = createAddress(0x7b3);
 export const TOYOTA_INSTRUMENTS = createAddress(0x7c0);
-export const TOYOTA_CLIMATE = createAddress(0x7c4);
-export const TOYOTA_BODY = createSubAddress(0x40);
+const TOYOTA_CLIMATE = createAddress(0x7c4);
+const TOYOTA_BODY = createSubAddress(0x40);
 export const TOYOTA_TIRE_PRESSURE = createSubAddress(0x2a);
 
 export const TOYOTA_MODULES: readonly ModuleDefinition[] = [

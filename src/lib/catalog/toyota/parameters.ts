@@ -28,6 +28,8 @@ import {
   TOYOTA_TRANSMISSION_UDS,
 } from './modules';
 
+// Each row is [identifier, quantity, format, scale, offset, options].
+
 const ALL_WHEEL_DRIVE = { requestId: 0x7b1, responseId: 0x7b9 };
 const PID_MIRROR_BASE_DID = 0x1f00;
 const UDS_TIRE_SCALE = 0.25 * KILOPASCALS_PER_PSI;

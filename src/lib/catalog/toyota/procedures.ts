@@ -4,7 +4,7 @@ import { TOYOTA_BRAKES, TOYOTA_INSTRUMENTS, TOYOTA_TIRE_PRESSURE } from './modul
 
 const KWP_RANGES = [{ platform: 'toyotaKwp' }] as const;
 
-/** The brake and tyre pressure modules of a UDS car can still speak KWP2000. */
+/** The brake and tyre pressure modules of a UDS car can still use KWP2000. */
 const CAN_RANGES = [...KWP_RANGES, { platform: 'toyotaUds' }] as const;
 
 /** Four or five IDs of four bytes. The source names no part number to guard on. */

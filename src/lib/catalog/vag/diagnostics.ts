@@ -11,25 +11,32 @@ import {
   STANDARD_UDS_FAULTS,
   type DiagnosticProfile,
 } from '../diagnosticProfile';
-import { createVagAddress, VAG_ENGINE, VAG_GATEWAY } from './modules';
+import { createVagAddress, EMISSION_RESPONSE_OFFSET, VAG_ENGINE, VAG_GATEWAY } from './modules';
 
 // Sources: uholeschak/ediabaslib, Sam-Sanjay-Satish/Mac-VAG-Diagnostic-Tool, bri3d/mcd-diag-rs,
 // DaSonOfPoseidon/OBDCracker.
 
+/** Nodes outside these ranges use 29-bit identifiers or have no recorded response identifier. */
+const NODE_RANGES = [
+  { firstNode: 0x0a, lastNode: 0x75, firstRequestId: 0x70a },
+  { firstNode: 0x76, lastNode: 0x7d, firstRequestId: 0x7e0 },
+];
+const EMISSION_RESPONSE_IDS = { first: 0x7e8, last: 0x7ef };
 /** Outside the emission range, node n answers on this identifier plus n. */
 const RESPONSE_BASE_ID = 0x76a;
 
-/** Nodes outside these ranges use 29-bit identifiers or have no recorded response identifier. */
 function getNodeAddress(node: number): ModuleAddress | null {
-  if (node >= 0x0a && node <= 0x75) return createVagAddress(0x700 + node);
-  if (node >= 0x76 && node <= 0x7d) return createVagAddress(0x7e0 + node - 0x76);
-  return null;
+  const range = NODE_RANGES.find(
+    ({ firstNode, lastNode }) => node >= firstNode && node <= lastNode,
+  );
+  return range ? createVagAddress(range.firstRequestId + node - range.firstNode) : null;
 }
 
 function getResponderAddress(responseId: number): ModuleAddress | null {
-  const isEmissionRange = responseId >= 0x7e8 && responseId <= 0x7ef;
+  const isEmissionRange =
+    responseId >= EMISSION_RESPONSE_IDS.first && responseId <= EMISSION_RESPONSE_IDS.last;
   const address = isEmissionRange
-    ? createVagAddress(responseId - 0x08)
+    ? createVagAddress(responseId - EMISSION_RESPONSE_OFFSET)
     : getNodeAddress(responseId - RESPONSE_BASE_ID);
   return address?.responseId === responseId ? address : null;
 }

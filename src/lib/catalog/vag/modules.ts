@@ -5,7 +5,7 @@ import type { ModuleDefinition } from '../moduleDefinition';
 // DaSonOfPoseidon/OBDCracker, openvehicles/Open-Vehicle-Monitoring-System-3, commaai/opendbc.
 
 const FIRST_EMISSION_REQUEST_ID = 0x7e0;
-const EMISSION_RESPONSE_OFFSET = 0x08;
+export const EMISSION_RESPONSE_OFFSET = 0x08;
 const RESPONSE_OFFSET = 0x6a;
 const PLATFORMS_WITH_29_BIT_IDS = ['vagMqbEvo', 'vagMeb'] as const;
 
@@ -19,13 +19,13 @@ export const VAG_ENGINE = createVagAddress(0x7e0);
 export const VAG_TRANSMISSION = createVagAddress(0x7e1);
 export const VAG_BRAKES = createVagAddress(0x713);
 export const VAG_AIRBAG = createVagAddress(0x715);
-export const VAG_STEERING = createVagAddress(0x712);
+const VAG_STEERING = createVagAddress(0x712);
 export const VAG_INSTRUMENTS = createVagAddress(0x714);
 export const VAG_BODY = createVagAddress(0x70e);
 export const VAG_GATEWAY = createVagAddress(0x710);
-export const VAG_PARKING_BRAKE = createVagAddress(0x752);
+const VAG_PARKING_BRAKE = createVagAddress(0x752);
 export const VAG_CLIMATE = createVagAddress(0x746);
-export const VAG_KEYLESS_ACCESS = createVagAddress(0x732);
+const VAG_KEYLESS_ACCESS = createVagAddress(0x732);
 export const VAG_DRIVER_DOOR = createVagAddress(0x74a);
 export const VAG_PASSENGER_DOOR = createVagAddress(0x74b);
 export const VAG_INFOTAINMENT = createVagAddress(0x773);

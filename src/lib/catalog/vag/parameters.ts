@@ -20,6 +20,8 @@ import {
   VAG_TRANSMISSION,
 } from './modules';
 
+// Each row is [identifier, quantity, format, scale, offset, options].
+
 const KELVIN_OFFSET = -273.1;
 
 const ENGINE_ROWS: readonly ParameterRow[] = [

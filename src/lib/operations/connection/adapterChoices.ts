@@ -8,7 +8,7 @@ const MIN_MEDIUM_RSSI = -80;
 const ADAPTER_NAME_PATTERN =
   /telltale|obd|\belm|v-?link|vgate|\bicar|veepeak|carista|lelink|kiwi|konnwei|viecar/i;
 
-export type SignalLevel = 'signalWeak' | 'signalMedium' | 'signalStrong';
+type SignalLevel = 'signalWeak' | 'signalMedium' | 'signalStrong';
 
 export interface AdapterChoice extends DiscoveredAdapter {
   /** Set for the last used adapter only. */

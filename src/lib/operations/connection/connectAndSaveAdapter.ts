@@ -3,7 +3,7 @@ import type { ConnectContext, ConnectRequest } from './connectRequest';
 import { connectVehicle } from './connectVehicle';
 import type { VehicleConnection } from './vehicleConnection';
 
-/** A failure to save the adapter is only logged, so that a full phone can still read a car. */
+/** A failure to save the adapter is only logged, so that a car can be read with a full disk. */
 export async function connectAndSaveAdapter(
   context: Required<ConnectContext>,
   request: ConnectRequest,

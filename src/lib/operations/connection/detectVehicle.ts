@@ -9,9 +9,10 @@ import {
   readUnlessSilent,
 } from '../../protocol/errors';
 import { encodeCurrentDataRequest } from '../../protocol/obd/currentData';
+import { FIRST_BITMAP_PID } from '../../protocol/obd/supportedPids';
 import type { ObdProtocol } from '../../protocol/obdProtocol';
 import { encodeTesterPresent } from '../../protocol/uds/testerPresent';
-import { decodeBitmapResponses, FIRST_BITMAP_PID } from './readEmissionModules';
+import { decodeBitmapResponses, isPidSupported } from './readEmissionModules';
 import { encodeVinRequest, readVin } from './readVin';
 
 /**
@@ -64,7 +65,7 @@ export async function findRespondingModule(
   return null;
 }
 
-async function detectByObd(
+async function detectVehicleByObd(
   driver: Elm327Driver,
   protocol: ObdProtocol | null,
 ): Promise<DetectedVehicle | null> {
@@ -76,13 +77,15 @@ async function detectByObd(
   if (responses.length === 0) return null;
 
   const firstBitmaps = decodeBitmapResponses(responses, FIRST_BITMAP_PID);
-  const supportedPids = firstBitmaps.flatMap((bitmap) => bitmap.supportedPids);
-  const probePid = CONSTANT_PIDS.find((pid) => supportedPids.includes(pid)) ?? FIRST_BITMAP_PID;
+  const probePid =
+    CONSTANT_PIDS.find((pid) => isPidSupported(firstBitmaps, pid)) ?? FIRST_BITMAP_PID;
   const probe = { address: null, payload: encodeCurrentDataRequest(probePid) };
   return { protocol, firstBitmaps, probe };
 }
 
-async function detectByPhysicalRequest(driver: Elm327Driver): Promise<DetectedVehicle | null> {
+async function detectVehicleByPhysicalRequest(
+  driver: Elm327Driver,
+): Promise<DetectedVehicle | null> {
   const protocol = 'can11Bit500k';
   driver.selectProtocol(protocol);
   const probe = await findRespondingModule(driver);
@@ -95,8 +98,9 @@ async function detectCachedVehicle(
   cached: CachedConnection | undefined,
 ): Promise<DetectedVehicle | null> {
   if (!cached?.vin || cached.emissionModules.length > 0) return null;
-  const vehicle = await detectByPhysicalRequest(driver);
-  return vehicle && (await readVin(driver, vehicle)) === cached.vin ? vehicle : null;
+  const vehicle = await detectVehicleByPhysicalRequest(driver);
+  if (!vehicle) return null;
+  return (await readVin(driver, vehicle)) === cached.vin ? vehicle : null;
 }
 
 /** Selects the protocol on which the car answers. Rejects with `ignitionOff` when there is none. */
@@ -105,10 +109,10 @@ export async function detectVehicle(
   lastConnection: CachedConnection | undefined,
 ): Promise<DetectedVehicle> {
   const vehicle =
-    (await detectByObd(driver, lastConnection?.protocol ?? null)) ??
+    (await detectVehicleByObd(driver, lastConnection?.protocol ?? null)) ??
     (await detectCachedVehicle(driver, lastConnection)) ??
-    (await detectByObd(driver, await driver.searchProtocol())) ??
-    (await detectByPhysicalRequest(driver));
+    (await detectVehicleByObd(driver, await driver.searchProtocol())) ??
+    (await detectVehicleByPhysicalRequest(driver));
   if (!vehicle) throw new LinkError('ignitionOff', 'No module answered on any protocol');
   return vehicle;
 }

@@ -9,7 +9,7 @@ const YEAR_TOLERANCE = 1;
 export type SavedVehicleIdentity = Pick<Vehicle, 'id' | 'vin'>;
 
 /** What identifies the car at the other end of a connection. */
-export interface CarIdentity {
+interface CarIdentity {
   /** The VIN read on this connection. */
   vin: string | null;
   /** The user's choice for a car without a VIN, as that vehicle was at the time of the choice. */
@@ -48,16 +48,15 @@ function isPlausibleVin(vehicle: Vehicle, vin: string, currentYear: number): boo
   );
 }
 
-/** Finds the saved vehicle that `car` is, or could be. The active vehicle wins a tie. */
+/** Finds the saved vehicle that `car` is, or could be. The active vehicle has precedence. */
 export function matchVehicle(
   car: CarIdentity,
   garage: { vehicles: readonly Vehicle[]; activeVehicleId: string | null },
   currentYear: number,
 ): VehicleMatch {
   const isActive = (vehicle: Vehicle): boolean => vehicle.id === garage.activeVehicleId;
-  const vehicles = [...garage.vehicles].sort(
-    (left, right) => Number(isActive(right)) - Number(isActive(left)),
-  );
+  const inactiveVehicles = garage.vehicles.filter((vehicle) => !isActive(vehicle));
+  const vehicles = [...garage.vehicles.filter(isActive), ...inactiveVehicles];
 
   const vehicle = vehicles.find((candidate) => isSameVehicle(car, candidate));
   if (vehicle) return { kind: isActive(vehicle) ? 'activeVehicle' : 'otherVehicle', vehicle };

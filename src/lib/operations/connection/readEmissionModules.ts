@@ -1,14 +1,17 @@
 import type { AdapterDriver, EcuResponse } from '../../adapter/adapterDriver';
 import { getEmissionModuleAddress } from '../../adapter/route';
 import type { ModulePids } from '../../db/connectionCache';
-import { MalformedResponseError, readOptional } from '../../protocol/errors';
+import { decodeOptional, readOptional } from '../../protocol/errors';
 import { decodeCurrentData, encodeCurrentDataRequest } from '../../protocol/obd/currentData';
-import { decodeSupportedPids, PIDS_PER_BITMAP } from '../../protocol/obd/supportedPids';
+import {
+  decodeSupportedPids,
+  isBitmapPid,
+  LAST_BITMAP_PID,
+  PIDS_PER_BITMAP,
+} from '../../protocol/obd/supportedPids';
 import { isCanProtocol, type ObdProtocol } from '../../protocol/obdProtocol';
 import type { EmissionModule } from './vehicleConnection';
 
-export const FIRST_BITMAP_PID = 0x00;
-const LAST_BITMAP_PID = 0xe0;
 const BITMAP_ATTEMPT_COUNT = 2;
 
 /** Leaves out modules that refused the request or sent a short bitmap. */
@@ -17,23 +20,24 @@ export function decodeBitmapResponses(
   bitmapPid: number,
 ): ModulePids[] {
   return responses.flatMap(({ sourceId, payload }) => {
-    try {
-      const bitmap = decodeCurrentData(payload, bitmapPid);
-      return { sourceId, supportedPids: decodeSupportedPids(bitmap, bitmapPid) };
-    } catch (error) {
-      if (error instanceof MalformedResponseError) return [];
-      throw error;
-    }
+    const supportedPids = decodeOptional(() =>
+      decodeSupportedPids(decodeCurrentData(payload, bitmapPid), bitmapPid),
+    );
+    return supportedPids ? { sourceId, supportedPids } : [];
   });
 }
 
 /** The last PID of a bitmap announces the next bitmap. */
 function getUnreadBitmapPid({ supportedPids }: ModulePids): number | null {
   const lastPid = Math.max(...supportedPids);
-  return lastPid % PIDS_PER_BITMAP === 0 ? lastPid : null;
+  return isBitmapPid(lastPid) ? lastPid : null;
 }
 
-/** The first module that supports `pid`, or else one whose bitmaps break off before `pid`. */
+export function isPidSupported(modules: readonly ModulePids[], pid: number): boolean {
+  return modules.some(({ supportedPids }) => supportedPids.includes(pid));
+}
+
+/** The first module that supports `pid`, or else one whose bitmap for `pid` was not read. */
 export function findPidSource(
   modules: readonly EmissionModule[],
   pid: number,
@@ -47,7 +51,7 @@ export function findPidSource(
 /** An empty bitmap ends the list, so the announcements that led to it are removed. */
 function appendPids(supportedPids: readonly number[], addedPids: readonly number[]): number[] {
   if (addedPids.length > 0) return [...new Set([...supportedPids, ...addedPids])];
-  const lastDataPid = Math.max(...supportedPids.filter((pid) => pid % PIDS_PER_BITMAP !== 0));
+  const lastDataPid = Math.max(...supportedPids.filter((pid) => !isBitmapPid(pid)));
   return supportedPids.filter((pid) => pid <= lastDataPid);
 }
 

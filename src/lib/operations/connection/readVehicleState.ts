@@ -1,6 +1,7 @@
 import { readUnsigned } from '../../protocol/bytes';
-import { readUnlessSilent } from '../../protocol/errors';
+import { LinkError, readUnlessSilent } from '../../protocol/errors';
 import { findRespondingModule, probeEmissionModules } from './detectVehicle';
+import { isPidSupported } from './readEmissionModules';
 import { type ObdConnection, readPids } from './readPids';
 
 /** An isolated `NO DATA` also occurs with the ignition on. */
@@ -45,6 +46,12 @@ export async function detectIgnition({ driver, emissionModules }: ObdConnection)
   return responder !== null;
 }
 
+/** Distinguishes a car that is switched off from one that lacks a parameter. */
+export async function assertIgnitionOn(connection: ObdConnection): Promise<void> {
+  if (!(await detectIgnition(connection)))
+    throw new LinkError('ignitionOff', 'No module answers a read request');
+}
+
 function readScaledPid(connection: ObdConnection, scaling: PidScaling): Promise<number | null> {
   const { pid, byteCount, divisor } = scaling;
   return readWithRetries(async () => {
@@ -54,9 +61,7 @@ function readScaledPid(connection: ObdConnection, scaling: PidScaling): Promise<
 }
 
 export async function readBatteryVoltage(connection: ObdConnection): Promise<number | null> {
-  const hasModuleVoltage = connection.emissionModules.some(({ supportedPids }) =>
-    supportedPids.includes(MODULE_VOLTAGE.pid),
-  );
+  const hasModuleVoltage = isPidSupported(connection.emissionModules, MODULE_VOLTAGE.pid);
   if (!hasModuleVoltage) return connection.driver.readSupplyVoltage();
   const volts = await readScaledPid(connection, MODULE_VOLTAGE);
   return volts !== null && volts <= MAX_PLAUSIBLE_VOLTS ? volts : null;

@@ -2,12 +2,13 @@ import type { AdapterDriver } from '../../adapter/adapterDriver';
 import { isPositiveResponse } from '../../adapter/responseMatching';
 import { getEmissionModuleAddress } from '../../adapter/route';
 import type { ProbeModule } from '../../catalog/ignitionProbes';
-import { decodeAscii } from '../../protocol/bytes';
+import { groupBy } from '../../groupBy';
 import { readOptional } from '../../protocol/errors';
 import {
   decodeReadDataByLocalIdentifier,
   encodeReadDataByLocalIdentifier,
 } from '../../protocol/kwp/readDataByLocalIdentifier';
+import { decodeVinField } from '../../protocol/maker/identificationFields';
 import {
   decodeReportedVin,
   encodeVehicleInformationRequest,
@@ -18,7 +19,7 @@ import {
   decodeReadDataByIdentifier,
   encodeReadDataByIdentifier,
 } from '../../protocol/uds/readDataByIdentifier';
-import { parseReportedVin, VIN_DID, VIN_LENGTH } from '../../protocol/vin';
+import { VIN_DID } from '../../protocol/vin';
 import type { DetectedVehicle } from './detectVehicle';
 
 /** Modules can disagree and answer in any order, so the lowest address, the engine, decides. */
@@ -27,8 +28,7 @@ async function readObdVin(driver: AdapterDriver): Promise<string | null> {
   const responses = (await driver.sendObdRequest(request))
     .filter(isPositiveResponse)
     .sort((left, right) => left.sourceId - right.sourceId);
-  for (const sourceId of new Set(responses.map((response) => response.sourceId))) {
-    const moduleResponses = responses.filter((response) => response.sourceId === sourceId);
+  for (const moduleResponses of groupBy(responses, ({ sourceId }) => String(sourceId))) {
     const vin = decodeReportedVin(moduleResponses.map(({ payload }) => payload));
     if (vin) return vin;
   }
@@ -63,5 +63,5 @@ export async function readVin(
   const module = getVinModule(vehicle);
   if (obdVin || !module) return obdVin;
   const record = await readOptional(() => readVinRecord(driver, module));
-  return record && parseReportedVin(decodeAscii(record.subarray(0, VIN_LENGTH)));
+  return record && decodeVinField(record);
 }

@@ -1,5 +1,5 @@
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
-import { MODULE_KINDS, type ModuleKind } from '../../catalog/moduleKinds';
+import { MODULE_KINDS } from '../../catalog/moduleKinds';
 import { findModuleKind, listModules } from '../../catalog/modules';
 import type { VehicleProfile } from '../../catalog/vehicleProfile';
 import type { ModuleLocation } from '../../db/modules';
@@ -16,7 +16,7 @@ import type { ModuleReader } from './moduleReader';
 /** The transmission's `sourceId` on 11-bit CAN, 29-bit CAN, and K-line or J1850. */
 const TRANSMISSION_SOURCE_IDS = [0x7e9, 0x18daf118, 0x18];
 
-export interface ModuleDiscovery {
+interface ModuleDiscovery {
   /** Modules that answer OBD-II, that the gateway lists, or that have answered before. */
   expectedLocations: ModuleLocation[];
   /** Second addresses of expected modules. Reading them would list a module twice. */
@@ -36,7 +36,7 @@ export function listCatalogLocations({ connection, vehicle }: ConnectedCar): Mod
   return listModules(vehicle).map(({ address }) => locateModule(vehicle, address));
 }
 
-export function compareModules(left: ModuleLocation, right: ModuleLocation): number {
+export function compareModuleOrder(left: ModuleLocation, right: ModuleLocation): number {
   return MODULE_KINDS.indexOf(left.kind) - MODULE_KINDS.indexOf(right.kind);
 }
 
@@ -101,11 +101,10 @@ function locateObdInterface(
         canAddress: null,
         emissionSourceId: null,
       };
-  const standardKind: ModuleKind = TRANSMISSION_SOURCE_IDS.includes(module.sourceId)
-    ? 'transmission'
-    : 'unidentified';
   if (location.kind !== 'unidentified') return location;
-  return { ...location, kind: module === connection.emissionModules[0] ? 'engine' : standardKind };
+  if (module === connection.emissionModules[0]) return { ...location, kind: 'engine' };
+  const isTransmission = TRANSMISSION_SOURCE_IDS.includes(module.sourceId);
+  return isTransmission ? { ...location, kind: 'transmission' } : location;
 }
 
 /** Of several addresses for one kind of module, finds the one that gives its fault memory. */
@@ -153,10 +152,11 @@ export async function discoverModules(
     [...listedLocations, ...knownLocations],
     aliasAddresses,
   );
-  const sortedLocations = [...expectedLocations, ...otherLocations].sort(compareModules);
+  const sortedLocations = [...expectedLocations, ...otherLocations].sort(compareModuleOrder);
+  // The gateway is read first, because the adapter is still configured for its address.
+  const gatewayLocations = listedLocations.slice(0, 1);
   return {
-    // The adapter is still set up for the gateway, so its read needs no further command.
-    expectedLocations: selectNewLocations([...listedLocations.slice(0, 1), ...sortedLocations], []),
+    expectedLocations: selectNewLocations([...gatewayLocations, ...sortedLocations], []),
     aliasAddresses,
     hasUnaddressableNodes: nodeAddresses.includes(null),
   };

@@ -1,6 +1,6 @@
 import type { DiagnosticProfile, FaultProtocol } from '../../catalog/diagnosticProfile';
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
-import { ESSENTIAL_KINDS } from '../../catalog/moduleKinds';
+import { ESSENTIAL_MODULE_KINDS } from '../../catalog/moduleKinds';
 import type { ModuleLocation } from '../../db/modules';
 import type { ScanModule } from '../../db/scans';
 import { isCanProtocol } from '../../protocol/obdProtocol';
@@ -57,7 +57,7 @@ export function createModuleReader(car: ConnectedCar): ModuleReader {
   let recentProtocols = profile.faultProtocols;
   /** Set once a module of this car has ignored a protocol, after which silence proves no absence. */
   let hasIgnoredProtocol = false;
-  const missingKinds = new Set(ESSENTIAL_KINDS);
+  const missingKinds = new Set(ESSENTIAL_MODULE_KINDS);
   const probedReports = new Map<string, MakerFaultReport>();
 
   async function readMakerReport(

@@ -2,6 +2,7 @@ import type { DiagnosticProfile } from '../../catalog/diagnosticProfile';
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import { CYLINDER_MISFIRE_MONITORS, MISFIRE_TEST_IDS } from '../../catalog/obd/monitorGroups';
 import type { ModuleLocation } from '../../db/modules';
+import { groupBy } from '../../groupBy';
 import { readUnsigned } from '../../protocol/bytes';
 import { NegativeResponseError, NoResponseError, readOptional } from '../../protocol/errors';
 import { formatHex } from '../../protocol/hex';
@@ -13,7 +14,12 @@ import {
   encodeMonitorResultsRequest,
   type MonitorResult,
 } from '../../protocol/obd/monitorResults';
-import { PIDS_PER_BITMAP } from '../../protocol/obd/supportedPids';
+import {
+  FIRST_BITMAP_PID,
+  isBitmapPid,
+  LAST_BITMAP_PID,
+  PIDS_PER_BITMAP,
+} from '../../protocol/obd/supportedPids';
 import { RESPONSE_CODES } from '../../protocol/uds/responseCodes';
 import type { ConnectedCar } from '../connection/connectedCar';
 import { assertProAccess, type ProAccess } from '../proAccess';
@@ -23,7 +29,6 @@ import { createModuleReader } from './moduleReader';
 import { readDtcDetail } from './readFreezeFrames';
 
 const MISFIRE_TOTAL_LENGTH = 4;
-const LAST_BITMAP_ID = 0xe0;
 /** An As-Built label has two decimal digits for the block. */
 const MAX_BLOCK_NUMBER = 99;
 /** A module does not report its block count, and its block numbers can have gaps. */
@@ -64,24 +69,28 @@ function authorizeRequest({
   return advancedDiagnostics;
 }
 
-async function readMonitorResults(channel: ModuleChannel): Promise<MonitorResult[]> {
-  const requestMonitor = (monitorId: number): Promise<Uint8Array> =>
-    sendReadRequest(channel, encodeMonitorResultsRequest(monitorId));
-  const monitorIds = [0];
-  for (
-    let bitmapId = 0;
-    bitmapId <= LAST_BITMAP_ID && monitorIds.includes(bitmapId);
-    bitmapId += PIDS_PER_BITMAP
-  ) {
+function requestMonitor(channel: ModuleChannel, monitorId: number): Promise<Uint8Array> {
+  return sendReadRequest(channel, encodeMonitorResultsRequest(monitorId));
+}
+
+/** As with PIDs, the last identifier of a bitmap announces the next bitmap. */
+async function readSupportedMonitorIds(channel: ModuleChannel): Promise<number[]> {
+  const monitorIds = [FIRST_BITMAP_PID];
+  for (let bitmapId = FIRST_BITMAP_PID; bitmapId <= LAST_BITMAP_PID; bitmapId += PIDS_PER_BITMAP) {
+    if (!monitorIds.includes(bitmapId)) break;
     const supportedIds = await readOptional(async () =>
-      decodeSupportedMonitors(await requestMonitor(bitmapId), bitmapId),
+      decodeSupportedMonitors(await requestMonitor(channel, bitmapId), bitmapId),
     );
     monitorIds.push(...(supportedIds ?? []));
   }
+  return monitorIds.filter((monitorId) => !isBitmapPid(monitorId));
+}
+
+async function readMonitorResults(channel: ModuleChannel): Promise<MonitorResult[]> {
   const results: MonitorResult[] = [];
-  for (const monitorId of monitorIds.filter((id) => id % PIDS_PER_BITMAP !== 0)) {
+  for (const monitorId of await readSupportedMonitorIds(channel)) {
     const monitorResults = await readOptional(async () =>
-      decodeMonitorResults(await requestMonitor(monitorId)),
+      decodeMonitorResults(await requestMonitor(channel, monitorId)),
     );
     results.push(...(monitorResults ?? []));
   }
@@ -96,10 +105,10 @@ function isCylinderCount({ monitorId, testId }: MonitorResult): boolean {
 }
 
 function listCylinderMisfires(results: readonly MonitorResult[]): CylinderMisfires[] {
-  return [...new Set(results.map(({ monitorId }) => monitorId))].map((monitorId) => {
+  return groupBy(results, ({ monitorId }) => String(monitorId)).map((cylinderResults) => {
+    const { monitorId } = cylinderResults[0];
     const findCount = (testId: number): number | null =>
-      results.find((result) => result.monitorId === monitorId && result.testId === testId)?.value ??
-      null;
+      cylinderResults.find((result) => result.testId === testId)?.value ?? null;
     return {
       cylinderNumber: monitorId - CYLINDER_MISFIRE_MONITORS.firstId + 1,
       lastDriveCount: findCount(MISFIRE_TEST_IDS.lastDrive),
@@ -157,15 +166,13 @@ export async function readAsBuiltData(
   address: ModuleAddress,
 ): Promise<string[]> {
   const { firstAsBuiltDid } = authorizeRequest(request);
+  const channel = createModuleChannel(request, address);
   const lines: string[] = [];
   let lastBlockNumber = 0;
   for (let blockNumber = 1; blockNumber <= MAX_BLOCK_NUMBER; blockNumber += 1) {
     if (request.signal?.aborted || blockNumber - lastBlockNumber > MAX_BLOCK_GAP) break;
     try {
-      const block = await readDid(
-        createModuleChannel(request, address),
-        firstAsBuiltDid + blockNumber - 1,
-      );
+      const block = await readDid(channel, firstAsBuiltDid + blockNumber - 1);
       lines.push(...formatAsBuiltLines(address.requestId, blockNumber, block));
       lastBlockNumber = blockNumber;
     } catch (error) {

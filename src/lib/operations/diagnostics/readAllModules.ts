@@ -1,6 +1,6 @@
 import { getDiagnosticProfile } from '../../catalog/diagnostics';
 import { getFamily } from '../../catalog/makes';
-import { ESSENTIAL_KINDS } from '../../catalog/moduleKinds';
+import { ESSENTIAL_MODULE_KINDS } from '../../catalog/moduleKinds';
 import type { ModuleLocation } from '../../db/modules';
 import type { Scan, ScanLimitation, ScanModule } from '../../db/scans';
 import { LinkError } from '../../protocol/errors';
@@ -25,7 +25,7 @@ export interface ScanProgress {
   fraction: number;
 }
 
-export interface ReadAllRequest extends ConnectedCar {
+interface ReadAllRequest extends ConnectedCar {
   /** Modules that have answered on this car before. */
   knownLocations: readonly ModuleLocation[];
   /** False skips the addresses that an earlier scan has just found silent. */
@@ -125,7 +125,7 @@ async function searchOtherAddresses(
   await readExpectedModules(pass, selectUnvisited(await findFunctionalResponders(pass.request)));
   // The essential modules come first, because they show how the other addresses must be probed.
   const locations = listCatalogLocations(pass.request);
-  const essentialLocations = locations.filter(({ kind }) => ESSENTIAL_KINDS.includes(kind));
+  const essentialLocations = locations.filter(({ kind }) => ESSENTIAL_MODULE_KINDS.includes(kind));
   await readLocations(pass, selectUnvisited([...essentialLocations, ...locations]), 'searching');
 }
 
@@ -135,7 +135,7 @@ function selectLimitation(
 ): ScanLimitation | null {
   if (draft.scan.limitation) return draft.scan.limitation;
   const foundKinds = draft.scan.modules.map(({ kind }) => kind);
-  if (ESSENTIAL_KINDS.every((kind) => foundKinds.includes(kind))) {
+  if (ESSENTIAL_MODULE_KINDS.every((kind) => foundKinds.includes(kind))) {
     return hasUnaddressableNodes ? 'unaddressableNodes' : null;
   }
   const isObdOnly = listCatalogLocations(request).length === 0;

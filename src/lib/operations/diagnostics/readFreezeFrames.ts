@@ -106,10 +106,8 @@ export async function readMakerFreezeFrame(
   const isDieselEngine = module.kind === 'engine' && car.vehicle.fuel === 'diesel';
   for (const source of findFaultProtocol(profile, module)?.detailSources ?? []) {
     if (source === 'bmwDieselEnvironment' && !isDieselEngine) continue;
-    freezeFrame = {
-      ...freezeFrame,
-      ...(await readOptional(() => DETAIL_READERS[source](channel, dtcNumber))),
-    };
+    const details = await readOptional(() => DETAIL_READERS[source](channel, dtcNumber));
+    freezeFrame = { ...freezeFrame, ...details };
   }
   return freezeFrame;
 }
@@ -122,11 +120,8 @@ async function readObdFreezeFrames(
   const valuesByCode = new Map<string, FreezeFrameValue[]>();
   for (const frameNumber of FRAME_NUMBERS) {
     const readPid = async (pid: number): Promise<Uint8Array> => {
-      const [response] = await sendEmissionRequest(
-        driver,
-        sourceId,
-        encodeFreezeFrameRequest(pid, frameNumber),
-      );
+      const request = encodeFreezeFrameRequest(pid, frameNumber);
+      const [response] = await sendEmissionRequest(driver, sourceId, request);
       return decodeFreezeFrameData(response, pid, frameNumber);
     };
     const code = await readOptional(async () =>
@@ -136,6 +131,7 @@ async function readObdFreezeFrames(
 
     const dataByPid = new Map<number, Uint8Array | null>();
     for (const { pid, fullScalePid } of FREEZE_FRAME_FIELDS) {
+      // Such a module can use its own scale, which the frame does not hold.
       if (fullScalePid !== undefined && supportedPids.includes(fullScalePid)) continue;
       if (supportedPids.includes(pid)) dataByPid.set(pid, await readOptional(() => readPid(pid)));
     }
@@ -163,15 +159,15 @@ export async function readFreezeFrames(car: ConnectedCar, module: ScanModule): P
       ? await readObdFreezeFrames(driver, emissionModule)
       : undefined;
 
-  const framesByFault = new Map<Fault, FreezeFrame>();
-  for (const fault of module.faults.filter(isMissingFrame)) {
+  const faults: Fault[] = [];
+  for (const fault of module.faults) {
+    if (!isMissingFrame(fault)) {
+      faults.push(fault);
+      continue;
+    }
     const makerFrame = await readMakerFreezeFrame(car, module, fault);
     const frame = { ...makerFrame, values: valuesByCode?.get(fault.code) ?? makerFrame.values };
-    if (!isEmptyFrame(frame)) framesByFault.set(fault, frame);
+    faults.push({ ...fault, freezeFrame: isEmptyFrame(frame) ? null : frame });
   }
-  const faults = module.faults.map((fault) => ({
-    ...fault,
-    freezeFrame: framesByFault.get(fault) ?? fault.freezeFrame,
-  }));
   return { ...module, faults };
 }

@@ -88,8 +88,9 @@ export function decodeFaultRecords(
   return [...uniqueRecords.values()].flatMap((record) => {
     const status = decodeDtcStatus(record.statusByte, protocol.statusFormat);
     if (!status || record.dtcNumber === 0) return [];
-    const code = decodeDtcCode(record.dtcNumber, protocol.dtcFormat);
-    return [createFault({ ...code, ...status, makerRecord: { ...record, code: code.code } })];
+    const dtcCode = decodeDtcCode(record.dtcNumber, protocol.dtcFormat);
+    const makerRecord = { ...record, code: dtcCode.code };
+    return [createFault({ ...dtcCode, ...status, makerRecord })];
   });
 }
 
@@ -103,12 +104,10 @@ async function readList(
   try {
     return decode(await sendReadRequest(channel, encode(parameters)));
   } catch (error) {
-    if (
+    const isPermanentRefusal =
       error instanceof NegativeResponseError &&
-      !TEMPORARY_REFUSAL_CODES.includes(error.responseCode)
-    )
-      return error;
-    if (error instanceof NoResponseError) return error;
+      !TEMPORARY_REFUSAL_CODES.includes(error.responseCode);
+    if (isPermanentRefusal || error instanceof NoResponseError) return error;
     throw error;
   }
 }

@@ -28,9 +28,8 @@ export async function refreshIdentification(
 ): Promise<ModuleIdentification> {
   const identification = await readIdentification(request, location, fieldIds);
   const knownModules = await listKnownModules(database, request.vehicle);
-  const storedFields =
-    knownModules.find((module) => module.location.address === location.address)?.identification ??
-    {};
+  const knownModule = knownModules.find((module) => module.location.address === location.address);
+  const storedFields = knownModule?.identification ?? {};
   const isOutdated = SUMMARY_FIELD_IDS.some(
     (fieldId) => identification[fieldId] && identification[fieldId] !== storedFields[fieldId],
   );
@@ -45,10 +44,8 @@ export async function identifyNewModules(
   request: ScanRequest,
   onModuleRead: () => void,
 ): Promise<void> {
-  for (const { location, identification } of await listKnownModules(
-    context.database,
-    request.vehicle,
-  )) {
+  const knownModules = await listKnownModules(context.database, request.vehicle);
+  for (const { location, identification } of knownModules) {
     if (request.signal?.aborted) return;
     if (Object.keys(identification).length > 0) continue;
     await refreshIdentification(context, request, location, SUMMARY_FIELD_IDS);

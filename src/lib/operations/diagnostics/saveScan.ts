@@ -3,7 +3,7 @@ import { saveHistoryEntry } from '../../db/historyEntries';
 import { saveKnownModule } from '../../db/modules';
 import { findScan, saveScanRows, type Scan } from '../../db/scans';
 import { markReturnedFaults } from './compareScans';
-import { compareModules } from './discoverModules';
+import { compareModuleOrder } from './discoverModules';
 import { hasAnswered, summarizeScan } from './summarizeScan';
 
 /** Stores or updates a scan, its modules and its history entry. Resolves to the stored scan. */
@@ -11,7 +11,7 @@ export function saveScan(database: Database, unsavedScan: Scan): Promise<Scan> {
   return database.runTransaction(async (transaction) => {
     const { id, vehicleId, startedAt, previousScanId, modules } = unsavedScan;
     const previousScan = previousScanId ? await findScan(transaction, previousScanId) : null;
-    const sortedScan = { ...unsavedScan, modules: [...modules].sort(compareModules) };
+    const sortedScan = { ...unsavedScan, modules: [...modules].sort(compareModuleOrder) };
     const scan = previousScan ? markReturnedFaults(previousScan, sortedScan) : sortedScan;
 
     await saveScanRows(transaction, scan);

@@ -67,11 +67,8 @@ export async function completeScan(
  * in which no module answered is not stored.
  */
 export async function scanModules(context: OperationContext, request: ScanRequest): Promise<Scan> {
-  return completeScan(
-    context,
-    { ...request, shouldSearch: true },
-    await createScan(context, request),
-  );
+  const emptyScan = await createScan(context, request);
+  return completeScan(context, { ...request, shouldSearch: true }, emptyScan);
 }
 
 /** Reads one module of a stored scan again. A read that fails replaces no earlier result. */

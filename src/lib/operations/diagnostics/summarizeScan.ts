@@ -4,13 +4,12 @@ import { compareScans } from './compareScans';
 import { listClearedFaults, listCountedFaults, listPresentFaults } from './faultRules';
 
 /** `partial` is a module of a supported make that gave its OBD-II codes but not its own memory. */
-export type ModuleStatus = 'ok' | 'faults' | 'partial' | 'noResponse' | 'notRead';
+type ModuleStatus = 'ok' | 'faults' | 'partial' | 'noResponse' | 'notRead';
 
 export function isFullyRead(scan: Scan, module: ScanModule): boolean {
-  return (
-    module.readFailure === null &&
-    (module.faultService !== null || scan.family === null || module.canAddress === null)
-  );
+  if (module.readFailure) return false;
+  const isObdOnly = scan.family === null || module.canAddress === null;
+  return isObdOnly || module.faultService !== null;
 }
 
 export function getModuleStatus(scan: Scan, module: ScanModule): ModuleStatus {

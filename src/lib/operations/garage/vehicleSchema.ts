@@ -18,7 +18,7 @@ export function getVehicleLimits(
   return { firstYear: FIRST_SUPPORTED_YEAR, lastYear: currentYear + 1, maxLength: MAX_TEXT_LENGTH };
 }
 
-function reportAs(messageKey: MessageKey): { error: MessageKey } {
+function createErrorOption(messageKey: MessageKey): { error: MessageKey } {
   return { error: messageKey };
 }
 
@@ -29,17 +29,20 @@ function convertEmptyToNull(text: string): string | null {
 const freeTextSchema = z
   .string()
   .overwrite((text) => text.trim().replace(/\s+/g, ' '))
-  .max(MAX_TEXT_LENGTH, reportAs('garage.errors.textTooLong'));
+  .max(MAX_TEXT_LENGTH, createErrorOption('garage.errors.textTooLong'));
 
 const identifierSchema = z.string().overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase());
 
 const vinSchema = identifierSchema
-  .refine((vin) => vin === '' || vin.length === VIN_LENGTH, reportAs('garage.errors.vinLength'))
-  .regex(VIN_CHARACTERS_PATTERN, reportAs('garage.errors.vinCharacters'));
+  .refine(
+    (vin) => vin === '' || vin.length === VIN_LENGTH,
+    createErrorOption('garage.errors.vinLength'),
+  )
+  .regex(VIN_CHARACTERS_PATTERN, createErrorOption('garage.errors.vinCharacters'));
 
 function createYearSchema(currentYear: number): z.ZodType<number, string> {
   const { firstYear, lastYear } = getVehicleLimits(currentYear);
-  const rangeError = reportAs('garage.errors.yearRange');
+  const rangeError = createErrorOption('garage.errors.yearRange');
   return z
     .string()
     .trim()
@@ -62,7 +65,7 @@ export function createVehicleSchema(
       make: z
         .enum(MAKE_CODES)
         .nullable()
-        .pipe(z.enum(MAKE_CODES, reportAs('garage.errors.makeRequired'))),
+        .pipe(z.enum(MAKE_CODES, createErrorOption('garage.errors.makeRequired'))),
       model: freeTextSchema,
       year: createYearSchema(currentYear),
       nickname: freeTextSchema,
@@ -71,12 +74,12 @@ export function createVehicleSchema(
         .transform(convertEmptyToNull),
       fuel: z.enum(FUEL_TYPES).nullable(),
       registration: identifierSchema
-        .regex(REGISTRATION_PATTERN, reportAs('garage.errors.registrationFormat'))
+        .regex(REGISTRATION_PATTERN, createErrorOption('garage.errors.registrationFormat'))
         .transform(convertEmptyToNull),
       vin: vinSchema.transform(convertEmptyToNull),
     })
     .refine(hasModelOrVin, {
-      ...reportAs('garage.errors.modelRequired'),
+      ...createErrorOption('garage.errors.modelRequired'),
       path: ['model'],
       // By default a refinement is skipped while another field is invalid.
       when: () => true,

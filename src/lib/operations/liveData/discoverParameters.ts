@@ -6,7 +6,7 @@ import {
 } from '../../db/liveParameters';
 import type { SqlExecutor } from '../../db/sqlExecutor';
 import type { ConnectedVehicle } from '../connection/connectedCar';
-import { assertIgnitionOn } from './assertIgnitionOn';
+import { assertIgnitionOn } from '../connection/readVehicleState';
 import type { LiveParameter } from './liveParameter';
 import { readParameters, type ReadOptions } from './readParameters';
 import { resolveParameters } from './resolveParameters';

@@ -14,3 +14,11 @@ export interface LiveParameter extends Quantity, Signal {
 
 /** `value` and `resolution` are in `unit`, so a reading is also a `Measurement`. */
 export interface ParameterReading extends LiveParameter, SignalValue {}
+
+/** Returns a copy of `parameters` in the order of `ids`. */
+export function sortParametersByIds<Parameter extends LiveParameter>(
+  parameters: readonly Parameter[],
+  ids: readonly string[],
+): Parameter[] {
+  return [...parameters].sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
+}

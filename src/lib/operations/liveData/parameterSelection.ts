@@ -4,7 +4,7 @@ import { findSelectedIds, saveSelectedIds, type ParameterSummary } from '../../d
 import type { SqlExecutor } from '../../db/sqlExecutor';
 import { groupBy } from '../../groupBy';
 import type { ConnectedVehicle } from '../connection/connectedCar';
-import { assertIgnitionOn } from './assertIgnitionOn';
+import { assertIgnitionOn } from '../connection/readVehicleState';
 import { MAX_POLLED_PARAMETER_COUNT } from './pollParameters';
 import { readQuantities } from './readParameters';
 

@@ -3,7 +3,7 @@ import { decodeSignal } from '../../protocol/signal';
 import type { ConnectedCar } from '../connection/connectedCar';
 import { detectIgnition } from '../connection/readVehicleState';
 import type { LiveParameter } from './liveParameter';
-import { RecordReader, type Batch, type RecordResult } from './recordReader';
+import { isRecordFailure, RecordReader, type Batch, type RecordResult } from './recordReader';
 import { listRecordRequests, type RecordRequest } from './recordRequests';
 
 export const MAX_POLLED_PARAMETER_COUNT = 8;
@@ -78,19 +78,20 @@ class Poller {
       await this.checkIgnition();
   }
 
-  /** A cycle retries at most one failing request, alone, so that it cannot spoil a batch. */
+  /** A cycle retries at most one failing request, alone, so that no batch fails with it. */
   private planCycle(): Batch[] {
     const batches = this.reader.planBatches(
       this.requests.filter((request) => !this.failureCounts.has(request)),
     );
-    const [retry] = [...this.failureCounts.keys()].sort(
+    const [nextRetry] = [...this.failureCounts.keys()].sort(
       (left, right) => this.getDueTimeMs(left) - this.getDueTimeMs(right),
     );
-    return retry && this.getDueTimeMs(retry) <= this.getTimeMs() ? [...batches, [retry]] : batches;
+    if (nextRetry && this.getDueTimeMs(nextRetry) <= this.getTimeMs()) batches.push([nextRetry]);
+    return batches;
   }
 
   private handleResult(request: RecordRequest, result: RecordResult, timeMs: number): void {
-    const hasFailed = typeof result === 'string';
+    const hasFailed = isRecordFailure(result);
     const failureCount = this.failureCounts.get(request) ?? 0;
     const delayMs = MIN_SAMPLE_INTERVAL_MS * (hasFailed ? BACKOFF_FACTOR ** failureCount : 1);
     this.dueTimesMs.set(request, timeMs + Math.min(delayMs, MAX_BACKOFF_MS));

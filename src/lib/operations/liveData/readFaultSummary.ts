@@ -6,6 +6,8 @@ import { createModuleChannel } from '../diagnostics/moduleChannel';
 import { readMakerFaults } from '../diagnostics/readMakerFaults';
 
 const MAX_FAULT_COUNT = 0xff;
+const LAMP_OFF = 0;
+const LAMP_ON = 1;
 
 /**
  * Resolves to the record of the `faultSummary` service. The lamp byte is absent when there are
@@ -26,6 +28,6 @@ export async function readFaultSummary(
 
   const faultCount = Math.min(report.faults.length, MAX_FAULT_COUNT);
   if (report.faults.some(({ isLampRequested }) => isLampRequested))
-    return Uint8Array.of(faultCount, 1);
-  return faultCount === 0 ? Uint8Array.of(0, 0) : Uint8Array.of(faultCount);
+    return Uint8Array.of(faultCount, LAMP_ON);
+  return faultCount === 0 ? Uint8Array.of(faultCount, LAMP_OFF) : Uint8Array.of(faultCount);
 }

@@ -1,8 +1,8 @@
 import type { QuantityId } from '../../catalog/quantities';
 import { decodeSignal } from '../../protocol/signal';
 import type { ConnectedCar } from '../connection/connectedCar';
-import type { LiveParameter, ParameterReading } from './liveParameter';
-import { RecordReader, type Batch, type RecordResult } from './recordReader';
+import { sortParametersByIds, type LiveParameter, type ParameterReading } from './liveParameter';
+import { isRecordFailure, RecordReader, type Batch, type RecordResult } from './recordReader';
 import { getServiceKey, listRecordRequests, type RecordRequest } from './recordRequests';
 import { resolveParameters } from './resolveParameters';
 
@@ -20,7 +20,7 @@ export interface ReadOptions {
 }
 
 function decodeReadings({ parameters }: RecordRequest, result: RecordResult): ParameterReading[] {
-  if (typeof result === 'string') return [];
+  if (isRecordFailure(result)) return [];
   return parameters.flatMap((parameter) => {
     const signalValue = decodeSignal(parameter, result);
     return signalValue ? { ...parameter, ...signalValue } : [];
@@ -40,6 +40,15 @@ export async function readParameters(
   const requests = listRecordRequests(parameters);
   const answeringServices = new Set<string>();
   const silentServices = new Set<string>();
+
+  function isModuleAbsent(request: RecordRequest): boolean {
+    if (isExhaustive || request.module.emissionSourceId !== null) return false;
+    const ignoresUnsupportedRequests = [...silentServices].some((key) =>
+      answeringServices.has(key),
+    );
+    return !ignoresUnsupportedRequests && silentServices.has(getServiceKey(request));
+  }
+
   // Only PIDs are batched, because the car has declared which of them it supports.
   const batches = [
     ...reader.planBatches(requests.filter(({ service }) => service === 'pid')),
@@ -49,11 +58,7 @@ export async function readParameters(
   const readings: ParameterReading[] = [];
   for (const [index, batch] of batches.entries()) {
     const serviceKey = getServiceKey(batch[0]);
-    const isSilenceConclusive =
-      !isExhaustive &&
-      batch[0].module.emissionSourceId === null &&
-      ![...silentServices].some((key) => answeringServices.has(key));
-    if (signal?.aborted || (isSilenceConclusive && silentServices.has(serviceKey))) continue;
+    if (signal?.aborted || isModuleAbsent(batch[0])) continue;
     for (const [request, result] of await reader.readBatch(batch, () => !signal?.aborted)) {
       readings.push(...decodeReadings(request, result));
       if (result === 'silent') silentServices.add(serviceKey);
@@ -63,7 +68,7 @@ export async function readParameters(
   }
   await reader.closeSessions();
   const ids = parameters.map(({ id }) => id);
-  return readings.sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
+  return sortParametersByIds(readings, ids);
 }
 
 /** Reads every source of `quantities` on this car once. Standard PIDs come first. */

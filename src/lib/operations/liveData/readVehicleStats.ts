@@ -36,8 +36,12 @@ export interface VehicleStats {
 function getRemainingToService(readings: readonly ParameterReading[]): Measurement | null {
   const getValue = (quantity: QuantityId): number | undefined =>
     findReading(readings, quantity)?.value;
-  const subtractValues = (interval: QuantityId, elapsed: QuantityId): number =>
-    (getValue(interval) ?? Infinity) - (getValue(elapsed) ?? -Infinity);
+  // An unreported limit is infinite, so that the other one decides.
+  const subtractValues = (intervalId: QuantityId, elapsedId: QuantityId): number => {
+    const interval = getValue(intervalId);
+    const elapsed = getValue(elapsedId);
+    return interval === undefined || elapsed === undefined ? Infinity : interval - elapsed;
+  };
   const distance =
     getValue('distanceToService') ??
     subtractValues('inspectionIntervalDistance', 'distanceSinceInspection');

@@ -13,11 +13,16 @@ const MAX_BATCH_FAILURE_COUNT = 2;
 /** Requests to one service of one module, which are sent as one. */
 export type Batch = readonly [RecordRequest, ...RecordRequest[]];
 
-/** The record, or why there is none. `refused` shows that the module is present. */
-export type RecordResult = Uint8Array | 'refused' | 'silent';
+/** `refused` shows that the module is present. */
+type RecordFailure = 'refused' | 'silent';
+export type RecordResult = Uint8Array | RecordFailure;
+
+export function isRecordFailure(result: unknown): result is RecordFailure {
+  return result === 'refused' || result === 'silent';
+}
 
 /** Rethrows an `error` that concerns the link rather than one request. */
-function classifyFailure(error: unknown): 'refused' | 'silent' {
+function classifyFailure(error: unknown): RecordFailure {
   if (hasErrorCode(error, ['negativeResponse', 'malformedResponse'])) return 'refused';
   if (hasErrorCode(error, ['noResponse', 'busError', 'ignitionOff', 'adapterUnsupported']))
     return 'silent';
@@ -53,21 +58,23 @@ export class RecordReader {
 
     const records = await this.requestRecords(batch).catch(classifyFailure);
     const results = new Map<RecordRequest, RecordResult>();
-    let isBatchAtFault = false;
+    let hasBatchFailed = false;
     for (const request of batch) {
-      const record = typeof records === 'string' ? undefined : records.get(request.identifier);
+      const record = isRecordFailure(records) ? undefined : records.get(request.identifier);
       if (!record && !canSend()) continue;
       const result = record ?? (await this.readRecord(request));
-      isBatchAtFault ||= !record && typeof result !== 'string';
+      // A record that arrives alone but not in the batch shows that the batch caused the failure.
+      if (!record && !isRecordFailure(result)) hasBatchFailed = true;
       results.set(request, result);
     }
-    this.adjustBatchSize(batch, isBatchAtFault);
+    if (hasBatchFailed) this.recordBatchFailure(batch);
+    else this.batchFailureCounts.delete(batch[0]);
     return results;
   }
 
   async readRecord(request: RecordRequest): Promise<RecordResult> {
     const records = await this.requestRecords([request]).catch(classifyFailure);
-    if (typeof records === 'string') return records;
+    if (isRecordFailure(records)) return records;
     const record = records.get(request.identifier);
     if (record) this.measuredLengths.set(request, record.length);
     return record ?? 'refused';
@@ -113,21 +120,21 @@ export class RecordReader {
     // With extended addressing a second response frame costs a round trip, so a batch saves nothing.
     if (service === 'faultSummary' || !module.canAddress || module.canAddress.extendedAddress)
       return false;
-    const maxSize =
-      this.batchSizeLimits.get(getServiceKey(batch[0])) ??
-      RECORD_CODECS[service].batching?.maxSize ??
-      1;
-    return (
-      batch.length <= maxSize &&
-      (this.getResponseLength(batch) ?? Infinity) <= MAX_BATCH_RESPONSE_LENGTH
-    );
+    const learnedMaxSize = this.batchSizeLimits.get(getServiceKey(batch[0]));
+    const maxSize = learnedMaxSize ?? RECORD_CODECS[service].batching?.maxSize ?? 1;
+    const responseLength = this.getResponseLength(batch) ?? Infinity;
+    return batch.length <= maxSize && responseLength <= MAX_BATCH_RESPONSE_LENGTH;
   }
 
-  private adjustBatchSize(batch: Batch, isBatchAtFault: boolean): void {
-    const failureCount = isBatchAtFault ? (this.batchFailureCounts.get(batch[0]) ?? 0) + 1 : 0;
-    this.batchFailureCounts.set(batch[0], failureCount % MAX_BATCH_FAILURE_COUNT);
-    if (failureCount === MAX_BATCH_FAILURE_COUNT) {
-      this.batchSizeLimits.set(getServiceKey(batch[0]), Math.ceil(batch.length / 2));
+  /** Halves the batch size of the service after `MAX_BATCH_FAILURE_COUNT` consecutive failures. */
+  private recordBatchFailure(batch: Batch): void {
+    const [firstRequest] = batch;
+    const failureCount = (this.batchFailureCounts.get(firstRequest) ?? 0) + 1;
+    if (failureCount < MAX_BATCH_FAILURE_COUNT) {
+      this.batchFailureCounts.set(firstRequest, failureCount);
+      return;
     }
+    this.batchFailureCounts.delete(firstRequest);
+    this.batchSizeLimits.set(getServiceKey(firstRequest), Math.ceil(batch.length / 2));
   }
 }

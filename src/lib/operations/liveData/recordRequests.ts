@@ -91,8 +91,8 @@ export function listRecordRequests(parameters: readonly LiveParameter[]): Record
   return records.map((recordParameters) => {
     const { module, service, identifier } = recordParameters[0];
     const layouts = recordParameters.flatMap((parameter) => parameter.layouts);
-    const [length = null, ...otherLengths] = new Set(layouts.flatMap(({ lengths }) => lengths));
-    const recordLength = otherLengths.length === 0 ? length : null;
+    const lengths = [...new Set(layouts.flatMap((layout) => layout.lengths))];
+    const recordLength = lengths.length > 1 ? null : (lengths[0] ?? null);
     return { module, service, identifier, parameters: recordParameters, recordLength };
   });
 }

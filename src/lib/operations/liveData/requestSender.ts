@@ -23,18 +23,20 @@ export class RequestSender {
   ): Promise<Uint8Array> {
     const { address, canAddress } = module;
     const addressing = service === 'pid' ? this.pidAddressing.get(address) : 'physical';
-    if (!canAddress || addressing === 'functional') return this.sendFunctionally(module, payload);
+    if (!canAddress || addressing === 'functional')
+      return this.sendFunctionalRequest(module, payload);
 
-    const sendPhysically = (): Promise<Uint8Array> =>
+    const sendPhysicalRequest = (): Promise<Uint8Array> =>
       this.car.connection.driver.sendRequest(canAddress, payload, { expectedResponseLength });
-    if (service !== 'pid') return this.sendInSession(module, canAddress, sendPhysically);
-    if (addressing === 'physical') return sendPhysically();
+    if (service !== 'pid')
+      return this.sendRequestInSession(module, canAddress, sendPhysicalRequest);
+    if (addressing === 'physical') return sendPhysicalRequest();
 
     // A physical request returns sooner, but OBD-II obliges a module to answer functional ones only.
-    const physicalResponse = await readOptional(sendPhysically);
-    const response = physicalResponse ?? (await this.sendFunctionally(module, payload));
+    const physicalResponse = await readOptional(sendPhysicalRequest);
+    const response = physicalResponse ?? (await this.sendFunctionalRequest(module, payload));
     // The first physical request can have failed for a reason that has since passed.
-    const isPhysical = (physicalResponse ?? (await readOptional(sendPhysically))) !== null;
+    const isPhysical = (physicalResponse ?? (await readOptional(sendPhysicalRequest))) !== null;
     this.pidAddressing.set(address, isPhysical ? 'physical' : 'functional');
     return response;
   }
@@ -49,7 +51,10 @@ export class RequestSender {
     this.openSessions.clear();
   }
 
-  private async sendFunctionally(module: ModuleLocation, payload: Uint8Array): Promise<Uint8Array> {
+  private async sendFunctionalRequest(
+    module: ModuleLocation,
+    payload: Uint8Array,
+  ): Promise<Uint8Array> {
     const responses = await this.car.connection.driver.sendObdRequest(payload);
     const response = responses
       .filter(isPositiveResponse)
@@ -62,7 +67,7 @@ export class RequestSender {
    * Opens the family's session when a module asks for it. An engine or gearbox also gets it after
    * its first refusal of any kind. Brakes and steering do not, because the car can be moving.
    */
-  private async sendInSession(
+  private async sendRequestInSession(
     module: ModuleLocation,
     canAddress: ModuleAddress,
     send: () => Promise<Uint8Array>,

@@ -8,16 +8,15 @@ import { groupBy } from '../../groupBy';
 import { readUnlessSilent } from '../../protocol/errors';
 import { formatHexNumber } from '../../protocol/hex';
 import { formatModuleAddress } from '../../protocol/moduleAddress';
+import { COMPRESSION_IGNITION_BIT, READINESS_PID } from '../../protocol/obd/readiness';
 import { isCanProtocol } from '../../protocol/obdProtocol';
 import { getByteCount } from '../../protocol/signal';
 import type { ConnectedCar } from '../connection/connectedCar';
-import { findPidSource } from '../connection/readEmissionModules';
+import { findPidSource, isPidSupported } from '../connection/readEmissionModules';
 import { readPids } from '../connection/readPids';
-import { assertIgnitionOn } from './assertIgnitionOn';
-import type { LiveParameter } from './liveParameter';
+import { assertIgnitionOn } from '../connection/readVehicleState';
+import { sortParametersByIds, type LiveParameter } from './liveParameter';
 
-const MONITOR_STATUS_PID = 0x01;
-const COMPRESSION_IGNITION_BIT = 0x08;
 /** Diesels built before Euro 5 can leave the compression ignition bit clear. */
 const FIRST_YEAR_WITH_IGNITION_TYPE = 2011;
 
@@ -26,18 +25,15 @@ async function readPid({ connection }: ConnectedCar, pid: number): Promise<Uint8
   const readOnce = async (): Promise<Uint8Array | undefined> =>
     (await readUnlessSilent(() => readPids(connection, [pid])))?.get(pid);
   const data = await readOnce();
-  const isSupported = connection.emissionModules.some(({ supportedPids }) =>
-    supportedPids.includes(pid),
-  );
-  if (data || !isSupported) return data;
+  if (data || !isPidSupported(connection.emissionModules, pid)) return data;
   await assertIgnitionOn(connection);
   return readOnce();
 }
 
-/** The engine's own report wins over the fuel that the user entered. */
+/** The engine's own report overrides the fuel that the user entered. */
 export async function readEngineType(car: ConnectedCar): Promise<EngineType | null> {
   const profileEngineType = getProfileEngineType(car.vehicle);
-  const monitorFlags = (await readPid(car, MONITOR_STATUS_PID))?.[1];
+  const monitorFlags = (await readPid(car, READINESS_PID))?.[1];
   if (monitorFlags === undefined) return profileEngineType;
   if (monitorFlags & COMPRESSION_IGNITION_BIT) return 'diesel';
   return car.vehicle.year < FIRST_YEAR_WITH_IGNITION_TYPE ? profileEngineType : 'petrol';
@@ -75,7 +71,8 @@ function locateModule(
   const emissionModule = address
     ? emissionModules.find(({ sourceId }) => sourceId === address.responseId)
     : findPidSource(emissionModules, identifier);
-  if (address ? !isCanProtocol(protocol) : !emissionModule) return null;
+  const isReachable = address ? isCanProtocol(protocol) : emissionModule !== undefined;
+  if (!isReachable) return null;
 
   const canAddress = address ?? emissionModule?.address ?? null;
   const emissionSourceId = emissionModule?.sourceId ?? null;
@@ -125,5 +122,5 @@ export async function resolveParameterIds(
   ids: readonly string[],
 ): Promise<LiveParameter[]> {
   const parameters = await resolveParameters(car, ({ id }) => ids.includes(id));
-  return parameters.sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
+  return sortParametersByIds(parameters, ids);
 }

@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { Sample } from './pollParameters';
 
 export const SERIES_DURATION_MS = 60_000;
@@ -40,5 +41,7 @@ export function getSampleRate({ samples }: SampleSeries): number | null {
   const gapIndex = recentSamples.map(({ value }) => value).lastIndexOf(null);
   const [first, ...laterSamples] = recentSamples.slice(gapIndex + 1);
   const last = laterSamples.at(-1);
-  return first && last ? (laterSamples.length * 1000) / (last.timeMs - first.timeMs) : null;
+  if (!first || !last) return null;
+  const durationSeconds = (last.timeMs - first.timeMs) / millisecondsInSecond;
+  return laterSamples.length / durationSeconds;
 }
