@@ -75,6 +75,7 @@ export function ParameterList({
   return (
     <ScreenList
       data={choices}
+      windowSize={5}
       keyExtractor={({ id }) => id}
       renderItem={renderChoice}
       ListHeaderComponent={<>{header}</>}

@@ -23,6 +23,9 @@ import { hasErrorCode } from '@/lib/protocol/errors';
 
 const IGNITION_RETRY_INTERVAL_MS = 2000;
 
+/** Rendering the list can take longer than a request, so it is not updated after each one. */
+const MIN_PROGRESS_STEP = 0.1;
+
 /** A result lasts as long as its screen. A read that found the ignition off repeats by itself. */
 const LIVE_QUERY_OPTIONS = {
   gcTime: 0,
@@ -76,7 +79,9 @@ export interface Discovery {
 export function useSupportedParameters(car: ConnectedVehicle): Discovery {
   const { database } = useServices();
   const isRefreshRef = useRef(false);
-  const [partialResult, setPartialResult] = useState<Pick<Discovery, 'parameters' | 'progress'>>({
+  const [partialResult, setPartialResult] = useState<
+    Pick<Discovery, 'parameters'> & { progress: number }
+  >({
     parameters: [],
     progress: 0,
   });
@@ -88,7 +93,11 @@ export function useSupportedParameters(car: ConnectedVehicle): Discovery {
         signal,
         isExhaustive: isRefreshRef.current,
         onProgress: (progress, readings) =>
-          setPartialResult({ progress, parameters: readings.map(summarizeParameter) }),
+          setPartialResult((previousResult) =>
+            previousResult.progress > 0 && progress - previousResult.progress < MIN_PROGRESS_STEP
+              ? previousResult
+              : { progress, parameters: readings.map(summarizeParameter) },
+          ),
       }),
   });
   return {
