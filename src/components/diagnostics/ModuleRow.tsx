@@ -21,10 +21,10 @@ export interface ScanModuleProps {
   module: ScanModule;
 }
 
-export function openModule({ scan, module }: ScanModuleProps): void {
+export function openModule(scanId: string, address: string): void {
   router.navigate({
     pathname: '/diagnose/module',
-    params: { scanId: scan.id, address: module.address },
+    params: { scanId, address },
   });
 }
 
@@ -72,7 +72,7 @@ export function ModuleRow({ scan, module }: ScanModuleProps): ReactElement {
   const row = {
     title: formatModuleName(localizer, module),
     icon: getModuleIcon(module.kind),
-    onPress: () => openModule({ scan, module }),
+    onPress: () => openModule(scan.id, module.address),
   };
 
   if (moduleStatus === 'ok') {

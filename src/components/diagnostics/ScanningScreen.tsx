@@ -1,11 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { getModuleIcon } from '@/components/diagnostics/appearance';
-import {
-  FaultCountBadge,
-  openModule,
-  type ScanModuleProps,
-} from '@/components/diagnostics/ModuleRow';
+import { FaultCountBadge, openModule } from '@/components/diagnostics/ModuleRow';
 import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';
 import { FadeInView } from '@/components/ui/FadeInView';
 import { ListRow } from '@/components/ui/ListRow';
@@ -27,11 +23,18 @@ function getCheckStatus({ readFailure }: ScanModule): CheckStatus {
   return readFailure === 'skipped' ? 'pending' : 'unknown';
 }
 
-function ProgressRow({
-  scan,
+interface ProgressRowProps {
+  scanId: string;
+  module: ScanModule;
+  isCurrent: boolean;
+}
+
+/** Memoised, because rendering every row for each address delays the scan's next request. */
+const ProgressRow = memo(function ProgressRow({
+  scanId,
   module,
   isCurrent,
-}: ScanModuleProps & { isCurrent: boolean }): ReactElement {
+}: ProgressRowProps): ReactElement {
   const row = { title: formatModuleName(useLocalizer(), module), icon: getModuleIcon(module.kind) };
   const hasFaults = !module.readFailure && listCountedFaults(module).length > 0;
   return (
@@ -40,7 +43,7 @@ function ProgressRow({
         <ListRow
           {...row}
           iconTone="neutral"
-          onPress={() => openModule({ scan, module })}
+          onPress={() => openModule(scanId, module.address)}
           trailing={
             <FadeInView>
               <FaultCountBadge module={module} />
@@ -52,7 +55,7 @@ function ProgressRow({
       )}
     </FadeInView>
   );
-}
+});
 
 function TaskProgress({ task: { kind, progress } }: { task: DiagnosticsTask }): ReactElement {
   const localizer = useLocalizer();
@@ -106,7 +109,7 @@ export function ScanningScreen({
           {modules.map((module) => (
             <ProgressRow
               key={module.address}
-              scan={scan}
+              scanId={scan.id}
               module={module}
               isCurrent={module.address === task.progress?.currentAddress}
             />

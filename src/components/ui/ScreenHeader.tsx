@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { HeaderButton, type HeaderAction } from '@/components/ui/HeaderButton';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -12,8 +12,11 @@ interface ScreenHeaderProps {
   action?: HeaderAction;
 }
 
-/** Configures the native navigation bar of the enclosing route. */
-export function ScreenHeader({
+/**
+ * Configures the native navigation bar of the enclosing route. It is memoised because each new
+ * `options` object renders the whole navigator again.
+ */
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   isModal,
   isBackHidden,
@@ -33,4 +36,4 @@ export function ScreenHeader({
       }}
     />
   );
-}
+});
