@@ -32,9 +32,8 @@ async function printParameters({
   printLine,
 }: ObdCommandContext): Promise<void> {
   const car = { connection, vehicle: profile };
-  for (const reading of await readParameters(car, await resolveParameters(car), {
-    isExhaustive: true,
-  })) {
+  const parameters = await resolveParameters(car);
+  for (const reading of await readParameters(car, parameters, { isExhaustive: true })) {
     const { id, group, unit, value, quantity, module } = reading;
     const requestHex = formatHex(encodeRequest(reading, profile));
     printLine({ id, group, unit, requestHex, value, quantity, address: module.address });

@@ -1,30 +1,13 @@
 import { TrafficLog } from '@/lib/adapter/trafficLog';
-import { decodeVin } from '@/lib/catalog/decodeVin';
-import { normalizeModelName } from '@/lib/catalog/models';
-import type { VehicleProfile } from '@/lib/catalog/vehicleProfile';
 import { systemClock } from '@/lib/device/clock';
 import { connectVehicle } from '@/lib/operations/connection/connectVehicle';
 
+import { createProfile } from './createProfile';
 import type { ObdCommandContext } from './obdCommand';
-import { type ObdArguments, parseArguments } from './parseArguments';
+import { parseArguments } from './parseArguments';
 import { TcpTransport } from './tcpTransport';
 
 type LinePrinter = ObdCommandContext['printLine'];
-
-/** A model or year that the arguments leave out is taken from the VIN. */
-function createProfile(
-  { make, model, year }: ObdArguments['vehicle'],
-  vin: string | null,
-): VehicleProfile {
-  const currentYear = new Date().getFullYear();
-  const decodedVin = vin ? decodeVin(vin, currentYear) : null;
-  return {
-    make,
-    model: normalizeModelName(make, model ?? decodedVin?.model ?? ''),
-    year: year ?? decodedVin?.year ?? currentYear,
-    fuel: null,
-  };
-}
 
 async function runCommand(args: string[], printLine: LinePrinter): Promise<void> {
   const { command, options, address, vehicle } = parseArguments(args);

@@ -1,11 +1,5 @@
-import { runObd } from '../../dev/obd/runObd';
-import { startSimulatorServer } from '../simulator/tcpServer';
-
-const TEST_TIMEOUT_MS = 60_000;
-
-interface ModuleLine {
-  address?: string;
-}
+import { startSimulatorServer } from '../../simulator/tcpServer';
+import { runCommandOnSimulator } from './runObdCommand';
 
 test.each([
   ['golf', ['--make', 'volkswagen'], '7E0', 'Engine', ['P0401', 'P0671']],
@@ -18,19 +12,13 @@ test.each([
   'scan of %s with %j prints the faults of %s',
   async (carId, makeArguments, address, name, expectedCodes) => {
     const server = await startSimulatorServer(carId, 'genuine');
-    const lines: ModuleLine[] = [];
-    const exitCode = await runObd(
-      ['scan', '--tcp', `${server.host}:${server.port}`, ...makeArguments],
-      (line) => lines.push(line),
-    );
-    await server.close();
+    const { exitCode, lines } = await runCommandOnSimulator(server, ['scan', ...makeArguments]);
 
     expect(exitCode).toBe(0);
-    expect(lines.find((line) => line.address === address)).toMatchObject({
+    expect(lines.find((line) => 'address' in line && line.address === address)).toMatchObject({
       name,
       status: 'faults',
       faults: expectedCodes.map((code) => ({ code })),
     });
   },
-  TEST_TIMEOUT_MS,
 );
