@@ -1,8 +1,7 @@
 import { join } from 'node:path';
 
 import type { FaultIdentity } from '@/lib/catalog/dtc/faultIdentity';
-
-import { readLines } from './recordings';
+import { readLines } from './readLines';
 
 /** A row of `dtc/generic.tsv`. */
 export interface FaultTitle {

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { formatHex, parseHex } from '@/lib/protocol/hex';
 
 import { createReplyScript, startScriptedDriver } from '../../test/support/scriptedDriver';
-import { ENGINE_ADDRESS, type FieldCase, restateReply } from './fieldCases';
+import { ENGINE_ADDRESS, type FieldCase, normalizeReply } from './fieldCases';
 
 const ENGINE_SPEED = { request: '010C', reply: '7E804410C0BB8\r\r>', response: '410C0BB8' };
 const SEGMENTED_WRITE = {
@@ -61,12 +61,12 @@ async function checkResponseCountFallback({ request, rawResponse }: FieldCase): 
 
 /** The driver never sends `ATAMC`, so the case is restated for a query that it does send. */
 async function checkQueryAnsweredWithOk(fieldCase: FieldCase): Promise<void> {
-  const script = createReplyScript({ ATRV: restateReply(fieldCase) });
+  const script = createReplyScript({ ATRV: normalizeReply(fieldCase) });
   const { driver, clock } = await startScriptedDriver(script);
   assert.equal(await clock.runUntilSettled(driver.readSupplyVoltage()), null);
 }
 
-async function checkAdapterDistrusted(replies: Record<string, string>): Promise<void> {
+async function checkGenuinenessFailure(replies: Record<string, string>): Promise<void> {
   const script = createReplyScript({ ...replies, [ENGINE_SPEED.request]: ENGINE_SPEED.reply });
   const { driver, clock } = await startScriptedDriver(script);
   const probe = { address: null, payload: parseHex(ENGINE_SPEED.request) };
@@ -79,7 +79,7 @@ async function checkSegmentedWrite(fieldCase: FieldCase): Promise<void> {
   const { request, firstFrame, lastFrame } = SEGMENTED_WRITE;
   const script = createReplyScript({
     [firstFrame]: '7E8300105\r\r>',
-    [fieldCase.request.padEnd(firstFrame.length, '0')]: restateReply(fieldCase),
+    [fieldCase.request.padEnd(firstFrame.length, '0')]: normalizeReply(fieldCase),
   });
   const { driver, clock, transport } = await startScriptedDriver(script);
   const write = driver.sendRequest(ENGINE_ADDRESS, parseHex(request));
@@ -99,10 +99,10 @@ export const SCENARIOS_BY_CASE_ID: Partial<
   'response-count-suffix-rejected': checkResponseCountFallback,
   'ok-to-unimplemented-command': checkQueryAnsweredWithOk,
   'auto-formatting-off-rejected': ({ rawResponse }) =>
-    checkAdapterDistrusted({ ATCAF0: rawResponse }),
+    checkGenuinenessFailure({ ATCAF0: rawResponse }),
   'auto-formatting-off-ignored': (fieldCase) =>
-    checkAdapterDistrusted({
-      '02010C0000000000': restateReply({ ...fieldCase, autoFormatting: true }),
+    checkGenuinenessFailure({
+      '02010C0000000000': normalizeReply({ ...fieldCase, autoFormatting: true }),
     }),
   'segmented-write-flow-control': checkSegmentedWrite,
   'segmented-write-timeout': checkSegmentedWrite,

@@ -18,7 +18,7 @@ import {
   type FieldCase,
   getProtocol,
   loadFieldCases,
-  restateReply,
+  normalizeReply,
 } from './fieldCases';
 import { SCENARIOS_BY_CASE_ID } from './fieldCaseScenarios';
 import { checkCases, type ConformanceSuite } from './suite';
@@ -37,7 +37,7 @@ const ERROR_CODES: Partial<Record<string, LinkErrorCode>> = {
 
 async function replayRequest(fieldCase: FieldCase): Promise<EcuResponse[]> {
   const { driver, clock } = await startScriptedDriver(
-    createReplayScript(restateReply(fieldCase)),
+    createReplayScript(normalizeReply(fieldCase)),
     getProtocol(fieldCase),
   );
   const requestWithoutCount = removeSpaces(fieldCase.request).replace(/^((?:..)+).$/, '$1');

@@ -61,7 +61,7 @@ function addMultiFrameHeaders(text: string): string {
 }
 
 /** The text that the same adapter would print with the app's settings: headers on, echo off. */
-export function restateReply(fieldCase: FieldCase): string {
+export function normalizeReply(fieldCase: FieldCase): string {
   const { headersOn, autoFormatting, rawResponse, request, expected } = fieldCase;
   const reply = rawResponse.replace(`${request}\r`, '');
   if (headersOn) return reply;

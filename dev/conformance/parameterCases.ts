@@ -9,8 +9,8 @@ import { getByteCount } from '@/lib/protocol/signal';
 import { KILOMETRES_PER_MILE } from '@/lib/units/convertMeasurement';
 import type { Unit } from '@/lib/units/measurement';
 
+import { getSignal, loadSignals, type SignalIndex } from './obdbSignals';
 import { loadRecordings, type Recording } from './recordings';
-import { getSignal, loadSignals, type SignalIndex } from './signals';
 
 /** From OBDb's unit to the canonical one, for the pairs that differ. */
 const UNIT_CONVERSIONS: Partial<Record<`${string} ${Unit}`, (value: number) => number>> = {

@@ -18,7 +18,7 @@ interface Difference {
 type Predicate = Difference['isApplicable'];
 
 /** OBDb rounds some scale factors to four significant digits. */
-export function isClose(value: number | null, expected: number): boolean {
+export function isApproximatelyEqual(value: number | null, expected: number): boolean {
   return value !== null && Math.abs(value - expected) <= 1e-4 + Math.abs(expected) * 1e-3;
 }
 
@@ -27,7 +27,7 @@ function expectNoValue(isWithheld: Predicate): Predicate {
 }
 
 function expectValue(computeValue: (comparison: Comparison) => number): Predicate {
-  return (comparison) => isClose(comparison.value, computeValue(comparison));
+  return (comparison) => isApproximatelyEqual(comparison.value, computeValue(comparison));
 }
 
 function expectDeviation(maxDeviation: number): Predicate {
@@ -64,7 +64,7 @@ export const DIFFERENCES: readonly Difference[] = [
     idPattern: /^713\.180[0-3]\./,
     reason: 'VAG wheel speed: a 13-byte record is in hundredths; tenths give up to 1,166 km/h',
     isApplicable: ({ record, value, expected }) =>
-      record.length === 13 && isClose(value, expected / 10),
+      record.length === 13 && isApproximatelyEqual(value, expected / 10),
   },
   {
     idPattern: /^713\.180[0-3]\./,
@@ -76,7 +76,9 @@ export const DIFFERENCES: readonly Difference[] = [
     reason:
       'VAG 114F: soot mass, read on diesels only; OBDb calls it a misfire count on all engines',
     isApplicable: ({ record, value, expected }) =>
-      value === null ? expected > 15_000 || record.length !== 2 : isClose(value, expected / 100),
+      value === null
+        ? expected > 15_000 || record.length !== 2
+        : isApproximatelyEqual(value, expected / 100),
   },
   {
     idPattern: /^7E0\.11BD\./,
@@ -94,7 +96,9 @@ export const DIFFERENCES: readonly Difference[] = [
     reason:
       'VAG gearbox odometer: the plausible byte order is used, since it varies within a model',
     isApplicable: ({ record, value }) =>
-      [1, 10].some((divisor) => isClose(value, readSmallerByteOrder(record) / divisor)),
+      [1, 10].some((divisor) =>
+        isApproximatelyEqual(value, readSmallerByteOrder(record) / divisor),
+      ),
   },
   {
     idPattern: /^7E1\.(3841|101A)\./,
@@ -141,7 +145,7 @@ export const DIFFERENCES: readonly Difference[] = [
   {
     idPattern: /^6F1\/29\.DC9.\.tirePressure/,
     reason: 'BMW tyre pressure: 6.3 bar is "no reading"',
-    isApplicable: expectNoValue(({ expected }) => isClose(expected, 630)),
+    isApplicable: expectNoValue(({ expected }) => isApproximatelyEqual(expected, 630)),
   },
   {
     idPattern: /^6F1\/29\.DC9.\.tireTemperature/,

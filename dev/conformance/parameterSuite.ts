@@ -4,7 +4,7 @@ import { parseHex } from '@/lib/protocol/hex';
 import { decodeSignal } from '@/lib/protocol/signal';
 
 import { listParameterCases, type ParameterCase } from './parameterCases';
-import { DIFFERENCES, isClose } from './parameterDifferences';
+import { DIFFERENCES, isApproximatelyEqual } from './parameterDifferences';
 import { replayRecording } from './recordings';
 import { checkCases, type ConformanceSuite } from './suite';
 
@@ -21,13 +21,12 @@ async function compareWithObdb({
   const { id, quantity, conditions } = layouts[0];
   const record = (await replayRecording(recording)).slice(parseHex(recording.request).length);
   const value = decodeSignal({ ...QUANTITIES[quantity], layouts }, record)?.value ?? null;
-  if (value === null ? allowsNoValue : expectedValues.some((expected) => isClose(value, expected)))
-    return null;
-  if (
-    value === null &&
-    conditions?.some(({ byteOffset, mask }) => ((record[byteOffset] ?? 0) & mask) === 0)
-  )
-    return UNSUPPORTED_FIELD_REASON;
+  if (value === null && allowsNoValue) return null;
+  if (expectedValues.some((expected) => isApproximatelyEqual(value, expected))) return null;
+  const isFieldUnsupported = conditions?.some(
+    ({ byteOffset, mask }) => ((record[byteOffset] ?? 0) & mask) === 0,
+  );
+  if (value === null && isFieldUnsupported) return UNSUPPORTED_FIELD_REASON;
 
   const difference = DIFFERENCES.find(
     ({ idPattern, isApplicable }) =>

@@ -1,7 +1,7 @@
 import { parseHex } from '@/lib/protocol/hex';
 
+import { decodeObdbSignal, getSignal, loadSignals, type SignalIndex } from './obdbSignals';
 import { loadRecordings, type Recording, replayRecording } from './recordings';
-import { decodeSignal, getSignal, loadSignals, type SignalIndex } from './signals';
 import { checkCases, type ConformanceSuite } from './suite';
 
 /** The expected values are rounded to five decimals. */
@@ -10,7 +10,7 @@ const VALUE_TOLERANCE = 1e-5;
 async function checkRecording(recording: Recording, signalIndex: SignalIndex): Promise<void> {
   const data = (await replayRecording(recording)).subarray(parseHex(recording.request).length);
   for (const { signalId, value: expected } of recording.expected) {
-    const actual = decodeSignal(getSignal(signalIndex, recording, signalId), data);
+    const actual = decodeObdbSignal(getSignal(signalIndex, recording, signalId), data);
     const areNumbers = typeof actual === 'number' && typeof expected === 'number';
     const isMatch = areNumbers
       ? Math.abs(actual - expected) <= VALUE_TOLERANCE

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import type { AdapterDriver } from '@/lib/adapter/adapterDriver';
@@ -7,6 +7,7 @@ import { parseHex } from '@/lib/protocol/hex';
 import type { ModuleAddress } from '@/lib/protocol/moduleAddress';
 
 import { createReplayScript, startScriptedDriver } from '../../test/support/scriptedDriver';
+import { readLines } from './readLines';
 
 const FUNCTIONAL_HEADERS = ['7DF', '18DB33F1'];
 const BMW_REQUEST_HEADER = '6F1';
@@ -31,12 +32,6 @@ export interface Recording {
     unit: string;
     implausible?: boolean;
   }[];
-}
-
-export function readLines(path: string): string[] {
-  return readFileSync(path, 'utf8')
-    .split('\n')
-    .filter((line) => line !== '');
 }
 
 export function loadRecordings(dataDirectory: string): Recording[] {

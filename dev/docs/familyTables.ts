@@ -19,7 +19,13 @@ export type Table = string[][];
 
 type ModelGeneration = Generation & { make: SupportedMakeCode; model: string };
 
-const GROUPS: readonly FeatureGroup[] = ['diagnostics', 'liveData', 'customizations', 'service'];
+/** In the order of the platform table's columns. */
+const COLUMN_GROUPS: readonly FeatureGroup[] = [
+  'diagnostics',
+  'liveData',
+  'customizations',
+  'service',
+];
 
 const formatMessage = createMessageFormatter('en');
 
@@ -99,7 +105,7 @@ export function createPlatformTable(family: FamilyCode): Table {
     ['Platform', 'Modules scanned', 'Live parameters', 'Settings', 'Procedures'],
     ...listPlatforms(family).map((platform) => [
       PLATFORM_NAMES[platform],
-      ...GROUPS.map((group) => formatItemCount(platform, group)),
+      ...COLUMN_GROUPS.map((group) => formatItemCount(platform, group)),
     ]),
   ];
 }

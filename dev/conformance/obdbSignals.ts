@@ -3,25 +3,26 @@ import { basename, join } from 'node:path';
 
 import { readUnsigned } from '@/lib/protocol/bytes';
 
-import { readLines, type Recording } from './recordings';
+import { readLines } from './readLines';
+import type { Recording } from './recordings';
 
 const STANDARD_TABLE_NAME = 'sae-j1979';
 
 /** A row of `recordings/signals/<make>.tsv` by column name. An empty cell is absent. */
-export type Signal = Partial<Record<string, string>>;
+export type ObdbSignal = Partial<Record<string, string>>;
 
 /** The rows for each table name and request, such as `bmw 22400B`. */
-export type SignalIndex = ReadonlyMap<string, Signal[]>;
+export type SignalIndex = ReadonlyMap<string, ObdbSignal[]>;
 
 export function loadSignals(dataDirectory: string): SignalIndex {
   const directory = join(dataDirectory, 'recordings', 'signals');
-  const signalIndex = new Map<string, Signal[]>();
+  const signalIndex = new Map<string, ObdbSignal[]>();
   for (const fileName of readdirSync(directory)) {
     const [columnNames = [], ...rows] = readLines(join(directory, fileName)).map((line) =>
       line.split('\t'),
     );
     for (const cells of rows) {
-      const signal: Signal = Object.fromEntries(
+      const signal: ObdbSignal = Object.fromEntries(
         columnNames.map((name, index) => [name, cells[index] || undefined]),
       );
       const key = [basename(fileName, '.tsv'), signal.request].join(' ');
@@ -32,7 +33,7 @@ export function loadSignals(dataDirectory: string): SignalIndex {
 }
 
 /** `recorded_on` has the form `golf:2015-2019,2021;polo:2018`. */
-function isRecordedOn(signal: Signal, { model, year }: Recording): boolean {
+function isRecordedOn(signal: ObdbSignal, { model, year }: Recording): boolean {
   const entry = signal.recorded_on?.split(';').find((text) => text.startsWith(`${model}:`)) ?? '';
   return entry
     .slice(model.length + 1)
@@ -47,8 +48,8 @@ export function getSignal(
   signalIndex: SignalIndex,
   recording: Recording,
   signalId: string,
-): Signal {
-  const listSignals = (tableName: string): Signal[] =>
+): ObdbSignal {
+  const listSignals = (tableName: string): ObdbSignal[] =>
     (signalIndex.get(`${tableName} ${recording.request}`) ?? []).filter(
       (signal) =>
         signal.signal_id === signalId || signal.signal_id_aliases?.split(',').includes(signalId),
@@ -65,7 +66,7 @@ export function getSignal(
   return signal;
 }
 
-function readRawValue(signal: Signal, data: Uint8Array): number {
+function readRawValue(signal: ObdbSignal, data: Uint8Array): number {
   const bitLength = Number(signal.bit_length);
   const endBit = Number(signal.bit_offset) + bitLength;
   const startByte = Math.floor(Number(signal.bit_offset) / 8);
@@ -79,16 +80,12 @@ function readRawValue(signal: Signal, data: Uint8Array): number {
 }
 
 /** Decodes `data`, the bytes of a response after its service and identifier. */
-export function decodeSignal(signal: Signal, data: Uint8Array): number | string | null {
+export function decodeObdbSignal(signal: ObdbSignal, data: Uint8Array): number | string | null {
   const rawValue = readRawValue(signal, data);
   if (signal.enum_values) {
     const prefix = `${rawValue}=`;
-    return (
-      signal.enum_values
-        .split('|')
-        .find((entry) => entry.startsWith(prefix))
-        ?.slice(prefix.length) ?? null
-    );
+    const entries = signal.enum_values.split('|');
+    return entries.find((entry) => entry.startsWith(prefix))?.slice(prefix.length) ?? null;
   }
   const value =
     (rawValue * Number(signal.multiplier)) / Number(signal.divisor) + Number(signal.offset);
