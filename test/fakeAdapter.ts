@@ -197,7 +197,7 @@ export class FakeAdapter implements AdapterTransport {
   }
 
   /** Calls `onArrival` after the one-way latency, unless the link has closed or is silent. */
-  private crossLink(connection: Connection, onArrival: () => void): void {
+  private scheduleDelivery(connection: Connection, onArrival: () => void): void {
     this.scheduler.scheduleEvent(this.scheduler.link.roundTripMs / 2, () => {
       if (this.connection === connection && !this.isSilent) onArrival();
     });
@@ -206,7 +206,7 @@ export class FakeAdapter implements AdapterTransport {
   private writeText(text: string, fault: LinkFault | null): Promise<void> {
     const { connection } = this;
     if (!connection) return Promise.reject(new LinkError('connectionLost', 'No open connection'));
-    this.crossLink(connection, () => {
+    this.scheduleDelivery(connection, () => {
       if (fault && !occursAfterCommand(fault)) {
         this.applyFault(connection, fault, '');
         return;
@@ -239,7 +239,7 @@ export class FakeAdapter implements AdapterTransport {
   }
 
   private deliverText(connection: Connection, text: string): void {
-    this.crossLink(connection, () => {
+    this.scheduleDelivery(connection, () => {
       for (let offset = 0; offset < text.length; this.chunkCount += 1) {
         const chunkSize = CHUNK_SIZES[this.chunkCount % CHUNK_SIZES.length] ?? 1;
         const replies = connection.replyBuffer.appendChunk(text.slice(offset, offset + chunkSize));

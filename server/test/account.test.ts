@@ -24,8 +24,10 @@ await test('account routes require a valid token', async (context) => {
     ['GET', '/vehicles/lookup?reg=AB12CDE'],
   ] as const;
   for (const [method, path] of routes) {
-    assert.equal((await backend.sendRequest(method, path)).status, 401);
-    assert.equal((await backend.sendRequest(method, path, { token: 'unknown' })).status, 401);
+    await context.test(`${method} ${path}`, async () => {
+      assert.equal((await backend.sendRequest(method, path)).status, 401);
+      assert.equal((await backend.sendRequest(method, path, { token: 'unknown' })).status, 401);
+    });
   }
 });
 

@@ -17,7 +17,7 @@ function runScript(fileName: string, env: NodeJS.ProcessEnv, scriptArguments: st
   return promisify(execFile)(process.execPath, nodeArguments, { env });
 }
 
-async function startWithAccount(context: TestContext) {
+async function startBackendWithAccount(context: TestContext) {
   const backend = await startTestBackend(context);
   const { token } = await backend.signIn();
   return {
@@ -55,7 +55,7 @@ await test('SIGTERM lets a request in progress finish', { timeout: 60_000 }, asy
 });
 
 await test('"grant" gives Pro for one period of the plan', async (context) => {
-  const { runProCommand, getEntitlement, advanceDays } = await startWithAccount(context);
+  const { runProCommand, getEntitlement, advanceDays } = await startBackendWithAccount(context);
   await runProCommand('grant', 'Driver@Example.com', 'month');
   advanceDays(27);
   assert.equal((await getEntitlement()).plan, 'month');
@@ -64,7 +64,7 @@ await test('"grant" gives Pro for one period of the plan', async (context) => {
 });
 
 await test('a second "grant" adds to the remaining time', async (context) => {
-  const { runProCommand, getEntitlement, advanceDays } = await startWithAccount(context);
+  const { runProCommand, getEntitlement, advanceDays } = await startBackendWithAccount(context);
   await runProCommand('grant', EMAIL, 'month');
   await runProCommand('grant', EMAIL, 'month');
   advanceDays(55);
@@ -72,14 +72,14 @@ await test('a second "grant" adds to the remaining time', async (context) => {
 });
 
 await test('"end" removes Pro', async (context) => {
-  const { runProCommand, getEntitlement } = await startWithAccount(context);
+  const { runProCommand, getEntitlement } = await startBackendWithAccount(context);
   await runProCommand('grant', EMAIL, 'year');
   await runProCommand('end', EMAIL);
   assert.equal((await getEntitlement()).pro, false);
 });
 
 await test('"grant" fails for an address without an account', async (context) => {
-  const { runProCommand } = await startWithAccount(context);
+  const { runProCommand } = await startBackendWithAccount(context);
   await assert.rejects(runProCommand('grant', 'other@example.com', 'year'), {
     stderr: 'No account has email "other@example.com"\n',
   });

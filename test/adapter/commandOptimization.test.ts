@@ -122,7 +122,7 @@ test('a read is repeated after an isolated CAN ERROR', async () => {
 });
 
 describe('the response count', () => {
-  it.each(['?', 'NO DATA'])('is dropped for good when it causes "%s"', async (line) => {
+  it.each(['?', 'NO DATA'])('stays disabled when it causes "%s"', async (line) => {
     const { sendHex, transport } = await startDriver({
       '010C1': formatReply(line),
       '010C': ENGINE_SPEED_REPLY,
@@ -132,7 +132,7 @@ describe('the response count', () => {
     expect(transport.listDataCommands()).toEqual(['010C1', '010C', '010C']);
   });
 
-  it('is dropped for good when the adapter rejects it for some requests only', async () => {
+  it('stays disabled when the adapter rejects it for some requests only', async () => {
     const { sendHex, transport } = await startDriver({
       '010C1': [ENGINE_SPEED_REPLY, formatReply('?')],
       '010C': ENGINE_SPEED_REPLY,
@@ -141,7 +141,7 @@ describe('the response count', () => {
     expect(transport.listDataCommands()).toEqual(['010C1', '010C1', '010C', '010C']);
   });
 
-  it('is raised when a pending frame uses it up', async () => {
+  it('is raised when a pending frame exhausts it', async () => {
     const { sendHex } = await startDriver({
       '010C1': formatReply('7E8037F0178'),
       '010C2': formatReply('7E8037F0178', '7E804410C0BB8'),
@@ -149,7 +149,7 @@ describe('the response count', () => {
     expect(await sendHex(ENGINE, '010C', ONE_FRAME)).toBe('410C0BB8');
   });
 
-  it('is left out when the frame of another module uses it up', async () => {
+  it('is left out when the frame of another module exhausts it', async () => {
     const { sendHex } = await startDriver({
       '010C1': [ENGINE_SPEED_REPLY, formatReply('7E903410D00')],
       '010C': ENGINE_SPEED_REPLY,
@@ -158,7 +158,7 @@ describe('the response count', () => {
     expect(await sendHex(ENGINE, '010C', ONE_FRAME)).toBe('410C0BB8');
   });
 
-  it('is left out when a long functional response uses it up', async () => {
+  it('is left out when a long functional response exhausts it', async () => {
     const engineLines = ['7E81008430304010402', '7E8210403'];
     const { sendHex, driver, clock } = await startDriver({
       '010C1': ENGINE_SPEED_REPLY,

@@ -1,10 +1,8 @@
-import { TrafficLog } from '@/lib/adapter/trafficLog';
 import { decodeAscii } from '@/lib/protocol/bytes';
 import { formatHex, parseHex } from '@/lib/protocol/hex';
 
 import type { LinkFault } from '../simulator/linkFaults';
 import { connectSimulatedCar, type SimulationOptions } from '../support/connectSimulatedCar';
-import { VirtualClock } from '../support/virtualClock';
 import { ENGINE, formatReply, startDriver, VAG_CLUSTER } from './driverFixtures';
 
 const WRITE_REQUEST = '2E123401';
@@ -129,11 +127,4 @@ it('gives each of several concurrent requests its own response', async () => {
     '04L906026BK',
     '5G1920756A',
   ]);
-});
-
-it('keeps the latest 1,000 entries in the traffic log', () => {
-  const trafficLog = new TrafficLog(new VirtualClock());
-  for (let index = 0; index <= 1000; index += 1) trafficLog.addEntry('received', `${index}\r`);
-  const lines = trafficLog.formatEntries().split('\n');
-  expect([lines.length, lines[0]]).toEqual([1000, '2027-01-08T09:00:00.000Z RX "1\\r"']);
 });

@@ -49,8 +49,8 @@ it('countFrames equals the number of frames that segmentPayload produces', () =>
   );
 });
 
-it('a segmented payload is reassembled, whatever foreign lines stand between its frames', () => {
-  const foreignLines = fc.array(
+it('a segmented payload is reassembled despite unrelated lines between its frames', () => {
+  const unrelatedLines = fc.array(
     fc.constantFrom(
       '',
       'NO DATA',
@@ -62,7 +62,7 @@ it('a segmented payload is reassembled, whatever foreign lines stand between its
     ),
   );
   fc.assert(
-    fc.property(addresses, responses, foreignLines, (address, payload, noise) => {
+    fc.property(addresses, responses, unrelatedLines, (address, payload, noise) => {
       const lines = formatFrames(address, payload).flatMap((line, index) => [
         noise[index] ?? '',
         line,
@@ -74,12 +74,16 @@ it('a segmented payload is reassembled, whatever foreign lines stand between its
 });
 
 it('a lost, repeated or truncated frame never yields a wrong payload', () => {
-  const damages = fc.record({ lineIndex: fc.nat(), keptLength: fc.nat(24), copyCount: fc.nat(2) });
+  const corruptions = fc.record({
+    lineIndex: fc.nat(),
+    keptLength: fc.nat(24),
+    copyCount: fc.nat(2),
+  });
   fc.assert(
     fc.property(
       addresses,
       responses,
-      damages,
+      corruptions,
       (address, payload, { lineIndex, keptLength, copyCount }) => {
         const lines = formatFrames(address, payload).flatMap((line, index, { length }) =>
           index === lineIndex % length

@@ -4,8 +4,7 @@ import { BleManager } from 'react-native-ble-plx';
 
 import { createNativeServices } from '@/lib/native/createNativeServices';
 import { nativeFileService } from '@/lib/native/nativeFileService';
-
-import { FakeBleClient } from './fakeBleClient';
+import { FakeBleClient } from './bluetooth/fakeBleClient';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => ({}));

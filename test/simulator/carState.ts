@@ -50,26 +50,26 @@ export const DEFAULT_CAR_STATE: Omit<CarState, 'odometerKm'> = {
   ignoresFunctionalRequests: false,
 };
 
-/** A running engine is revved gently and repeatably. A stopped engine gives constant values. */
+/** The values are periodic in `timeMs` while the engine runs, and constant otherwise. */
 export function computeReadings(state: CarState, timeMs: number): CarReadings {
   const isRunning = state.isIgnitionOn && state.isEngineRunning;
-  const getWave = (periodSeconds: number): number =>
+  const getSineValue = (periodSeconds: number): number =>
     isRunning ? Math.sin((2 * Math.PI * timeMs) / (periodSeconds * 1000)) : 0;
-  const throttleRatio = isRunning ? 0.25 + 0.17 * getWave(23) + 0.08 * getWave(7) : 0;
+  const throttleRatio = isRunning ? 0.25 + 0.17 * getSineValue(23) + 0.08 * getSineValue(7) : 0;
   const exhaustBaseC = state.isRegenerating ? 560 : 190;
   return {
     ...state,
     isEngineRunning: isRunning,
-    voltage: state.fixedVoltage ?? (isRunning ? 14.2 + 0.1 * getWave(11) : 12.6),
-    batteryCurrentA: isRunning ? 9 + 4 * getWave(17) : -13.819,
+    voltage: state.fixedVoltage ?? (isRunning ? 14.2 + 0.1 * getSineValue(11) : 12.6),
+    batteryCurrentA: isRunning ? 9 + 4 * getSineValue(17) : -13.819,
     engineSpeedRpm: isRunning ? 820 + 2600 * throttleRatio + 10 * state.speedKmh : 0,
     throttleRatio,
     engineLoadPercent: isRunning ? 18 + 70 * throttleRatio : 0,
     manifoldPressureKpa: 101 + 120 * throttleRatio,
     airFlowGramsPerSecond: isRunning ? 6 + 70 * throttleRatio : 0,
-    coolantTemperatureC: state.coolantTemperatureC + 2 * getWave(90),
-    oilTemperatureC: state.coolantTemperatureC + 4 + 2 * getWave(130),
-    intakeTemperatureC: 27 + 3 * getWave(41),
+    coolantTemperatureC: state.coolantTemperatureC + 2 * getSineValue(90),
+    oilTemperatureC: state.coolantTemperatureC + 4 + 2 * getSineValue(130),
+    intakeTemperatureC: 27 + 3 * getSineValue(41),
     exhaustTemperatureC: isRunning ? exhaustBaseC + 180 * throttleRatio : 96,
     ambientTemperatureC: 14.5,
   };

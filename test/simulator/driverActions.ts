@@ -10,24 +10,28 @@ const ROAD_SPEED_KMH = 82;
 const INSPECTION_SPEED_KMH = 16;
 const STEERING_CENTRE = 0x8000;
 const QUARTER_TURN = 900;
+const VAG_OIL_COUNTER_DIDS = [0x2243, 0x2244];
+const FORD_BATTERY_AGE_DID = 0x4027;
+const BMW_SERVICE_ITEMS_DID = 0x1001;
+const TOYOTA_MAINTENANCE_LOCAL_ID = 0x41;
+const TOYOTA_BRAKE_SWITCHES_LOCAL_ID = 0x1f;
+const TOYOTA_STEERING_LOCAL_ID = 0x47;
 
 /** 30,000 km and 100 % left, and one more service counted. */
 const RENEWED_OIL_RECORD = '01 0BB8 01 08 64 1E 06 1D 18 00 00';
 
-function replaceRecord(store: RecordStore, identifier: number, hex: string): void {
-  if (store.getHex(identifier) !== null) store.set(identifier, hex);
-}
-
 function zeroRecord(store: RecordStore, identifier: number): void {
-  replaceRecord(store, identifier, '0'.repeat(store.getHex(identifier)?.length ?? 0));
+  store.replaceRecord(identifier, '0'.repeat(store.getHex(identifier)?.length ?? 0));
 }
 
 /** Volkswagen's oil service, BMW's oil item, Toyota's maintenance reminder or Ford's battery age. */
 export function performManualReset(car: SimulatedCar): void {
   for (const { definition, dataIdentifiers, localIdentifiers } of car.ecus) {
-    for (const identifier of [0x2243, 0x2244, 0x4027]) zeroRecord(dataIdentifiers, identifier);
-    if (definition.name === 'cluster') zeroRecord(localIdentifiers, 0x41);
-    if (definition.name === 'engine') replaceRecord(dataIdentifiers, 0x1001, RENEWED_OIL_RECORD);
+    for (const identifier of [...VAG_OIL_COUNTER_DIDS, FORD_BATTERY_AGE_DID])
+      zeroRecord(dataIdentifiers, identifier);
+    if (definition.name === 'cluster') zeroRecord(localIdentifiers, TOYOTA_MAINTENANCE_LOCAL_ID);
+    if (definition.name === 'engine')
+      dataIdentifiers.replaceRecord(BMW_SERVICE_ITEMS_DID, RENEWED_OIL_RECORD);
   }
 }
 
@@ -51,27 +55,27 @@ function operateControl(
   identifier: number,
   [hex, ...laterValues]: string[],
 ): void {
-  const brakes = car.ecus.find(({ definition }) => definition.name === 'brakes');
+  const brakes = car.findEcu('brakes');
   if (!brakes || hex === undefined) return;
-  replaceRecord(brakes.localIdentifiers, identifier, hex);
+  brakes.localIdentifiers.replaceRecord(identifier, hex);
   car.scheduler.clock.startTimer(CONTROL_HOLD_DURATION_MS, () =>
     operateControl(car, identifier, laterValues),
   );
 }
 
 export function pressBrakePedal(car: SimulatedCar): void {
-  operateControl(car, 0x1f, ['40', 'C0', '40']);
+  operateControl(car, TOYOTA_BRAKE_SWITCHES_LOCAL_ID, ['40', 'C0', '40']);
 }
 
 export function cycleParkingBrake(car: SimulatedCar): void {
-  operateControl(car, 0x1f, ['C0', '80', '40']);
+  operateControl(car, TOYOTA_BRAKE_SWITCHES_LOCAL_ID, ['C0', '80', '40']);
 }
 
 export function turnSteeringWheel(car: SimulatedCar): void {
   const records = [QUARTER_TURN, -QUARTER_TURN, 0].map(
     (angle) => `00 00 80 ${encodeInteger(STEERING_CENTRE + angle, 2)}`,
   );
-  operateControl(car, 0x47, records);
+  operateControl(car, TOYOTA_STEERING_LOCAL_ID, records);
 }
 
 export function driveSlowly(car: SimulatedCar): void {

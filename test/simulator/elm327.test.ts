@@ -51,8 +51,8 @@ describe('protocols', () => {
     ['iso9141', 0x1a, '41 00 88 18 00 10', '48 6B 1A 41 00 88 18 00 10 BE'],
     ['kwp2000', 0x12, '41 00 BF 9F A8 91', '86 F1 12 41 00 BF 9F A8 91 61'],
     ['can29Bit', undefined, '41 00 BF DF A8 93', '18 DA F1 11 06 41 00 BF DF A8 93'],
-  ] as const)('%s prints a response as recorded', async (carId, serialAddress, payload, line) => {
-    const ecus = CARS[carId].ecus.slice(0, 1).map((ecu) => ({ ...ecu, serialAddress }));
+  ] as const)('%s prints a response as recorded', async (carId, preCanAddress, payload, line) => {
+    const ecus = CARS[carId].ecus.slice(0, 1).map((ecu) => ({ ...ecu, preCanAddress }));
     const { adapter, sendCommands } = await openTerminal({ car: { ...CARS[carId], ecus } });
     adapter.car.getEcu('engine').forceResponse('0100', payload);
     expect(await sendCommands('0100')).toEqual(['SEARCHING...', line]);

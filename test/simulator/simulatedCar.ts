@@ -1,6 +1,6 @@
 import type { CanFrame } from './bus/canFrame';
 import { IsoTpEndpoint } from './bus/isoTpEndpoint';
-import { createSerialMessages, isSerialRequestValid } from './bus/serialMessages';
+import { createPreCanMessages, isPreCanRequestValid } from './bus/preCanMessages';
 import type { Bytes } from './bytes';
 import { computeReadings, DEFAULT_CAR_STATE } from './carState';
 import type { CarReadings, CarState } from './carState';
@@ -18,7 +18,7 @@ export class SimulatedCar {
   /** The frames that the ECUs send. */
   readonly canFrames = new Emitter<CanFrame>();
   /** The K-line or J1850 messages that the ECUs send. */
-  readonly serialMessages = new Emitter<Bytes>();
+  readonly preCanMessages = new Emitter<Bytes>();
   private readonly endpoints: readonly IsoTpEndpoint[];
 
   constructor(
@@ -42,8 +42,12 @@ export class SimulatedCar {
     return computeReadings(this.state, this.scheduler.clock.getMonotonicTimeMs());
   }
 
+  findEcu(name: string): SimulatedEcu | undefined {
+    return this.ecus.find(({ definition }) => definition.name === name);
+  }
+
   getEcu(name: string): SimulatedEcu {
-    const ecu = this.ecus.find(({ definition }) => definition.name === name);
+    const ecu = this.findEcu(name);
     if (ecu) return ecu;
     const names = this.ecus.map(({ definition }) => definition.name).join(', ');
     throw new Error(`ECU name "${name}" is not one of: ${names}`);
@@ -57,20 +61,20 @@ export class SimulatedCar {
     for (const endpoint of this.endpoints) endpoint.receiveFrame(frame);
   }
 
-  receiveSerialRequest(header: number | null, request: Bytes): void {
-    if (!isSerialRequestValid(this.protocol, header, request)) return;
+  receivePreCanRequest(header: number | null, request: Bytes): void {
+    if (!isPreCanRequestValid(this.protocol, header, request)) return;
     for (const ecu of this.ecus) {
-      const { serialAddress } = ecu.definition;
-      if (serialAddress === undefined) continue;
+      const { preCanAddress } = ecu.definition;
+      if (preCanAddress === undefined) continue;
       ecu.receiveRequest(request, true, (response) =>
-        this.sendSerialMessages(createSerialMessages(this.protocol, serialAddress, response)),
+        this.sendPreCanMessages(createPreCanMessages(this.protocol, preCanAddress, response)),
       );
     }
   }
 
-  private sendSerialMessages([message, ...laterMessages]: Bytes[]): void {
+  private sendPreCanMessages([message, ...laterMessages]: Bytes[]): void {
     if (!message) return;
-    this.scheduler.scheduleEvent(FRAME_INTERVAL_MS, () => this.sendSerialMessages(laterMessages));
-    this.serialMessages.emit(message);
+    this.scheduler.scheduleEvent(FRAME_INTERVAL_MS, () => this.sendPreCanMessages(laterMessages));
+    this.preCanMessages.emit(message);
   }
 }

@@ -1,6 +1,5 @@
 import { encodeInteger, encodeText } from './bytes';
 import type { SimulatedFault } from './ecu/ecuDefinition';
-import type { RecordStore } from './ecu/recordStore';
 import type { SimulatedEcu } from './ecu/simulatedEcu';
 import type { SimulatedCar } from './simulatedCar';
 
@@ -22,10 +21,6 @@ const READ_DTC_INFORMATION = 0x19;
 /** B0001, "driver frontal stage 1 deployment control", in the UDS and the KWP2000 format. */
 const UDS_DEPLOYMENT_FAULT: SimulatedFault = { maker: { code: '800113', status: 0x89 } };
 const KWP_DEPLOYMENT_FAULT: SimulatedFault = { maker: { code: '8001', status: 0xe0 } };
-
-function findEcu(car: SimulatedCar, name: string): SimulatedEcu | undefined {
-  return car.ecus.find(({ definition }) => definition.name === name);
-}
 
 /** Makes the computed records of `ecu` use `ratio` of the car's distance. */
 function scaleOdometer(ecu: SimulatedEcu, ratio: number) {
@@ -49,10 +44,6 @@ function restoreRecord(
   else ecu[storeName].set(identifier, value);
 }
 
-function replaceRecord(store: RecordStore, identifier: number, hex: string) {
-  if (store.getHex(identifier) !== null) store.set(identifier, hex);
-}
-
 /** Undoes every condition. Written coding stays. */
 function resetEcu(ecu: SimulatedEcu) {
   scaleOdometer(ecu, 1);
@@ -69,18 +60,18 @@ const CONDITION_APPLIERS = {
   },
   consistent: () => undefined,
   rollback(car) {
-    const cluster = findEcu(car, 'cluster');
+    const cluster = car.findEcu('cluster');
     if (cluster) scaleOdometer(cluster, ROLLBACK_RATIO);
   },
   recentClear(car) {
-    const engine = findEcu(car, 'engine');
+    const engine = car.findEcu('engine');
     if (!engine) return;
     engine.isRecentlyCleared = true;
-    replaceRecord(engine.pids, WARM_UPS_PID, encodeInteger(1, 1));
-    replaceRecord(engine.pids, DISTANCE_SINCE_CLEAR_PID, encodeInteger(14, 2));
+    engine.pids.replaceRecord(WARM_UPS_PID, encodeInteger(1, 1));
+    engine.pids.replaceRecord(DISTANCE_SINCE_CLEAR_PID, encodeInteger(14, 2));
   },
   crash(car) {
-    const airbag = findEcu(car, 'airbag');
+    const airbag = car.findEcu('airbag');
     if (!airbag) return;
     if (airbag.dataIdentifiers.getHex(VAG_FRONT_CRASH_DID) !== null) {
       airbag.dataIdentifiers.set(VAG_FRONT_CRASH_DID, '01');
@@ -91,7 +82,7 @@ const CONDITION_APPLIERS = {
   },
   foreignModule(car) {
     const { vin, profile } = car.definition;
-    const cluster = findEcu(car, 'cluster');
+    const cluster = car.findEcu('cluster');
     if (!cluster || !vin) return;
     const foreignVin = vin.slice(0, -FOREIGN_SERIAL_NUMBER.length) + FOREIGN_SERIAL_NUMBER;
     if (profile.make === 'nissan')

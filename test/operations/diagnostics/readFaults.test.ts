@@ -101,7 +101,7 @@ describe('faults', () => {
     expect(scan.modules.flatMap(listClearableFaults)).toEqual([]);
   });
 
-  test('a light is on only when the car says so', async () => {
+  test('a light is on only when the car reports it', async () => {
     const scan = await (await prepareDiagnosis()).runScan();
     expect(getWarningLightState(scan, 'engine').isReportedOn).toBe(true);
     expect(getWarningLightState(scan, 'abs')).toMatchObject({

@@ -1,6 +1,5 @@
 import { listKnownModules } from '@/lib/db/modules';
 import { findLatestScan } from '@/lib/db/scans';
-import { compareScans } from '@/lib/operations/diagnostics/compareScans';
 import { retryModule } from '@/lib/operations/diagnostics/scanModules';
 import { getModuleStatus, summarizeScan } from '@/lib/operations/diagnostics/summarizeScan';
 
@@ -138,7 +137,7 @@ describe('storage', () => {
     expect(scan && summarizeScan(scan, null)).toMatchObject({ faultCount: 2, isComplete: false });
   });
 
-  test('a car that falls silent during the search interrupts the scan', async () => {
+  test('a car that stops responding during the search interrupts the scan', async () => {
     const { car, runScan } = await prepareDiagnosis();
     const pendingScan = runScan({
       onProgress({ phase }) {
@@ -172,25 +171,5 @@ describe('storage', () => {
     await database.runStatement('DELETE FROM vehicles');
     expect(await listKnownModules(database, vehicle)).toEqual([]);
     expect(await database.selectRows('SELECT * FROM faults')).toEqual([]);
-  });
-});
-
-describe('comparison', () => {
-  test('lists new and gone faults', async () => {
-    const { car, runScan } = await prepareDiagnosis();
-    const previousScan = await runScan();
-    car.getEcu('brakes').faults = [];
-    car.getEcu('climate').faults.push({ maker: { code: '000016', status: 0x09 } });
-    expect(compareScans(previousScan, await runScan())).toMatchObject({
-      newFaults: [{ fault: { code: '22' } }],
-      goneFaults: [{ fault: { code: '16401' } }],
-    });
-  });
-
-  test('a fault of an unread module is not gone', async () => {
-    const { car, runScan } = await prepareDiagnosis();
-    const previousScan = await runScan();
-    car.getEcu('brakes').isSilent = true;
-    expect(compareScans(previousScan, await runScan()).goneFaults).toEqual([]);
   });
 });

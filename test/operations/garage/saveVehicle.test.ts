@@ -58,7 +58,7 @@ describe('a vehicle with a backup', () => {
     });
   });
 
-  it('keeps it when the model changes', async () => {
+  it('keeps the backup when the model changes', async () => {
     const { context, vehicle, listBackups } = await prepareBackup();
 
     await saveVehicle(context, vehicle.id, { ...vehicle, model: 'Passat' });

@@ -90,8 +90,9 @@ test('a diesel engine is recognised without a saved fuel', async () => {
 
 test('manifold pressure uses the full scale that PID 4F declares', async () => {
   const { car, connection, readQuantities } = await connectLiveCar();
-  const [engine] = connection.emissionModules;
-  if (engine) engine.supportedPids = [...engine.supportedPids, 0x4f];
+  for (const module of connection.emissionModules) {
+    module.supportedPids = [...module.supportedPids, 0x4f];
+  }
   car.getEcu('engine').pids.set(0x4f, '00 00 00 33');
   car.getEcu('engine').pids.set(0x0b, '64');
   expect(await readQuantities(['manifoldPressure'])).toMatchObject([{ value: 200 }]);

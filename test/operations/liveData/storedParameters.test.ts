@@ -24,49 +24,49 @@ async function connectSavedCar(car: CarId = 'golf') {
   return {
     ...simulation,
     database,
-    loadSupported: (options?: ReadOptions) =>
+    loadParameters: (options?: ReadOptions) =>
       clock.runUntilSettled(loadSupportedParameters(database, liveCar, options)),
-    loadSelected: () => clock.runUntilSettled(loadSelectedIds(database, liveCar)),
+    loadSelection: () => clock.runUntilSettled(loadSelectedIds(database, liveCar)),
   };
 }
 
 describe('discovery', () => {
   test('a second load sends nothing', async () => {
-    const { transport, loadSupported } = await connectSavedCar();
-    const parameters = await loadSupported();
+    const { transport, loadParameters } = await connectSavedCar();
+    const parameters = await loadParameters();
     const commandCount = transport.commandLog.length;
-    expect(await loadSupported()).toEqual(parameters);
+    expect(await loadParameters()).toEqual(parameters);
     expect(transport.commandLog).toHaveLength(commandCount);
   });
 
   test('an edited make discards the stored result', async () => {
-    const { liveCar, loadSupported } = await connectSavedCar();
-    await loadSupported();
+    const { liveCar, loadParameters } = await connectSavedCar();
+    await loadParameters();
     liveCar.vehicle.make = 'other';
-    expect((await loadSupported()).filter(({ id }) => !id.startsWith('obd.'))).toEqual([]);
+    expect((await loadParameters()).filter(({ id }) => !id.startsWith('obd.'))).toEqual([]);
   });
 
   test('an aborted pass is not stored', async () => {
-    const { loadSupported } = await connectSavedCar();
+    const { loadParameters } = await connectSavedCar();
     const controller = new AbortController();
-    const partial = await loadSupported({
+    const partial = await loadParameters({
       signal: controller.signal,
       onProgress: () => controller.abort(),
     });
-    expect((await loadSupported()).length).toBeGreaterThan(partial.length);
+    expect((await loadParameters()).length).toBeGreaterThan(partial.length);
   });
 
   test('a pass during which the ignition is switched off fails', async () => {
-    const { car, loadSupported } = await connectSavedCar();
-    const loading = loadSupported({ onProgress: () => car.setState({ isIgnitionOn: false }) });
+    const { car, loadParameters } = await connectSavedCar();
+    const loading = loadParameters({ onProgress: () => car.setState({ isIgnitionOn: false }) });
     await expect(loading).rejects.toMatchObject({ code: 'ignitionOff' });
   });
 });
 
 describe('selection', () => {
   test('the first selection is the overview of this car', async () => {
-    const { loadSelected } = await connectSavedCar();
-    expect(await loadSelected()).toEqual([
+    const { loadSelection } = await connectSavedCar();
+    expect(await loadSelection()).toEqual([
       'obd.0C.engineSpeed',
       'obd.70.boostPressure',
       'obd.42.batteryVoltage',
@@ -76,32 +76,32 @@ describe('selection', () => {
   });
 
   test('a selection confirms live data in the compatibility check', async () => {
-    const { database, loadSelected } = await connectSavedCar();
-    await loadSelected();
+    const { database, loadSelection } = await connectSavedCar();
+    await loadSelection();
     expect((await listVehicles(database)).map(listConfirmedGroups)).toEqual([['liveData']]);
   });
 
   test('an emptied selection stays empty', async () => {
-    const { database, liveCar, loadSelected } = await connectSavedCar();
+    const { database, liveCar, loadSelection } = await connectSavedCar();
     await saveSelectedIds(database, liveCar.vehicle.id, []);
-    expect(await loadSelected()).toEqual([]);
+    expect(await loadSelection()).toEqual([]);
   });
 
   test('no selection is stored while the ignition is off', async () => {
-    const { car, database, liveCar, loadSelected } = await connectSavedCar('leaf');
+    const { car, database, liveCar, loadSelection } = await connectSavedCar('leaf');
     car.setState({ isIgnitionOn: false });
-    await expect(loadSelected()).rejects.toMatchObject({ code: 'ignitionOff' });
+    await expect(loadSelection()).rejects.toMatchObject({ code: 'ignitionOff' });
     expect(await findSelectedIds(database, liveCar.vehicle.id)).toBeNull();
   });
 
   test('a petrol car has no DPF preset', async () => {
-    const { loadSupported } = await connectSavedCar('f150');
-    expect(selectPresetIds('dpf', await loadSupported())).toEqual([]);
+    const { loadParameters } = await connectSavedCar('f150');
+    expect(selectPresetIds('dpf', await loadParameters())).toEqual([]);
   });
 
   test('a quantity is offered once for each module', async () => {
-    const { loadSupported } = await connectSavedCar();
-    const odometers = listParameterChoices(await loadSupported(), []).filter(
+    const { loadParameters } = await connectSavedCar();
+    const odometers = listParameterChoices(await loadParameters(), []).filter(
       ({ quantity }) => quantity === 'odometer',
     );
     expect(odometers.map(({ moduleKind }) => moduleKind)).toEqual([
@@ -113,7 +113,7 @@ describe('selection', () => {
 });
 
 describe('snapshot', () => {
-  async function saveAfterPause(pauseMs = 0) {
+  async function saveSnapshotAfterPause(pauseMs = 0) {
     const { clock, database, liveCar, resolveIds } = await connectSavedCar();
     const parameters = await resolveIds(STANDARD_IDS);
     const timeMs = clock.getMonotonicTimeMs();
@@ -132,7 +132,7 @@ describe('snapshot', () => {
   }
 
   test('holds current values only', async () => {
-    const { database } = await saveAfterPause();
+    const { database } = await saveSnapshotAfterPause();
     expect((await findSnapshot(database, 'snapshot-1'))?.values).toEqual([
       {
         paramId: 'obd.0C.engineSpeed',
@@ -145,14 +145,14 @@ describe('snapshot', () => {
   });
 
   test('is entered in the history at the time of its samples', async () => {
-    const { database, sampledAt } = await saveAfterPause(90_000);
+    const { database, sampledAt } = await saveSnapshotAfterPause(90_000);
     expect(await database.selectRows('SELECT kind, created_at FROM history_entries')).toEqual([
       { kind: 'snapshot', created_at: sampledAt },
     ]);
   });
 
   test('is deleted with its vehicle', async () => {
-    const { database, vehicleId } = await saveAfterPause();
+    const { database, vehicleId } = await saveSnapshotAfterPause();
     await deleteVehicle(database, vehicleId);
     expect(await findSnapshot(database, 'snapshot-1')).toBeNull();
   });

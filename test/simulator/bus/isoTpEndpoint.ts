@@ -49,11 +49,13 @@ export class IsoTpEndpoint {
 
     const data = frame.data.slice(target.addressByte === undefined ? 0 : 1);
     const frameType = getFrameType(data);
-    if (frameType === FrameType.single) this.receiveSingleFrame(data, target !== request);
-    else if (target !== request) return;
-    else if (frameType === FrameType.first) this.receiveFirstFrame(data);
-    else if (frameType === FrameType.consecutive) this.receiveConsecutiveFrame(data);
-    else if (frameType === FrameType.flowControl) this.receiveFlowControl(data);
+    const isFunctional = target !== request;
+    if (frameType === FrameType.single) this.receiveSingleFrame(data, isFunctional);
+    // A functional request is always a single frame.
+    if (isFunctional) return;
+    if (frameType === FrameType.first) this.receiveFirstFrame(data);
+    if (frameType === FrameType.consecutive) this.receiveConsecutiveFrame(data);
+    if (frameType === FrameType.flowControl) this.receiveFlowControl(data);
   }
 
   private receiveSingleFrame([length = 0, ...data]: Bytes, isFunctional: boolean): void {

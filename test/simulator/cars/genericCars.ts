@@ -1,7 +1,7 @@
 // Cars that answer OBD-II only, one for each protocol other than 11-bit CAN.
-import { SerialProtocol } from '../bus/serialMessages';
+import { PreCanProtocol } from '../bus/preCanMessages';
 import type { SimulatedFault } from '../ecu/ecuDefinition';
-import { OBD_SERVICES, SERIAL_OBD_SERVICES } from '../ecu/obdServices';
+import { OBD_SERVICES, PRE_CAN_OBD_SERVICES } from '../ecu/obdServices';
 import { CAN_29_BIT_PROTOCOL, create29BitAddress } from './carDefinition';
 import type { CarDefinition } from './carDefinition';
 import {
@@ -27,8 +27,8 @@ function createPreCanCar(car: Omit<CarDefinition, 'ecus' | 'odometerKm'>): CarDe
   const engine = {
     name: 'engine',
     addresses: [],
-    serialAddress: 0x10,
-    services: SERIAL_OBD_SERVICES,
+    preCanAddress: 0x10,
+    services: PRE_CAN_OBD_SERVICES,
     pids: PRE_CAN_PETROL_PIDS,
     vehicleInformation: createVehicleInformation(car.vin, '30637733'),
     faults: ENGINE_FAULTS,
@@ -40,28 +40,28 @@ export const ISO_9141_CAR = createPreCanCar({
   label: 'Volvo V70 2002 (ISO 9141-2)',
   profile: { make: 'other', model: 'Volvo V70', year: 2002, fuel: 'petrol' },
   vin: 'YV1SW61R822123456',
-  protocol: SerialProtocol.iso9141,
+  protocol: PreCanProtocol.iso9141,
 });
 
 export const KWP_2000_CAR = createPreCanCar({
   label: 'Opel Astra 2003 (KWP2000)',
   profile: { make: 'other', model: 'Opel Astra', year: 2003, fuel: 'petrol' },
   vin: 'W0L0TGF4935123456',
-  protocol: SerialProtocol.kwpFastInit,
+  protocol: PreCanProtocol.kwpFastInit,
 });
 
 export const J1850_PWM_CAR = createPreCanCar({
   label: 'Ford Focus 2002 (J1850 PWM, no VIN)',
   profile: { make: 'ford', model: 'Focus', year: 2002, fuel: 'petrol' },
   vin: null,
-  protocol: SerialProtocol.j1850Pwm,
+  protocol: PreCanProtocol.j1850Pwm,
 });
 
 export const J1850_VPW_CAR = createPreCanCar({
   label: 'Chevrolet Impala 2003 (J1850 VPW)',
   profile: { make: 'other', model: 'Chevrolet Impala', year: 2003, fuel: 'petrol' },
   vin: '2G1WF52E739123456',
-  protocol: SerialProtocol.j1850Vpw,
+  protocol: PreCanProtocol.j1850Vpw,
 });
 
 export const CAN_29_BIT_CAR: CarDefinition = {

@@ -60,7 +60,7 @@ export interface EcuDefinition {
   /** Empty for a module that ISO-TP on the diagnostic socket cannot reach. */
   addresses: readonly CanAddress[];
   /** The source address on K-line or J1850. */
-  serialAddress?: number;
+  preCanAddress?: number;
   services: ServiceTable;
   /** The sessions that service 10 accepts. The default is 01 and 03. */
   sessions?: readonly number[];

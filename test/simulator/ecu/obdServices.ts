@@ -77,7 +77,7 @@ const readMonitorResults: ServiceHandler = (monitorIds, ecu) => {
 };
 
 /** The modes of SAE J1979 that cars had before CAN. */
-export const SERIAL_OBD_SERVICES: ServiceTable = {
+export const PRE_CAN_OBD_SERVICES: ServiceTable = {
   0x01: readCurrentData,
   0x02: readFreezeFrame,
   0x03: createCodeReader((ecu) => listObdFaults(ecu, 'confirmed').map(({ code }) => code)),
@@ -87,7 +87,7 @@ export const SERIAL_OBD_SERVICES: ServiceTable = {
 };
 
 export const OBD_SERVICES: ServiceTable = {
-  ...SERIAL_OBD_SERVICES,
+  ...PRE_CAN_OBD_SERVICES,
   0x06: readMonitorResults,
   0x0a: createCodeReader((ecu) => ecu.permanentCodes),
 };

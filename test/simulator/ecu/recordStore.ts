@@ -28,6 +28,11 @@ export class RecordStore {
     this.values.set(identifier, value);
   }
 
+  /** Does nothing when the ECU has no such record. */
+  replaceRecord(identifier: number, hex: string): void {
+    if (this.values.has(identifier)) this.set(identifier, hex);
+  }
+
   /** Stores the data of an accepted write request, unless the ECU discards writes. */
   applyWrite(identifier: number, data: Bytes): void {
     if (!this.ecu.discardsWrites) this.set(identifier, formatBytes(data));

@@ -4,7 +4,7 @@ import type { MakerFault, ServiceHandler, ServiceTable } from './ecuDefinition';
 import { ResponseCode } from './responseCodes';
 import { DEFAULT_SESSION } from './simulatedEcu';
 import type { SimulatedEcu } from './simulatedEcu';
-import { accessSecurity, writeDataByIdentifier } from './writeServices';
+import { handleSecurityAccess, writeDataByIdentifier } from './writeServices';
 
 export const EXTENDED_SESSION = 0x03;
 
@@ -112,7 +112,7 @@ export const UDS_SERVICES = {
   0x14: clearDiagnosticInformation,
   0x19: readDtcInformation,
   0x22: readDataByIdentifier,
-  0x27: accessSecurity,
+  0x27: handleSecurityAccess,
   0x2e: writeDataByIdentifier,
   0x31: controlRoutine,
   0x3e: answerTesterPresent,

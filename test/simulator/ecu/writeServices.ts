@@ -39,7 +39,7 @@ function checkKey(key: Bytes, loginCode: number, ecu: SimulatedEcu): string | nu
 }
 
 /** Volkswagen's login: the key is the seed plus the login code. A zero seed means logged in. */
-export const accessSecurity: ServiceHandler = ([subFunction, ...key], ecu) => {
+export const handleSecurityAccess: ServiceHandler = ([subFunction, ...key], ecu) => {
   const { loginCode } = ecu.definition;
   if (ecu.session.id === DEFAULT_SESSION) return ResponseCode.notSupportedInSession;
   if (loginCode === undefined || (subFunction !== REQUEST_SEED && subFunction !== SEND_KEY)) {

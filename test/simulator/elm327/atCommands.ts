@@ -1,27 +1,27 @@
 import type { AdapterModel } from '../adapterModels';
 import { formatDigits, parseBytes } from '../bytes';
 import type { SimulatedCar } from '../simulatedCar';
-import { createSettings, DEFAULT_TIMEOUT_MS } from './settings';
-import type { ProtocolSelection, Settings } from './settings';
+import { createDefaultSettings, DEFAULT_TIMEOUT_MS } from './settings';
+import type { ProtocolSelection, Elm327Settings } from './settings';
 
 export interface Elm327State {
   readonly model: AdapterModel;
   readonly car: SimulatedCar;
-  settings: Settings;
+  settings: Elm327Settings;
   /** The selection in EEPROM, which survives a reset. */
   savedProtocol: ProtocolSelection;
 }
 
 /** Returns the settings that the command changes, or its reply when that is not `OK`. */
-type CommandHandler = (argument: string, state: Elm327State) => Partial<Settings> | string;
+type CommandHandler = (argument: string, state: Elm327State) => Partial<Elm327Settings> | string;
 
-export const REJECTION = '?';
+export const REJECTED_REPLY = '?';
 
 const TIMEOUT_UNIT_MS = 4;
 const ID_29_BIT_MASK = 0x1fffffff;
 
 const parseNumber = (digits: string): number => parseInt(digits, 16);
-const changeNothing: CommandHandler = () => ({});
+const acknowledgeCommand: CommandHandler = () => ({});
 const resetFilter: CommandHandler = () => ({ receiveFilter: null, receiveMask: null });
 
 function parseProtocol(argument: string): ProtocolSelection {
@@ -60,8 +60,8 @@ const setTimeoutValue: CommandHandler = (digits) => ({
 });
 
 const setFlowControlMode: CommandHandler = (mode, { settings }) => {
-  if (mode !== '0' && settings.flowControlData === null) return REJECTION;
-  if (mode === '1' && settings.flowControlId === null) return REJECTION;
+  if (mode !== '0' && settings.flowControlData === null) return REJECTED_REPLY;
+  if (mode === '1' && settings.flowControlId === null) return REJECTED_REPLY;
   return { flowControlMode: Number(mode) };
 };
 
@@ -72,12 +72,12 @@ const getProtocolNumber: CommandHandler = (_, { settings }) =>
 const COMMANDS: [syntax: string, firstVersion: number, handler: CommandHandler][] = [
   ['I', 100, (_, { model }) => model.banner],
   ['@1', 100, () => 'OBDII to RS232 Interpreter'],
-  ['@2', 130, (_, { model }) => model.deviceIdentifier ?? REJECTION],
+  ['@2', 130, (_, { model }) => model.deviceIdentifier ?? REJECTED_REPLY],
   ['RV', 100, (_, { car }) => `${car.getReadings().voltage.toFixed(1)}V`],
   ['IGN', 140, () => 'ON'],
   ['CS', 100, () => 'T:00 R:00'],
   ['DPN', 100, getProtocolNumber],
-  ['D', 100, (_, { savedProtocol }) => createSettings(savedProtocol)],
+  ['D', 100, (_, { savedProtocol }) => createDefaultSettings(savedProtocol)],
   ['E([01])', 100, (flag) => ({ hasEcho: flag === '1' })],
   ['L([01])', 100, (flag) => ({ hasLineFeeds: flag === '1' })],
   ['S([01])', 130, (flag) => ({ hasSpaces: flag === '1' })],
@@ -114,11 +114,11 @@ const COMMANDS: [syntax: string, firstVersion: number, handler: CommandHandler][
   ['CEA', 140, () => ({ extendedAddress: null, extendedReceiveAddress: null })],
   ['CER(hh)', 220, (digits) => ({ extendedReceiveAddress: parseNumber(digits) })],
   ['TA(hh)', 140, (digits) => ({ testerAddress: parseNumber(digits) })],
-  ['M[01]|SWhh|WM(?:hh){1,6}', 100, changeNothing],
-  ['KW[01]|IIAhh', 120, changeNothing],
-  ['J[ES]', 130, changeNothing],
-  ['SS', 140, changeNothing],
-  ['CSM[01]', 142, changeNothing],
+  ['M[01]|SWhh|WM(?:hh){1,6}', 100, acknowledgeCommand],
+  ['KW[01]|IIAhh', 120, acknowledgeCommand],
+  ['J[ES]', 130, acknowledgeCommand],
+  ['SS', 140, acknowledgeCommand],
+  ['CSM[01]', 142, acknowledgeCommand],
 ];
 
 const COMPILED_COMMANDS = COMMANDS.map(([syntax, firstVersion, handler]) => ({
@@ -132,7 +132,7 @@ export function executeAtCommand(command: string, state: Elm327State): string {
   const { commandSetVersion, rejectedCommands } = state.model;
   const entry = COMPILED_COMMANDS.find(({ pattern }) => pattern.test(command));
   if (!entry || entry.firstVersion > commandSetVersion || rejectedCommands?.test(command)) {
-    return REJECTION;
+    return REJECTED_REPLY;
   }
   const result = entry.handler(entry.pattern.exec(command)?.[1] ?? '', state);
   if (typeof result === 'string') return result;

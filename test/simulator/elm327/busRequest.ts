@@ -1,22 +1,22 @@
 import { hasDefect } from '../adapterModels';
-import { getMessagePayload, SerialProtocol } from '../bus/serialMessages';
+import { getMessagePayload, PreCanProtocol } from '../bus/preCanMessages';
 import { formatBytes, parseBytes } from '../bytes';
 import type { Bytes } from '../bytes';
 import { ADAPTIVE_IDLE_WAIT_MS, PROTOCOL_SEARCH_MS } from '../linkModel';
-import { REJECTION } from './atCommands';
+import { REJECTED_REPLY } from './atCommands';
 import type { Elm327State } from './atCommands';
 import { CanInterface, isCanProtocol } from './canInterface';
 import type { Operation } from './operation';
 
 const RESPONSE_PENDING_TIMEOUT_MS = 5000;
 const MAX_DIGIT_COUNT = 16;
-const MAX_SERIAL_REQUEST_LENGTH = 7;
+const MAX_PRE_CAN_REQUEST_LENGTH = 7;
 
 const SLOW_INITIALIZATION = { text: 'BUS INIT: ...', durationMs: 2500 };
 const K_LINE_INITIALIZATIONS: Record<number, typeof SLOW_INITIALIZATION> = {
-  [SerialProtocol.iso9141]: SLOW_INITIALIZATION,
-  [SerialProtocol.kwpSlowInit]: SLOW_INITIALIZATION,
-  [SerialProtocol.kwpFastInit]: { text: 'BUS INIT: ', durationMs: 300 },
+  [PreCanProtocol.iso9141]: SLOW_INITIALIZATION,
+  [PreCanProtocol.kwpSlowInit]: SLOW_INITIALIZATION,
+  [PreCanProtocol.kwpFastInit]: { text: 'BUS INIT: ', durationMs: 300 },
 };
 
 /** One line of hex digits: opens the protocol, sends the bytes and prints the responses. */
@@ -39,15 +39,15 @@ export class BusRequest {
   start(): void {
     const { settings, model, car } = this.state;
     if (!this.isValid()) {
-      this.operation.finish(REJECTION);
+      this.operation.finish(REJECTED_REPLY);
       return;
     }
     if (hasDefect(model, 'sendsTwoRequestBytes')) this.request = this.request.slice(0, 2);
 
-    const isProtocolRight = car.answersObdRequests() && settings.protocol === car.protocol;
+    const isProtocolCorrect = car.answersObdRequests() && settings.protocol === car.protocol;
     if (settings.isProtocolActive) this.transmitRequest();
-    else if (settings.isProtocolAutomatic && !isProtocolRight) this.searchProtocol();
-    else this.initializeBus(isProtocolRight);
+    else if (settings.isProtocolAutomatic && !isProtocolCorrect) this.searchProtocol();
+    else this.initializeBus(isProtocolCorrect);
   }
 
   private isValid(): boolean {
@@ -56,7 +56,7 @@ export class BusRequest {
     if (this.expectedResponseCount > 0 && hasDefect(model, 'rejectsResponseCount')) return false;
     const maxLength = isCanProtocol(settings.protocol)
       ? new CanInterface(settings, model).getMaxRequestLength()
-      : MAX_SERIAL_REQUEST_LENGTH;
+      : MAX_PRE_CAN_REQUEST_LENGTH;
     return this.request.length > 0 && this.request.length <= maxLength;
   }
 
@@ -72,15 +72,15 @@ export class BusRequest {
     });
   }
 
-  private initializeBus(isProtocolRight: boolean): void {
+  private initializeBus(isProtocolCorrect: boolean): void {
     const initialization = K_LINE_INITIALIZATIONS[this.state.settings.protocol];
     if (!initialization) {
       this.transmitRequest();
       return;
     }
     this.operation.restartTimer(initialization.durationMs, () => {
-      this.operation.printLines(initialization.text + (isProtocolRight ? 'OK' : 'ERROR'));
-      if (isProtocolRight) this.transmitRequest();
+      this.operation.printLines(initialization.text + (isProtocolCorrect ? 'OK' : 'ERROR'));
+      if (isProtocolCorrect) this.transmitRequest();
       else this.operation.finish();
     });
   }
@@ -96,7 +96,7 @@ export class BusRequest {
       }
       this.transmitCanFrame(can);
     } else {
-      this.transmitSerialMessage();
+      this.transmitPreCanMessage();
     }
     if (!settings.waitsForResponses) this.operation.finish();
     else this.operation.restartTimer(this.getTimeoutMs(), () => this.operation.finish('NO DATA'));
@@ -115,16 +115,16 @@ export class BusRequest {
     car.receiveCanFrame(can.createRequestFrame(this.request));
   }
 
-  private transmitSerialMessage(): void {
+  private transmitPreCanMessage(): void {
     const { settings, car } = this.state;
     const separator = settings.hasSpaces ? ' ' : '';
     this.operation.setBusSubscription(
-      car.serialMessages.addListener((message) => {
+      car.preCanMessages.addListener((message) => {
         const bytes = settings.hasHeaders ? message : getMessagePayload(message);
         this.printResponse([formatBytes(bytes, separator) + separator], false);
       }),
     );
-    if (settings.protocol === car.protocol) car.receiveSerialRequest(settings.header, this.request);
+    if (settings.protocol === car.protocol) car.receivePreCanRequest(settings.header, this.request);
   }
 
   private getTimeoutMs(): number {

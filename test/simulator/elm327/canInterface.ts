@@ -4,7 +4,7 @@ import { FRAME_LENGTH, FrameType, getFrameType } from '../bus/canFrame';
 import type { CanFrame } from '../bus/canFrame';
 import { encodeInteger, formatBytes, formatDigits, padBytes, parseBytes } from '../bytes';
 import type { Bytes } from '../bytes';
-import type { Settings } from './settings';
+import type { Elm327Settings } from './settings';
 
 const PROTOCOL_B = 0xb;
 const OPTION_11_BIT = 0x80;
@@ -37,7 +37,7 @@ export class CanInterface {
   private readonly addressPrefix: Bytes;
 
   constructor(
-    private readonly settings: Settings,
+    private readonly settings: Elm327Settings,
     private readonly model: AdapterModel,
   ) {
     const { protocol, protocolBOptions, protocolBDivisor, extendedAddress } = settings;

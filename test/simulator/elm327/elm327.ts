@@ -4,12 +4,12 @@ import { Emitter } from '../emitter';
 import { FULL_RESET_MS } from '../linkModel';
 import type { Scheduler } from '../scheduler';
 import type { SimulatedCar } from '../simulatedCar';
-import { executeAtCommand, REJECTION } from './atCommands';
+import { executeAtCommand, REJECTED_REPLY } from './atCommands';
 import type { Elm327State } from './atCommands';
 import { BusRequest } from './busRequest';
 import { CanInterface } from './canInterface';
 import { Operation } from './operation';
-import { createSettings } from './settings';
+import { createDefaultSettings } from './settings';
 import type { ProtocolSelection } from './settings';
 
 /** A power cycle prints the version banner; a brownout prints `LV RESET`. */
@@ -21,7 +21,7 @@ const BANNER_NOISE = '\0\0\0\0\u00fc';
 export class Elm327 implements Elm327State {
   readonly output = new Emitter<string>();
   savedProtocol: ProtocolSelection = { protocol: 0, isProtocolAutomatic: true };
-  settings = createSettings(this.savedProtocol);
+  settings = createDefaultSettings(this.savedProtocol);
   private inputLine = '';
   private previousCommand = '';
   private operation: Operation | null = null;
@@ -77,7 +77,7 @@ export class Elm327 implements Elm327State {
     else if (command === 'ATMA') this.monitorBus(operation);
     else if (command.startsWith('AT')) operation.finish(executeAtCommand(command.slice(2), this));
     else if (/^[0-9A-F]+$/.test(command)) new BusRequest(command, this, operation).start();
-    else operation.finish(REJECTION);
+    else operation.finish(REJECTED_REPLY);
   }
 
   /** Monitoring sends no flow control and ends only when a byte arrives. */
@@ -92,7 +92,7 @@ export class Elm327 implements Elm327State {
 
   /** Returns the lines of the version banner. */
   private restoreDefaults(): string[] {
-    this.settings = createSettings(this.savedProtocol);
+    this.settings = createDefaultSettings(this.savedProtocol);
     this.previousCommand = '';
     return [hasDefect(this.model, 'printsNoise') ? BANNER_NOISE : '', '', this.model.banner];
   }

@@ -9,7 +9,7 @@ export interface ProtocolSelection {
 }
 
 /** Everything that a reset restores, named after the ELM327 data sheet. */
-export interface Settings extends ProtocolSelection {
+export interface Elm327Settings extends ProtocolSelection {
   isProtocolActive: boolean;
   /** Set by a brownout until `ATFE` or another reset. */
   isCanSearchBlocked: boolean;
@@ -42,7 +42,7 @@ export interface Settings extends ProtocolSelection {
   protocolBDivisor: number;
 }
 
-export function createSettings(savedProtocol: ProtocolSelection): Settings {
+export function createDefaultSettings(savedProtocol: ProtocolSelection): Elm327Settings {
   return {
     ...savedProtocol,
     isProtocolActive: false,

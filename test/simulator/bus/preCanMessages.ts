@@ -2,7 +2,7 @@ import { padBytes, splitBytes } from '../bytes';
 import type { Bytes } from '../bytes';
 
 /** The `ATSP` digits of the protocols that precede CAN. */
-export const SerialProtocol = {
+export const PreCanProtocol = {
   j1850Pwm: 1,
   j1850Vpw: 2,
   iso9141: 3,
@@ -11,16 +11,20 @@ export const SerialProtocol = {
 };
 
 const HEADER_LENGTH = 3;
+const FUNCTIONAL_HEADERS = { kwp: 0xc033f1, j1850Pwm: 0x616af1, other: 0x686af1 };
+/** Removes the length bits of the format byte. */
+const KWP_HEADER_MASK = 0xc0ffff;
+const INFORMATION_RESPONSE_ID = 0x49;
 const DTC_RESPONSE_IDS = [0x43, 0x47, 0x4a];
 const DTC_BYTES_PER_MESSAGE = 6;
 const INFORMATION_BYTES_PER_MESSAGE = 4;
 
 function isKwp(protocol: number): boolean {
-  return protocol === SerialProtocol.kwpSlowInit || protocol === SerialProtocol.kwpFastInit;
+  return protocol === PreCanProtocol.kwpSlowInit || protocol === PreCanProtocol.kwpFastInit;
 }
 
 /** Whether an emission ECU takes the request. `header` is null for the adapter's default. */
-export function isSerialRequestValid(
+export function isPreCanRequestValid(
   protocol: number,
   header: number | null,
   request: Bytes,
@@ -29,18 +33,19 @@ export function isSerialRequestValid(
     (request[0] === 0x01 && request.length > 2) || (request[0] === 0x02 && request.length > 3);
   if (hasSeveralPids) return false;
   if (header === null) return true;
-  if (isKwp(protocol)) return (header & 0xc0ffff) === 0xc033f1;
-  return header === (protocol === SerialProtocol.j1850Pwm ? 0x616af1 : 0x686af1);
+  if (isKwp(protocol)) return (header & KWP_HEADER_MASK) === FUNCTIONAL_HEADERS.kwp;
+  if (protocol === PreCanProtocol.j1850Pwm) return header === FUNCTIONAL_HEADERS.j1850Pwm;
+  return header === FUNCTIONAL_HEADERS.other;
 }
 
 /** Converts a response in its CAN layout to whole messages with header and checksum. */
-export function createSerialMessages(protocol: number, source: number, response: Bytes): Bytes[] {
+export function createPreCanMessages(protocol: number, source: number, response: Bytes): Bytes[] {
   return splitResponse(response).map((payload) => {
     const header = isKwp(protocol)
       ? [0x80 | payload.length, 0xf1, source]
-      : [protocol === SerialProtocol.j1850Pwm ? 0x41 : 0x48, 0x6b, source];
+      : [protocol === PreCanProtocol.j1850Pwm ? 0x41 : 0x48, 0x6b, source];
     const message = [...header, ...payload];
-    const isJ1850 = protocol <= SerialProtocol.j1850Vpw;
+    const isJ1850 = protocol <= PreCanProtocol.j1850Vpw;
     return [...message, isJ1850 ? computeCrc(message) : computeSum(message)];
   });
 }
@@ -58,7 +63,7 @@ function splitResponse(response: Bytes): Bytes[] {
       ...padBytes(chunk, DTC_BYTES_PER_MESSAGE),
     ]);
   }
-  if (responseId !== 0x49) return [response];
+  if (responseId !== INFORMATION_RESPONSE_ID) return [response];
 
   const data = response.slice(infoType === 0 ? 2 : 3);
   const messageCount = Math.ceil(data.length / INFORMATION_BYTES_PER_MESSAGE);

@@ -1,5 +1,4 @@
 import { selectSerialCharacteristics } from '@/lib/native/bluetooth/gattProfiles';
-
 import { expandUuid, FakeBleClient, type CharacteristicSpec } from './fakeBleClient';
 
 const FIRMWARE_UPDATE_SPEC: CharacteristicSpec = ['fe59', '8ec9', 'notify', 'write'];

@@ -1,5 +1,4 @@
 import { createAndroidPermissions, createIosPermissions } from '@/lib/native/bluetooth/permissions';
-
 import { FakeBleClient } from './fakeBleClient';
 
 const SCAN = 'android.permission.BLUETOOTH_SCAN';

@@ -4,7 +4,7 @@ import type { BluetoothBackend } from '@/lib/native/bluetooth/bluetoothBackend';
 import { BluetoothTransport } from '@/lib/native/bluetooth/bluetoothTransport';
 import { createClassicBackend, type ClassicClient } from '@/lib/native/bluetooth/classicBackend';
 
-import { VirtualClock } from '../support/virtualClock';
+import { VirtualClock } from '../../support/virtualClock';
 import { addListener, FakeBleClient } from './fakeBleClient';
 
 type ReadListener = Parameters<ClassicClient['onDeviceRead']>[1];

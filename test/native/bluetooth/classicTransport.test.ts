@@ -1,5 +1,4 @@
 import { waitForDelay } from '@/lib/device/clock';
-
 import { createTestTransport } from './createTestTransport';
 
 const ADDRESS = '00:1D:A5:00:00:01';
