@@ -59,8 +59,9 @@ function checkMessage(
   assert.equal(formatHex(payload), expected.payload);
   if (expected.ecu) assert.equal(formatHexNumber(sourceId), expected.ecu);
   if (expected.vin) assert.equal(decodeReportedVin([payload]), expected.vin);
-  if (expected.dtcs)
+  if (expected.dtcs) {
     assert.deepEqual(decodeTroubleCodes([payload], 'confirmed', protocol), expected.dtcs);
+  }
   if (expected.supportedPids) {
     const pids = decodeSupportedPids(data, payload[1] ?? 0).map((pid) => formatHexNumber(pid));
     assert.deepEqual(pids, expected.supportedPids);

@@ -33,8 +33,9 @@ async function compareWithObdb({
       idPattern.test(id) &&
       expectedValues.some((expected) => isApplicable({ record, value, expected })),
   );
-  if (!difference)
+  if (!difference) {
     throw new Error(`value is ${String(value)}; expected ${expectedValues.join(' or ') || 'none'}`);
+  }
   return difference.reason;
 }
 

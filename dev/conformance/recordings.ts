@@ -55,8 +55,9 @@ function getModuleAddress({
   extendedAddress,
 }: Recording): ModuleAddress | null {
   const requestId = parseInt(requestHeader, 16);
-  if (!extendedAddress)
+  if (!extendedAddress) {
     return responseHeader ? { requestId, responseId: parseInt(responseHeader, 16) } : null;
+  }
 
   const requestByte = parseInt(extendedAddress, 16);
   const responseByte = requestHeader === BMW_REQUEST_HEADER ? BMW_TESTER_ADDRESS : requestByte;

@@ -116,8 +116,9 @@ export function createProcedureTable(family: FamilyCode): Table {
     const bindings = PROCEDURE_BINDINGS.filter(
       (binding) => binding.procedure === procedure && isInFamily(binding.ranges, family),
     );
-    if (bindings.length === 0)
+    if (bindings.length === 0) {
       return [[name, formatMessage('compatibility.notAvailableYet'), '', '', '']];
+    }
     return bindings.map((binding) => {
       const isByHandbook = binding.kind === 'manualReset' && binding.method === 'handbook';
       const mode = formatMessage(`service.modes.${MODES_BY_KIND[binding.kind]}`);

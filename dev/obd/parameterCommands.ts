@@ -67,10 +67,11 @@ async function printSamples(
   const unknownId = ids.find((id) =>
     parameters.every((parameter) => parameter.id.toLowerCase() !== id),
   );
-  if (unknownId)
+  if (unknownId) {
     throw new InvalidArgumentsError(
       `--ids "${unknownId}" is not a parameter of this car; see read-parameters`,
     );
+  }
 
   const { clock } = connection;
   const epochOffsetMs = clock.getTimeMs() - clock.getMonotonicTimeMs();
@@ -79,8 +80,9 @@ async function printSamples(
   await pollParameters(car, parameters, {
     signal: controller.signal,
     onSample(paramId, { value, timeMs }) {
-      if (value !== null)
+      if (value !== null) {
         printLine({ paramId, value, timestampMs: Math.round(epochOffsetMs + timeMs) });
+      }
     },
   }).finally(cancelTimer);
 }

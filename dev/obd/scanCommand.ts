@@ -39,8 +39,9 @@ async function printScan({ connection, profile, printLine }: ObdCommandContext):
       shouldSearch: true,
     });
   } finally {
-    for (const module of [...draft.scan.modules].sort(compareModuleOrder))
+    for (const module of [...draft.scan.modules].sort(compareModuleOrder)) {
       printLine(createModuleLine(draft.scan, module));
+    }
   }
 }
 

@@ -77,8 +77,9 @@ export class TcpTransport implements AdapterTransport {
   }
 
   private writeText(text: string): Promise<void> {
-    if (!this.socket)
+    if (!this.socket) {
       return Promise.reject(new LinkError('connectionLost', 'The socket is closed'));
+    }
     this.socket.write(text, TEXT_ENCODING);
     return Promise.resolve();
   }

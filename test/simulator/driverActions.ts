@@ -27,11 +27,13 @@ function zeroRecord(store: RecordStore, identifier: number): void {
 /** Volkswagen's oil service, BMW's oil item, Toyota's maintenance reminder or Ford's battery age. */
 export function performManualReset(car: SimulatedCar): void {
   for (const { definition, dataIdentifiers, localIdentifiers } of car.ecus) {
-    for (const identifier of [...VAG_OIL_COUNTER_DIDS, FORD_BATTERY_AGE_DID])
+    for (const identifier of [...VAG_OIL_COUNTER_DIDS, FORD_BATTERY_AGE_DID]) {
       zeroRecord(dataIdentifiers, identifier);
+    }
     if (definition.name === 'cluster') zeroRecord(localIdentifiers, TOYOTA_MAINTENANCE_LOCAL_ID);
-    if (definition.name === 'engine')
+    if (definition.name === 'engine') {
       dataIdentifiers.replaceRecord(BMW_SERVICE_ITEMS_DID, RENEWED_OIL_RECORD);
+    }
   }
 }
 

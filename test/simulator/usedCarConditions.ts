@@ -85,9 +85,11 @@ const CONDITION_APPLIERS = {
     const cluster = car.findEcu('cluster');
     if (!cluster || !vin) return;
     const foreignVin = vin.slice(0, -FOREIGN_SERIAL_NUMBER.length) + FOREIGN_SERIAL_NUMBER;
-    if (profile.make === 'nissan')
+    if (profile.make === 'nissan') {
       cluster.localIdentifiers.set(NISSAN_VIN_LOCAL_ID, encodeText(foreignVin));
-    else cluster.dataIdentifiers.set(VIN_DID, encodeText(foreignVin));
+    } else {
+      cluster.dataIdentifiers.set(VIN_DID, encodeText(foreignVin));
+    }
   },
 } satisfies Record<string, (car: SimulatedCar) => void>;
 

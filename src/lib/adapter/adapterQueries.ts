@@ -49,7 +49,8 @@ export async function runProtocolSearch(link: AdapterLink): Promise<ObdProtocol 
 
   const protocol = parseProtocolNumber(await queryAdapter(link, 'ATDPN'));
   // Selecting the protocol again would close the K-line session that the search has opened.
-  if (protocol && !isCanProtocol(protocol))
+  if (protocol && !isCanProtocol(protocol)) {
     settings.recordValue('protocol', PROTOCOL_NUMBERS[protocol]);
+  }
   return protocol;
 }

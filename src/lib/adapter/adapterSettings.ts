@@ -150,8 +150,9 @@ export class AdapterSettings {
     this.isInitialized = false;
     let lines = await this.channel.sendAtCommand(RESET_COMMAND, isResetReply);
     // Characters left in the adapter's input buffer make it reject the first command.
-    if (lines.includes(REJECTED_REPLY))
+    if (lines.includes(REJECTED_REPLY)) {
       lines = await this.channel.sendAtCommand(RESET_COMMAND, isResetReply);
+    }
     this.values = new Map(VALUES_AFTER_RESET);
     this.rejectedCommands.clear();
     await this.applyOptionalValue('echo', OFF);

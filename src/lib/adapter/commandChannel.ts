@@ -141,8 +141,9 @@ export class CommandChannel {
         this.pendingCommand = pending;
         // The timeout starts after the write, which can wait for the system's pairing dialog.
         this.transport.send(command).then(() => {
-          if (this.pendingCommand === pending)
+          if (this.pendingCommand === pending) {
             cancelTimeout = this.startTimeout(pending, timeoutMs);
+          }
         }, reject);
       });
     } finally {

@@ -83,8 +83,9 @@ export class Elm327Driver implements AdapterDriver {
       this.firmware = await this.enqueueRetryableTask(() => this.link.settings.resetAdapter());
       return this.firmware;
     } catch (cause) {
-      if (!hasErrorCode(cause, ['adapterTimeout', 'adapterReset', 'adapterUnsupported']))
+      if (!hasErrorCode(cause, ['adapterTimeout', 'adapterReset', 'adapterUnsupported'])) {
         throw cause;
+      }
       throw new LinkError('handshakeFailed', 'The device does not answer as an ELM327', { cause });
     }
   }

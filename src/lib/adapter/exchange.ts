@@ -32,8 +32,9 @@ async function prepareAdapter({ settings }: AdapterLink, plan: ExchangePlan): Pr
 
 async function transferMessages(link: AdapterLink, plan: ExchangePlan): Promise<ParsedReply> {
   const { route, payload, responseCount, commandTimeoutMs } = plan;
-  if (plan.isRawMode && route.bus === 'can')
+  if (plan.isRawMode && route.bus === 'can') {
     return new RawTransfer(link, route, plan).exchangeMessages();
+  }
   const command = formatDataCommand(payload, responseCount);
   return parseReply(await link.channel.sendData(command, commandTimeoutMs), route, payload);
 }

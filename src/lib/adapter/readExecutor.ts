@@ -94,8 +94,9 @@ export class ReadExecutor {
     plan: ExchangePlan,
     sourceIds: readonly number[] = [],
   ): Promise<ParsedReply> {
-    if (sourceIds.length === 0 || this.responseCountSupport !== 'supported')
+    if (sourceIds.length === 0 || this.responseCountSupport !== 'supported') {
       return this.runAttempt(plan);
+    }
     const reply = await this.runAttempt(addResponseCount(plan, sourceIds.length));
     const respondingIds = reply.responses.map(({ sourceId }) => sourceId);
     const isCountReached = !isSilent(reply) && reply.lines.length >= sourceIds.length;

@@ -81,9 +81,11 @@ async function applyReceiveFilter(settings: AdapterSettings, route: CanRoute): P
 
   // ATCRA overwrites the filter and mask. Without an argument it restores their defaults.
   settings.invalidateValues(['receiveFilter', 'receiveMask']);
-  if (isPhysicalRoute(route))
+  if (isPhysicalRoute(route)) {
     await settings.applyOptionalValue('receiveAddress', formatCanId(route.responseId));
-  else await settings.applyValueWithFallback('receiveAddress', 'automaticReceive', '');
+  } else {
+    await settings.applyValueWithFallback('receiveAddress', 'automaticReceive', '');
+  }
 }
 
 /**
@@ -100,8 +102,9 @@ export async function applyFraming(
     'extendedAddress',
     address ? formatHexNumber(address.requestByte) : '',
   );
-  if (address)
+  if (address) {
     await settings.applyOptionalValue('testerAddress', formatHexNumber(address.responseByte));
+  }
   await settings.applyRequiredValue('autoFormatting', isRawMode ? OFF : ON);
   await settings.applyOptionalValue('autoFlowControl', isRawMode ? OFF : ON);
   if (isRawMode) await settings.applyOptionalValue('longMessages', '');

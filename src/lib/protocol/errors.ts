@@ -87,8 +87,9 @@ export async function readUnlessSilent<Value>(read: () => Promise<Value>): Promi
   try {
     return await read();
   } catch (error) {
-    if (hasErrorCode(error, ['noResponse', 'malformedResponse', 'busError', 'ignitionOff']))
+    if (hasErrorCode(error, ['noResponse', 'malformedResponse', 'busError', 'ignitionOff'])) {
       return null;
+    }
     throw error;
   }
 }

@@ -52,8 +52,9 @@ test('a pass becomes exhaustive after one module has ignored an identifier', asy
 
 test('a PID beyond an unanswered bitmap is requested', async () => {
   const { connection, readQuantities } = await connectLiveCar({ car: 'can29Bit' });
-  for (const module of connection.emissionModules)
+  for (const module of connection.emissionModules) {
     module.supportedPids = module.supportedPids.filter((pid) => pid <= 0x20);
+  }
   expect(await readQuantities(['batteryVoltage'])).toMatchObject([{ id: 'obd.42.batteryVoltage' }]);
 });
 

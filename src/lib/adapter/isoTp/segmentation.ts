@@ -14,8 +14,9 @@ export function segmentPayload(
   frameCapacity: number,
 ): [Uint8Array, ...Uint8Array[]] {
   const { length } = payload;
-  if (length < frameCapacity)
+  if (length < frameCapacity) {
     return [concatBytes([encodePci(FRAME_TYPES.single, length)], payload)];
+  }
 
   const firstFramePci = [encodePci(FRAME_TYPES.first, length >> 8), length & 0xff];
   const firstDataLength = frameCapacity - firstFramePci.length;

@@ -19,8 +19,9 @@ export function createBluetoothServices(clock: Clock): Pick<Services, 'transport
 
   const backends = new Map<TransportKind, BluetoothBackend>();
   backends.set('ble', createBleBackend(getBleClient, clock));
-  if (Platform.OS === 'android')
+  if (Platform.OS === 'android') {
     backends.set('classic', createClassicBackend(classicClient, clock));
+  }
 
   return {
     transport: new BluetoothTransport(backends),

@@ -48,8 +48,9 @@ export async function detectIgnition({ driver, emissionModules }: ObdConnection)
 
 /** Distinguishes a car that is switched off from one that lacks a parameter. */
 export async function assertIgnitionOn(connection: ObdConnection): Promise<void> {
-  if (!(await detectIgnition(connection)))
+  if (!(await detectIgnition(connection))) {
     throw new LinkError('ignitionOff', 'No module answers a read request');
+  }
 }
 
 function readScaledPid(connection: ObdConnection, scaling: PidScaling): Promise<number | null> {

@@ -22,8 +22,9 @@ export function getFaultIdentity(
 
 /** Compares two reads of one module. Either read can lack the OBD-II code or the maker's record. */
 export function isSameFault(left: Fault, right: Fault): boolean {
-  if (left.makerRecord && right.makerRecord)
+  if (left.makerRecord && right.makerRecord) {
     return left.makerRecord.dtcNumber === right.makerRecord.dtcNumber;
+  }
   return left.code === right.code;
 }
 

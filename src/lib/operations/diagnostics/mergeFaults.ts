@@ -72,8 +72,9 @@ function markOverlap(
         overlaps.get(fault) !== 'uncounted' && canBeSameFault(fault, obdFault, statusFormat),
     );
     const duplicate = candidates.find((fault) => fault.isLampRequested) ?? candidates[0];
-    for (const fault of candidates)
+    for (const fault of candidates) {
       overlaps.set(fault, fault === duplicate ? 'uncounted' : 'counted');
+    }
   }
   return makerFaults.map((fault) => ({ ...fault, overlap: overlaps.get(fault) ?? null }));
 }

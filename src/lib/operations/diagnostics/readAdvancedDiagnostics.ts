@@ -64,8 +64,9 @@ function authorizeRequest({
 }: AdvancedRequest): NonNullable<DiagnosticProfile['advancedDiagnostics']> {
   assertProAccess(entitlement, 'advancedDiagnostics');
   const { advancedDiagnostics } = getDiagnosticProfile(vehicle);
-  if (!advancedDiagnostics)
+  if (!advancedDiagnostics) {
     throw new RangeError(`make "${vehicle.make}" has no advanced diagnostics`);
+  }
   return advancedDiagnostics;
 }
 

@@ -162,8 +162,9 @@ export async function readAllModules(draft: ScanDraft, request: ReadAllRequest):
   };
 
   await readExpectedModules(pass, expectedLocations);
-  if (request.shouldSearch && !request.signal?.aborted)
+  if (request.shouldSearch && !request.signal?.aborted) {
     await searchOtherAddresses(pass, aliasAddresses);
+  }
   if (request.signal?.aborted) {
     draft.scan = { ...draft.scan, outcome: 'cancelled' };
     return;

@@ -142,15 +142,16 @@ function isParameterRefused(result: ListResult): boolean {
 async function readRecords(channel: ModuleChannel, protocol: FaultProtocol): Promise<DtcRecord[]> {
   const results = await readAllLists(channel, protocol);
   for (const parameters of protocol.fallbackParameters ?? []) {
-    if (results.every(isParameterRefused))
+    if (results.every(isParameterRefused)) {
       results.push(await readList(channel, protocol, parameters));
+    }
   }
   const recordLists = results.filter((result) => Array.isArray(result));
   if (recordLists.length > 0) return recordLists.flat();
-  throw (
-    results.find((result) => result instanceof NegativeResponseError) ??
-    new NoResponseError(`No response to service ${protocol.service}`)
-  );
+  for (const result of results) {
+    if (result instanceof NegativeResponseError) throw result;
+  }
+  throw new NoResponseError(`No response to service ${protocol.service}`);
 }
 
 /**

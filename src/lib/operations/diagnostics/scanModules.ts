@@ -55,8 +55,9 @@ export async function completeScan(
       onModuleAnswered: savePartialScan,
     });
   } finally {
-    if (draft.scan.modules.some(hasAnswered))
+    if (draft.scan.modules.some(hasAnswered)) {
       draft.scan = await saveScan(context.database, draft.scan);
+    }
   }
   return draft.scan;
 }

@@ -64,8 +64,9 @@ export async function clearCanModule(car: ConnectedCar, module: ScanModule): Pro
   const obdAddress = emissionModules.find(
     ({ sourceId }) => sourceId === module.emissionSourceId,
   )?.address;
-  if (obdAddress && module.isObdRead)
+  if (obdAddress && module.isObdRead) {
     return sendClearRequest({ driver, address: obdAddress }, encodeClearTroubleCodes());
+  }
   return isAdapterTrusted ? 'unsupported' : 'unknownAdapter';
 }
 

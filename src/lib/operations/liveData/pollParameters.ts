@@ -74,8 +74,9 @@ class Poller {
       if (this.options.signal.aborted) return;
       results.forEach((result, request) => this.handleResult(request, result, timeMs));
     }
-    if (this.failureCounts.size === this.requests.length && this.canSend())
+    if (this.failureCounts.size === this.requests.length && this.canSend()) {
       await this.checkIgnition();
+    }
   }
 
   /** A cycle retries at most one failing request, alone, so that no batch fails with it. */
@@ -114,8 +115,9 @@ class Poller {
   }
 
   private setStatus(status: PollStatus): void {
-    if (status !== this.status && !this.options.signal.aborted)
+    if (status !== this.status && !this.options.signal.aborted) {
       this.options.onStatusChange?.(status);
+    }
     this.status = status;
   }
 

@@ -23,11 +23,13 @@ export async function readFaultSummary(
     (await readMakerFaults(createModuleChannel(car, canAddress), faultProtocols, {
       isExhaustive: false,
     }));
-  if (!report || report.readFailure)
+  if (!report || report.readFailure) {
     throw new NoResponseError(`Module ${address} sent no fault list`);
+  }
 
   const faultCount = Math.min(report.faults.length, MAX_FAULT_COUNT);
-  if (report.faults.some(({ isLampRequested }) => isLampRequested))
+  if (report.faults.some(({ isLampRequested }) => isLampRequested)) {
     return Uint8Array.of(faultCount, LAMP_ON);
+  }
   return faultCount === 0 ? Uint8Array.of(faultCount, LAMP_OFF) : Uint8Array.of(faultCount);
 }

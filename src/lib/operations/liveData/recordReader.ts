@@ -24,8 +24,9 @@ export function isRecordFailure(result: unknown): result is RecordFailure {
 /** Rethrows an `error` that concerns the link rather than one request. */
 function classifyFailure(error: unknown): RecordFailure {
   if (hasErrorCode(error, ['negativeResponse', 'malformedResponse'])) return 'refused';
-  if (hasErrorCode(error, ['noResponse', 'busError', 'ignitionOff', 'adapterUnsupported']))
+  if (hasErrorCode(error, ['noResponse', 'busError', 'ignitionOff', 'adapterUnsupported'])) {
     return 'silent';
+  }
   throw error;
 }
 
@@ -92,8 +93,9 @@ export class RecordReader {
     const { encode, decode, batching } = RECORD_CODECS[first.service];
     const payload = encode(first.identifier, ...others.map(({ identifier }) => identifier));
     const response = await this.sender.sendRequest(first, payload, this.getResponseLength(batch));
-    if (!batching || others.length === 0)
+    if (!batching || others.length === 0) {
       return new Map([[first.identifier, decode(response, first.identifier)]]);
+    }
     const lengths = batch.map(
       (request) => [request.identifier, this.getRecordLength(request) ?? 0] as const,
     );
@@ -118,8 +120,9 @@ export class RecordReader {
   private isValidBatch(batch: Batch): boolean {
     const { module, service } = batch[0];
     // With extended addressing a second response frame costs a round trip, so a batch saves nothing.
-    if (service === 'faultSummary' || !module.canAddress || module.canAddress.extendedAddress)
+    if (service === 'faultSummary' || !module.canAddress || module.canAddress.extendedAddress) {
       return false;
+    }
     const learnedMaxSize = this.batchSizeLimits.get(getServiceKey(batch[0]));
     const maxSize = learnedMaxSize ?? RECORD_CODECS[service].batching?.maxSize ?? 1;
     const responseLength = this.getResponseLength(batch) ?? Infinity;

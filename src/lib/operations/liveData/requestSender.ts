@@ -23,13 +23,15 @@ export class RequestSender {
   ): Promise<Uint8Array> {
     const { address, canAddress } = module;
     const addressing = service === 'pid' ? this.pidAddressing.get(address) : 'physical';
-    if (!canAddress || addressing === 'functional')
+    if (!canAddress || addressing === 'functional') {
       return this.sendFunctionalRequest(module, payload);
+    }
 
     const sendPhysicalRequest = (): Promise<Uint8Array> =>
       this.car.connection.driver.sendRequest(canAddress, payload, { expectedResponseLength });
-    if (service !== 'pid')
+    if (service !== 'pid') {
       return this.sendRequestInSession(module, canAddress, sendPhysicalRequest);
+    }
     if (addressing === 'physical') return sendPhysicalRequest();
 
     // A physical request returns sooner, but OBD-II obliges a module to answer functional ones only.

@@ -19,8 +19,9 @@ export async function saveSnapshot(
     values.push({ paramId: id, quantity, moduleKind: module.kind, value: sample.value, unit });
     latestTimeMs = Math.max(latestTimeMs, sample.timeMs);
   }
-  if (values.length === 0)
+  if (values.length === 0) {
     throw new Error(`None of the ${parameters.length} parameters has a current value`);
+  }
 
   // While polling is paused, the values are older than this call.
   const takenAt = Math.round(clock.getTimeMs() - (clock.getMonotonicTimeMs() - latestTimeMs));
