@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ErrorBanner } from '@/components/connection/ErrorBanner';
@@ -37,6 +37,7 @@ export function InterruptedRunPrompt({
   const { database, procedureBindings } = useServices();
   const dismissResult = useProcedureStore((state) => state.dismissResult);
   const { mutate: updateRuns, isPending, error } = useRunUpdate();
+  const isInService = usePathname().startsWith('/service');
   const binding = findBinding(car.vehicle, procedureBindings, run.procedure);
 
   function closePrompt(): void {
@@ -52,7 +53,8 @@ export function InterruptedRunPrompt({
   function handleConfirm(): void {
     if (!isStoppable(binding)) {
       acknowledgePrompt();
-      router.navigate('/service');
+      if (isInService) router.dismissTo('/service');
+      else router.navigate('/service');
       return;
     }
     updateRuns(() => stopInterruptedRun(database, car, binding, run), {

@@ -130,11 +130,15 @@ export function listModelNames(make: MakeCode, typedModel = ''): string[] {
     .map((model) => model.name);
 }
 
-/** Gives a bare model name the catalog's spelling. Text with more detail, such as "Golf 7", is kept. */
+/** Gives a leading model name the catalog's spelling and keeps the rest: "golf 7" is "Golf 7". */
 export function normalizeModelName(make: MakeCode, typedModel: string): string {
-  const searchKey = createSearchKey(typedModel);
-  const model = MODELS_BY_MAKE[make].find(({ name }) => createSearchKey(name) === searchKey);
-  return model?.name ?? typedModel;
+  const words = typedModel.split(' ');
+  for (let wordCount = words.length; wordCount > 0; wordCount--) {
+    const searchKey = createSearchKey(words.slice(0, wordCount).join(' '));
+    const model = MODELS_BY_MAKE[make].find(({ name }) => createSearchKey(name) === searchKey);
+    if (model) return [model.name, ...words.slice(wordCount)].join(' ');
+  }
+  return typedModel;
 }
 
 /** Selects the artwork of a vehicle. An unknown model is drawn as a sedan. */

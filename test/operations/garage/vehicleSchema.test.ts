@@ -14,6 +14,7 @@ function parseForm(overrides: Partial<VehicleFormValues>) {
 describe('createVehicleSchema', () => {
   it.each([
     ['model', ' f150 ', 'F-150'],
+    ['model', 'f 150  Raptor', 'F-150 Raptor'],
     ['model', 'F-150   Raptor', 'F-150 Raptor'],
     ['year', ' 1996 ', 1996],
     ['year', '2028', 2028],
