@@ -80,6 +80,19 @@ test('a fault offers to reconnect after the link is lost, and then to clear', as
   expect(app.getPathname()).toBe('/diagnose/fault');
 });
 
+test('Change adapter on a locked tool lists the nearby adapters', async () => {
+  await renderConnectedApp({ url: '/diagnose', scenario: { car: 'bmwE90', adapter: 'genuine' } });
+  await pressButton('Change adapter');
+  expect(await screen.findByText('Choose your adapter')).toBeOnTheScreen();
+});
+
+test('ECU information offers another scan after a stopped one', async () => {
+  await renderConnectedApp({ url: '/diagnose/ecu-information', scenario: { link: 'typical' } });
+  await pressButton('Scan all modules');
+  await pressButton('Stop scan');
+  expect(await screen.findByRole('button', { name: 'Scan again' })).toBeOnTheScreen();
+});
+
 describe('deleting the connected vehicle during its scan', () => {
   async function deleteScannedVehicle() {
     const app = await renderConnectedApp({ url: '/diagnose', scenario: { link: 'typical' } });

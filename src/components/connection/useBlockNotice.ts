@@ -65,10 +65,14 @@ export function useBlockNotice({ vehicle, blockReason }: BlockNoticeProps): Bloc
   const { formatMessage } = useLocalizer();
   const connectAdapter = useConnectAdapter();
   const adapter = useConnectionStore((state) => state.connection?.adapter);
+  const isBusy = useConnectionStore((state) => state.activity !== null);
+  const disconnect = useConnectionStore((state) => state.disconnect);
   const { icon, tone, titleKey, messageKey, actionKey } = NOTICES[blockReason];
 
   function openConnectScreen(): void {
     if (blockReason === 'lost' && adapter) connectAdapter(adapter);
+    // Connect lists the nearby adapters only while none is connected.
+    if (blockReason === 'adapterLocked' && !isBusy) void disconnect();
     router.navigate('/connect');
   }
 

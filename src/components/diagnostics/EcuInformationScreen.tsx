@@ -16,7 +16,7 @@ import type { GarageVehicle } from '@/lib/db/vehicles';
 import { useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { usePartNumberRead } from '@/lib/hooks/useModuleReads';
-import { useKnownModules } from '@/lib/hooks/useScans';
+import { useKnownModules, useLatestScan } from '@/lib/hooks/useScans';
 import type { ToolAccess } from '@/lib/hooks/useToolAccess';
 
 function PartNumberReader({
@@ -36,12 +36,16 @@ function ModuleList({
   const modulesQuery = useKnownModules(vehicle);
   const task = useDiagnosticsTask(vehicle.id);
   const modules = modulesQuery.data;
+  const scan = useLatestScan(vehicle.id).data;
 
   if (task?.kind === 'scan') return <ScanningScreen title={title} task={task} />;
   if (!modules) return <QueryStateScreen title={title} query={modulesQuery} />;
   if (modules.length > 0) {
+    const footer = connection && scan && scan.outcome !== 'finished' && (
+      <ScanButton vehicle={vehicle} connection={connection} isRepeat />
+    );
     return (
-      <Screen title={title}>
+      <Screen title={title} footer={footer}>
         <ConnectionBanner vehicle={vehicle} featureGroup="diagnostics" />
         <PartNumberReader vehicle={vehicle} connection={connection} />
         <RowGroup title={formatMessage('diagnostics.ecu.subtitle')}>
