@@ -30,7 +30,6 @@ export class LinkError extends Error {
 
 /** The module refused a request with `7F <serviceId> <responseCode>`. */
 export class NegativeResponseError extends LinkError {
-  readonly serviceId: number;
   readonly responseCode: number;
 
   constructor(serviceId: number, responseCode: number) {
@@ -38,7 +37,6 @@ export class NegativeResponseError extends LinkError {
       'negativeResponse',
       `Service ${formatHexNumber(serviceId)} was refused with NRC ${formatHexNumber(responseCode)}`,
     );
-    this.serviceId = serviceId;
     this.responseCode = responseCode;
   }
 }

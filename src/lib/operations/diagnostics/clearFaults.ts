@@ -10,7 +10,7 @@ import { readQuantities } from '../liveData/readParameters';
 import type { OperationContext } from '../operationContext';
 import { assertProAccess, type ProAccess } from '../proAccess';
 import { replaceModule } from './applyModuleRead';
-import { createModuleReader, createSkippedModule } from './moduleReader';
+import { createSkippedModule, ModuleReader } from './moduleReader';
 import { readFreezeFrames } from './readFreezeFrames';
 import { saveScan } from './saveScan';
 import { completeScan, createScan, type ScanRequest } from './scanModules';
@@ -74,7 +74,7 @@ async function saveFaultsBeforeClear(
     limitation: request.scan.limitation,
     modules: knownModules.map(({ location }) => createSkippedModule(location)),
   };
-  const reader = createModuleReader(request);
+  const reader = new ModuleReader(request);
   for (const location of listAffectedModules(request)) {
     const module = await reader.readExpectedModule(location);
     scan = replaceModule(scan, await readFreezeFrames(request, module));

@@ -12,16 +12,6 @@ import { createFailedReport, readMakerFaults, type MakerFaultReport } from './re
 
 type Presence = 'expected' | 'candidate';
 
-/** Reads modules for one pass over a car. It reads the OBD-II codes of all of them only once. */
-export interface ModuleReader {
-  /** For a module that the car lists or that has answered before. Retries after silence. */
-  readExpectedModule(location: ModuleLocation): Promise<ScanModule>;
-  /** For a catalog address, at which most cars have no module. */
-  readCandidateModule(location: ModuleLocation): Promise<ScanModule>;
-  /** Whether the address gives a fault memory. The next read of it reuses the response. */
-  probeModule(location: ModuleLocation): Promise<boolean>;
-}
-
 export function createSkippedModule({
   address,
   kind,
@@ -50,49 +40,47 @@ export function findFaultProtocol(
   return profile.faultProtocols.find((protocol) => protocol.service === faultService);
 }
 
-export function createModuleReader(car: ConnectedCar): ModuleReader {
-  const { connection } = car;
-  const profile = getDiagnosticProfile(car.vehicle);
-  let emissionReports: Map<number, EmissionReport> | undefined;
-  let recentProtocols = profile.faultProtocols;
+/** Reads modules for one pass over a car. It reads the OBD-II codes of all of them only once. */
+export class ModuleReader {
+  private readonly profile: DiagnosticProfile;
+  private readonly missingEssentialKinds = new Set(ESSENTIAL_MODULE_KINDS);
+  private readonly probedReports = new Map<string, MakerFaultReport>();
+  private emissionReports: Map<number, EmissionReport> | undefined;
+  /** The most recently answered one first, since most modules of one car use the same protocol. */
+  private recentProtocols: readonly FaultProtocol[];
   /** Set once a module of this car has ignored a protocol, after which silence proves no absence. */
-  let hasIgnoredProtocol = false;
-  const missingKinds = new Set(ESSENTIAL_MODULE_KINDS);
-  const probedReports = new Map<string, MakerFaultReport>();
+  private hasIgnoredProtocol = false;
 
-  async function readMakerReport(
-    { canAddress, kind }: ModuleLocation,
-    presence: Presence,
-  ): Promise<MakerFaultReport> {
-    if (!canAddress || !isCanProtocol(connection.protocol)) return createFailedReport('noResponse');
-    const channel = createModuleChannel(car, canAddress);
-    const isExpected = presence === 'expected';
-    const isExhaustive = isExpected || hasIgnoredProtocol || missingKinds.has(kind);
-    // The first protocol of a profile has one request, so it costs least at a silent address.
-    const protocols = isExpected ? recentProtocols : profile.faultProtocols;
-    const report = await readMakerFaults(channel, protocols, { isExhaustive });
-    if (report.readFailure !== 'noResponse') missingKinds.delete(kind);
-    hasIgnoredProtocol ||= report.readFailure === null && report.hasIgnoredProtocol;
-    const isTransient =
-      report.readFailure === 'malformed' || (report.readFailure === 'noResponse' && isExpected);
-    return isTransient ? readMakerFaults(channel, protocols, { isExhaustive: true }) : report;
+  constructor(private readonly car: ConnectedCar) {
+    this.profile = getDiagnosticProfile(car.vehicle);
+    this.recentProtocols = this.profile.faultProtocols;
   }
 
-  async function getEmissionReport(sourceId: number | null): Promise<EmissionReport | undefined> {
-    if (sourceId === null) return undefined;
-    emissionReports ??= await readEmissionFaults(connection);
-    return emissionReports.get(sourceId);
+  /** For a module that the car lists or that has answered before. Retries after silence. */
+  readExpectedModule(location: ModuleLocation): Promise<ScanModule> {
+    return this.readModule(location, 'expected');
   }
 
-  async function readModule(location: ModuleLocation, presence: Presence): Promise<ScanModule> {
+  /** For a catalog address, at which most cars have no module. */
+  readCandidateModule(location: ModuleLocation): Promise<ScanModule> {
+    return this.readModule(location, 'candidate');
+  }
+
+  /** Whether the address gives a fault memory. The next read of it reuses the response. */
+  async probeModule(location: ModuleLocation): Promise<boolean> {
+    const report = await this.readMakerReport(location, 'candidate');
+    if (report.faultService) this.probedReports.set(location.address, report);
+    return report.faultService !== null;
+  }
+
+  private async readModule(location: ModuleLocation, presence: Presence): Promise<ScanModule> {
     const makerReport =
-      probedReports.get(location.address) ?? (await readMakerReport(location, presence));
-    probedReports.delete(location.address);
-    const protocol = findFaultProtocol(profile, makerReport);
-    // Most modules of one car use the same protocol, so the next one is probed with it first.
-    if (protocol) recentProtocols = [...new Set([protocol, ...recentProtocols])];
+      this.probedReports.get(location.address) ?? (await this.readMakerReport(location, presence));
+    this.probedReports.delete(location.address);
+    const protocol = findFaultProtocol(this.profile, makerReport);
+    if (protocol) this.recentProtocols = [...new Set([protocol, ...this.recentProtocols])];
 
-    const emissionReport = await getEmissionReport(location.emissionSourceId);
+    const emissionReport = await this.getEmissionReport(location.emissionSourceId);
     const obdFaults = emissionReport?.faults ?? null;
     return {
       ...createSkippedModule(location),
@@ -104,13 +92,31 @@ export function createModuleReader(car: ConnectedCar): ModuleReader {
     };
   }
 
-  return {
-    readExpectedModule: (location) => readModule(location, 'expected'),
-    readCandidateModule: (location) => readModule(location, 'candidate'),
-    async probeModule(location) {
-      const report = await readMakerReport(location, 'candidate');
-      if (report.faultService) probedReports.set(location.address, report);
-      return report.faultService !== null;
-    },
-  };
+  private async readMakerReport(
+    { canAddress, kind }: ModuleLocation,
+    presence: Presence,
+  ): Promise<MakerFaultReport> {
+    if (!canAddress || !isCanProtocol(this.car.connection.protocol)) {
+      return createFailedReport('noResponse');
+    }
+    const channel = createModuleChannel(this.car, canAddress);
+    const isExpected = presence === 'expected';
+    const isExhaustive =
+      isExpected || this.hasIgnoredProtocol || this.missingEssentialKinds.has(kind);
+    // The first protocol of a profile has one request, so it costs least at a silent address.
+    const protocols = isExpected ? this.recentProtocols : this.profile.faultProtocols;
+    const report = await readMakerFaults(channel, protocols, { isExhaustive });
+    if (report.readFailure !== 'noResponse') this.missingEssentialKinds.delete(kind);
+    if (report.readFailure === null && report.hasIgnoredProtocol) this.hasIgnoredProtocol = true;
+
+    const isTransient =
+      report.readFailure === 'malformed' || (report.readFailure === 'noResponse' && isExpected);
+    return isTransient ? readMakerFaults(channel, protocols, { isExhaustive: true }) : report;
+  }
+
+  private async getEmissionReport(sourceId: number | null): Promise<EmissionReport | undefined> {
+    if (sourceId === null) return undefined;
+    this.emissionReports ??= await readEmissionFaults(this.car.connection);
+    return this.emissionReports.get(sourceId);
+  }
 }

@@ -25,7 +25,7 @@ import type { ConnectedCar } from '../connection/connectedCar';
 import { assertProAccess, type ProAccess } from '../proAccess';
 import type { LocatedFault } from './faultRules';
 import { createModuleChannel, readDid, sendReadRequest, type ModuleChannel } from './moduleChannel';
-import { createModuleReader } from './moduleReader';
+import { ModuleReader } from './moduleReader';
 import { readDtcDetail } from './readFreezeFrames';
 
 const MISFIRE_TOTAL_LENGTH = 4;
@@ -122,7 +122,7 @@ async function readFaultRecords(
   request: AdvancedRequest,
   locations: readonly ModuleLocation[],
 ): Promise<ExtendedFaultRecord[]> {
-  const reader = createModuleReader(request);
+  const reader = new ModuleReader(request);
   const records: ExtendedFaultRecord[] = [];
   for (const location of locations) {
     if (request.signal?.aborted) break;

@@ -12,7 +12,7 @@ import {
   listCatalogLocations,
   selectNewLocations,
 } from './discoverModules';
-import { createModuleReader, createSkippedModule, type ModuleReader } from './moduleReader';
+import { createSkippedModule, ModuleReader } from './moduleReader';
 import { hasAnswered } from './summarizeScan';
 
 export interface ScanProgress {
@@ -144,7 +144,7 @@ function selectLimitation(
 
 /** Finds the modules of the car and reads their faults into `draft`. Stores nothing. */
 export async function readAllModules(draft: ScanDraft, request: ReadAllRequest): Promise<void> {
-  const reader = createModuleReader(request);
+  const reader = new ModuleReader(request);
   const { expectedLocations, aliasAddresses, hasUnaddressableNodes } = await discoverModules(
     request,
     reader,

@@ -3,7 +3,7 @@ import { findLatestScan, type Scan, type ScanModule } from '../../db/scans';
 import type { ConnectedVehicle } from '../connection/connectedCar';
 import type { OperationContext } from '../operationContext';
 import { applyModuleRead } from './applyModuleRead';
-import { createModuleReader } from './moduleReader';
+import { ModuleReader } from './moduleReader';
 import { createScanDraft, readAllModules, type ScanProgress } from './readAllModules';
 import { saveScan } from './saveScan';
 import { hasAnswered } from './summarizeScan';
@@ -79,7 +79,7 @@ export async function retryModule(
   scan: Scan,
   module: ScanModule,
 ): Promise<Scan> {
-  const reader = createModuleReader(request);
+  const reader = new ModuleReader(request);
   const retriedModule = await reader.readExpectedModule(module);
   if (retriedModule.readFailure && !module.readFailure) return scan;
   return saveScan(context.database, applyModuleRead(scan, retriedModule));

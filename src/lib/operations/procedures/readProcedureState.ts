@@ -11,7 +11,7 @@ import { readRecordBytes } from '../coding/protocols/writeProtocols';
 import type { ConnectedCar } from '../connection/connectedCar';
 import { readVehicleState, type VehicleState } from '../connection/readVehicleState';
 import { createModuleChannel, type ModuleChannel } from '../diagnostics/moduleChannel';
-import { createModuleReader } from '../diagnostics/moduleReader';
+import { ModuleReader } from '../diagnostics/moduleReader';
 import type { ParameterReading } from '../liveData/liveParameter';
 import { readEngineType } from '../liveData/resolveParameters';
 import { createReadings, readSources } from './readings';
@@ -60,7 +60,7 @@ async function readBlockingFault(
     canAddress: address,
     emissionSourceId: car.connection.emissionModules[0]?.sourceId ?? null,
   } as const;
-  const module = await readUnlessSilent(() => createModuleReader(car).readExpectedModule(location));
+  const module = await readUnlessSilent(() => new ModuleReader(car).readExpectedModule(location));
   if (!module || module.readFailure) return null;
   // A maker's number that was joined with its OBD-II code is in `makerRecord` only.
   const presentCodes = module.faults
