@@ -32,7 +32,9 @@ test('the empty Garage leads to a report, offline and for a VIN without a model'
 
 test('Vehicle home opens the check', async () => {
   await renderConnectedApp({ url: '/vehicle', scenario: { usedCarCondition: 'consistent' } });
-  await pressButton(/Used-car check/);
+  // The iOS preset also mounts the Garage tab, whose link comes first.
+  const homeLink = (await screen.findAllByRole('button', { name: /Used-car check/ })).at(-1);
+  if (homeLink) fireEvent.press(homeLink);
   await pressButton('Start check');
   expect(await screen.findByText('of 8 checks passed')).toBeOnTheScreen();
 });
