@@ -9,8 +9,8 @@ import { colors } from '@/constants/theme';
 import { createAppStores } from '@/lib/stores/appStores';
 
 import { createDevServices } from './createDevServices';
-import { AutomaticDriver } from './scenario/AutomaticDriver';
 import { AutomaticEngine } from './scenario/AutomaticEngine';
+import { AutomaticRegeneration } from './scenario/AutomaticRegeneration';
 import { createScenarioStore } from './scenario/scenarioStore';
 import { ScenarioPanel } from './scenarioPanel/ScenarioPanel';
 
@@ -28,7 +28,7 @@ function DevApp(): ReactElement {
         {!testPreparation && <ScenarioPanel services={services} scenarioStore={scenarioStore} />}
         <App services={services} stores={stores}>
           <AutomaticEngine scenarioStore={scenarioStore} />
-          <AutomaticDriver services={services} scenarioStore={scenarioStore} />
+          <AutomaticRegeneration services={services} scenarioStore={scenarioStore} />
         </App>
       </View>
     </View>

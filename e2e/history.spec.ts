@@ -1,5 +1,4 @@
-import { createVehicleForCar } from '../test/support/connectedState';
-import { insertScanEntry } from '../test/support/vehicleFixtures';
+import { createVehicleForCar, insertScanEntry } from '../test/support/vehicleFixtures';
 import { openConnectedApp } from './support/connectCar';
 import { expect, test } from './support/fixtures';
 

@@ -12,7 +12,7 @@ import { decodeTroubleCodes } from '@/lib/protocol/obd/troubleCodes';
 import { decodeReportedVin } from '@/lib/protocol/obd/vehicleInformation';
 import type { ObdProtocol } from '@/lib/protocol/obdProtocol';
 
-import { createReplayScript, startScriptedDriver } from '../../test/support/scriptedDriver';
+import { createFixedReplyScript, startScriptedDriver } from '../../test/support/scriptedDriver';
 import {
   type ExpectedMessage,
   type FieldCase,
@@ -37,7 +37,7 @@ const ERROR_CODES: Partial<Record<string, LinkErrorCode>> = {
 
 async function replayRequest(fieldCase: FieldCase): Promise<EcuResponse[]> {
   const { driver, clock } = await startScriptedDriver(
-    createReplayScript(normalizeReply(fieldCase)),
+    createFixedReplyScript(normalizeReply(fieldCase)),
     getProtocol(fieldCase),
   );
   const requestWithoutCount = removeSpaces(fieldCase.request).replace(/^((?:..)+).$/, '$1');

@@ -6,7 +6,7 @@ import { is29BitId } from '@/lib/adapter/route';
 import { parseHex } from '@/lib/protocol/hex';
 import type { ModuleAddress } from '@/lib/protocol/moduleAddress';
 
-import { createReplayScript, startScriptedDriver } from '../../test/support/scriptedDriver';
+import { createFixedReplyScript, startScriptedDriver } from '../../test/support/scriptedDriver';
 import { readLines } from './readLines';
 
 const FUNCTIONAL_HEADERS = ['7DF', '18DB33F1'];
@@ -97,7 +97,7 @@ async function sendRecordedRequest(
 export async function replayRecording(recording: Recording): Promise<Uint8Array> {
   const reply = `${recording.responseLines.join('\r')}\r\r>`;
   const { driver, clock } = await startScriptedDriver(
-    createReplayScript(reply),
+    createFixedReplyScript(reply),
     is29BitId(parseInt(recording.requestHeader, 16)) ? 'can29Bit500k' : 'can11Bit500k',
   );
   return clock.runUntilSettled(sendRecordedRequest(driver, recording));

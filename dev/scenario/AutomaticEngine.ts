@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 
 import type { ScenarioStore } from './scenarioStore';
 
-const RUNNING_ENGINE_PATHS = /live-data|dpf|regeneration/i;
+const RUNNING_ENGINE_PATH_PATTERN = /live-data|dpf|regeneration/i;
 
-/** Starts the simulated engine on the routes where a driver would, and stops it elsewhere. */
+/** Starts the simulated engine on the routes that need it, and stops it elsewhere. */
 export function AutomaticEngine({ scenarioStore }: { scenarioStore: ScenarioStore }): null {
-  const doesRouteNeedEngine = RUNNING_ENGINE_PATHS.test(usePathname());
+  const doesRouteNeedEngine = RUNNING_ENGINE_PATH_PATTERN.test(usePathname());
   useEffect(
     () => scenarioStore.setState({ doesRouteNeedEngine }),
     [scenarioStore, doesRouteNeedEngine],

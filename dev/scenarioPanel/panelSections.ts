@@ -4,14 +4,14 @@ import type { DevEnvironment } from '../devEnvironment';
 import { AccountSection } from './AccountSection';
 import { AdapterSection } from './AdapterSection';
 import { CarSection } from './CarSection';
-import { DriverSection } from './DriverSection';
 import { OutboxSection } from './OutboxSection';
 import { PhoneSection } from './PhoneSection';
+import { UserActionsSection } from './UserActionsSection';
 
 /** Each section mounts when the panel opens. */
 export const PANEL_SECTIONS: readonly ComponentType<DevEnvironment>[] = [
   AccountSection,
-  DriverSection,
+  UserActionsSection,
   CarSection,
   AdapterSection,
   PhoneSection,

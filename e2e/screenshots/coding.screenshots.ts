@@ -1,7 +1,7 @@
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
 
 import type { Scenario } from '../../dev/scenario/scenario';
-import { createVehicleForCar } from '../../test/support/connectedState';
+import { createVehicleForCar } from '../../test/support/vehicleFixtures';
 import type { AppPage } from '../support/appPage';
 import {
   chooseValue,

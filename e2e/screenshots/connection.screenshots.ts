@@ -1,8 +1,9 @@
 import { saveAdapter } from '@/lib/db/adapters';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
 
-import { createVehicleForCar, resolveConnectedState } from '../../test/support/connectedState';
+import { resolveConnectedState } from '../../test/support/connectedState';
 import type { InitialState } from '../../test/support/initialState';
+import { createVehicleForCar } from '../../test/support/vehicleFixtures';
 import type { AppPage } from '../support/appPage';
 import { openConnectedApp, selectAdapter } from '../support/connectCar';
 import { expect, test } from '../support/fixtures';

@@ -3,9 +3,7 @@ import path from 'node:path';
 import { HISTORY_PAGE_SIZE, type HistoryKind } from '@/lib/db/historyEntries';
 
 import { applyUsedCarCondition } from '../../test/simulator/usedCarConditions';
-import { prepareCoding, type CodedCar } from '../../test/support/codedCar';
-import type { InitialState } from '../../test/support/initialState';
-import { copyAllRows } from '../../test/support/memoryDatabase';
+import { prepareCoding, type CodingFixture } from '../../test/support/codingFixture';
 import {
   addEngineFaults,
   getLatestEntry,
@@ -14,7 +12,9 @@ import {
   recordProcedure,
   recordScan,
   recordSnapshot,
-} from '../../test/support/recordedHistory';
+} from '../../test/support/historyFixture';
+import type { InitialState } from '../../test/support/initialState';
+import { copyAllRows } from '../../test/support/memoryDatabase';
 import { createVehicle, insertScanEntry } from '../../test/support/vehicleFixtures';
 import { VirtualClock } from '../../test/support/virtualClock';
 import type { AppPage } from '../support/appPage';
@@ -43,7 +43,7 @@ async function recordTwoDays() {
   return golf;
 }
 
-function openHistory(app: AppPage, car: CodedCar, initialState: InitialState = {}) {
+function openHistory(app: AppPage, car: CodingFixture, initialState: InitialState = {}) {
   return app.openApp({
     url: '/history',
     preferences: { activeVehicleId: car.vehicle.id },
@@ -59,7 +59,7 @@ async function openLatestEntry(app: AppPage, kind: HistoryKind) {
 }
 
 /** Prints the latest entry of `kind` to `screenshots/<project>/history-<kind>.pdf`. */
-async function savePdf(app: AppPage, car: CodedCar, kind: HistoryKind) {
+async function savePdf(app: AppPage, car: CodingFixture, kind: HistoryKind) {
   const { page } = app;
   const entry = await getLatestEntry(car, kind);
   await openHistory(app, car, { url: `/history-entry/${entry.id}` });

@@ -4,16 +4,10 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { listVehicles } from '@/lib/db/vehicles';
 
 import { createErrorResponse, TEST_EMAIL } from '../fakeBackend';
-import {
-  completeSignIn,
-  confirmSheet,
-  openRoute,
-  pressButton,
-  requestCode,
-  typeText,
-} from '../support/accountActions';
+import { completeSignIn, requestCode } from '../support/accountActions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
+import { confirmSheet, openRoute, pressButton, typeText } from '../support/screenActions';
 import { createVehicle } from '../support/vehicleFixtures';
 
 const FRESH_INSTALL = { preferences: { hasCompletedWelcome: false } };

@@ -4,11 +4,11 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { listBackups } from '@/lib/db/backups';
 
-import { openRoute, pressButton, typeText } from '../support/accountActions';
-import { createVehicleForCar } from '../support/connectedState';
 import type { InitialState } from '../support/initialState';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { connectApp, renderConnectedApp } from '../support/renderConnectedApp';
+import { openRoute, pressButton, typeText } from '../support/screenActions';
+import { createVehicleForCar } from '../support/vehicleFixtures';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),

@@ -6,11 +6,11 @@ import { ConnectionGate } from '@/components/connection/ConnectionGate';
 import { listVehicles } from '@/lib/db/vehicles';
 import { SEARCH_DURATION_MS } from '@/lib/operations/connection/searchAdapters';
 
-import { createVehicleForCar } from '../support/connectedState';
 import type { InitialState } from '../support/initialState';
 import { interceptAppState } from '../support/interceptAppState';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
+import { createVehicleForCar } from '../support/vehicleFixtures';
 
 const GOLF = createVehicleForCar('golf');
 const PRIUS = createVehicleForCar('prius', { id: 'vehicle-2' });

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { confirmSheet, openRoute, pressButton } from '../support/accountActions';
 import { advanceTime } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
+import { confirmSheet, openRoute, pressButton } from '../support/screenActions';
 
 const LISTED_MODULES_DURATION_MS = 5000;
 const SCAN_DURATION_MS = 20_000;

@@ -5,10 +5,11 @@ import { useProGate } from '@/lib/hooks/useProGate';
 
 import { PURCHASE_DELAY_MS } from '../../dev/fakeBilling';
 import { createErrorResponse, PRO_ENTITLEMENT, TEST_EMAIL } from '../fakeBackend';
-import { completeSignIn, confirmSheet, openRoute, pressButton } from '../support/accountActions';
+import { completeSignIn } from '../support/accountActions';
 import type { InitialState } from '../support/initialState';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { connectApp } from '../support/renderConnectedApp';
+import { confirmSheet, openRoute, pressButton } from '../support/screenActions';
 import { createVehicle } from '../support/vehicleFixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

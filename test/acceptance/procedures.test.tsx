@@ -6,13 +6,13 @@ import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
 import { PROCEDURE_BINDINGS } from '@/lib/catalog/procedures';
 import { markBrakeOpen } from '@/lib/db/openParkingBrakes';
 
-import { performManualReset } from '../simulator/driverActions';
-import { confirmSheet, openRoute, pressButton, typeText } from '../support/accountActions';
+import { performManualReset } from '../simulator/userActions';
 import { fillProfile, requestGolfDeletion } from '../support/garageActions';
 import { interceptAppState } from '../support/interceptAppState';
-import { PROCEDURE_CARS } from '../support/procedureCar';
+import { PROCEDURE_CARS } from '../support/procedureFixture';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { connectApp, renderConnectedApp } from '../support/renderConnectedApp';
+import { confirmSheet, openRoute, pressButton, typeText } from '../support/screenActions';
 import { createVehicle } from '../support/vehicleFixtures';
 
 jest.mock('expo-keep-awake', () => ({

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { pressButton } from '../support/accountActions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
+import { pressButton } from '../support/screenActions';
 
 type Scenario = NonNullable<Parameters<typeof renderApp>[0]>['scenario'];
 

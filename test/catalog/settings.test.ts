@@ -13,7 +13,7 @@ import { listSettingRecords, listSettings, SETTINGS } from '@/lib/catalog/settin
 import type { VehicleProfile } from '@/lib/catalog/vehicleProfile';
 import { formatHex, parseHex } from '@/lib/protocol/hex';
 
-import { getSetting } from '../support/codedCar';
+import { getSetting } from '../support/codingFixture';
 import { PROPERTY_PARAMETERS } from '../support/propertyParameters';
 
 const PROFILES = { off: '0000000000', on: '0101010101' };

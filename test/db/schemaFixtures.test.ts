@@ -13,10 +13,10 @@ import { resolveOpenWrites } from '@/lib/operations/coding/resolveOpenWrites';
 import { restoreBackup } from '@/lib/operations/coding/restoreBackup';
 import { METRIC_UNITS } from '@/lib/units/regionalUnits';
 
-import { createVehicleForCar } from '../support/connectedState';
 import { connectSimulatedCar } from '../support/connectSimulatedCar';
 import { createMemoryDatabase, readAllTables } from '../support/memoryDatabase';
 import { FIXTURE_VERSIONS, openSchemaFixture, STORED_VEHICLE_ID } from '../support/schemaFixtures';
+import { createVehicleForCar } from '../support/vehicleFixtures';
 
 const CODING_DID = 0x0600;
 

@@ -13,24 +13,24 @@ import { getRegionalUnits } from '@/lib/units/regionalUnits';
 import { FakeFileService } from '../../dev/standIns/fakeFileService';
 import { FakeMailService } from '../../dev/standIns/fakeMailService';
 import { applyUsedCarCondition } from '../simulator/usedCarConditions';
-import { prepareCoding, type CodedCar } from '../support/codedCar';
-import { prepareDiagnosis } from '../support/diagnosedCar';
+import { prepareCoding, type CodingFixture } from '../support/codingFixture';
+import { prepareDiagnosis } from '../support/diagnosisFixture';
 import {
   getLatestEntry,
   HISTORY_KINDS,
   recordHistory,
   recordScan,
-} from '../support/recordedHistory';
+} from '../support/historyFixture';
 
 interface ExportOptions {
-  car?: Pick<CodedCar, 'clock' | 'database' | 'vehicle'>;
+  car?: Pick<CodingFixture, 'clock' | 'database' | 'vehicle'>;
   nickname?: string;
   language?: Language;
   regionCode?: string;
   hasMailApp?: boolean;
 }
 
-let golf: CodedCar;
+let golf: CodingFixture;
 
 beforeAll(async () => {
   golf = await recordHistory();

@@ -3,7 +3,7 @@ import { createLocalizer } from '@/lib/i18n/localizer';
 import type { Language } from '@/lib/i18n/messageTypes';
 import { METRIC_UNITS } from '@/lib/units/regionalUnits';
 
-import { getFinding, prepareCheck } from '../support/checkedCar';
+import { getFinding, prepareUsedCarCheck } from '../support/usedCarCheckFixture';
 import { VirtualClock } from '../support/virtualClock';
 
 function getLocalizer(language: Language, distance: 'km' | 'mi' = 'km') {
@@ -22,20 +22,20 @@ test.each([
   ['consistent', 'vin', 'pl', 'Ten sam w 8 modułach'],
   ['default', 'faults', 'pl', '3 usterki w pamięci'],
 ] as const)('%s summarises %s in %s', async (condition, checkId, language, expectedSummary) => {
-  const report = await (await prepareCheck({ condition })).runCheck();
+  const report = await (await prepareUsedCarCheck({ condition })).runCheck();
   expect(formatFinding(getLocalizer(language), getFinding(report, checkId)).summary).toBe(
     expectedSummary,
   );
 });
 
 test('a passed mileage states the change that it cannot detect', async () => {
-  const finding = getFinding(await (await prepareCheck()).runCheck(), 'mileage');
+  const finding = getFinding(await (await prepareUsedCarCheck()).runCheck(), 'mileage');
   const { explanation } = formatFinding(getLocalizer('en'), { ...finding, dashboardKm: 300_000 });
   expect(explanation).toContain('up to 9,000\u00a0km');
 });
 
 test('a stored report follows the distance unit', async () => {
-  const report = await (await prepareCheck()).runCheck();
+  const report = await (await prepareUsedCarCheck()).runCheck();
   const [dashboard] = formatFinding(
     getLocalizer('en', 'mi'),
     getFinding(report, 'mileage'),

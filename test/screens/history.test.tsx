@@ -4,19 +4,19 @@ import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-lib
 import type { Database } from '@/lib/db/database';
 
 import { HISTORY_PAGE_SIZE } from '@/lib/db/historyEntries';
-import { openRoute, pressButton } from '../support/accountActions';
-import type { CodedCar } from '../support/codedCar';
+import type { CodingFixture } from '../support/codingFixture';
+import { recordHistory } from '../support/historyFixture';
 import { copyAllRows } from '../support/memoryDatabase';
-import { recordHistory } from '../support/recordedHistory';
 import { renderApp } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
+import { openRoute, pressButton } from '../support/screenActions';
 import { createVehicle, insertScanEntry } from '../support/vehicleFixtures';
 
 type AppOptions = Parameters<typeof renderApp>[0];
 
 const DAY_MS = 24 * 60 * 60_000;
 
-let golf: CodedCar;
+let golf: CodingFixture;
 
 beforeAll(async () => {
   golf = await recordHistory();

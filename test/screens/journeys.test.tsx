@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { confirmSheet, openRoute, pressButton, typeText } from '../support/accountActions';
-import { createVehicleForCar } from '../support/connectedState';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
+import { confirmSheet, openRoute, pressButton, typeText } from '../support/screenActions';
+import { createVehicleForCar } from '../support/vehicleFixtures';
 
 /** Long enough for the request in flight to end, and far shorter than a scan. */
 const ABORT_DURATION_MS = 1500;

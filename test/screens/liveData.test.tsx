@@ -9,7 +9,7 @@ import * as screenModule from '@/components/ui/Screen';
 import { saveSelectedIds } from '@/lib/db/liveParameters';
 import * as liveStore from '@/lib/stores/liveStore';
 
-import { STANDARD_IDS } from '../support/liveCar';
+import { STANDARD_IDS } from '../support/liveDataFixture';
 import { advanceTime } from '../support/renderApp';
 import { connectApp, renderConnectedApp } from '../support/renderConnectedApp';
 

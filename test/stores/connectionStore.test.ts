@@ -3,8 +3,8 @@ import { createConnectionStore, selectVehicleStatus } from '@/lib/stores/connect
 
 import { FakeAdapter } from '../fakeAdapter';
 import type { CarId } from '../simulator/cars';
-import { createVehicleForCar } from '../support/connectedState';
 import { createMemoryDatabase } from '../support/memoryDatabase';
+import { createVehicleForCar } from '../support/vehicleFixtures';
 import { VirtualClock } from '../support/virtualClock';
 
 const MAKER_ADAPTER = { id: 'telltaleLink', name: 'Telltale Link', transport: 'ble' } as const;

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressButton, typeText } from './accountActions';
+import { pressButton, typeText } from './screenActions';
 
 export async function fillProfile(make: string, model: string, year: string) {
   await pressButton('Make: Choose a make');

@@ -30,7 +30,7 @@ export function createReplyScript(
 }
 
 /** Answers every request to the car with `reply`. */
-export function createReplayScript(reply: string): ReplyScript {
+export function createFixedReplyScript(reply: string): ReplyScript {
   return (command) => (command.startsWith('AT') ? undefined : reply);
 }
 

@@ -3,6 +3,9 @@ import type { ScanSummary } from '@/lib/db/scans';
 import type { SqlExecutor } from '@/lib/db/sqlExecutor';
 import { insertVehicle, type Vehicle } from '@/lib/db/vehicles';
 
+import { DEFAULT_SCENARIO } from '../../dev/scenario/scenario';
+import { CARS, type CarId } from '../simulator/cars';
+
 /** A 2018 Golf diesel without a VIN, unless `overrides` says otherwise. */
 export function createVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
   return {
@@ -20,6 +23,21 @@ export function createVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
   };
 }
 
+/** A saved vehicle with the profile and the VIN of the simulated car `carId`. */
+export function createVehicleForCar(
+  carId: CarId = DEFAULT_SCENARIO.car,
+  overrides: Partial<Vehicle> = {},
+) {
+  const { profile, vin } = CARS[carId];
+  return createVehicle({
+    ...profile,
+    vin,
+    nickname: `Daily ${profile.model}`,
+    engine: null,
+    ...overrides,
+  });
+}
+
 /** Inserts `createVehicle(overrides)` and returns it. */
 export async function insertTestVehicle(executor: SqlExecutor, overrides: Partial<Vehicle> = {}) {
   const vehicle = createVehicle(overrides);
@@ -27,7 +45,7 @@ export async function insertTestVehicle(executor: SqlExecutor, overrides: Partia
   return vehicle;
 }
 
-/** Inserts the history entry of a scan, without its modules. By default it is complete and has no faults. */
+/** Inserts only the history entry of a scan. By default it is complete and has no faults. */
 export function insertScanEntry(
   executor: SqlExecutor,
   vehicleId: string,

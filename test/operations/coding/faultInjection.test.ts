@@ -7,14 +7,14 @@ import type { WriteResult } from '@/lib/operations/coding/writeRequest';
 
 import type { CarId } from '../../simulator/cars';
 import type { LinkFault } from '../../simulator/linkFaults';
-import { prepareCoding, type CodedCar } from '../../support/codedCar';
+import { prepareCoding, type CodingFixture } from '../../support/codingFixture';
 
 interface WriteCase {
   protocol: string;
   car: CarId;
-  runWrite: (coding: CodedCar) => Promise<WriteResult>;
+  runWrite: (coding: CodingFixture) => Promise<WriteResult>;
   /** The default restores the first backup. */
-  runRecovery?: (coding: CodedCar) => Promise<RecoveryResult>;
+  runRecovery?: (coding: CodingFixture) => Promise<RecoveryResult>;
   record: [ecuName: string, storeName: 'dataIdentifiers' | 'localIdentifiers', identifier: number];
 }
 
@@ -28,7 +28,7 @@ interface Interruption {
 
 const SENSOR_WRITE_ID = 'sensor-write';
 
-function writeFirstSensorId({ clock, context, request }: CodedCar) {
+function writeFirstSensorId({ clock, context, request }: CodingFixture) {
   const binding = TOYOTA_PROCEDURE_BINDINGS.find((candidate) => candidate.kind === 'sensorIdWrite');
   if (!binding) throw new Error('The catalog has no binding of kind sensorIdWrite');
   const write = request.connection.runExclusive('procedure', () =>
@@ -126,7 +126,7 @@ async function prepareOperation(writeCase: WriteCase, operationName: 'write' | '
   return { coding, originalHex, oldHex, newHex, getRecordHex, runFromStart, runRecovery };
 }
 
-function stopAppWithLink({ context, database, transport }: CodedCar) {
+function stopAppWithLink({ context, database, transport }: CodingFixture) {
   context.database = {
     ...database,
     runTransaction: (task) =>

@@ -3,10 +3,10 @@ import { waitForDelay } from '@/lib/device/clock';
 import { readSettings } from '@/lib/operations/coding/readSettings';
 import { writeSetting } from '@/lib/operations/coding/writeSetting';
 
-import { getSetting, prepareCoding, type CodedCar } from '../../support/codedCar';
+import { getSetting, prepareCoding, type CodingFixture } from '../../support/codingFixture';
 
 /** The value of each setting by id, or why it has none. */
-async function readValues(coding: CodedCar) {
+async function readValues(coding: CodingFixture) {
   const readings = (await coding.runRead()).flatMap((module) => module.readings);
   return Object.fromEntries(
     readings.map(({ setting, value, unavailability }) => [

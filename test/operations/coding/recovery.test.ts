@@ -8,7 +8,7 @@ import { dismissOpenWrite } from '@/lib/operations/coding/resolveOpenWrites';
 import { createRestore } from '@/lib/operations/coding/restoreBackup';
 import { writeRecord } from '@/lib/operations/coding/writeRecord';
 
-import { getSetting, prepareCoding } from '../../support/codedCar';
+import { getSetting, prepareCoding } from '../../support/codingFixture';
 
 const NEEDLE_SWEEP = 'vagMqb.cluster.needleSweep';
 const LAP_TIMER = 'vagMqb.cluster.lapTimer';

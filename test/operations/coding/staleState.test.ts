@@ -1,20 +1,20 @@
 import { resolveOpenWrites } from '@/lib/operations/coding/resolveOpenWrites';
 import type { WriteStage } from '@/lib/operations/coding/writeRequest';
 
-import { prepareCoding, type CodedCar } from '../../support/codedCar';
+import { prepareCoding, type CodingFixture } from '../../support/codingFixture';
 
 const BELT_CHIME = 'toyotaKwp.seatBeltBuzzers.driverBeltChime';
 const SUSPENSION_MS = 60_000;
 
 /** Calls `onJournalCommit` between the commit of the journal row and the write request. */
-function writeBeltChime({ runWrite }: CodedCar, onJournalCommit: () => void) {
+function writeBeltChime({ runWrite }: CodingFixture, onJournalCommit: () => void) {
   const onProgress = (stage: WriteStage) => {
     if (stage === 'writing') onJournalCommit();
   };
   return runWrite(BELT_CHIME, 'off', { onProgress });
 }
 
-test.each<[string, (coding: CodedCar) => void]>([
+test.each<[string, (coding: CodingFixture) => void]>([
   ['the app is suspended', ({ clock }) => clock.skipTime(SUSPENSION_MS)],
   ['monotonic time stands still', ({ clock }) => clock.setTime(clock.getTimeMs() + SUSPENSION_MS)],
 ])('no write is sent to a car that drives off while %s', async (_description, suspendApp) => {

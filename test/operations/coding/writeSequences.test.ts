@@ -1,9 +1,9 @@
-import { prepareCoding, type CodedCar } from '../../support/codedCar';
+import { prepareCoding, type CodingFixture } from '../../support/codingFixture';
 
 /** Noon on 8 January 2027 in the local time zone, which the programming date uses. */
 const LOCAL_NOON_MS = new Date(2027, 0, 8, 12).getTime();
 
-function listRequests({ car }: CodedCar, ecuName: string, firstRequest: string) {
+function listRequests({ car }: CodingFixture, ecuName: string, firstRequest: string) {
   const { requestLog } = car.getEcu(ecuName);
   return requestLog.slice(requestLog.lastIndexOf(firstRequest));
 }

@@ -2,7 +2,7 @@ import { waitForDelay } from '@/lib/device/clock';
 import { writeRecord } from '@/lib/operations/coding/writeRecord';
 
 import type { SimulatedCar } from '../../simulator/simulatedCar';
-import { getSetting, prepareCoding, type CodedCar } from '../../support/codedCar';
+import { getSetting, prepareCoding, type CodingFixture } from '../../support/codingFixture';
 
 const NEEDLE_SWEEP = 'vagMqb.cluster.needleSweep';
 const LAP_TIMER = 'vagMqb.cluster.lapTimer';
@@ -11,7 +11,7 @@ const REMOTE_HORN = 'nissanR51.body.remoteHorn';
 const CLUSTER_CODING = '07A428186F8C00080188690B5601082080000000';
 const OTHER_CODING = '07A409086B84000800087A021400000000000000';
 
-async function expectRefusal(coding: CodedCar, write: Promise<unknown>, code: string) {
+async function expectRefusal(coding: CodingFixture, write: Promise<unknown>, code: string) {
   await expect(write).rejects.toMatchObject({ code });
   expect(coding.listSentWrites()).toEqual([]);
   expect(await coding.listBackups()).toEqual([]);

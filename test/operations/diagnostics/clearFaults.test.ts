@@ -8,7 +8,7 @@ import {
 
 import { PERSISTENT_P0420 } from '../../simulator/cars/obdData';
 import type { SimulatedCar } from '../../simulator/simulatedCar';
-import { getModule, prepareDiagnosis } from '../../support/diagnosedCar';
+import { getModule, prepareDiagnosis } from '../../support/diagnosisFixture';
 
 function listClearRequests(car: SimulatedCar) {
   return car.ecus.flatMap((ecu) =>

@@ -1,6 +1,6 @@
 import { compareScans } from '@/lib/operations/diagnostics/compareScans';
 
-import { prepareDiagnosis } from '../../support/diagnosedCar';
+import { prepareDiagnosis } from '../../support/diagnosisFixture';
 
 describe('comparison', () => {
   test('lists new and gone faults', async () => {

@@ -8,7 +8,7 @@ import { readIdentification } from '@/lib/operations/diagnostics/readIdentificat
 import { readScanDetails } from '@/lib/operations/diagnostics/readScanDetails';
 
 import type { CarId } from '../../simulator/cars';
-import { getModule, prepareDiagnosis } from '../../support/diagnosedCar';
+import { getModule, prepareDiagnosis } from '../../support/diagnosisFixture';
 
 async function scanWithDetails(car: CarId) {
   const diagnosis = await prepareDiagnosis({ car });

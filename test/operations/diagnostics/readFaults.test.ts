@@ -1,7 +1,7 @@
 import { listClearableFaults, listCountedFaults } from '@/lib/operations/diagnostics/faultRules';
 import { getWarningLightState } from '@/lib/operations/diagnostics/warningLightStates';
 
-import { getModule, prepareDiagnosis } from '../../support/diagnosedCar';
+import { getModule, prepareDiagnosis } from '../../support/diagnosisFixture';
 
 describe('faults', () => {
   test('a VAG engine fault is counted once, under its OBD-II code', async () => {

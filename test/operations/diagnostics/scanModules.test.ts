@@ -3,7 +3,7 @@ import { findLatestScan } from '@/lib/db/scans';
 import { retryModule } from '@/lib/operations/diagnostics/scanModules';
 import { getModuleStatus, summarizeScan } from '@/lib/operations/diagnostics/summarizeScan';
 
-import { getModule, prepareDiagnosis } from '../../support/diagnosedCar';
+import { getModule, prepareDiagnosis } from '../../support/diagnosisFixture';
 
 describe('discovery', () => {
   test.each([

@@ -10,9 +10,9 @@ import { METRIC_UNITS } from '@/lib/units/regionalUnits';
 
 import { FakeFileService } from '../../../dev/standIns/fakeFileService';
 import { FakeMailService } from '../../../dev/standIns/fakeMailService';
-import { prepareCoding } from '../../support/codedCar';
+import { prepareCoding } from '../../support/codingFixture';
+import { getLatestEntry, recordHistory, recordProcedure } from '../../support/historyFixture';
 import { createMemoryDatabase, readAllTables } from '../../support/memoryDatabase';
-import { getLatestEntry, recordHistory, recordProcedure } from '../../support/recordedHistory';
 import { insertTestVehicle } from '../../support/vehicleFixtures';
 
 const VIN_DID = 0xf190;

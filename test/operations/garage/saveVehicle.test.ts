@@ -4,7 +4,7 @@ import { listVehicles } from '@/lib/db/vehicles';
 import { systemClock } from '@/lib/device/clock';
 import { saveVehicle } from '@/lib/operations/garage/saveVehicle';
 
-import { prepareCoding } from '../../support/codedCar';
+import { prepareCoding } from '../../support/codingFixture';
 import { createMemoryDatabase } from '../../support/memoryDatabase';
 import { createVehicle } from '../../support/vehicleFixtures';
 

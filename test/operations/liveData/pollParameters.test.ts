@@ -3,18 +3,23 @@ import { getFreshness, EMPTY_SERIES, getSampleRate } from '@/lib/operations/live
 import { createLiveStore } from '@/lib/stores/liveStore';
 
 import type { SimulationOptions } from '../../support/connectSimulatedCar';
-import { connectLiveCar, GOLF_IDS, pollForDuration, STANDARD_IDS } from '../../support/liveCar';
+import {
+  prepareLiveData,
+  GOLF_IDS,
+  pollForDuration,
+  STANDARD_IDS,
+} from '../../support/liveDataFixture';
 
 const ENGINE_SPEED_ID = 'obd.0C.engineSpeed';
 const VOLTAGE_ID = '710.2A07.batteryVoltage';
 
 async function preparePolling(ids: string[], options?: SimulationOptions) {
-  const simulation = await connectLiveCar(options);
-  const { clock, liveCar, transport } = simulation;
+  const simulation = await prepareLiveData(options);
+  const { clock, connectedVehicle, transport } = simulation;
   const parameters = await simulation.resolveIds(ids);
   const store = createLiveStore(clock);
   const getSeries = (id: string) => store.getState().seriesById[id] ?? EMPTY_SERIES;
-  const stopPolling = store.getState().startPolling(liveCar, parameters);
+  const stopPolling = store.getState().startPolling(connectedVehicle, parameters);
   return {
     ...simulation,
     store,
@@ -168,7 +173,7 @@ test('a silent adapter ends polling with its error', async () => {
 });
 
 test('more than eight parameters are refused', async () => {
-  const simulation = await connectLiveCar();
+  const simulation = await prepareLiveData();
   const parameters = await simulation.resolveIds([...STANDARD_IDS, VOLTAGE_ID]);
   await expect(pollForDuration(simulation, parameters, 1000, jest.fn())).rejects.toThrow(
     'at most 8',

@@ -12,21 +12,21 @@ import type { ReadOptions } from '@/lib/operations/liveData/readParameters';
 import { saveSnapshot } from '@/lib/operations/liveData/saveSnapshot';
 
 import type { CarId } from '../../simulator/cars';
-import { connectLiveCar, STANDARD_IDS } from '../../support/liveCar';
+import { prepareLiveData, STANDARD_IDS } from '../../support/liveDataFixture';
 import { createMemoryDatabase } from '../../support/memoryDatabase';
 import { insertTestVehicle } from '../../support/vehicleFixtures';
 
 async function connectSavedCar(car: CarId = 'golf') {
-  const simulation = await connectLiveCar({ car });
-  const { clock, liveCar } = simulation;
+  const simulation = await prepareLiveData({ car });
+  const { clock, connectedVehicle } = simulation;
   const database = await createMemoryDatabase();
-  await insertTestVehicle(database, liveCar.vehicle);
+  await insertTestVehicle(database, connectedVehicle.vehicle);
   return {
     ...simulation,
     database,
     loadParameters: (options?: ReadOptions) =>
-      clock.runUntilSettled(loadSupportedParameters(database, liveCar, options)),
-    loadSelection: () => clock.runUntilSettled(loadSelectedIds(database, liveCar)),
+      clock.runUntilSettled(loadSupportedParameters(database, connectedVehicle, options)),
+    loadSelection: () => clock.runUntilSettled(loadSelectedIds(database, connectedVehicle)),
   };
 }
 
@@ -40,9 +40,9 @@ describe('discovery', () => {
   });
 
   test('an edited make discards the stored result', async () => {
-    const { liveCar, loadParameters } = await connectSavedCar();
+    const { connectedVehicle, loadParameters } = await connectSavedCar();
     await loadParameters();
-    liveCar.vehicle.make = 'other';
+    connectedVehicle.vehicle.make = 'other';
     expect((await loadParameters()).filter(({ id }) => !id.startsWith('obd.'))).toEqual([]);
   });
 
@@ -82,16 +82,16 @@ describe('selection', () => {
   });
 
   test('an emptied selection stays empty', async () => {
-    const { database, liveCar, loadSelection } = await connectSavedCar();
-    await saveSelectedIds(database, liveCar.vehicle.id, []);
+    const { database, connectedVehicle, loadSelection } = await connectSavedCar();
+    await saveSelectedIds(database, connectedVehicle.vehicle.id, []);
     expect(await loadSelection()).toEqual([]);
   });
 
   test('no selection is stored while the ignition is off', async () => {
-    const { car, database, liveCar, loadSelection } = await connectSavedCar('leaf');
+    const { car, database, connectedVehicle, loadSelection } = await connectSavedCar('leaf');
     car.setState({ isIgnitionOn: false });
     await expect(loadSelection()).rejects.toMatchObject({ code: 'ignitionOff' });
-    expect(await findSelectedIds(database, liveCar.vehicle.id)).toBeNull();
+    expect(await findSelectedIds(database, connectedVehicle.vehicle.id)).toBeNull();
   });
 
   test('a petrol car has no DPF preset', async () => {
@@ -114,21 +114,21 @@ describe('selection', () => {
 
 describe('snapshot', () => {
   async function saveSnapshotAfterPause(pauseMs = 0) {
-    const { clock, database, liveCar, resolveIds } = await connectSavedCar();
+    const { clock, database, connectedVehicle, resolveIds } = await connectSavedCar();
     const parameters = await resolveIds(STANDARD_IDS);
     const timeMs = clock.getMonotonicTimeMs();
     const sampledAt = clock.getTimeMs();
     await clock.advanceTime(pauseMs);
     await saveSnapshot(
       { database, clock, createUuid: () => 'snapshot-1' },
-      liveCar.vehicle.id,
+      connectedVehicle.vehicle.id,
       parameters,
       {
         'obd.0C.engineSpeed': { samples: [{ timeMs, value: 0 }], lastValue: 0 },
         'obd.05.coolantTemperature': { samples: [{ timeMs, value: null }], lastValue: 88 },
       },
     );
-    return { database, sampledAt, vehicleId: liveCar.vehicle.id };
+    return { database, sampledAt, vehicleId: connectedVehicle.vehicle.id };
   }
 
   test('holds current values only', async () => {

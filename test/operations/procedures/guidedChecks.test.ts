@@ -1,5 +1,5 @@
-import { driveSlowly, performManualReset } from '../../simulator/driverActions';
-import { prepareProcedure } from '../../support/procedureCar';
+import { driveSlowly, performManualReset } from '../../simulator/userActions';
+import { prepareProcedure } from '../../support/procedureFixture';
 
 describe.each(['oilServiceReset', 'cbsReset', 'maintenanceReset', 'batteryMonitorReset'] as const)(
   '%s',

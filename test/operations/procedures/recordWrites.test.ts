@@ -1,7 +1,7 @@
 import { listBackups } from '@/lib/db/backups';
 import { formatHex, parseHex } from '@/lib/protocol/hex';
 
-import { prepareProcedure } from '../../support/procedureCar';
+import { prepareProcedure } from '../../support/procedureFixture';
 
 describe('the inspection reset', () => {
   it('writes zero to both counters', async () => {

@@ -5,8 +5,8 @@ import { RUN_TIMEOUT_MS } from '@/lib/operations/procedures/runControl';
 
 import { PERSISTENT_P0420 } from '../../simulator/cars/obdData';
 import type { CarState } from '../../simulator/carState';
-import { startRoadDrive } from '../../simulator/driverActions';
-import { prepareProcedure } from '../../support/procedureCar';
+import { startRoadDrive } from '../../simulator/userActions';
+import { prepareProcedure } from '../../support/procedureFixture';
 
 const REGENERATION_STATUS_PID = 0x8b;
 const SOOT_LIMIT_DID = 0x1abb;

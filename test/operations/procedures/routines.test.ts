@@ -5,7 +5,7 @@ import { RUN_TIMEOUT_MS, type RunControl } from '@/lib/operations/procedures/run
 
 import { ResponseCode } from '../../simulator/ecu/responseCodes';
 import type { SimulatedCar } from '../../simulator/simulatedCar';
-import { prepareProcedure } from '../../support/procedureCar';
+import { prepareProcedure } from '../../support/procedureFixture';
 
 /** The start request has been sent by then, and no routine has finished. */
 const MID_ROUTINE_MS = 4000;

@@ -6,7 +6,7 @@ import { waitForDelay } from '@/lib/device/clock';
 import { failAbandonedRuns } from '@/lib/operations/procedures/recoverRuns';
 
 import { ResponseCode } from '../../simulator/ecu/responseCodes';
-import { prepareProcedure, PROCEDURE_CARS } from '../../support/procedureCar';
+import { prepareProcedure, PROCEDURE_CARS } from '../../support/procedureFixture';
 
 const PROCEDURES = Object.keys(PROCEDURE_CARS) as ProcedureCode[];
 const MINUTE_MS = 60_000;

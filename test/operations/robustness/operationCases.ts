@@ -23,12 +23,12 @@ import { METRIC_UNITS } from '@/lib/units/regionalUnits';
 import { FakeFileService } from '../../../dev/standIns/fakeFileService';
 import { FakeMailService } from '../../../dev/standIns/fakeMailService';
 import { ADAPTER_MODELS, type AdapterModelId } from '../../simulator/adapterModels';
-import { prepareCheck } from '../../support/checkedCar';
-import { prepareCoding, type CodedCar } from '../../support/codedCar';
-import { getModule, prepareDiagnosis } from '../../support/diagnosedCar';
-import { GOLF_IDS } from '../../support/liveCar';
-import { prepareProcedure } from '../../support/procedureCar';
-import { recordSnapshot } from '../../support/recordedHistory';
+import { prepareCoding, type CodingFixture } from '../../support/codingFixture';
+import { getModule, prepareDiagnosis } from '../../support/diagnosisFixture';
+import { recordSnapshot } from '../../support/historyFixture';
+import { GOLF_IDS } from '../../support/liveDataFixture';
+import { prepareProcedure } from '../../support/procedureFixture';
+import { prepareUsedCarCheck } from '../../support/usedCarCheckFixture';
 import { createVehicle } from '../../support/vehicleFixtures';
 
 type Diagnosis = Awaited<ReturnType<typeof prepareDiagnosis>>;
@@ -90,7 +90,9 @@ function defineOperationAfterScan(
 }
 
 /** Any result other than `unfinished` says whether the record has changed, so a change is a fact. */
-function defineWrite(runWrite: (coding: CodedCar) => Promise<RecoveryResult>): PrepareOperation {
+function defineWrite(
+  runWrite: (coding: CodingFixture) => Promise<RecoveryResult>,
+): PrepareOperation {
   return async () => {
     const coding = await prepareCoding();
     await coding.runWrite(LAP_TIMER, 'on');
@@ -204,7 +206,7 @@ export const OPERATIONS: Record<string, PrepareOperation> = {
   regenerationDrive: defineProcedure('dpfRegenerationDrive'),
   brakeInspection: defineProcedure('brakeInspection'),
   async 'used-car check'() {
-    const fixture = await prepareCheck({ ...INSTANT_LINK, condition: 'rollback' });
+    const fixture = await prepareUsedCarCheck({ ...INSTANT_LINK, condition: 'rollback' });
     async function runOperation() {
       const findings = (await fixture.runCheck()).findings.filter(
         ({ result }) => result !== 'notRead',

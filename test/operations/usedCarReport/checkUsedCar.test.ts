@@ -5,15 +5,15 @@ import { applyDashboardMileage } from '@/lib/operations/usedCarReport/dashboardM
 
 import { CARS, type CarId } from '../../simulator/cars';
 import { GOLF_ENGINE_FAULTS } from '../../simulator/cars/vag/faults';
-import { getFinding, prepareCheck } from '../../support/checkedCar';
+import { getFinding, prepareUsedCarCheck } from '../../support/usedCarCheckFixture';
 
 const CAR_IDS = Object.keys(CARS) as CarId[];
 
 /** OBD-II, KWP2000 and UDS reads, BMW's measurement read, tester present and Nissan's sessions. */
 const READ_ONLY_PATTERN = /^(01|03|07|09|0A|13|17|18|19|1A|21|22|2C10|3E|10C0|1081)/;
 
-async function checkCar(options: Parameters<typeof prepareCheck>[0]) {
-  return (await prepareCheck(options)).runCheck();
+async function checkCar(options: Parameters<typeof prepareUsedCarCheck>[0]) {
+  return (await prepareUsedCarCheck(options)).runCheck();
 }
 
 function listCheckIds({ findings }: UsedCarReport, expectedResult: string) {
@@ -34,7 +34,7 @@ test.each(CAR_IDS)('the consistent %s gets no flag', async (car) => {
 });
 
 test.each(CAR_IDS)('%s receives only read requests', async (carId) => {
-  const { car, runCheck } = await prepareCheck({ car: carId, condition: 'default' });
+  const { car, runCheck } = await prepareUsedCarCheck({ car: carId, condition: 'default' });
   await runCheck();
   const requests = car.ecus.flatMap(({ requestLog }) => requestLog);
   expect(requests.length).toBeGreaterThan(0);
@@ -42,7 +42,7 @@ test.each(CAR_IDS)('%s receives only read requests', async (carId) => {
 });
 
 test('the consistent Golf passes all eight checks, also without a model or fuel', async () => {
-  const { vehicle, runCheck } = await prepareCheck();
+  const { vehicle, runCheck } = await prepareUsedCarCheck();
   const report = await runCheck({ vehicle: { ...vehicle, model: '', fuel: null } });
   expect(listCheckIds(report, 'passed')).toHaveLength(8);
 });
@@ -82,20 +82,20 @@ test.each([
   ['crash', 'airbag', '222353', 'airbag'],
   ['foreignModule', 'cluster', '22F190', 'vin'],
 ] as const)('one lost response does not hide %s', async (condition, ecuName, request, checkId) => {
-  const { car, runCheck } = await prepareCheck({ condition });
+  const { car, runCheck } = await prepareUsedCarCheck({ condition });
   car.getEcu(ecuName).forceResponse(request, null, 1);
   expect(listCheckIds(await runCheck(), 'flagged')).toEqual([checkId]);
 });
 
 test('is refused while a write holds the connection', async () => {
-  const { connection, runCheck } = await prepareCheck();
+  const { connection, runCheck } = await prepareUsedCarCheck();
   await expect(connection.runExclusive('write', () => runCheck())).rejects.toMatchObject({
     code: 'connectionBusy',
   });
 });
 
 test('a silent airbag module is not read', async () => {
-  const { car, runCheck } = await prepareCheck();
+  const { car, runCheck } = await prepareUsedCarCheck();
   car.getEcu('airbag').isSilent = true;
   expect(getFinding(await runCheck(), 'airbag').result).toBe('notRead');
 });
@@ -107,7 +107,7 @@ test("a car that reports no voltage gets the adapter's", async () => {
 
 describe('mileage records', () => {
   test('a stored fault reveals a rollback of every odometer', async () => {
-    const { car, runCheck } = await prepareCheck({ carState: { odometerKm: 50_000 } });
+    const { car, runCheck } = await prepareUsedCarCheck({ carState: { odometerKm: 50_000 } });
     car.getEcu('engine').faults = GOLF_ENGINE_FAULTS;
     const { comparisons } = getFinding(await runCheck(), 'mileage');
     expect(comparisons.filter(({ relation }) => relation === 'higher')).toMatchObject([
@@ -121,7 +121,7 @@ describe('mileage records', () => {
     ['higher in both byte orders', '00 20 30 00', 'higher'],
     ['not available', 'FF FF FF FF', undefined],
   ])('a gearbox odometer that is %s', async (_, hex, expectedRelation) => {
-    const { car, runCheck } = await prepareCheck();
+    const { car, runCheck } = await prepareUsedCarCheck();
     car.getEcu('gearbox').dataIdentifiers.set(0x3841, hex);
     const { comparisons } = getFinding(await runCheck(), 'mileage');
     expect(comparisons.find(({ module }) => module.kind === 'transmission')?.relation).toBe(
@@ -130,7 +130,7 @@ describe('mileage records', () => {
   });
 
   test('a fault mileage of 0FFFFF is ignored', async () => {
-    const { car, runCheck } = await prepareCheck();
+    const { car, runCheck } = await prepareUsedCarCheck();
     const extendedData = '010201 021F 0FFFFF 0000 4956B0A3';
     car.getEcu('brakes').faults = [{ maker: { code: '004011', status: 0x08, extendedData } }];
     expect(getFinding(await runCheck(), 'mileage').result).toBe('passed');
@@ -151,7 +151,7 @@ describe('mileage records', () => {
 
 describe('an unfinished check', () => {
   async function dropLinkAtBody(condition: 'rollback' | 'consistent') {
-    const { transport, runCheck, getStoredReport } = await prepareCheck({ condition });
+    const { transport, runCheck, getStoredReport } = await prepareUsedCarCheck({ condition });
     const onProgress = triggerAtModule('body', () => transport.dropLink());
     await expect(runCheck({ onProgress })).rejects.toMatchObject({ code: 'connectionLost' });
     return getStoredReport();
@@ -169,7 +169,7 @@ describe('an unfinished check', () => {
   });
 
   test('sends nothing to later modules after an abort', async () => {
-    const { car, runCheck } = await prepareCheck();
+    const { car, runCheck } = await prepareUsedCarCheck();
     const controller = new AbortController();
     const onProgress = triggerAtModule('engine', () => controller.abort());
     const report = await runCheck({ signal: controller.signal, onProgress });
@@ -178,14 +178,14 @@ describe('an unfinished check', () => {
   });
 
   test('is interrupted when the ignition goes off', async () => {
-    const { car, runCheck, getStoredReport } = await prepareCheck();
+    const { car, runCheck, getStoredReport } = await prepareUsedCarCheck();
     const onProgress = triggerAtModule('airbag', () => car.setState({ isIgnitionOn: false }));
     await expect(runCheck({ onProgress })).rejects.toBeDefined();
     expect((await getStoredReport()).outcome).toBe('interrupted');
   });
 
   test('stores nothing when no module has answered', async () => {
-    const { transport, database, runCheck } = await prepareCheck();
+    const { transport, database, runCheck } = await prepareUsedCarCheck();
     transport.dropLink();
     await expect(runCheck()).rejects.toMatchObject({ code: 'connectionLost' });
     expect(await database.selectRows('SELECT id FROM history_entries')).toEqual([]);
@@ -194,7 +194,7 @@ describe('an unfinished check', () => {
 
 describe('storage', () => {
   test('the history entry has the id of the report', async () => {
-    const { database, runCheck } = await prepareCheck();
+    const { database, runCheck } = await prepareUsedCarCheck();
     const { id } = await runCheck();
     expect(await database.selectRows('SELECT id, kind FROM history_entries')).toEqual([
       { id, kind: 'usedCarCheck' },
@@ -202,7 +202,7 @@ describe('storage', () => {
   });
 
   test('deleting the vehicle deletes its reports', async () => {
-    const { database, vehicle, runCheck } = await prepareCheck();
+    const { database, vehicle, runCheck } = await prepareUsedCarCheck();
     await runCheck();
     await deleteVehicle(database, vehicle.id);
     expect(await database.selectRows('SELECT id FROM used_car_reports')).toEqual([]);

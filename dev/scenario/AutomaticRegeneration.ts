@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 
 import { useActiveProgress } from '@/lib/hooks/useProcedureStore';
 
-import { loadFilter, parkCar, startRoadDrive } from '../../test/simulator/driverActions';
 import type { SimulatedCar } from '../../test/simulator/simulatedCar';
+import { loadFilter, parkCar, startRoadDrive } from '../../test/simulator/userActions';
 import type { DevEnvironment } from '../devEnvironment';
 
-const REGENERATION_PATHS = /^\/service\/dpf/;
+const REGENERATION_PATH_PATTERN = /^\/service\/dpf/;
 
-/** Sets aside the faults that light the engine lamp. Returns a function that restores them. */
+/** Removes the faults that light the engine lamp. Returns a function that restores them. */
 function suspendLampFaults(car: SimulatedCar): () => void {
   const engine = car.ecus.find(({ definition }) => definition.name === 'engine');
   if (!engine) return () => undefined;
@@ -26,10 +26,10 @@ function suspendLampFaults(car: SimulatedCar): () => void {
  * Lets both regenerations succeed in the default scenario: on their routes the filter is loaded and
  * the engine lamp is off, and the guided drive is driven.
  */
-export function AutomaticDriver({ services, scenarioStore }: DevEnvironment): null {
+export function AutomaticRegeneration({ services, scenarioStore }: DevEnvironment): null {
   const isAutomatic = useStore(scenarioStore, ({ engine }) => engine === 'automatic');
   const hasDefaultFaults = useStore(scenarioStore, ({ faults }) => faults === 'default');
-  const isPreparing = REGENERATION_PATHS.test(usePathname()) && isAutomatic;
+  const isPreparing = REGENERATION_PATH_PATTERN.test(usePathname()) && isAutomatic;
   const isDriving = useActiveProgress()?.stepId === 'drive' && isAutomatic;
   const { transport } = services;
 

@@ -3,12 +3,15 @@ import { findLatestUsedCarReport, type UsedCarReport } from '@/lib/db/usedCarRep
 import { checkUsedCar, type CheckRequest } from '@/lib/operations/usedCarReport/checkUsedCar';
 
 import { applyUsedCarCondition, type UsedCarCondition } from '../simulator/usedCarConditions';
-import { prepareDiagnosis } from './diagnosedCar';
+import { prepareDiagnosis, type DiagnosisOptions } from './diagnosisFixture';
 
-type CheckOptions = Parameters<typeof prepareDiagnosis>[0] & { condition?: UsedCarCondition };
+type CheckOptions = DiagnosisOptions & { condition?: UsedCarCondition };
 
 /** A saved, connected vehicle in a used-car `condition`, with the check on virtual time. */
-export async function prepareCheck({ condition = 'consistent', ...options }: CheckOptions = {}) {
+export async function prepareUsedCarCheck({
+  condition = 'consistent',
+  ...options
+}: CheckOptions = {}) {
   const diagnosis = await prepareDiagnosis(options);
   const { car, clock, context, database, request, vehicle } = diagnosis;
   applyUsedCarCondition(car, condition);

@@ -5,10 +5,9 @@ import { clearFaults, type ClearRequest } from '@/lib/operations/diagnostics/cle
 import { scanModules, type ScanRequest } from '@/lib/operations/diagnostics/scanModules';
 
 import type { CarId } from '../simulator/cars';
-import { createVehicleForCar } from './connectedState';
 import { connectSimulatedCar, type SimulationOptions } from './connectSimulatedCar';
 import { createMemoryDatabase } from './memoryDatabase';
-import { insertTestVehicle } from './vehicleFixtures';
+import { createVehicleForCar, insertTestVehicle } from './vehicleFixtures';
 
 export type DiagnosisOptions = Omit<SimulationOptions, 'car'> & { car?: CarId };
 

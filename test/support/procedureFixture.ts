@@ -7,14 +7,14 @@ import { listRunConfirmations, type RunRequest } from '@/lib/operations/procedur
 
 import { DEV_PROCEDURE_BINDINGS } from '../../dev/fakeProcedureBindings';
 import type { CarId } from '../simulator/cars';
-import * as driverActions from '../simulator/driverActions';
 import type { SimulatedCar } from '../simulator/simulatedCar';
-import { prepareDiagnosis } from './diagnosedCar';
+import * as userActions from '../simulator/userActions';
+import { prepareDiagnosis, type DiagnosisOptions } from './diagnosisFixture';
 
 type StepActions = Partial<Record<StepId, (car: SimulatedCar, control: RunControl) => unknown>>;
 
 interface RunOptions extends Partial<RunRequest> {
-  /** Replaces what the driver does when a step starts. The step is confirmed once that settles. */
+  /** Replaces what the user does when a step starts. The step is confirmed once that settles. */
   stepActions?: StepActions;
 }
 
@@ -35,25 +35,25 @@ export const PROCEDURE_CARS: Readonly<Record<ProcedureCode, CarId>> = {
   brakeInspection: 'prius',
 };
 
+/** Services 08, 2F and 30 control an output, 2E and 3B write, 31 01/02 start and stop a routine. */
+const COMMAND_PATTERN = /^(08|2E|2F|30|310[12]|3B)/;
+
 const INPUTS: Partial<Record<ProcedureCode, ProcedureInput>> = {
   batteryRegistration: { battery: { capacityAh: 70, technology: 'agm', serialNumber: 'AB12' } },
   tireSensorRegistration: { sensorIds: ['1111111', '2222222', '3333333', '4444444'] },
 };
 
-const DRIVER_ACTIONS: StepActions = {
-  manualReset: driverActions.performManualReset,
-  drive: driverActions.startRoadDrive,
-  brakePedal: driverActions.pressBrakePedal,
-  parkingBrakeSwitch: driverActions.cycleParkingBrake,
-  steeringAngle: driverActions.turnSteeringWheel,
-  wheelSpeeds: driverActions.driveSlowly,
+const USER_ACTIONS: StepActions = {
+  manualReset: userActions.performManualReset,
+  drive: userActions.startRoadDrive,
+  brakePedal: userActions.pressBrakePedal,
+  parkingBrakeSwitch: userActions.cycleParkingBrake,
+  steeringAngle: userActions.turnSteeringWheel,
+  wheelSpeeds: userActions.driveSlowly,
 };
 
-/** A connected car that meets the preconditions of `procedure`, and a driver who follows its steps. */
-export async function prepareProcedure(
-  procedure: ProcedureCode,
-  options: Parameters<typeof prepareDiagnosis>[0] = {},
-) {
+/** A connected car that meets the preconditions of `procedure`, and a user who follows its steps. */
+export async function prepareProcedure(procedure: ProcedureCode, options: DiagnosisOptions = {}) {
   const fixture = await prepareDiagnosis({ car: PROCEDURE_CARS[procedure], ...options });
   const { car, clock, context, request } = fixture;
   const binding = findBinding(fixture.vehicle, DEV_PROCEDURE_BINDINGS, procedure);
@@ -66,7 +66,7 @@ export async function prepareProcedure(
   const startRun = ({ stepActions, ...overrides }: RunOptions = {}) => {
     const control = new RunControl(clock);
     const startedStepIds = new Set<StepId>();
-    const actions = { ...DRIVER_ACTIONS, ...stepActions };
+    const actions = { ...USER_ACTIONS, ...stepActions };
     let stepAction = Promise.resolve<unknown>(null);
     return runProcedure(context, {
       ...request,
@@ -90,8 +90,6 @@ export async function prepareProcedure(
   const completeRun = (runOptions?: RunOptions) => clock.runUntilSettled(startRun(runOptions));
   /** The requests other than reads and session changes that any module has received. */
   const listCommands = () =>
-    car.ecus
-      .flatMap(({ requestLog }) => requestLog)
-      .filter((hex) => /^(08|2E|2F|30|310[12]|3B)/.test(hex));
+    car.ecus.flatMap(({ requestLog }) => requestLog).filter((hex) => COMMAND_PATTERN.test(hex));
   return { ...fixture, binding, startRun, completeRun, listCommands };
 }

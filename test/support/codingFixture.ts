@@ -15,10 +15,9 @@ import type { WriteRequest } from '@/lib/operations/coding/writeRequest';
 import { writeSetting, type SettingWriteRequest } from '@/lib/operations/coding/writeSetting';
 
 import type { CarId } from '../simulator/cars';
-import { createVehicleForCar } from './connectedState';
 import { createSimulation, type SimulationOptions } from './connectSimulatedCar';
 import { createMemoryDatabase } from './memoryDatabase';
-import { insertTestVehicle } from './vehicleFixtures';
+import { createVehicleForCar, insertTestVehicle } from './vehicleFixtures';
 
 interface CodingOptions extends Omit<SimulationOptions, 'car' | 'database'> {
   car?: CarId;
@@ -28,7 +27,8 @@ interface CodingOptions extends Omit<SimulationOptions, 'car' | 'database'> {
   prepareCar?: (car: ReturnType<typeof createSimulation>['car']) => void;
 }
 
-const STATE_CHANGING_REQUEST = /^(27|2E|3B)/;
+/** Security access, and the UDS and KWP2000 write services. */
+const WRITE_REQUEST_PATTERN = /^(27|2E|3B)/;
 
 export function getSetting(settingId: string) {
   const setting = findSetting(settingId);
@@ -79,7 +79,7 @@ export async function prepareCoding(options: CodingOptions = {}) {
     listSentWrites: () =>
       car.ecus
         .flatMap(({ requestLog }) => requestLog)
-        .filter((hex) => STATE_CHANGING_REQUEST.test(hex)),
+        .filter((hex) => WRITE_REQUEST_PATTERN.test(hex)),
     runRead: () => runOperation(() => readSettings(request)),
     runWrite: (
       settingId: string,
@@ -110,4 +110,4 @@ export async function prepareCoding(options: CodingOptions = {}) {
   };
 }
 
-export type CodedCar = Awaited<ReturnType<typeof prepareCoding>>;
+export type CodingFixture = Awaited<ReturnType<typeof prepareCoding>>;

@@ -1,4 +1,4 @@
-// What a driver does by hand during a guided procedure.
+// What the user does by hand during a guided procedure.
 import { encodeInteger } from './bytes';
 import { DEFAULT_CAR_STATE } from './carState';
 import type { RecordStore } from './ecu/recordStore';

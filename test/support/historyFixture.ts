@@ -11,20 +11,25 @@ import { runProcedure } from '@/lib/operations/procedures/runProcedure';
 import { checkUsedCar } from '@/lib/operations/usedCarReport/checkUsedCar';
 
 import { DEV_PROCEDURE_BINDINGS } from '../../dev/fakeProcedureBindings';
-import { prepareCoding, type CodedCar } from './codedCar';
+import { prepareCoding, type CodingFixture } from './codingFixture';
 
 const FIRST_ADDED_DTC = 4000;
 const CONFIRMED_DTC_STATUS = 0x08;
 
 /** Stores `faultCount` more faults in the engine, numbered from `FIRST_ADDED_DTC`. */
-export function addEngineFaults({ car }: CodedCar, faultCount: number) {
+export function addEngineFaults({ car }: CodingFixture, faultCount: number) {
   for (let index = 0; index < faultCount; index++) {
     const code = (FIRST_ADDED_DTC + index).toString(16).padStart(6, '0');
     car.getEcu('engine').faults.push({ maker: { code, status: CONFIRMED_DTC_STATUS } });
   }
 }
 
-export async function recordScan({ clock, context, vehicle, request: { connection } }: CodedCar) {
+export async function recordScan({
+  clock,
+  context,
+  vehicle,
+  request: { connection },
+}: CodingFixture) {
   const scan = await clock.runUntilSettled(scanModules(context, { connection, vehicle }));
   await clock.runUntilSettled(readScanDetails(context, { connection, vehicle }, scan));
 }
@@ -33,7 +38,7 @@ export async function recordSnapshot({
   clock,
   context,
   request,
-}: Pick<CodedCar, 'clock' | 'context'> & { request: ConnectedVehicle }) {
+}: Pick<CodingFixture, 'clock' | 'context'> & { request: ConnectedVehicle }) {
   const readings = await clock.runUntilSettled(
     readQuantities(request, ['coolantTemperature', 'engineSpeed', 'batteryCharge', 'odometer']),
   );
@@ -44,7 +49,10 @@ export async function recordSnapshot({
   return saveSnapshot(context, request.vehicle.id, readings, seriesById);
 }
 
-export function recordProcedure({ clock, context, request }: CodedCar, procedure: ProcedureCode) {
+export function recordProcedure(
+  { clock, context, request }: CodingFixture,
+  procedure: ProcedureCode,
+) {
   const control = new RunControl(clock);
   return clock.runUntilSettled(
     runProcedure(context, {
@@ -61,7 +69,7 @@ export function recordProcedure({ clock, context, request }: CodedCar, procedure
 }
 
 export async function getLatestEntry(
-  { database, vehicle }: Pick<CodedCar, 'database' | 'vehicle'>,
+  { database, vehicle }: Pick<CodingFixture, 'database' | 'vehicle'>,
   kind: HistoryKind,
 ) {
   const { entries } = await listHistoryPage(database, { vehicleId: vehicle.id, kind }, null);
@@ -69,12 +77,12 @@ export async function getLatestEntry(
   return entries[0];
 }
 
-const RECORDERS: Record<HistoryKind, (car: CodedCar) => Promise<unknown>> = {
+const RECORDERS: Record<HistoryKind, (fixture: CodingFixture) => Promise<unknown>> = {
   usedCarCheck: ({ clock, context, vehicle, request: { connection } }) =>
     clock.runUntilSettled(checkUsedCar(context, { connection, vehicle })),
-  procedure: (car) => recordProcedure(car, 'inspectionReset'),
+  procedure: (fixture) => recordProcedure(fixture, 'inspectionReset'),
   snapshot: recordSnapshot,
-  write: (car) => car.runWrite('vagMqb.cluster.lapTimer', 'on'),
+  write: (fixture) => fixture.runWrite('vagMqb.cluster.lapTimer', 'on'),
   scan: recordScan,
 };
 
@@ -84,10 +92,10 @@ const RECORDING_INTERVAL_MS = 7 * 60_000;
 
 /** A connected Golf on which the real operations have recorded an entry of every kind. */
 export async function recordHistory(options?: Parameters<typeof prepareCoding>[0]) {
-  const car = await prepareCoding(options);
+  const fixture = await prepareCoding(options);
   for (const kind of HISTORY_KINDS) {
-    await car.clock.advanceTime(RECORDING_INTERVAL_MS);
-    await RECORDERS[kind](car);
+    await fixture.clock.advanceTime(RECORDING_INTERVAL_MS);
+    await RECORDERS[kind](fixture);
   }
-  return car;
+  return fixture;
 }

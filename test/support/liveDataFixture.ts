@@ -12,8 +12,8 @@ import {
   resolveParameters,
 } from '@/lib/operations/liveData/resolveParameters';
 
-import { createVehicleForCar } from './connectedState';
 import { connectSimulatedCar, type SimulationOptions } from './connectSimulatedCar';
+import { createVehicleForCar } from './vehicleFixtures';
 
 const ENGINE_IDS = ['obd.0C.engineSpeed', 'obd.0D.vehicleSpeed', 'obd.05.coolantTemperature'];
 
@@ -36,32 +36,34 @@ export const GOLF_IDS = [
 ];
 
 /** A connected simulated car, with the live data reads bound to it and to its virtual clock. */
-export async function connectLiveCar(
+export async function prepareLiveData(
   options: SimulationOptions = {},
   vehicleOverrides: Partial<Vehicle> = {},
 ) {
   const simulation = await connectSimulatedCar(options);
   const { clock, connection } = simulation;
   const carId = typeof options.car === 'string' ? options.car : undefined;
-  const liveCar = { connection, vehicle: createVehicleForCar(carId, vehicleOverrides) };
+  const connectedVehicle = { connection, vehicle: createVehicleForCar(carId, vehicleOverrides) };
   return {
     ...simulation,
-    liveCar,
+    connectedVehicle,
     resolveIds: (ids: readonly string[]) =>
-      clock.runUntilSettled(resolveParameterIds(liveCar, ids)),
+      clock.runUntilSettled(resolveParameterIds(connectedVehicle, ids)),
     readQuantities: (quantities: readonly QuantityId[], readOptions?: ReadOptions) =>
-      clock.runUntilSettled(readQuantities(liveCar, quantities, readOptions)),
+      clock.runUntilSettled(readQuantities(connectedVehicle, quantities, readOptions)),
     readAll: () =>
       clock.runUntilSettled(
-        resolveParameters(liveCar).then((parameters) => readParameters(liveCar, parameters)),
+        resolveParameters(connectedVehicle).then((parameters) =>
+          readParameters(connectedVehicle, parameters),
+        ),
       ),
   };
 }
 
-export type LiveSimulation = Awaited<ReturnType<typeof connectLiveCar>>;
+export type LiveDataFixture = Awaited<ReturnType<typeof prepareLiveData>>;
 
 export function pollForDuration(
-  { clock, liveCar }: LiveSimulation,
+  { clock, connectedVehicle }: LiveDataFixture,
   parameters: readonly LiveParameter[],
   durationMs: number,
   onSample: PollOptions['onSample'],
@@ -69,6 +71,6 @@ export function pollForDuration(
   const controller = new AbortController();
   clock.startTimer(durationMs, () => controller.abort());
   return clock.runUntilSettled(
-    pollParameters(liveCar, parameters, { signal: controller.signal, onSample }),
+    pollParameters(connectedVehicle, parameters, { signal: controller.signal, onSample }),
   );
 }
