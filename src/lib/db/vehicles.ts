@@ -31,7 +31,7 @@ interface GarageVehicleRow extends Vehicle {
   hasLiveData: number;
 }
 
-/** The subquery is one seek in `history_entries_by_kind` per vehicle. */
+/** The last scan is the last one inserted, as in `findLatestScan`: one index seek per vehicle. */
 const SELECT_VEHICLES = `
   SELECT vehicles.id, nickname, make, model, year, engine, fuel, registration, vin,
     vehicles.created_at AS createdAt,
@@ -44,7 +44,7 @@ const SELECT_VEHICLES = `
   LEFT JOIN history_entries AS scan ON scan.id = (
     SELECT id FROM history_entries
     WHERE vehicle_id = vehicles.id AND kind = 'scan'
-    ORDER BY created_at DESC, id DESC LIMIT 1
+    ORDER BY rowid DESC LIMIT 1
   )`;
 
 function parseVehicleRow(row: GarageVehicleRow): GarageVehicle {

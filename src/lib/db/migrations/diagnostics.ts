@@ -19,6 +19,7 @@ export const DIAGNOSTICS_MIGRATION = `
     modules_json TEXT NOT NULL
   ) STRICT;
   CREATE INDEX scans_by_vehicle ON scans (vehicle_id);
+  CREATE INDEX history_entries_by_insertion ON history_entries (vehicle_id, kind);
 
   CREATE TABLE faults (
     scan_id TEXT NOT NULL REFERENCES scans (id) ON DELETE CASCADE,
