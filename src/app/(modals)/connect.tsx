@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { ConnectScreen } from '@/components/connection/ConnectScreen';
-
-export default function ConnectRoute(): ReactElement {
-  return <ConnectScreen />;
-}
+export { ConnectScreen as default } from '@/components/connection/ConnectScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { BackupListScreen } from '@/components/coding/BackupListScreen';
-
-export default function BackupListRoute(): ReactElement {
-  return <BackupListScreen />;
-}
+export { BackupListScreen as default } from '@/components/coding/BackupListScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { CustomizeScreen } from '@/components/coding/CustomizeScreen';
-
-export default function CustomizeRoute(): ReactElement {
-  return <CustomizeScreen />;
-}
+export { CustomizeScreen as default } from '@/components/coding/CustomizeScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { AdvancedScreen } from '@/components/diagnostics/AdvancedScreen';
-
-export default function AdvancedRoute(): ReactElement {
-  return <AdvancedScreen />;
-}
+export { AdvancedScreen as default } from '@/components/diagnostics/AdvancedScreen';

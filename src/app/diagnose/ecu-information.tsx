@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { EcuInformationScreen } from '@/components/diagnostics/EcuInformationScreen';
-
-export default function EcuInformationRoute(): ReactElement {
-  return <EcuInformationScreen />;
-}
+export { EcuInformationScreen as default } from '@/components/diagnostics/EcuInformationScreen';

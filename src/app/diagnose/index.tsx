@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { DiagnoseScreen } from '@/components/diagnostics/DiagnoseScreen';
-
-export default function DiagnoseRoute(): ReactElement {
-  return <DiagnoseScreen />;
-}
+export { DiagnoseScreen as default } from '@/components/diagnostics/DiagnoseScreen';

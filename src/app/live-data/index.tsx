@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { LiveDataScreen } from '@/components/liveData/LiveDataScreen';
-
-export default function LiveDataRoute(): ReactElement {
-  return <LiveDataScreen />;
-}
+export { LiveDataScreen as default } from '@/components/liveData/LiveDataScreen';

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { openSignIn } from '@/components/account/SignInButton';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useAccountSync } from '@/lib/hooks/useAccountSync';
-import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useIsConnectionBusy } from '@/lib/hooks/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServices } from '@/lib/hooks/useServices';
 import { useSession } from '@/lib/hooks/useSession';
@@ -18,7 +18,7 @@ export function SessionMonitor(): ReactElement {
   const { apiClient } = useServices();
   const pathname = usePathname();
   const sessionStatus = useSession().data?.status;
-  const isCarBusy = useConnectionStore(({ activity }) => activity !== null);
+  const isConnectionBusy = useIsConnectionBusy();
   const [isPromptPending, setIsPromptPending] = useState(false);
   useAccountSync();
 
@@ -29,7 +29,7 @@ export function SessionMonitor(): ReactElement {
 
   return (
     <ConfirmDialog
-      isVisible={isPromptPending && sessionStatus === 'expired' && !isCarBusy}
+      isVisible={isPromptPending && sessionStatus === 'expired' && !isConnectionBusy}
       title={formatMessage('account.expired.title')}
       message={formatMessage('account.expired.message')}
       confirmLabel={formatMessage('account.signIn.action')}

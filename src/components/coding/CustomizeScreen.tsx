@@ -13,7 +13,7 @@ import { listSettings } from '@/lib/catalog/settings';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { ToolAccess } from '@/lib/hooks/useToolAccess';
-import { useIsWriting } from '@/lib/hooks/useWriteFlow';
+import { useIsWriting } from '@/lib/hooks/useWriteStore';
 
 function BlockedState(props: BlockNoticeProps): ReactElement {
   const { icon, tone, title, message } = useBlockNotice(props);

@@ -4,11 +4,11 @@ import { ChangeList } from '@/components/coding/ChangeList';
 import { UndoDialog } from '@/components/coding/UndoDialog';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useWriteRows } from '@/lib/hooks/useBackups';
+import { useWriteJournalRows } from '@/lib/hooks/useBackups';
 import { useInterruptedWriteIds } from '@/lib/hooks/useCodingReads';
 import { useConnectedVehicle } from '@/lib/hooks/useConnectedVehicle';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useWriteStore } from '@/lib/hooks/useWriteFlow';
+import { useWriteStore } from '@/lib/hooks/useWriteStore';
 import { getWriteOutcome } from '@/lib/operations/coding/journal';
 import { createUndo } from '@/lib/operations/coding/undoWrite';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
@@ -21,7 +21,7 @@ interface PromptSheetProps {
 
 function PromptSheet({ car, writeId, onClose }: PromptSheetProps): ReactElement | null {
   const { formatMessage } = useLocalizer();
-  const { data: rows } = useWriteRows(writeId);
+  const { data: rows } = useWriteJournalRows(writeId);
   if (!rows) return null;
   const outcome = getWriteOutcome(rows);
   const undo = createUndo(rows);

@@ -13,7 +13,7 @@ import { spacing } from '@/constants/theme';
 import { listSettingValues, type SettingValue } from '@/lib/catalog/settingDefinition';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProGate } from '@/lib/hooks/useProGate';
-import { useWriteActions } from '@/lib/hooks/useWriteFlow';
+import { useWriteActions } from '@/lib/hooks/useWriteActions';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
 import type { SettingReading } from '@/lib/operations/coding/readSettings';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';

@@ -6,7 +6,7 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRecoveryPlan } from '@/lib/hooks/useCodingReads';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useWriteActions } from '@/lib/hooks/useWriteFlow';
+import { useWriteActions } from '@/lib/hooks/useWriteActions';
 import type { Recovery } from '@/lib/operations/coding/recovery';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 

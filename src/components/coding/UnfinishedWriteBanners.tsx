@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { formatWriteTitle } from '@/lib/documents/writeTexts';
-import { useOpenRows } from '@/lib/hooks/useBackups';
+import { useOpenJournalRows } from '@/lib/hooks/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 export function UnfinishedWriteBanners({ vehicleId }: { vehicleId: string }): ReactElement[] {
   const { formatMessage } = useLocalizer();
-  const { data: rows = [] } = useOpenRows(vehicleId);
+  const { data: rows = [] } = useOpenJournalRows(vehicleId);
   return rows.map((row) => (
     <Banner
       key={row.id}

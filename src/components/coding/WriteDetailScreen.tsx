@@ -13,10 +13,10 @@ import { Screen } from '@/components/ui/Screen';
 import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
 import { TechnicalDetails } from '@/components/ui/TechnicalDetails';
 import { formatWriteTitle, listWriteDetails } from '@/lib/documents/writeTexts';
-import { useWriteRows } from '@/lib/hooks/useBackups';
+import { useWriteJournalRows } from '@/lib/hooks/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useVehicles } from '@/lib/hooks/useVehicles';
-import { useIsWriting } from '@/lib/hooks/useWriteFlow';
+import { useIsWriting } from '@/lib/hooks/useWriteStore';
 import { getWriteOutcome } from '@/lib/operations/coding/journal';
 import { createUndo } from '@/lib/operations/coding/undoWrite';
 
@@ -30,7 +30,7 @@ interface WriteDetailScreenProps {
 export function WriteDetailScreen({ writeId, headerAction }: WriteDetailScreenProps): ReactElement {
   const { formatMessage, formatDateTime } = useLocalizer();
   const isWriting = useIsWriting();
-  const query = useWriteRows(writeId);
+  const query = useWriteJournalRows(writeId);
   const rows = query.data ?? [];
   const lastRow = rows.at(-1);
   const vehicle = useVehicles().data?.find(({ id }) => id === lastRow?.vehicleId);

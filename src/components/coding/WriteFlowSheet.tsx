@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useScreenAwake } from '@/lib/hooks/useScreenAwake';
-import { useIsWriting, useWriteStore } from '@/lib/hooks/useWriteFlow';
+import { useIsWriting, useWriteStore } from '@/lib/hooks/useWriteStore';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
 import { WRITE_STAGES, type WriteStage } from '@/lib/operations/coding/writeRequest';
 import type { WriteFlow, WriteQuestion } from '@/lib/stores/writeStore';

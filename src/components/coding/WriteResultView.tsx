@@ -5,10 +5,10 @@ import { FailureBanner } from '@/components/coding/FailureBanner';
 import { useBlockNotice, type BlockNoticeProps } from '@/components/connection/useBlockNotice';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { playResultHaptic } from '@/lib/haptics';
-import { useOpenRows } from '@/lib/hooks/useBackups';
+import { useOpenJournalRows } from '@/lib/hooks/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useToolAccess } from '@/lib/hooks/useToolAccess';
-import { useWriteStore } from '@/lib/hooks/useWriteFlow';
+import { useWriteStore } from '@/lib/hooks/useWriteStore';
 import type { ErrorKind } from '@/lib/i18n/describeError';
 import type { WriteJob, WriteJobResult } from '@/lib/stores/writeStore';
 
@@ -47,7 +47,7 @@ function NextStepButton({ job, result }: WriteResultActionsProps): ReactElement 
   const { startJob, closeFlow } = useWriteStore((state) => state);
   const { vehicle } = job.car;
   const { connection, blockReason } = useToolAccess(vehicle);
-  const openWriteId = useOpenRows(vehicle.id).data?.at(-1)?.writeId;
+  const openWriteId = useOpenJournalRows(vehicle.id).data?.at(-1)?.writeId;
 
   function openUnfinishedWrite(): void {
     closeFlow();

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TechnicalDetails } from '@/components/ui/TechnicalDetails';
 import type { TransportKind } from '@/lib/adapter/adapterTransport';
-import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useConnectionStore, useIsConnectionBusy } from '@/lib/hooks/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
 import type { ObdProtocol } from '@/lib/protocol/obdProtocol';
@@ -37,7 +37,7 @@ export interface ConnectionProps {
 /** Disabled while a clear, write or procedure runs, which a disconnect would interrupt. */
 function DisconnectRow(): ReactElement {
   const { formatMessage } = useLocalizer();
-  const isBusy = useConnectionStore((state) => state.activity !== null);
+  const isBusy = useIsConnectionBusy();
   const disconnect = useConnectionStore((state) => state.disconnect);
   return (
     <RowGroup footnote={isBusy ? formatMessage('connection.connected.busy') : undefined}>

@@ -2,13 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BlockedToolScreen } from '@/components/connection/BlockedToolScreen';
 import { VehicleGate, type GateProps } from '@/components/connection/VehicleGate';
-import type { GarageVehicle } from '@/lib/db/vehicles';
-import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
-
-export interface ConnectedVehicle {
-  vehicle: GarageVehicle;
-  connection: VehicleConnection;
-}
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 /** Mounts `children` only while the active vehicle has a connection that the tool may use. */
 export function ConnectionGate({

@@ -5,7 +5,7 @@ import type { IconName } from '@/components/ui/icons';
 import type { Tone } from '@/constants/theme';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useConnectAdapter } from '@/lib/hooks/useConnectAdapter';
-import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useConnectionStore, useIsConnectionBusy } from '@/lib/hooks/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { ToolBlockReason } from '@/lib/hooks/useToolAccess';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
@@ -65,7 +65,7 @@ export function useBlockNotice({ vehicle, blockReason }: BlockNoticeProps): Bloc
   const { formatMessage } = useLocalizer();
   const connectAdapter = useConnectAdapter();
   const adapter = useConnectionStore((state) => state.connection?.adapter);
-  const isBusy = useConnectionStore((state) => state.activity !== null);
+  const isBusy = useIsConnectionBusy();
   const disconnect = useConnectionStore((state) => state.disconnect);
   const { icon, tone, titleKey, messageKey, actionKey } = NOTICES[blockReason];
 

@@ -1,7 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import type { ConnectedVehicle } from '@/components/connection/ConnectionGate';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { NoteRow } from '@/components/ui/NoteRow';
@@ -11,6 +10,7 @@ import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useDiagnosticsActions } from '@/lib/hooks/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProGate } from '@/lib/hooks/useProGate';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { listAffectedModules } from '@/lib/operations/diagnostics/clearFaults';
 import { listClearableFaults } from '@/lib/operations/diagnostics/faultRules';
 import type { ProAccess } from '@/lib/operations/proAccess';

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { BlockedToolScreen } from '@/components/connection/BlockedToolScreen';
 import { ConnectButton } from '@/components/connection/ConnectButton';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
-import type { ConnectedVehicle } from '@/components/connection/ConnectionGate';
 import { VehicleGate } from '@/components/connection/VehicleGate';
 import { ClearCodesButton } from '@/components/diagnostics/ClearCodesButton';
 import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
@@ -22,6 +21,7 @@ import { useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useLatestScan } from '@/lib/hooks/useScans';
 import type { ToolAccess } from '@/lib/hooks/useToolAccess';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { listClearableFaults } from '@/lib/operations/diagnostics/faultRules';
 
 function ScanIntroduction(): ReactElement {

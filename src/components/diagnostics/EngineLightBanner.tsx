@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { ConnectedVehicle } from '@/components/connection/ConnectionGate';
 import { Banner } from '@/components/ui/Banner';
 import type { GarageVehicle } from '@/lib/db/vehicles';
 import { useDiagnosticsActions, useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
@@ -9,6 +8,7 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useIsEngineLightOn } from '@/lib/hooks/useModuleReads';
 import { useLatestScan } from '@/lib/hooks/useScans';
 import { useToolAccess } from '@/lib/hooks/useToolAccess';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { getWarningLightState } from '@/lib/operations/diagnostics/warningLightStates';
 
 function ConnectedBanner({ vehicle, connection }: ConnectedVehicle): ReactElement | null {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { ConnectedVehicle } from '@/components/connection/ConnectionGate';
 import { Button } from '@/components/ui/Button';
 import type { Scan, ScanModule } from '@/lib/db/scans';
 import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useDiagnosticsActions, useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 interface RetryButtonProps extends ConnectedVehicle {
   scan: Scan;

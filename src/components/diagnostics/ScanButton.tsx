@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { ConnectedVehicle } from '@/components/connection/ConnectionGate';
 import { Button } from '@/components/ui/Button';
 import { useDiagnosticsActions } from '@/lib/hooks/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 export function ScanButton({
   vehicle,

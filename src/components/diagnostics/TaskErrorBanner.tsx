@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { ConnectedVehicle } from '@/components/connection/ConnectionGate';
 import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { useDiagnosticsError } from '@/lib/hooks/useDiagnostics';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 /** Says why the last scan, retry or clear failed. Renders nothing after a success. */
 export function TaskErrorBanner({ vehicle, connection }: ConnectedVehicle): ReactElement {

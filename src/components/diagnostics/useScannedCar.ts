@@ -1,9 +1,9 @@
-import type { ConnectedVehicle } from '@/components/connection/ConnectionGate';
 import type { Scan } from '@/lib/db/scans';
 import type { GarageVehicle } from '@/lib/db/vehicles';
 import { useLatestScan } from '@/lib/hooks/useScans';
 import { useToolAccess } from '@/lib/hooks/useToolAccess';
 import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 /** The active vehicle if `scan` is its latest scan, or else null. */
 export function useScannedVehicle(scan: Scan): GarageVehicle | null {

@@ -19,8 +19,8 @@ import {
 } from '@/lib/documents/exportEntry';
 import { playResultHaptic } from '@/lib/haptics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useMailAppAvailability } from '@/lib/hooks/useMailAppAvailability';
 import { useServices } from '@/lib/hooks/useServices';
-import { useMailAppAvailability } from '@/lib/hooks/useSupport';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
 import { showToast } from '@/lib/toast';
 

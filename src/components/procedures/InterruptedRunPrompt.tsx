@@ -10,7 +10,7 @@ import type { ProcedureRun } from '@/lib/db/procedureRuns';
 import { describeRunOutcome } from '@/lib/documents/procedureTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
-import { useRunUpdate } from '@/lib/hooks/useRunLifecycle';
+import { useRunUpdate } from '@/lib/hooks/useRunUpdate';
 import { useServices } from '@/lib/hooks/useServices';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import {

@@ -11,11 +11,11 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { useMailAppAvailability } from '@/lib/hooks/useMailAppAvailability';
 import { useServices } from '@/lib/hooks/useServices';
 import { useAccount } from '@/lib/hooks/useSession';
 import {
   useContactSupport,
-  useMailAppAvailability,
   useSupportDetails,
   useTrafficLogSnapshot,
 } from '@/lib/hooks/useSupport';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Vehicle } from '@/lib/db/vehicles';
-import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useConnectionStore, useIsConnectionBusy } from '@/lib/hooks/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
 import type { ConnectedAdapter } from '@/lib/operations/connection/vehicleConnection';
@@ -12,7 +12,7 @@ import type { ConnectedAdapter } from '@/lib/operations/connection/vehicleConnec
 function DisconnectRow({ adapter }: { adapter: ConnectedAdapter }): ReactElement {
   const { formatMessage } = useLocalizer();
   const disconnect = useConnectionStore((state) => state.disconnect);
-  const isBusy = useConnectionStore((state) => state.activity !== null);
+  const isBusy = useIsConnectionBusy();
   const adapterKind = formatMessage(`connection.adapterKinds.${adapter.kind}`);
   return (
     <ListRow

@@ -1,17 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { DiscoveredAdapter } from '@/lib/adapter/adapterTransport';
-import { findLastAdapter, type StoredAdapter } from '@/lib/db/adapters';
+import { useLastAdapter } from '@/lib/hooks/useLastAdapter';
 import { useServices } from '@/lib/hooks/useServices';
 import {
   listAdapterChoices,
   type AdapterChoices,
 } from '@/lib/operations/connection/adapterChoices';
 import { searchAdapters } from '@/lib/operations/connection/searchAdapters';
-
-/** Prefix of every query on the `adapters` table. It is invalidated after each connection attempt. */
-export const ADAPTERS_QUERY_KEY = ['adapters'] as const;
 
 interface SearchState {
   status: 'searching' | 'finished' | 'failed';
@@ -25,16 +21,6 @@ export interface AdapterSearch extends Pick<SearchState, 'status' | 'error'> {
 }
 
 const INITIAL_STATE: SearchState = { status: 'searching', adapters: [] };
-
-/** Null until loaded, and when no adapter has been connected. */
-export function useLastAdapter(): StoredAdapter | null {
-  const { database } = useServices();
-  const { data: lastAdapter = null } = useQuery({
-    queryKey: [...ADAPTERS_QUERY_KEY, 'last'],
-    queryFn: () => findLastAdapter(database),
-  });
-  return lastAdapter;
-}
 
 /** Starts a search whenever `isEnabled` becomes true, and keeps its result while it is false. */
 export function useAdapterSearch(isEnabled: boolean): AdapterSearch {

@@ -1,7 +1,7 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -12,47 +12,42 @@ import { listRecoveryData, type RecoveryData } from '@/lib/db/recoveryData';
 import type { SqlExecutor } from '@/lib/db/sqlExecutor';
 import { listOpenRows, listWriteRows, type JournalRow } from '@/lib/db/writeJournal';
 import { useServices } from '@/lib/hooks/useServices';
-import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { invalidateVehicleData, useVehicleDataQuery } from '@/lib/hooks/useVehicleDataQuery';
 import { dismissOpenWrite, omitRepairs } from '@/lib/operations/coding/resolveOpenWrites';
 
 const RECENT_WRITE_COUNT = 10;
 
-/** The key extends that of the vehicles, which every write and deletion invalidates. */
-function useStoredRows<Rows>(
-  key: readonly unknown[],
-  selectRows: (database: SqlExecutor) => Promise<Rows>,
-): UseQueryResult<Rows> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: [...VEHICLES_QUERY_KEY, ...key],
-    queryFn: () => selectRows(database),
-    gcTime: 0,
-  });
+/** Drops the result on unmount, so that a screen never opens with an outdated journal. */
+function useUncachedQuery<Data>(
+  key: QueryKey,
+  readData: (database: SqlExecutor) => Promise<Data>,
+): UseQueryResult<Data> {
+  return useVehicleDataQuery(key, readData, { gcTime: 0 });
 }
 
 export function useBackups(vehicleId: string): UseQueryResult<Backup[]> {
-  return useStoredRows(['backups', vehicleId], (database) => listBackups(database, vehicleId));
+  return useUncachedQuery(['backups', vehicleId], (database) => listBackups(database, vehicleId));
 }
 
 export function useRecentWrites(vehicleId: string): UseQueryResult<RecentWrite[]> {
-  return useStoredRows(['recentWrites', vehicleId], (database) =>
+  return useUncachedQuery(['recentWrites', vehicleId], (database) =>
     listRecentWrites(database, vehicleId, RECENT_WRITE_COUNT),
   );
 }
 
-export function useOpenRows(vehicleId: string): UseQueryResult<JournalRow[]> {
-  return useStoredRows(['openRows', vehicleId], (database) =>
+export function useOpenJournalRows(vehicleId: string): UseQueryResult<JournalRow[]> {
+  return useUncachedQuery(['openRows', vehicleId], (database) =>
     listOpenRows(database, vehicleId).then(omitRepairs),
   );
 }
 
-export function useWriteRows(writeId: string): UseQueryResult<JournalRow[]> {
-  return useStoredRows(['writeRows', writeId], (database) => listWriteRows(database, writeId));
+export function useWriteJournalRows(writeId: string): UseQueryResult<JournalRow[]> {
+  return useUncachedQuery(['writeRows', writeId], (database) => listWriteRows(database, writeId));
 }
 
 /** A null `vehicleId` selects every vehicle. */
 export function useRecoveryData(vehicleId: string | null): UseQueryResult<RecoveryData> {
-  return useStoredRows(['recoveryData', vehicleId], (database) =>
+  return useUncachedQuery(['recoveryData', vehicleId], (database) =>
     listRecoveryData(database, vehicleId),
   );
 }
@@ -62,6 +57,6 @@ export function useDismissOpenWrite(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (writeId) => dismissOpenWrite(services, writeId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY }),
+    onSuccess: () => invalidateVehicleData(queryClient),
   });
 }

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 
 import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
 import type { Vehicle } from '@/lib/db/vehicles';
-import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useIsConnectionBusy } from '@/lib/hooks/useConnectionStore';
 import { useServices } from '@/lib/hooks/useServices';
 import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
 import { readChecklist, type Checklist } from '@/lib/operations/procedures/readChecklist';
@@ -20,13 +20,13 @@ export interface LiveChecklist {
 export function useChecklist(vehicle: Vehicle, binding: ProcedureBinding): LiveChecklist {
   const { database } = useServices();
   const connection = useVehicleConnection(vehicle);
-  const isIdle = useConnectionStore(({ activity }) => activity === null);
+  const isConnectionBusy = useIsConnectionBusy();
   const { data, error } = useQuery({
     queryKey: ['checklist', vehicle.id, binding.procedure],
     queryFn: connection
       ? () => readChecklist(database, { connection, vehicle }, binding)
       : skipToken,
-    enabled: useIsFocused() && isIdle,
+    enabled: useIsFocused() && !isConnectionBusy,
     refetchInterval: REFRESH_INTERVAL_MS,
     gcTime: 0,
   });

@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { CAR_QUERY_OPTIONS } from '@/lib/hooks/useModuleReads';
+import { CAR_QUERY_OPTIONS } from '@/lib/hooks/carQueryOptions';
 import { useServices } from '@/lib/hooks/useServices';
-import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { invalidateVehicleData } from '@/lib/hooks/useVehicleDataQuery';
 import { readSettings, type ModuleSettings } from '@/lib/operations/coding/readSettings';
 import type { RecordDifference } from '@/lib/operations/coding/recordChanges';
 import { planRecovery, type Recovery } from '@/lib/operations/coding/recovery';
@@ -68,8 +68,7 @@ export function useInterruptedWriteIds(car: ConnectedVehicle): string[] {
     staleTime: 'static',
     async queryFn() {
       const writeIds = await resolveOpenWrites(services, car);
-      if (writeIds.length > 0)
-        await queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });
+      if (writeIds.length > 0) await invalidateVehicleData(queryClient);
       return writeIds;
     },
   });

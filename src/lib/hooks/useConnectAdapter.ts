@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { playResultHaptic } from '@/lib/haptics';
-import { ADAPTERS_QUERY_KEY } from '@/lib/hooks/useAdapterSearch';
 import { useAppStores } from '@/lib/hooks/useAppStores';
+import { ADAPTERS_QUERY_KEY } from '@/lib/hooks/useLastAdapter';
 import type { SelectedAdapter } from '@/lib/stores/connectionStore';
 
 /** Returns a function that starts a connection attempt. The connection store holds its state. */

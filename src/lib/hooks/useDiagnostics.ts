@@ -6,7 +6,7 @@ import type { Vehicle } from '@/lib/db/vehicles';
 import { playResultHaptic } from '@/lib/haptics';
 import { useAppStores } from '@/lib/hooks/useAppStores';
 import { useServices } from '@/lib/hooks/useServices';
-import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { invalidateVehicleData } from '@/lib/hooks/useVehicleDataQuery';
 import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
 import { clearFaults, type ClearRequest } from '@/lib/operations/diagnostics/clearFaults';
 import { readScanDetails } from '@/lib/operations/diagnostics/readScanDetails';
@@ -46,11 +46,9 @@ export function useDiagnosticsActions(
   const services = useServices();
   const queryClient = useQueryClient();
   const { startTask } = useAppStores().diagnostics.getState();
-  const refreshQueries = (): Promise<void> =>
-    queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });
 
   /** Shows the fault list that `readScan` stores, and then reads its details. */
-  function runRead(
+  function startScanTask(
     task: Omit<DiagnosticsTask, 'vehicleId'>,
     readScan: (request: ScanRequest) => Promise<Scan>,
   ): void {
@@ -63,11 +61,11 @@ export function useDiagnosticsActions(
           vehicle,
           signal,
           onProgress: (progress) => updateTask({ progress }),
-          onPartialSave: () => void refreshQueries(),
+          onPartialSave: () => void invalidateVehicleData(queryClient),
         };
         try {
           const scan = await readScan(request);
-          await refreshQueries();
+          await invalidateVehicleData(queryClient);
           const { faultCount, isComplete } = summarizeScan(scan, null);
           playResultHaptic(faultCount === 0 && isComplete ? 'success' : 'warning');
           updateTask({ kind: 'details' });
@@ -76,20 +74,20 @@ export function useDiagnosticsActions(
           playResultHaptic('error');
           throw error;
         } finally {
-          await refreshQueries();
+          await invalidateVehicleData(queryClient);
         }
       },
     );
   }
 
   return {
-    startScan: () => runRead({ kind: 'scan' }, (request) => scanModules(services, request)),
+    startScan: () => startScanTask({ kind: 'scan' }, (request) => scanModules(services, request)),
     startRetry: (scan, module) =>
-      runRead({ kind: 'retry', address: module.address }, (request) =>
+      startScanTask({ kind: 'retry', address: module.address }, (request) =>
         retryModule(services, request, scan, module),
       ),
     startClear: (selection) =>
-      runRead({ kind: 'clear' }, ({ onProgress }) =>
+      startScanTask({ kind: 'clear' }, ({ onProgress }) =>
         clearFaults(services, { connection, vehicle, onProgress, ...selection }),
       ),
   };

@@ -76,29 +76,35 @@ export interface Discovery {
   refresh: () => void;
 }
 
+interface PartialDiscovery {
+  parameters: readonly ParameterSummary[];
+  progress: number;
+}
+
+const EMPTY_DISCOVERY: PartialDiscovery = { parameters: [], progress: 0 };
+
 export function useSupportedParameters(car: ConnectedVehicle): Discovery {
   const { database } = useServices();
   const isRefreshRef = useRef(false);
-  const [partialResult, setPartialResult] = useState<
-    Pick<Discovery, 'parameters'> & { progress: number }
-  >({
-    parameters: [],
-    progress: 0,
-  });
+  const [partialResult, setPartialResult] = useState(EMPTY_DISCOVERY);
   const query = useQuery({
     ...LIVE_QUERY_OPTIONS,
     queryKey: ['supportedParameters', car.vehicle.id],
-    queryFn: ({ signal }) =>
-      (isRefreshRef.current ? discoverParameters : loadSupportedParameters)(database, car, {
+    queryFn({ signal }) {
+      const isRefresh = isRefreshRef.current;
+      const loadParameters = isRefresh ? discoverParameters : loadSupportedParameters;
+      return loadParameters(database, car, {
         signal,
-        isExhaustive: isRefreshRef.current,
+        isExhaustive: isRefresh,
         onProgress: (progress, readings) =>
-          setPartialResult((previousResult) =>
-            previousResult.progress > 0 && progress - previousResult.progress < MIN_PROGRESS_STEP
-              ? previousResult
-              : { progress, parameters: readings.map(summarizeParameter) },
-          ),
-      }),
+          setPartialResult((previous) => {
+            const isThrottled =
+              previous.progress > 0 && progress - previous.progress < MIN_PROGRESS_STEP;
+            if (isThrottled) return previous;
+            return { progress, parameters: readings.map(summarizeParameter) };
+          }),
+      });
+    },
   });
   return {
     parameters: query.data ?? partialResult.parameters,
@@ -107,7 +113,7 @@ export function useSupportedParameters(car: ConnectedVehicle): Discovery {
     isComplete: query.isSuccess && !query.isFetching,
     refresh() {
       isRefreshRef.current = query.data !== undefined;
-      setPartialResult({ parameters: [], progress: 0 });
+      setPartialResult(EMPTY_DISCOVERY);
       void query.refetch();
     },
   };

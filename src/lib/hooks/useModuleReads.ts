@@ -3,6 +3,7 @@ import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanst
 import type { ModuleIdentification, ModuleLocation } from '@/lib/db/modules';
 import type { Scan } from '@/lib/db/scans';
 import type { Vehicle } from '@/lib/db/vehicles';
+import { CAR_QUERY_OPTIONS } from '@/lib/hooks/carQueryOptions';
 import { KNOWN_MODULES_QUERY_KEY } from '@/lib/hooks/useScans';
 import { useServices } from '@/lib/hooks/useServices';
 import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
@@ -18,13 +19,6 @@ import {
   refreshIdentification,
 } from '@/lib/operations/diagnostics/readScanDetails';
 import type { ModuleAddress } from '@/lib/protocol/moduleAddress';
-
-/** The car is read once when a screen opens, and again only when the user asks. */
-export const CAR_QUERY_OPTIONS = {
-  gcTime: 0,
-  refetchOnWindowFocus: false,
-  refetchOnReconnect: false,
-};
 
 /** Reads and stores the identification of one module. Idle while `connection` is null. */
 export function useModuleIdentification(

@@ -9,22 +9,18 @@ import {
   type ProcedureRun,
 } from '@/lib/db/procedureRuns';
 import { useServices } from '@/lib/hooks/useServices';
-import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { useVehicleDataQuery } from '@/lib/hooks/useVehicleDataQuery';
 
 /** The data is null when no run has `runId`. */
 export function useProcedureRun(runId: string): UseQueryResult<ProcedureRun | null> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: [...VEHICLES_QUERY_KEY, 'procedureRun', runId],
-    queryFn: () => findProcedureRun(database, runId),
-  });
+  return useVehicleDataQuery(['procedureRun', runId], (database) =>
+    findProcedureRun(database, runId),
+  );
 }
 
 /** Of all vehicles, the active run included. Empty until loaded. */
 export function useUnfinishedRuns(): ProcedureRun[] {
-  const { database } = useServices();
-  const queryKey = [...VEHICLES_QUERY_KEY, 'unfinishedRuns'];
-  return useQuery({ queryKey, queryFn: () => listUnfinishedRuns(database) }).data ?? [];
+  return useVehicleDataQuery(['unfinishedRuns'], listUnfinishedRuns).data ?? [];
 }
 
 /** Read once for each mount, so that a run interrupted later waits for the next connection. */
@@ -40,10 +36,6 @@ export function useInterruptedRuns(vehicleId: string): ProcedureRun[] {
 }
 
 export function useIsBrakeOpen(vehicleId: string): boolean {
-  const { database } = useServices();
-  const { data: vehicleIds } = useQuery({
-    queryKey: [...VEHICLES_QUERY_KEY, 'openParkingBrakes'],
-    queryFn: () => listOpenBrakeVehicleIds(database),
-  });
+  const { data: vehicleIds } = useVehicleDataQuery(['openParkingBrakes'], listOpenBrakeVehicleIds);
   return vehicleIds?.includes(vehicleId) ?? false;
 }

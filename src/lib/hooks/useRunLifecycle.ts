@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -6,9 +6,10 @@ import type { RunState } from '@/lib/db/procedureRuns';
 import { playResultHaptic } from '@/lib/haptics';
 import { useAppStores } from '@/lib/hooks/useAppStores';
 import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
+import { useRunUpdate } from '@/lib/hooks/useRunUpdate';
 import { useScreenAwake } from '@/lib/hooks/useScreenAwake';
 import { useServices } from '@/lib/hooks/useServices';
-import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { invalidateVehicleData } from '@/lib/hooks/useVehicleDataQuery';
 import { failAbandonedRuns } from '@/lib/operations/procedures/recoverRuns';
 
 const RESULT_HAPTICS: Partial<Record<RunState, 'success' | 'warning' | 'error'>> = {
@@ -16,15 +17,6 @@ const RESULT_HAPTICS: Partial<Record<RunState, 'success' | 'warning' | 'error'>>
   aborted: 'warning',
   failed: 'error',
 };
-
-/** Runs the given change to stored runs, and then refreshes the queries that show them. */
-export function useRunUpdate(): UseMutationResult<void, Error, () => Promise<void>> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (updateRuns) => updateRuns(),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY }),
-  });
-}
 
 /** The effects of a run that must not depend on a screen. Mount it once, above the routes. */
 export function useRunLifecycle(): void {
@@ -51,7 +43,7 @@ export function useRunLifecycle(): void {
   }, [control]);
 
   useEffect(() => {
-    if (runState) void queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });
+    if (runState) void invalidateVehicleData(queryClient);
   }, [queryClient, runState, stepId]);
 
   useEffect(() => {

@@ -4,27 +4,22 @@ import { listKnownModules, type KnownModule } from '@/lib/db/modules';
 import { findLatestScan, findScan, type Scan } from '@/lib/db/scans';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useServices } from '@/lib/hooks/useServices';
-import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { useVehicleDataQuery, VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicleDataQuery';
 import { compareModuleOrder } from '@/lib/operations/diagnostics/discoverModules';
 
-// These keys extend that of the vehicles, so deleting or editing a vehicle invalidates them too.
 export const KNOWN_MODULES_QUERY_KEY = [...VEHICLES_QUERY_KEY, 'modules'] as const;
 
 /** The data is null for a vehicle that has never been scanned. */
 export function useLatestScan(vehicleId: string): UseQueryResult<Scan | null> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: [...VEHICLES_QUERY_KEY, 'latestScan', vehicleId],
-    queryFn: () => findLatestScan(database, vehicleId),
-  });
+  return useVehicleDataQuery(['latestScan', vehicleId], (database) =>
+    findLatestScan(database, vehicleId),
+  );
 }
 
 export function useScan(scanId: string | null): UseQueryResult<Scan | null> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: [...VEHICLES_QUERY_KEY, 'scan', scanId],
-    queryFn: () => (scanId ? findScan(database, scanId) : null),
-  });
+  return useVehicleDataQuery(['scan', scanId], (database) =>
+    scanId ? findScan(database, scanId) : null,
+  );
 }
 
 /** The modules that have answered on `vehicle`, in display order. */

@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId } from 'react';
 
-/** A device can refuse the lock, as in battery saver mode. The work goes on without it. */
+/** A device can refuse the lock, as in battery saver mode. The caller does not depend on it. */
 const ignoreError = (): undefined => undefined;
 
 /** Keeps the display from sleeping while `isEnabled` and the caller is mounted. */

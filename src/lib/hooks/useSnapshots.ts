@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -8,18 +7,16 @@ import {
 
 import { findSnapshot, type Snapshot } from '@/lib/db/snapshots';
 import { useServices } from '@/lib/hooks/useServices';
-import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { invalidateVehicleData, useVehicleDataQuery } from '@/lib/hooks/useVehicleDataQuery';
 import type { LiveParameter } from '@/lib/operations/liveData/liveParameter';
 import type { SeriesById } from '@/lib/operations/liveData/sampleSeries';
 import { saveSnapshot } from '@/lib/operations/liveData/saveSnapshot';
 
 /** The data is null when the snapshot has been deleted. */
 export function useSnapshot(snapshotId: string): UseQueryResult<Snapshot | null> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: [...VEHICLES_QUERY_KEY, 'snapshot', snapshotId],
-    queryFn: () => findSnapshot(database, snapshotId),
-  });
+  return useVehicleDataQuery(['snapshot', snapshotId], (database) =>
+    findSnapshot(database, snapshotId),
+  );
 }
 
 export function useSaveSnapshot(
@@ -31,6 +28,6 @@ export function useSaveSnapshot(
   return useMutation({
     gcTime: 0,
     mutationFn: (seriesById) => saveSnapshot(services, vehicleId, parameters, seriesById),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY }),
+    onSuccess: () => invalidateVehicleData(queryClient),
   });
 }

@@ -1,15 +1,10 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
 import { SUPPORT_DIRECTORY_NAME } from '@/lib/device/fileService';
-import { useLastAdapter } from '@/lib/hooks/useAdapterSearch';
 import { useAppStores } from '@/lib/hooks/useAppStores';
+import { useLastAdapter } from '@/lib/hooks/useLastAdapter';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServices } from '@/lib/hooks/useServices';
 import { useActiveVehicle } from '@/lib/hooks/useVehicles';
@@ -48,11 +43,6 @@ export function useTrafficLogSnapshot(): string {
     connection.getState().trafficLog.formatEntries().slice(-MAX_SUPPORT_LOG_LENGTH),
   );
   return log;
-}
-
-export function useMailAppAvailability(): UseQueryResult<boolean> {
-  const { mail } = useServices();
-  return useQuery({ queryKey: ['mailApp'], queryFn: () => mail.isMailAppAvailable() });
 }
 
 /** Opens a draft in the mail app, or sends through the backend when `hasMailApp` is false. */

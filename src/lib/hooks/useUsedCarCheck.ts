@@ -6,7 +6,7 @@ import { playResultHaptic } from '@/lib/haptics';
 import { useAppStores } from '@/lib/hooks/useAppStores';
 import { useScreenAwake } from '@/lib/hooks/useScreenAwake';
 import { useServices } from '@/lib/hooks/useServices';
-import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { invalidateVehicleData } from '@/lib/hooks/useVehicleDataQuery';
 import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
 import type { CheckProgress } from '@/lib/operations/usedCarReport/carRecordsReader';
 import { checkUsedCar } from '@/lib/operations/usedCarReport/checkUsedCar';
@@ -42,7 +42,7 @@ export function useUsedCarCheck(
     onMutate: () => setProgress(null),
     onSettled(_, checkError) {
       playResultHaptic(checkError ? 'error' : 'success');
-      return queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });
+      return invalidateVehicleData(queryClient);
     },
   });
   useScreenAwake(isPending);

@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -12,24 +11,20 @@ import {
   type UsedCarReport,
 } from '@/lib/db/usedCarReports';
 import { useServices } from '@/lib/hooks/useServices';
-import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { invalidateVehicleData, useVehicleDataQuery } from '@/lib/hooks/useVehicleDataQuery';
 import { applyDashboardMileage } from '@/lib/operations/usedCarReport/dashboardMileage';
 import { saveReport } from '@/lib/operations/usedCarReport/saveReport';
 
 export function useUsedCarReport(reportId: string): UseQueryResult<UsedCarReport | null> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: [...VEHICLES_QUERY_KEY, 'usedCarReport', reportId],
-    queryFn: () => findUsedCarReport(database, reportId),
-  });
+  return useVehicleDataQuery(['usedCarReport', reportId], (database) =>
+    findUsedCarReport(database, reportId),
+  );
 }
 
 export function useLatestUsedCarReport(vehicleId: string): UseQueryResult<UsedCarReport | null> {
-  const { database } = useServices();
-  return useQuery({
-    queryKey: [...VEHICLES_QUERY_KEY, 'latestUsedCarReport', vehicleId],
-    queryFn: () => findLatestUsedCarReport(database, vehicleId),
-  });
+  return useVehicleDataQuery(['latestUsedCarReport', vehicleId], (database) =>
+    findLatestUsedCarReport(database, vehicleId),
+  );
 }
 
 /** Stores `report` with its mileage compared against an entered figure in kilometres. */
@@ -40,6 +35,6 @@ export function useSaveDashboardMileage(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (enteredKm) => saveReport(database, applyDashboardMileage(report, enteredKm)),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY }),
+    onSuccess: () => invalidateVehicleData(queryClient),
   });
 }

@@ -3,7 +3,7 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import type { Vehicle, VehicleDetails } from '@/lib/db/vehicles';
 import { useAppStores } from '@/lib/hooks/useAppStores';
 import { useServices } from '@/lib/hooks/useServices';
-import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { invalidateVehicleData } from '@/lib/hooks/useVehicleDataQuery';
 import { deleteVehicleData } from '@/lib/operations/garage/deleteVehicleData';
 import { saveVehicle } from '@/lib/operations/garage/saveVehicle';
 import { selectVehicleStatus } from '@/lib/stores/connectionStore';
@@ -18,7 +18,7 @@ export function useSaveVehicle(
   return useMutation({
     mutationFn: (details) => saveVehicle(services, vehicleId, details),
     async onSuccess(savedVehicleId) {
-      await queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });
+      await invalidateVehicleData(queryClient);
       if (vehicleId === null) {
         preferences.getState().updatePreferences({ activeVehicleId: savedVehicleId });
       }
@@ -54,7 +54,7 @@ export function useDeleteVehicle(): UseMutationResult<void, Error, Vehicle> {
       state.trafficLog.clearEntries();
     },
     async onSuccess() {
-      await queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });
+      await invalidateVehicleData(queryClient);
       // The cascade also deleted rows that the queries of other features have cached.
       void queryClient.invalidateQueries();
     },

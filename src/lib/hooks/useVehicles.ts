@@ -1,15 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { listVehicles, type GarageVehicle } from '@/lib/db/vehicles';
 import { usePreferences } from '@/lib/hooks/usePreferences';
-import { useServices } from '@/lib/hooks/useServices';
-
-/** Invalidate it after a change to a vehicle or to its latest scan. */
-export const VEHICLES_QUERY_KEY = ['vehicles'] as const;
+import { useVehicleDataQuery } from '@/lib/hooks/useVehicleDataQuery';
 
 export function useVehicles(): UseQueryResult<GarageVehicle[]> {
-  const { database } = useServices();
-  return useQuery({ queryKey: VEHICLES_QUERY_KEY, queryFn: () => listVehicles(database) });
+  return useVehicleDataQuery([], listVehicles);
 }
 
 /** Null until `useVehicles` has loaded, and when no vehicle has `vehicleId`. */

@@ -22,11 +22,11 @@ export interface DiagnosticsState {
   task: DiagnosticsTask | null;
   /** The failure of the last task. It is shown only while `connection` is the current one. */
   failure: { vehicleId: string; connection: VehicleConnection; error: unknown } | null;
-  /** Aborts the current task and runs `run` after it has ended. Never rejects. */
+  /** Aborts the current task and runs `runTask` after it has ended. Never rejects. */
   startTask: (
     task: DiagnosticsTask,
     connection: VehicleConnection,
-    run: (controls: TaskControls) => Promise<void>,
+    runTask: (controls: TaskControls) => Promise<void>,
   ) => Promise<void>;
   cancelTask: () => void;
   /** Aborts the current task, waits until it has stopped storing rows, and discards its failure. */
@@ -38,7 +38,7 @@ export type DiagnosticsStore = StoreApi<DiagnosticsState>;
 /** Holds the running scan, so that it outlives the screen that started it. */
 export function createDiagnosticsStore(): DiagnosticsStore {
   // Tasks update the same stored scan, so they never overlap.
-  const queue = createTaskQueue();
+  const taskQueue = createTaskQueue();
   let currentController: AbortController | null = null;
 
   return createStore<DiagnosticsState>()((setState, getState) => ({
@@ -47,20 +47,20 @@ export function createDiagnosticsStore(): DiagnosticsStore {
     cancelTask: () => currentController?.abort(),
     async discardTask() {
       currentController?.abort();
-      await queue.enqueueTask(() => Promise.resolve());
+      await taskQueue.enqueueTask(() => Promise.resolve());
       setState({ failure: null });
     },
-    async startTask(task, connection, run) {
+    async startTask(task, connection, runTask) {
       // A clear cannot be aborted, and a second press must not queue another one.
       if (getState().task?.kind === 'clear') return;
       currentController?.abort();
       const controller = new AbortController();
       currentController = controller;
-      const setOwnState = (state: Partial<DiagnosticsState>): void => {
+      const setStateIfCurrent = (state: Partial<DiagnosticsState>): void => {
         if (currentController === controller) setState(state);
       };
       const updateTask: TaskControls['updateTask'] = (changes) =>
-        setOwnState({ task: { ...task, ...changes } });
+        setStateIfCurrent({ task: { ...task, ...changes } });
       // Requests of a scan must not come between those of a write or a procedure.
       const removeListener = connection.addStateListener(({ activity }) => {
         if (activity === 'write' || activity === 'procedure') controller.abort();
@@ -70,12 +70,12 @@ export function createDiagnosticsStore(): DiagnosticsStore {
       try {
         const { activity } = connection.getState();
         if (activity) throw new ConnectionBusyError(activity);
-        await queue.enqueueTask(() => run({ signal: controller.signal, updateTask }));
+        await taskQueue.enqueueTask(() => runTask({ signal: controller.signal, updateTask }));
       } catch (error) {
-        setOwnState({ failure: { vehicleId: task.vehicleId, connection, error } });
+        setStateIfCurrent({ failure: { vehicleId: task.vehicleId, connection, error } });
       } finally {
         removeListener();
-        setOwnState({ task: null });
+        setStateIfCurrent({ task: null });
       }
     },
   }));

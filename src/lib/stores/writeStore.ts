@@ -24,7 +24,7 @@ export type WriteQuestion = WriteConfirmation | 'safetyReminder';
 export type WriteJobResult = RecoveryResult | { outcome: 'refused'; failure: ErrorKind };
 
 export type WriteFlow = { job: WriteJob } & (
-  | { phase: 'confirming'; question: WriteQuestion; laterQuestions: readonly WriteQuestion[] }
+  | { phase: 'confirming'; question: WriteQuestion; remainingQuestions: readonly WriteQuestion[] }
   | { phase: 'running'; stage: WriteStage }
   | { phase: 'finished'; result: WriteJobResult }
 );
@@ -57,11 +57,11 @@ export function createWriteStore(): WriteStore {
       setState({ flow: { job, phase: 'finished', result } });
     }
 
-    function askOrRun(
+    function advanceFlow(
       job: WriteJob,
-      [question, ...laterQuestions]: readonly WriteQuestion[],
+      [question, ...remainingQuestions]: readonly WriteQuestion[],
     ): void {
-      if (question) setState({ flow: { job, phase: 'confirming', question, laterQuestions } });
+      if (question) setState({ flow: { job, phase: 'confirming', question, remainingQuestions } });
       else void runJob(job);
     }
 
@@ -71,7 +71,7 @@ export function createWriteStore(): WriteStore {
       startJob(job) {
         if (isRunning()) return;
         const confirmations = listRequiredConfirmations(job.car);
-        askOrRun(
+        advanceFlow(
           job,
           job.disablesSafetyReminder ? ['safetyReminder', ...confirmations] : confirmations,
         );
@@ -79,7 +79,7 @@ export function createWriteStore(): WriteStore {
       confirmQuestion(question) {
         const { flow } = getState();
         if (flow?.phase === 'confirming' && flow.question === question)
-          askOrRun(flow.job, flow.laterQuestions);
+          advanceFlow(flow.job, flow.remainingQuestions);
       },
       closeFlow() {
         if (!isRunning()) setState({ flow: null });

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { GarageScreen } from '@/components/garage/GarageScreen';
-
-export default function GarageRoute(): ReactElement {
-  return <GarageScreen />;
-}
+export { GarageScreen as default } from '@/components/garage/GarageScreen';

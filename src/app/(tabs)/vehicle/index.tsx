@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { VehicleHomeScreen } from '@/components/vehicle/VehicleHomeScreen';
-
-export default function VehicleHomeRoute(): ReactElement {
-  return <VehicleHomeScreen />;
-}
+export { VehicleHomeScreen as default } from '@/components/vehicle/VehicleHomeScreen';

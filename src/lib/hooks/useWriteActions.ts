@@ -1,13 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import type { SettingDefinition, SettingValue } from '@/lib/catalog/settingDefinition';
 import type { Backup } from '@/lib/db/backups';
-import { useAppStores } from '@/lib/hooks/useAppStores';
 import { CAR_RECORDS_QUERY_KEY } from '@/lib/hooks/useCodingReads';
 import { checkEntitlement } from '@/lib/hooks/useEntitlement';
 import { useServices } from '@/lib/hooks/useServices';
-import { VEHICLES_QUERY_KEY } from '@/lib/hooks/useVehicles';
+import { invalidateVehicleData } from '@/lib/hooks/useVehicleDataQuery';
+import { useWriteStore } from '@/lib/hooks/useWriteStore';
 import {
   disablesSafetyReminder,
   listChanges,
@@ -17,21 +16,13 @@ import { restoreBackup } from '@/lib/operations/coding/restoreBackup';
 import { undoWrite } from '@/lib/operations/coding/undoWrite';
 import { writeSetting } from '@/lib/operations/coding/writeSetting';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
-import type { WriteJob, WriteState } from '@/lib/stores/writeStore';
+import type { WriteJob } from '@/lib/stores/writeStore';
 
 /** `plan` is what the user was shown as about to change. */
 interface WriteActions {
   startSettingWrite: (setting: SettingDefinition, value: SettingValue) => void;
   startRestore: (backup: Backup, plan: readonly RecordDifference[]) => void;
   startUndo: (writeId: string, plan: readonly RecordDifference[]) => void;
-}
-
-export function useWriteStore<Selected>(selector: (state: WriteState) => Selected): Selected {
-  return useStore(useAppStores().write, selector);
-}
-
-export function useIsWriting(): boolean {
-  return useWriteStore(({ flow }) => flow?.phase === 'running');
 }
 
 function doesPlanDisableReminder(plan: readonly RecordDifference[]): boolean {
@@ -45,7 +36,7 @@ export function useWriteActions(car: ConnectedVehicle): WriteActions {
   const startJob = useWriteStore((state) => state.startJob);
 
   function invalidateQueries(): void {
-    void queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });
+    void invalidateVehicleData(queryClient);
     void queryClient.invalidateQueries({ queryKey: CAR_RECORDS_QUERY_KEY });
   }
 
