@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { openSignIn } from '@/components/account/openSignIn';
 import { RequestErrorBanner } from '@/components/account/RequestErrorBanner';
-import { openSignIn } from '@/components/account/SignInButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { playResultHaptic } from '@/lib/haptics';

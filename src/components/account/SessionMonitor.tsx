@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
-import { openSignIn } from '@/components/account/SignInButton';
+import { openSignIn } from '@/components/account/openSignIn';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useAccountSync } from '@/lib/hooks/useAccountSync';
 import { useIsConnectionBusy } from '@/lib/hooks/useConnectionStore';

@@ -1,12 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { openSignIn } from '@/components/account/openSignIn';
 import { Button } from '@/components/ui/Button';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-
-export function openSignIn(): void {
-  router.navigate('/sign-in');
-}
 
 export function SignInButton(): ReactElement {
   const { formatMessage } = useLocalizer();

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { BackupRow } from '@/components/coding/BackupRow';
-import { PlannedChanges } from '@/components/coding/ChangeList';
-import { UnloadedEntryScreen } from '@/components/coding/UnloadedEntryScreen';
+import { CodingQueryScreen } from '@/components/coding/CodingQueryScreen';
+import { PlannedChanges } from '@/components/coding/PlannedChanges';
 import { ConnectButton } from '@/components/connection/ConnectButton';
 import { VehicleGate } from '@/components/connection/VehicleGate';
 import { Banner } from '@/components/ui/Banner';
@@ -110,7 +110,7 @@ function BackupView({
   const backup = query.data?.find(({ id }) => id === backupId);
   if (!backup)
     return (
-      <UnloadedEntryScreen title={formatMessage('customize.backups.detailTitle')} query={query} />
+      <CodingQueryScreen title={formatMessage('customize.backups.detailTitle')} query={query} />
     );
   if (createRestore(backup).targets.length === 0) return <BackupLayout backup={backup} />;
   if (connection) return <RestorableBackup car={{ vehicle, connection }} backup={backup} />;

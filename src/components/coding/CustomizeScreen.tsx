@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { SettingList } from '@/components/coding/SettingList';
 import { UnfinishedWriteBanners } from '@/components/coding/UnfinishedWriteBanners';
+import { BlockedToolState } from '@/components/connection/BlockedToolState';
 import { ConnectButton } from '@/components/connection/ConnectButton';
 import { UnknownAdapterBanner } from '@/components/connection/UnknownAdapterBanner';
-import { useBlockNotice, type BlockNoticeProps } from '@/components/connection/useBlockNotice';
 import { VehicleGate } from '@/components/connection/VehicleGate';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -14,11 +14,6 @@ import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { ToolAccess } from '@/lib/hooks/useToolAccess';
 import { useIsWriting } from '@/lib/hooks/useWriteStore';
-
-function BlockedState(props: BlockNoticeProps): ReactElement {
-  const { icon, tone, title, message } = useBlockNotice(props);
-  return <EmptyState icon={icon} tone={tone} title={title} message={message} />;
-}
 
 /** The backups stay reachable without a connection, and for a car that has no settings. */
 function CustomizeView({
@@ -50,7 +45,9 @@ function CustomizeView({
           message={formatMessage('customize.noSettings.message')}
         />
       )}
-      {hasSettings && blockReason && <BlockedState vehicle={vehicle} blockReason={blockReason} />}
+      {hasSettings && blockReason && (
+        <BlockedToolState vehicle={vehicle} blockReason={blockReason} />
+      )}
       {hasSettings && connection && <SettingList car={{ vehicle, connection }} />}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { SettingSheet } from '@/components/coding/SettingSheet';
 import { isListed, UnavailableSettings } from '@/components/coding/UnavailableSettings';
-import { DescribedErrorState } from '@/components/connection/DescribedErrorState';
+import { DescribedErrorState } from '@/components/ui/DescribedErrorState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';

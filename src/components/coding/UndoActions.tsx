@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 
 import { UndoDialog } from '@/components/coding/UndoDialog';
 import { ConnectButton } from '@/components/connection/ConnectButton';
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useDismissOpenWrite } from '@/lib/hooks/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PlannedChanges } from '@/components/coding/ChangeList';
+import { PlannedChanges } from '@/components/coding/PlannedChanges';
 import { WriteConditions } from '@/components/coding/WriteConditions';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';

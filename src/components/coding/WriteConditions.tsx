@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FailureBanner } from '@/components/coding/FailureBanner';
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
 import { usePolledVehicleState } from '@/lib/hooks/useCodingReads';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ChangeList } from '@/components/coding/ChangeList';
+import { CodingQueryScreen } from '@/components/coding/CodingQueryScreen';
 import { FailureBanner } from '@/components/coding/FailureBanner';
 import { UndoActions } from '@/components/coding/UndoActions';
-import { UnloadedEntryScreen } from '@/components/coding/UnloadedEntryScreen';
 import { WriteOutcomeBadge } from '@/components/coding/WriteOutcomeBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -35,7 +35,7 @@ export function WriteDetailScreen({ writeId, headerAction }: WriteDetailScreenPr
   const lastRow = rows.at(-1);
   const vehicle = useVehicles().data?.find(({ id }) => id === lastRow?.vehicleId);
   const title = formatMessage('customize.write.title');
-  if (!lastRow) return <UnloadedEntryScreen title={title} query={query} />;
+  if (!lastRow) return <CodingQueryScreen title={title} query={query} />;
 
   const outcome = getWriteOutcome(rows);
   const isUnfinished = outcome === 'unfinished';

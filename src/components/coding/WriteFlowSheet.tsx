@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { WriteResultActions, WriteResultView } from '@/components/coding/WriteResultView';
+import { WriteResultActions } from '@/components/coding/WriteResultActions';
+import { WriteResultView } from '@/components/coding/WriteResultView';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ConnectedLayout, type ConnectionProps } from '@/components/connection/ConnectedLayout';
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { NoVinView } from '@/components/connection/NoVinView';
 import { useFinishConnect, useIsForUsedCarCheck } from '@/components/connection/useFinishConnect';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useVehicleMatch } from '@/lib/hooks/useVehicleMatch';

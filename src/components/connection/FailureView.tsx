@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { ConnectLayout } from '@/components/connection/ConnectLayout';
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { TipList, type TipId } from '@/components/connection/TipList';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import type { IconName } from '@/components/ui/icons';
 import type { Tone } from '@/constants/theme';
 import type { SettingsPage } from '@/lib/device/bluetoothPermissions';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { ConnectionGate } from '@/components/connection/ConnectionGate';
-import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
+import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQueryScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -65,7 +65,7 @@ export function AdvancedGate({ title, children }: AdvancedGateProps): ReactEleme
       </Screen>
     );
   }
-  if (!locations) return <QueryStateScreen title={title} query={modulesQuery} />;
+  if (!locations) return <DiagnosticsQueryScreen title={title} query={modulesQuery} />;
   return (
     <ConnectionGate title={title} featureGroup="diagnostics">
       {(car) => children({ request: { ...car, entitlement }, locations })}

@@ -8,8 +8,8 @@ import {
   MisfireSection,
   MonitorSection,
 } from '@/components/diagnostics/AdvancedSections';
-import { getModuleIcon } from '@/components/diagnostics/appearance';
-import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
+import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQueryScreen';
+import { getModuleIcon } from '@/components/diagnostics/getModuleIcon';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -47,7 +47,8 @@ function AdvancedResults({
 }: AdvancedContext & { title: string }): ReactElement {
   const { formatMessage } = useLocalizer();
   const query = useAdvancedDiagnostics(request, locations);
-  if (!query.isSuccess || query.isFetching) return <QueryStateScreen title={title} query={query} />;
+  if (!query.isSuccess || query.isFetching)
+    return <DiagnosticsQueryScreen title={title} query={query} />;
 
   const footer = (
     <Button

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { AdvancedGate } from '@/components/diagnostics/AdvancedGate';
-import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
+import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQueryScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -23,7 +23,7 @@ interface AsBuiltDataProps {
 function AsBuiltData({ title, request, canAddress }: AsBuiltDataProps): ReactElement {
   const { formatMessage } = useLocalizer();
   const query = useAsBuiltData(request, canAddress);
-  if (!query.isSuccess) return <QueryStateScreen title={title} query={query} />;
+  if (!query.isSuccess) return <DiagnosticsQueryScreen title={title} query={query} />;
   return (
     <Screen title={title}>
       {query.data.length === 0 ? (

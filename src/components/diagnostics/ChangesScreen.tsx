@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQueryScreen';
 import { FaultList } from '@/components/diagnostics/FaultList';
-import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -18,7 +18,7 @@ export function ChangesScreen({ scanId }: { scanId: string }): ReactElement {
   const previousQuery = useScan(scan?.previousScanId ?? null);
   const previousScan = previousQuery.data;
   if (!scan || !previousScan)
-    return <QueryStateScreen title={title} query={scan ? previousQuery : scanQuery} />;
+    return <DiagnosticsQueryScreen title={title} query={scan ? previousQuery : scanQuery} />;
 
   const { newFaults, goneFaults } = compareScans(previousScan, scan);
   const clearedFaults = locateFaults(scan, listClearedFaults);

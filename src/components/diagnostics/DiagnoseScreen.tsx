@@ -5,7 +5,7 @@ import { ConnectButton } from '@/components/connection/ConnectButton';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { VehicleGate } from '@/components/connection/VehicleGate';
 import { ClearCodesButton } from '@/components/diagnostics/ClearCodesButton';
-import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
+import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQueryScreen';
 import { ScanButton } from '@/components/diagnostics/ScanButton';
 import { ScanningScreen } from '@/components/diagnostics/ScanningScreen';
 import { ScanResult } from '@/components/diagnostics/ScanResult';
@@ -64,7 +64,7 @@ function VehicleDiagnosis({
 
   if (task?.kind === 'scan' || task?.kind === 'clear')
     return <ScanningScreen title={title} task={task} />;
-  if (scan === undefined) return <QueryStateScreen title={title} query={scanQuery} />;
+  if (scan === undefined) return <DiagnosticsQueryScreen title={title} query={scanQuery} />;
   if (!scan && !connection)
     return <BlockedToolScreen title={title} vehicle={vehicle} blockReason={blockReason} />;
 

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { BlockedToolScreen } from '@/components/connection/BlockedToolScreen';
 import { ConnectButton } from '@/components/connection/ConnectButton';
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { VehicleGate } from '@/components/connection/VehicleGate';
-import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
+import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQueryScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { TechnicalDetails } from '@/components/ui/TechnicalDetails';
@@ -87,7 +87,7 @@ function EcuDetails({
   const readQuery = useModuleIdentification(vehicle, connection, module.location);
   const isFresh = readQuery.isSuccess && Object.keys(readQuery.data).length > 0;
 
-  if (readQuery.isFetching) return <QueryStateScreen title={title} query={readQuery} />;
+  if (readQuery.isFetching) return <DiagnosticsQueryScreen title={title} query={readQuery} />;
   if (!connection && Object.keys(module.identification).length === 0) {
     return <BlockedToolScreen title={title} vehicle={vehicle} blockReason={blockReason} />;
   }
@@ -122,7 +122,7 @@ export function EcuDetailsScreen({ address }: { address: string }): ReactElement
   const title = useLocalizer().formatMessage('diagnostics.ecu.title');
   const modulesQuery = useKnownModules(useActiveVehicle());
   const module = modulesQuery.data?.find(({ location }) => location.address === address);
-  if (!module) return <QueryStateScreen title={title} query={modulesQuery} />;
+  if (!module) return <DiagnosticsQueryScreen title={title} query={modulesQuery} />;
   return (
     <VehicleGate title={title} featureGroup="diagnostics">
       {(access) => <EcuDetails module={module} {...access} />}

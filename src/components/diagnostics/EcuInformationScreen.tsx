@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { BlockedToolScreen } from '@/components/connection/BlockedToolScreen';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { VehicleGate } from '@/components/connection/VehicleGate';
+import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQueryScreen';
 import { ModuleInformationRow } from '@/components/diagnostics/ModuleInformationRow';
-import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
 import { ScanButton } from '@/components/diagnostics/ScanButton';
 import { ScanningScreen } from '@/components/diagnostics/ScanningScreen';
 import { TaskErrorBanner } from '@/components/diagnostics/TaskErrorBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import type { GarageVehicle } from '@/lib/db/vehicles';
@@ -39,7 +39,7 @@ function ModuleList({
   const scan = useLatestScan(vehicle.id).data;
 
   if (task?.kind === 'scan') return <ScanningScreen title={title} task={task} />;
-  if (!modules) return <QueryStateScreen title={title} query={modulesQuery} />;
+  if (!modules) return <DiagnosticsQueryScreen title={title} query={modulesQuery} />;
   if (modules.length > 0) {
     const footer = connection && scan && scan.outcome !== 'finished' && (
       <ScanButton vehicle={vehicle} connection={connection} isRepeat />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LIGHT_ICONS } from '@/components/diagnostics/appearance';
+import { LIGHT_ICONS } from '@/components/diagnostics/warningLightAppearance';
 import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
 import type { Scan } from '@/lib/db/scans';
 import { describeFaultStatus } from '@/lib/documents/faultTexts';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
+import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQueryScreen';
 import { FaultBadges, type ScanFaultProps } from '@/components/diagnostics/FaultBadges';
 import { FreezeFrameCard } from '@/components/diagnostics/FreezeFrameCard';
-import { ModuleInformationLink } from '@/components/diagnostics/ModuleInformationRow';
-import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
+import { ModuleInformationLink } from '@/components/diagnostics/ModuleInformationLink';
 import { useModuleActions } from '@/components/diagnostics/useModuleActions';
 import { useScannedCar } from '@/components/diagnostics/useScannedCar';
 import { AppText } from '@/components/ui/AppText';
@@ -145,6 +145,8 @@ export function FaultScreen({
   const module = scan && findScanModule(scan, address);
   const fault = module?.faults.find((candidate) => formatFaultKey(candidate) === faultKey);
   if (!module || !fault)
-    return <QueryStateScreen title={formatMessage('diagnostics.fault.title')} query={scanQuery} />;
+    return (
+      <DiagnosticsQueryScreen title={formatMessage('diagnostics.fault.title')} query={scanQuery} />
+    );
   return <FaultDetail scan={scan} module={module} fault={fault} />;
 }

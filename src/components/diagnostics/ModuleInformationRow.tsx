@@ -1,14 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getModuleIcon } from '@/components/diagnostics/appearance';
+import { getModuleIcon } from '@/components/diagnostics/getModuleIcon';
 import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import type { KnownModule } from '@/lib/db/modules';
 import { formatIdentificationSummary, formatModuleName } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useKnownModules } from '@/lib/hooks/useScans';
-import { useActiveVehicle } from '@/lib/hooks/useVehicles';
 
 export function ModuleInformationRow({ location, identification }: KnownModule): ReactElement {
   const localizer = useLocalizer();
@@ -24,26 +21,5 @@ export function ModuleInformationRow({ location, identification }: KnownModule):
         })
       }
     />
-  );
-}
-
-/** Links a scan's module to its ECU information, which is available for the active vehicle only. */
-export function ModuleInformationLink({
-  vehicleId,
-  address,
-}: {
-  vehicleId: string;
-  address: string;
-}): ReactElement | null {
-  const { formatMessage } = useLocalizer();
-  const vehicle = useActiveVehicle();
-  const module = useKnownModules(vehicle).data?.find(
-    ({ location }) => location.address === address,
-  );
-  if (!module || vehicle?.id !== vehicleId) return null;
-  return (
-    <RowGroup title={formatMessage('diagnostics.ecu.title')}>
-      <ModuleInformationRow {...module} />
-    </RowGroup>
   );
 }

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getModuleIcon } from '@/components/diagnostics/appearance';
+import { getModuleIcon } from '@/components/diagnostics/getModuleIcon';
+import { openModule } from '@/components/diagnostics/openModule';
 import { RetryButton } from '@/components/diagnostics/RetryButton';
 import { useScannedCar } from '@/components/diagnostics/useScannedCar';
 import { ChecklistRow } from '@/components/ui/ChecklistRow';
@@ -19,13 +19,6 @@ import { FAULT_STATUSES } from '@/lib/protocol/dtcStatus';
 export interface ScanModuleProps {
   scan: Scan;
   module: ScanModule;
-}
-
-export function openModule(scanId: string, address: string): void {
-  router.navigate({
-    pathname: '/diagnose/module',
-    params: { scanId, address },
-  });
 }
 
 function getFaultTone(module: ScanModule): Tone {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQueryScreen';
 import { FaultList } from '@/components/diagnostics/FaultList';
-import { ModuleInformationLink } from '@/components/diagnostics/ModuleInformationRow';
+import { ModuleInformationLink } from '@/components/diagnostics/ModuleInformationLink';
 import type { ScanModuleProps } from '@/components/diagnostics/ModuleRow';
-import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
 import { TaskErrorBanner } from '@/components/diagnostics/TaskErrorBanner';
 import { useModuleActions } from '@/components/diagnostics/useModuleActions';
 import { useScannedCar } from '@/components/diagnostics/useScannedCar';
@@ -83,6 +83,8 @@ export function ModuleScreen({
   const scan = scanQuery.data;
   const module = scan && findScanModule(scan, address);
   if (!module)
-    return <QueryStateScreen title={formatMessage('diagnostics.module.title')} query={scanQuery} />;
+    return (
+      <DiagnosticsQueryScreen title={formatMessage('diagnostics.module.title')} query={scanQuery} />
+    );
   return <ModuleDetail scan={scan} module={module} />;
 }

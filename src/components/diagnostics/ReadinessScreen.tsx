@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
+import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQueryScreen';
 import { Banner } from '@/components/ui/Banner';
 import { ChecklistRow } from '@/components/ui/ChecklistRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -16,7 +16,8 @@ export function ReadinessScreen({ scanId }: { scanId: string }): ReactElement {
   const scanQuery = useScan(scanId);
   const scan = scanQuery.data;
   const monitors = scan ? listMonitorStates(scan) : [];
-  if (!scan || monitors.length === 0) return <QueryStateScreen title={title} query={scanQuery} />;
+  if (!scan || monitors.length === 0)
+    return <DiagnosticsQueryScreen title={title} query={scanQuery} />;
 
   const completeCount = monitors.filter(({ isComplete }) => isComplete).length;
   const isReady = completeCount === monitors.length;

@@ -2,24 +2,15 @@ import type { ReactElement } from 'react';
 
 import { ClearResult } from '@/components/diagnostics/ClearResult';
 import { ModuleRow } from '@/components/diagnostics/ModuleRow';
-import { QueryState } from '@/components/diagnostics/QueryStateScreen';
 import { ScanLinks } from '@/components/diagnostics/ScanLinks';
+import { ScanSummaryCard } from '@/components/diagnostics/ScanSummaryCard';
 import { WarningLightStrip } from '@/components/diagnostics/WarningLightStrip';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SummaryCard } from '@/components/ui/SummaryCard';
 import type { Scan, ScanModule } from '@/lib/db/scans';
-import { formatScanChanges } from '@/lib/documents/faultTexts';
 import { useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useScan } from '@/lib/hooks/useScans';
-import { compareScans, countScanChanges } from '@/lib/operations/diagnostics/compareScans';
-import { listCountedFaults } from '@/lib/operations/diagnostics/faultRules';
-import {
-  getModuleStatus,
-  hasAnswered,
-  summarizeScan,
-} from '@/lib/operations/diagnostics/summarizeScan';
+import { getModuleStatus } from '@/lib/operations/diagnostics/summarizeScan';
 
 type SectionId = 'needsAttention' | 'skipped' | 'healthy' | 'healthyEmissions';
 
@@ -47,54 +38,6 @@ function ModuleSection({
         <ModuleRow key={module.address} scan={scan} module={module} />
       ))}
     </RowGroup>
-  );
-}
-
-function ScanSummaryCard({ scan }: { scan: Scan }): ReactElement {
-  const { formatMessage, formatNumber, formatDayAndTime } = useLocalizer();
-  const previousScan = useScan(scan.previousScanId).data;
-  const { faultCount, clearedFaultCount, isComplete } = summarizeScan(scan, null);
-  const faultyModuleCount = scan.modules.filter(
-    (module) => listCountedFaults(module).length > 0,
-  ).length;
-  const dayAndTime = formatDayAndTime(scan.startedAt);
-  const card = {
-    numeral: formatNumber(faultCount),
-    details: [
-      formatMessage('diagnostics.result.answered', {
-        answeredCount: scan.modules.filter(hasAnswered).length,
-        count: scan.modules.length,
-      }),
-      dayAndTime.charAt(0).toUpperCase() + dayAndTime.slice(1),
-    ],
-  };
-  const changes = previousScan && compareScans(previousScan, scan);
-  if (changes && countScanChanges(changes) > 0) {
-    card.details.push(formatScanChanges({ formatMessage }, changes));
-  }
-  if (faultCount > 0) {
-    const inModules = formatMessage('diagnostics.result.inModules', { count: faultyModuleCount });
-    return (
-      <SummaryCard
-        {...card}
-        tone="danger"
-        title={formatMessage('diagnostics.result.faults', { count: faultCount, inModules })}
-      />
-    );
-  }
-  if (clearedFaultCount > 0) {
-    return (
-      <SummaryCard
-        {...card}
-        numeral={formatNumber(clearedFaultCount)}
-        title={formatMessage('diagnostics.result.cleared', { count: clearedFaultCount })}
-      />
-    );
-  }
-  return isComplete ? (
-    <SummaryCard {...card} tone="success" title={formatMessage('diagnostics.result.noFaults')} />
-  ) : (
-    <SummaryCard {...card} title={formatMessage('diagnostics.result.noFaultsPartial')} />
   );
 }
 
@@ -128,10 +71,4 @@ export function ScanResult({ scan }: { scan: Scan }): ReactElement {
       <ScanLinks scan={scan} />
     </>
   );
-}
-
-/** Shows any stored scan inside a `Screen`. The id of a scan is that of its history entry. */
-export function StoredScanResult({ scanId }: { scanId: string }): ReactElement {
-  const scanQuery = useScan(scanId);
-  return scanQuery.data ? <ScanResult scan={scanQuery.data} /> : <QueryState query={scanQuery} />;
 }

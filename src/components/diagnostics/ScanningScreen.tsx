@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
-import { getModuleIcon } from '@/components/diagnostics/appearance';
-import { FaultCountBadge, openModule } from '@/components/diagnostics/ModuleRow';
+import { getModuleIcon } from '@/components/diagnostics/getModuleIcon';
+import { FaultCountBadge } from '@/components/diagnostics/ModuleRow';
+import { openModule } from '@/components/diagnostics/openModule';
 import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';
 import { FadeInView } from '@/components/ui/FadeInView';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { useDiagnosticsError } from '@/lib/hooks/useDiagnostics';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getLightAppearance, LIGHT_ICONS, LIGHT_TONES } from '@/components/diagnostics/appearance';
+import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQueryScreen';
 import { FaultList } from '@/components/diagnostics/FaultList';
-import { QueryStateScreen } from '@/components/diagnostics/QueryStateScreen';
+import {
+  getLightAppearance,
+  LIGHT_ICONS,
+  LIGHT_TONES,
+} from '@/components/diagnostics/warningLightAppearance';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { WARNING_LIGHTS } from '@/lib/catalog/dtc/warningLights';
@@ -23,7 +27,9 @@ export function WarningLightScreen({
   const scan = scanQuery.data;
   const light = WARNING_LIGHTS.find((candidate) => candidate === lightId);
   if (!scan || !light)
-    return <QueryStateScreen title={formatMessage('diagnostics.lights.title')} query={scanQuery} />;
+    return (
+      <DiagnosticsQueryScreen title={formatMessage('diagnostics.lights.title')} query={scanQuery} />
+    );
 
   const state = getWarningLightState(scan, light);
   const appearance = getLightAppearance(state);

@@ -2,7 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { getLightAppearance, LIGHT_ICONS, LIGHT_TONES } from '@/components/diagnostics/appearance';
+import {
+  getLightAppearance,
+  LIGHT_ICONS,
+  LIGHT_TONES,
+} from '@/components/diagnostics/warningLightAppearance';
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { LabelledField } from '@/components/garage/LabelledField';
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
+import { LabeledField } from '@/components/ui/LabeledField';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
@@ -33,7 +33,7 @@ export function MakeField(): ReactElement {
   const prompt = formatMessage('garage.form.chooseMake');
   const valueText = field.value ? getMakeName(field.value) : prompt;
   return (
-    <LabelledField label={label}>
+    <LabeledField label={label}>
       <HapticPressable
         aria-label={`${label}: ${valueText}`}
         onPress={() => setIsPickerVisible(true)}
@@ -57,7 +57,7 @@ export function MakeField(): ReactElement {
           ))}
         </RowGroup>
       </Sheet>
-    </LabelledField>
+    </LabeledField>
   );
 }
 

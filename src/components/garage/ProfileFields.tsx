@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 
-import { FieldRow } from '@/components/garage/FieldRow';
-import { LabelledField } from '@/components/garage/LabelledField';
 import { MakeField } from '@/components/garage/MakeField';
 import { VehicleTextField } from '@/components/garage/VehicleTextField';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { FilterChips } from '@/components/ui/FilterChips';
+import { LabeledField } from '@/components/ui/LabeledField';
 import { listModelNames } from '@/lib/catalog/models';
 import { FUEL_TYPES } from '@/lib/catalog/vehicleProfile';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -55,7 +55,7 @@ function FuelField(): ReactElement {
   const { field } = useController<VehicleFormValues, 'fuel'>({ name: 'fuel' });
   const label = formatMessage('garage.form.fuel');
   return (
-    <LabelledField label={label}>
+    <LabeledField label={label}>
       <FilterChips
         layout="wrap"
         accessibilityLabel={label}
@@ -66,7 +66,7 @@ function FuelField(): ReactElement {
         selectedValue={field.value}
         onSelect={(fuel) => field.onChange(fuel === field.value ? null : fuel)}
       />
-    </LabelledField>
+    </LabeledField>
   );
 }
 

@@ -3,13 +3,13 @@ import { FormProvider, type FieldErrors } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
 import { CompatibilitySummary } from '@/components/garage/CompatibilitySummary';
-import { DiscardChangesDialog } from '@/components/garage/DiscardChangesDialog';
-import { FieldRow } from '@/components/garage/FieldRow';
 import { ProfileFields } from '@/components/garage/ProfileFields';
 import { RegistrationField } from '@/components/garage/RegistrationField';
 import { VehicleTextField } from '@/components/garage/VehicleTextField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
+import { FieldRow } from '@/components/ui/FieldRow';
 import type { HeaderAction } from '@/components/ui/HeaderButton';
 import { Screen } from '@/components/ui/Screen';
 import type { GarageVehicle, VehicleDetails } from '@/lib/db/vehicles';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { WriteDetailScreen } from '@/components/coding/WriteDetailScreen';
-import { StoredScanResult } from '@/components/diagnostics/ScanResult';
+import { StoredScanResult } from '@/components/diagnostics/StoredScanResult';
 import { HistoryErrorState } from '@/components/history/HistoryErrorState';
 import { useExportSheet } from '@/components/history/useExportSheet';
 import { SnapshotDetail } from '@/components/liveData/SnapshotDetail';

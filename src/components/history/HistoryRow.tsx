@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { PROCEDURE_ICONS } from '@/components/procedures/appearance';
+import { PROCEDURE_ICONS } from '@/components/procedures/procedureIcons';
 import type { IconName } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionGate } from '@/components/connection/ConnectionGate';
-import { DescribedErrorState } from '@/components/connection/DescribedErrorState';
 import { LiveSession } from '@/components/liveData/LiveSession';
-import { openPicker } from '@/components/liveData/openPicker';
+import { openParameterPicker } from '@/components/liveData/openParameterPicker';
+import { DescribedErrorState } from '@/components/ui/DescribedErrorState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -52,7 +52,10 @@ function ConnectedLiveData({ car }: { car: ConnectedVehicle }): ReactElement {
         icon="liveData"
         title={formatMessage('liveData.empty.title')}
         message={formatMessage('liveData.empty.message', { maxCount: MAX_POLLED_PARAMETER_COUNT })}
-        action={{ label: formatMessage('liveData.chooseValues'), onPress: () => openPicker('all') }}
+        action={{
+          label: formatMessage('liveData.chooseValues'),
+          onPress: () => openParameterPicker('all'),
+        }}
       />
     );
   }

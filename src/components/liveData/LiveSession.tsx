@@ -2,13 +2,13 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { UnknownAdapterBanner } from '@/components/connection/UnknownAdapterBanner';
 import { LiveValues } from '@/components/liveData/LiveValues';
-import { openPicker } from '@/components/liveData/openPicker';
+import { openParameterPicker } from '@/components/liveData/openParameterPicker';
 import { SaveSnapshotButton } from '@/components/liveData/SaveSnapshotButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useLivePolling } from '@/lib/hooks/useLivePolling';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -55,7 +55,7 @@ export function LiveSession({ car, parameters }: LiveSessionProps): ReactElement
           selectedCount: parameters.length,
           maxCount: MAX_POLLED_PARAMETER_COUNT,
         }),
-        onPress: () => openPicker('all'),
+        onPress: () => openParameterPicker('all'),
       }}
       footer={
         <ButtonRow>
@@ -82,7 +82,7 @@ export function LiveSession({ car, parameters }: LiveSessionProps): ReactElement
         variant="text"
         icon="add"
         label={formatMessage('liveData.editValues')}
-        onPress={() => openPicker('all')}
+        onPress={() => openParameterPicker('all')}
       />
     </Screen>
   );

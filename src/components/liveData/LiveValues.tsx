@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GROUP_ICONS } from '@/components/liveData/groupIcons';
-import { openPicker } from '@/components/liveData/openPicker';
+import { openParameterPicker } from '@/components/liveData/openParameterPicker';
 import { ParameterChartCard } from '@/components/liveData/ParameterChartCard';
 import { ParameterTile } from '@/components/liveData/ParameterTile';
 import type { ParameterViewProps } from '@/components/liveData/useParameterView';
@@ -80,7 +80,7 @@ export function LiveValues({
             message={formatMessage('liveData.emptyGroup.message')}
             secondaryAction={{
               label: formatMessage('liveData.chooseValues'),
-              onPress: () => openPicker(chartGroup),
+              onPress: () => openParameterPicker(chartGroup),
             }}
           />
         </Surface>

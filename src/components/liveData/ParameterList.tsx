@@ -1,13 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OptionRow } from '@/components/ui/OptionRow';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowGroupItem, SectionTitle } from '@/components/ui/RowGroup';
 import { ScreenList } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
@@ -16,21 +13,6 @@ import { QUANTITIES } from '@/lib/catalog/quantities';
 import type { ParameterSummary } from '@/lib/db/liveParameters';
 import type { Discovery } from '@/lib/hooks/useLiveParameters';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-
-/** Progress or failure of a discovery. Nothing once it has finished. */
-export function DiscoveryStatus({ discovery }: { discovery: Discovery }): ReactElement | null {
-  const { formatMessage } = useLocalizer();
-  const { progress, error, refresh } = discovery;
-  if (error) return <ErrorBanner error={error} onRetry={progress === null ? refresh : undefined} />;
-  if (progress === null) return null;
-  const title = formatMessage('liveData.picker.checking');
-  return (
-    <Card>
-      <AppText variant="label">{title}</AppText>
-      <ProgressBar progress={progress} label={title} />
-    </Card>
-  );
-}
 
 interface ParameterListProps {
   choices: readonly ParameterSummary[];

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DiscoveryStatus, ParameterList } from '@/components/liveData/ParameterList';
+import { DiscoveryStatus } from '@/components/liveData/DiscoveryStatus';
+import { ParameterList } from '@/components/liveData/ParameterList';
 import { PresetChips } from '@/components/liveData/PresetChips';
 import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/FilterChips';

@@ -3,7 +3,8 @@ import { colors } from '@/constants/theme';
 import { formatQuantityParts } from '@/lib/documents/parameterTexts';
 import { useSampleSeries } from '@/lib/hooks/useLivePolling';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import type { MeasurementParts } from '@/lib/i18n/numberFormatters';
+import { usePreferences } from '@/lib/hooks/usePreferences';
+import { MISSING_VALUE_TEXT, type MeasurementParts } from '@/lib/i18n/numberFormatters';
 import type { LiveParameter } from '@/lib/operations/liveData/liveParameter';
 import {
   getFreshness,
@@ -11,7 +12,6 @@ import {
   type SampleSeries,
 } from '@/lib/operations/liveData/sampleSeries';
 import type { LiveStore } from '@/lib/stores/liveStore';
-import { usePreferences } from '@/lib/hooks/usePreferences';
 import { convertMeasurement } from '@/lib/units/convertMeasurement';
 
 /** A chart spans at least this many raw steps, and at least this share of the value. */
@@ -19,7 +19,7 @@ const MIN_SPAN_STEP_COUNT = 4;
 const MIN_SPAN_SHARE = 0.08;
 const MIN_SPAN = 0.04;
 
-const NO_VALUE: MeasurementParts = { value: '–', unit: '' };
+const NO_VALUE: MeasurementParts = { value: MISSING_VALUE_TEXT, unit: '' };
 
 export interface ParameterViewProps {
   store: LiveStore;

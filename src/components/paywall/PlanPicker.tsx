@@ -1,4 +1,3 @@
-import { addMonths } from 'date-fns/addMonths';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,9 +8,7 @@ import { SelectionMark } from '@/components/ui/OptionRow';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { cardSurface, colors, spacing, toneColors } from '@/constants/theme';
 import type { PlanOffer } from '@/lib/billing/billingService';
-import { TRIAL_MONTH_COUNT } from '@/lib/billing/trial';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useServices } from '@/lib/hooks/useServices';
 
 import { PLAN_MONTH_COUNTS, type PlanCode } from '../../../contract/billing';
 
@@ -63,20 +60,6 @@ export function PlanPicker(props: PlanPickerProps): ReactElement {
         </HapticPressable>
       ))}
     </View>
-  );
-}
-
-export function RenewalTerms({ offer }: { offer: PlanOffer }): ReactElement {
-  const { formatMessage, formatDate, language } = useLocalizer();
-  const trialEnd = addMonths(useServices().clock.getTimeMs(), TRIAL_MONTH_COUNT);
-  const payment = formatMessage(`paywall.terms.${offer.hasTrial ? 'trial' : offer.code}`, {
-    price: formatPrice(offer, language),
-    date: formatDate(trialEnd.getTime()),
-  });
-  return (
-    <AppText variant="secondary" isCentered>
-      {`${payment}\n${formatMessage('paywall.terms.renewal')}`}
-    </AppText>
   );
 }
 

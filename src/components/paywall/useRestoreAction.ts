@@ -1,5 +1,5 @@
 import { formatRequestError } from '@/components/account/formatRequestError';
-import { openSignIn } from '@/components/account/SignInButton';
+import { openSignIn } from '@/components/account/openSignIn';
 import { useRestorePurchases } from '@/lib/hooks/useBilling';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useAccount } from '@/lib/hooks/useSession';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { PROCEDURE_ICONS } from '@/components/procedures/appearance';
 import { openProcedure } from '@/components/procedures/openProcedure';
+import { PROCEDURE_ICONS } from '@/components/procedures/procedureIcons';
 import { Banner } from '@/components/ui/Banner';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useActiveProgress } from '@/lib/hooks/useProcedureStore';

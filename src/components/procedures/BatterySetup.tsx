@@ -4,12 +4,12 @@ import { FormProvider, useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 
-import { DiscardChangesDialog } from '@/components/garage/DiscardChangesDialog';
-import { LabelledField } from '@/components/garage/LabelledField';
 import { InputField, useInputError } from '@/components/procedures/InputField';
 import { ProcedureOverview, type SetupProps } from '@/components/procedures/ProcedureOverview';
 import { Card } from '@/components/ui/Card';
+import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
 import { FilterChips } from '@/components/ui/FilterChips';
+import { LabeledField } from '@/components/ui/LabeledField';
 import { FieldError } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
 import { BATTERY_TECHNOLOGIES } from '@/lib/catalog/procedureBinding';
@@ -30,7 +30,7 @@ function TechnologyField(): ReactElement {
     label: formatMessage(`service.battery.technologies.${value}`),
   }));
   return (
-    <LabelledField label={label}>
+    <LabeledField label={label}>
       <FilterChips
         layout="wrap"
         accessibilityLabel={label}
@@ -39,7 +39,7 @@ function TechnologyField(): ReactElement {
         onSelect={field.onChange}
       />
       {error ? <FieldError message={error} /> : null}
-    </LabelledField>
+    </LabeledField>
   );
 }
 

@@ -1,10 +1,10 @@
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
-import { PROCEDURE_ICONS } from '@/components/procedures/appearance';
+import { PROCEDURE_ICONS } from '@/components/procedures/procedureIcons';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { findBinding } from '@/lib/catalog/procedures';
 import type { ProcedureRun } from '@/lib/db/procedureRuns';
 import { describeRunOutcome } from '@/lib/documents/procedureTexts';

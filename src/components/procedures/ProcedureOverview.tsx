@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConnectButton } from '@/components/connection/ConnectButton';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
-import { PROCEDURE_ICONS } from '@/components/procedures/appearance';
 import { PreconditionList } from '@/components/procedures/PreconditionList';
 import { ProcedureBadges } from '@/components/procedures/ProcedureBadges';
+import { PROCEDURE_ICONS } from '@/components/procedures/procedureIcons';
 import { SafetyBanner } from '@/components/procedures/SafetyBanner';
 import { StartButton, type InputSubmitter } from '@/components/procedures/StartButton';
-import { ValueRows } from '@/components/procedures/ValueRows';
 import { AppText } from '@/components/ui/AppText';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { Surface } from '@/components/ui/Surface';
+import { ValueRowGroup } from '@/components/ui/ValueRowGroup';
 import { spacing } from '@/constants/theme';
 import { MODES_BY_KIND, type ProcedureBinding } from '@/lib/catalog/procedureBinding';
 import type { ProcedureInput } from '@/lib/db/procedureRuns';
@@ -84,7 +84,7 @@ export function ProcedureOverview(props: ProcedureOverviewProps): ReactElement {
         checks={checklist?.checks}
         isReading={connection !== null && !error}
       />
-      <ValueRows
+      <ValueRowGroup
         title={localizer.formatMessage('service.checklist.currentValues')}
         items={listReadingChanges(currentValues, localizer)}
       />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PROCEDURE_ICONS } from '@/components/procedures/appearance';
 import { openProcedure } from '@/components/procedures/openProcedure';
 import { ProcedureBadges } from '@/components/procedures/ProcedureBadges';
+import { PROCEDURE_ICONS } from '@/components/procedures/procedureIcons';
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { FindingList } from '@/components/procedures/FindingList';
-import { ValueRows } from '@/components/procedures/ValueRows';
 import { Banner } from '@/components/ui/Banner';
 import type { IconName } from '@/components/ui/icons';
 import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { StatusBadge } from '@/components/ui/StatusBadge';
+import { ValueRowGroup } from '@/components/ui/ValueRowGroup';
 import type { ProcedureRun, RunState } from '@/lib/db/procedureRuns';
 import {
   describeRunOutcome,
@@ -55,11 +55,11 @@ export function RunResult({ run, children }: RunResultProps): ReactElement {
       )}
       {children}
       <FindingList findings={run.findings} />
-      <ValueRows
+      <ValueRowGroup
         title={formatMessage('service.result.readings')}
         items={listReadingChanges(run, localizer)}
       />
-      <ValueRows
+      <ValueRowGroup
         title={formatMessage('service.result.details')}
         items={listRunDetails(run, localizer)}
       />

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
 import { OpenBrakeBanner } from '@/components/procedures/OpenBrakeBanner';
 import { RunResult } from '@/components/procedures/RunResult';
 import { SafetyBanner } from '@/components/procedures/SafetyBanner';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { isRegeneration } from '@/lib/catalog/procedureFlows';
 import type { ProcedureRun } from '@/lib/db/procedureRuns';

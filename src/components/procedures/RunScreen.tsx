@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PROCEDURE_ICONS } from '@/components/procedures/appearance';
 import { CancelOnBackDialog } from '@/components/procedures/CancelOnBackDialog';
 import { FindingList } from '@/components/procedures/FindingList';
 import { ManualSteps } from '@/components/procedures/ManualSteps';
 import { PreconditionRow } from '@/components/procedures/PreconditionRow';
+import { PROCEDURE_ICONS } from '@/components/procedures/procedureIcons';
 import { SafetyBanner } from '@/components/procedures/SafetyBanner';
 import { SootRing } from '@/components/procedures/SootRing';
 import { StepHeader } from '@/components/procedures/StepHeader';

@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
-import { DiscardChangesDialog } from '@/components/garage/DiscardChangesDialog';
 import { InputField } from '@/components/procedures/InputField';
 import { ProcedureOverview, type SetupProps } from '@/components/procedures/ProcedureOverview';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { sensorIdsInputSchema } from '@/lib/operations/procedures/inputSchemas';
 

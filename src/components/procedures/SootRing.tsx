@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { NO_READING } from '@/components/liveData/liveStats';
 import { AppText } from '@/components/ui/AppText';
 import { IconHalo } from '@/components/ui/IconHalo';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import type { Readings } from '@/lib/db/procedureRuns';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { MISSING_VALUE_TEXT } from '@/lib/i18n/numberFormatters';
 import { getMeasurement } from '@/lib/operations/procedures/readings';
 import {
   findSootQuantity,
@@ -32,7 +32,7 @@ export function SootRing({
       label={formatMessage('service.run.sootRemoved')}
     >
       <AppText variant="numeral" maxFontSizeMultiplier={1} numberOfLines={1} adjustsFontSizeToFit>
-        {level ? formatMeasurementParts(level).value : NO_READING.value}
+        {level ? formatMeasurementParts(level).value : MISSING_VALUE_TEXT}
       </AppText>
       <AppText variant="secondary" isCentered>
         {formatMessage('service.run.sootLevel', { unit, initial })}

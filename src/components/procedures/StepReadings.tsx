@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { NO_READING } from '@/components/liveData/liveStats';
 import { StatStrip, type Stat } from '@/components/ui/StatStrip';
 import type { StepId } from '@/lib/catalog/procedureFlows';
 import type { Readings } from '@/lib/db/procedureRuns';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
+import { MISSING_VALUE_TEXT } from '@/lib/i18n/numberFormatters';
 import { getMeasurement } from '@/lib/operations/procedures/readings';
 
 const WHEEL = { icon: 'wheel', tone: 'accent' } as const;
@@ -48,7 +48,7 @@ export function StepReadings({ stepId, before, current }: StepReadingsProps): Re
 
   function formatValue(quantity: StatQuantity): string {
     const measurement = getMeasurement(current, quantity);
-    if (!measurement) return NO_READING.value;
+    if (!measurement) return MISSING_VALUE_TEXT;
     // The caption of the engine speed is its unit.
     if (quantity === 'engineSpeed') return formatMeasurementParts(measurement).value;
     return formatMeasurement(measurement);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { formatRequestError } from '@/components/account/formatRequestError';
-import { openSignIn } from '@/components/account/SignInButton';
+import { openSignIn } from '@/components/account/openSignIn';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';

@@ -4,10 +4,10 @@ import { useController, useForm } from 'react-hook-form';
 
 import { RequestErrorBanner } from '@/components/account/RequestErrorBanner';
 import { SignInButton } from '@/components/account/SignInButton';
-import { DiscardChangesDialog } from '@/components/garage/DiscardChangesDialog';
 import { SupportPreview } from '@/components/settings/SupportPreview';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';

@@ -8,15 +8,13 @@ import {
 import { useIsFocused } from 'expo-router';
 import {
   useCallback,
-  useEffect,
-  useEffectEvent,
   useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
@@ -26,6 +24,7 @@ import { useSheetRegistration } from '@/components/ui/SheetUnderlay';
 import { IsOnSurfaceContext } from '@/components/ui/Surface';
 import { WindowOverlay } from '@/components/ui/WindowOverlay';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useAndroidBackButton } from '@/lib/hooks/useAndroidBackButton';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
@@ -116,19 +115,6 @@ function SheetContent({
   );
 }
 
-/** Consumes presses of the Android back button while the caller is mounted. */
-function useBackButton(onBackPress: () => void): void {
-  const handleBackPress = useEffectEvent(onBackPress);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBackPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
-}
-
 function PresentedSheet({
   onClose,
   isDismissible = true,
@@ -156,7 +142,7 @@ function PresentedSheet({
   function requestClose(): void {
     if (isDismissible) onClose();
   }
-  useBackButton(requestClose);
+  useAndroidBackButton(requestClose);
 
   function handleDismiss(): void {
     // The library also reports the end of the closing animation that follows an unmount.

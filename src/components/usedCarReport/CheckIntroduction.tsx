@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
-import { CHECK_ICONS } from '@/components/usedCarReport/appearance';
+import { CHECK_ICONS } from '@/components/usedCarReport/checkIcons';
 import type { CheckId } from '@/lib/db/usedCarFindings';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 

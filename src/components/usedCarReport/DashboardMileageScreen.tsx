@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { ErrorBanner } from '@/components/connection/ErrorBanner';
-import { LabelledField } from '@/components/garage/LabelledField';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FilterChips } from '@/components/ui/FilterChips';
+import { LabeledField } from '@/components/ui/LabeledField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { TextField } from '@/components/ui/TextField';
@@ -60,7 +60,7 @@ function DashboardMileageForm({ report }: { report: UsedCarReport }): ReactEleme
         onChangeText={setText}
         onSubmitEditing={submitMileage}
       />
-      <LabelledField label={unitLabel}>
+      <LabeledField label={unitLabel}>
         <FilterChips
           layout="wrap"
           accessibilityLabel={unitLabel}
@@ -71,7 +71,7 @@ function DashboardMileageForm({ report }: { report: UsedCarReport }): ReactEleme
           selectedValue={unit}
           onSelect={setUnit}
         />
-      </LabelledField>
+      </LabeledField>
     </Screen>
   );
 }

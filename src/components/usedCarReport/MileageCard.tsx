@@ -9,7 +9,7 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { ValueLine } from '@/components/ui/ValueLine';
-import { CHECK_ICONS } from '@/components/usedCarReport/appearance';
+import { CHECK_ICONS } from '@/components/usedCarReport/checkIcons';
 import { spacing } from '@/constants/theme';
 import type { Finding } from '@/lib/db/usedCarFindings';
 import { formatMileages, type MileageText } from '@/lib/documents/usedCarReport/evidenceTexts';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { ChecklistRow } from '@/components/ui/ChecklistRow';
+import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SummaryCard } from '@/components/ui/SummaryCard';
-import { CHECK_ICONS, RESULT_STATUSES } from '@/components/usedCarReport/appearance';
+import { CHECK_ICONS } from '@/components/usedCarReport/checkIcons';
 import { FindingSheet } from '@/components/usedCarReport/FindingSheet';
 import { MileageCard } from '@/components/usedCarReport/MileageCard';
 import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
@@ -20,6 +20,12 @@ import { useVehicle } from '@/lib/hooks/useVehicles';
 import { summarizeReport } from '@/lib/operations/usedCarReport/saveReport';
 
 const RESULT_ORDER: readonly FindingResult[] = ['flagged', 'passed', 'notRead'];
+
+const RESULT_STATUSES: Readonly<Record<FindingResult, CheckStatus>> = {
+  flagged: 'warning',
+  passed: 'passed',
+  notRead: 'unknown',
+};
 
 function ReportHeader({ report }: { report: UsedCarReport }): ReactElement {
   const vehicle = useVehicle(report.vehicleId);

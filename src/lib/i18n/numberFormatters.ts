@@ -17,6 +17,9 @@ export interface NumberFormatters {
   formatMeasurementParts: (measurement: Measurement, fractionDigits?: number) => MeasurementParts;
 }
 
+/** Shown instead of a value that the car has not reported. */
+export const MISSING_VALUE_TEXT = '–';
+
 const LOCALE_TAGS: Readonly<Record<Language, string>> = { en: 'en-GB', pl: 'pl-PL' };
 
 const NO_BREAK_SPACE = '\u00a0';

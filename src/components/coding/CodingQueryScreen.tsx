@@ -1,14 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { DescribedErrorState } from '@/components/connection/DescribedErrorState';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
-/** Stands for a backup or a write that `query` is loading, has failed to load or has not found. */
-export function UnloadedEntryScreen({
+/** Replaces a backup or a write that `query` is loading, has failed to load or has not found. */
+export function CodingQueryScreen({
   title,
   query,
 }: {
@@ -18,17 +17,13 @@ export function UnloadedEntryScreen({
   const { formatMessage } = useLocalizer();
   return (
     <Screen title={title}>
-      {query.isPending && <SkeletonRows />}
-      {query.isError && (
-        <DescribedErrorState error={query.error} onRetry={() => void query.refetch()} />
-      )}
-      {query.isSuccess && (
+      <QueryState query={query}>
         <EmptyState
           icon="backup"
           title={formatMessage('customize.missing.title')}
           message={formatMessage('customize.missing.message')}
         />
-      )}
+      </QueryState>
     </Screen>
   );
 }

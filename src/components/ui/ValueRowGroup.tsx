@@ -4,13 +4,13 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import type { LabeledValue } from '@/components/ui/ValueGrid';
 import { ValueRow } from '@/components/ui/ValueLine';
 
-interface ValueRowsProps {
+interface ValueRowGroupProps {
   title: string;
   items: readonly LabeledValue[];
 }
 
 /** Renders nothing without `items`. */
-export function ValueRows({ title, items }: ValueRowsProps): ReactElement | null {
+export function ValueRowGroup({ title, items }: ValueRowGroupProps): ReactElement | null {
   if (items.length === 0) return null;
   return (
     <RowGroup title={title}>

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/theme';
 
-interface LabelledFieldProps {
+interface LabeledFieldProps {
   label: string;
   children: ReactNode;
 }
 
 /** Labels a form control in the same way as `TextField`. */
-export function LabelledField({ label, children }: LabelledFieldProps): ReactElement {
+export function LabeledField({ label, children }: LabeledFieldProps): ReactElement {
   return (
     <View style={styles.field}>
       <AppText variant="caption" style={styles.label}>

@@ -2,14 +2,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { DescribedErrorState } from '@/components/connection/DescribedErrorState';
+import { DescribedErrorState } from '@/components/ui/DescribedErrorState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 /** Shown while `query` gives nothing to display: it is loading, has failed or found no record. */
-export function QueryState({ query }: { query: UseQueryResult }): ReactElement {
+export function DiagnosticsQueryState({ query }: { query: UseQueryResult }): ReactElement {
   const { formatMessage } = useLocalizer();
   if (query.isPending || query.isFetching) return <SkeletonRows rowCount={6} />;
   if (query.error)
@@ -27,7 +27,7 @@ export function QueryState({ query }: { query: UseQueryResult }): ReactElement {
   );
 }
 
-export function QueryStateScreen({
+export function DiagnosticsQueryScreen({
   title,
   query,
 }: {
@@ -36,7 +36,7 @@ export function QueryStateScreen({
 }): ReactElement {
   return (
     <Screen title={title}>
-      <QueryState query={query} />
+      <DiagnosticsQueryState query={query} />
     </Screen>
   );
 }
