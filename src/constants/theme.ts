@@ -59,11 +59,29 @@ export const toneColors: Readonly<Record<Tone, ToneColors>> = {
   danger: createToneColors(colors.statusDanger),
 };
 
-export const spacing = { tiny: 4, small: 8, gap: 12, card: 14, screen: 16, large: 24 } as const;
+export const spacing = {
+  /** Between two lines of text in one block. */
+  line: 2,
+  tiny: 4,
+  small: 8,
+  gap: 12,
+  card: 14,
+  screen: 16,
+  large: 24,
+} as const;
 
 export const radii = { iconTile: 10, card: 14, sheet: 24, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 52, iconTile: 36, icon: 20 } as const;
+export const sizes = {
+  touchTarget: 44,
+  row: 48,
+  button: 52,
+  iconTile: 36,
+  badgeIcon: 14,
+  smallIcon: 18,
+  icon: 20,
+  largeIcon: 24,
+} as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
 

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 
 export function BrandMark(): ReactElement {
   return (
     <View style={styles.mark}>
       <View style={styles.logo}>
-        <Icon name="engine" size={24} color={colors.screenBackground} />
+        <Icon name="engine" size={sizes.largeIcon} color={colors.screenBackground} />
       </View>
       <AppText variant="heading">Telltale</AppText>
     </View>

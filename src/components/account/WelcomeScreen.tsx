@@ -20,16 +20,20 @@ export function WelcomeScreen(): ReactElement {
   const { formatMessage, language } = useLocalizer();
   const hasCompletedWelcome = usePreferences((state) => state.hasCompletedWelcome);
   const updatePreferences = usePreferences((state) => state.updatePreferences);
-  const skip = useSkipSignIn();
+  const skipSignIn = useSkipSignIn();
   if (hasCompletedWelcome) return <Redirect href="/garage" />;
 
   const footer = (
     <>
-      <RequestErrorBanner error={skip.error} />
+      <RequestErrorBanner error={skipSignIn.error} />
       <EmailForm
         onCodeSent={(email) => router.navigate({ pathname: '/sign-in-code', params: { email } })}
       />
-      <Button variant="text" label={formatMessage('account.welcome.skip')} onPress={skip.mutate} />
+      <Button
+        variant="text"
+        label={formatMessage('account.welcome.skip')}
+        onPress={skipSignIn.mutate}
+      />
     </>
   );
   return (

@@ -12,12 +12,12 @@ export function BackupRow({
   onPress?: () => void;
 }): ReactElement {
   const { formatMessage, formatDateTime } = useLocalizer();
-  const isDoubtful = backup.reason === 'unfinishedWrite';
+  const isFromUnfinishedWrite = backup.reason === 'unfinishedWrite';
   const reason = formatMessage(`customize.backups.reasons.${backup.reason}`);
   return (
     <ListRow
-      icon={isDoubtful ? 'warning' : 'backup'}
-      iconTone={isDoubtful ? 'warning' : undefined}
+      icon={isFromUnfinishedWrite ? 'warning' : 'backup'}
+      iconTone={isFromUnfinishedWrite ? 'warning' : undefined}
       title={formatMessage(`modules.${backup.moduleKind}`)}
       subtitle={`${reason}\n${formatDateTime(backup.createdAt)}`}
       onPress={onPress}

@@ -9,7 +9,7 @@ const NOTICES = [
   { name: 'backups', tone: 'warning' },
 ] as const;
 
-/** Names the backups and unfinished writes that a deletion loses. Null stands for every vehicle. */
+/** Names the backups and unfinished writes that a deletion loses. Null selects every vehicle. */
 export function RecoveryDataNotice({ vehicleId }: { vehicleId: string | null }): ReactElement[] {
   const { formatMessage } = useLocalizer();
   const { data } = useRecoveryData(vehicleId);

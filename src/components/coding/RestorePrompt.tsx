@@ -51,8 +51,8 @@ function PromptSheet({ car, writeId, onClose }: PromptSheetProps): ReactElement 
 
 /** Mounted for the life of one connection. It asks about one write at a time. */
 function PromptQueue({ car }: { car: ConnectedVehicle }): ReactElement | null {
-  const [answeredCount, setAnsweredCount] = useState(0);
-  const writeId = useInterruptedWriteIds(car)[answeredCount];
+  const [writeIndex, setWriteIndex] = useState(0);
+  const writeId = useInterruptedWriteIds(car)[writeIndex];
   const isFlowOpen = useWriteStore(({ flow }) => flow !== null);
   if (!writeId || isFlowOpen) return null;
   return (
@@ -60,7 +60,7 @@ function PromptQueue({ car }: { car: ConnectedVehicle }): ReactElement | null {
       key={writeId}
       car={car}
       writeId={writeId}
-      onClose={() => setAnsweredCount(answeredCount + 1)}
+      onClose={() => setWriteIndex(writeIndex + 1)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { SettingSheet } from '@/components/coding/SettingSheet';
-import { isListed, UnavailableSettings } from '@/components/coding/UnavailableSettings';
+import { hasOwnRow, UnavailableSettings } from '@/components/coding/UnavailableSettings';
 import { DescribedErrorState } from '@/components/ui/DescribedErrorState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
@@ -59,7 +59,7 @@ function ModuleGroup({
   onSelect,
 }: ModuleGroupProps): ReactElement | null {
   const { formatMessage } = useLocalizer();
-  const listedReadings = readings.filter(isListed);
+  const listedReadings = readings.filter(hasOwnRow);
   if (listedReadings.length === 0) return null;
   return (
     <RowGroup title={formatMessage(`modules.${moduleKind}`)}>

@@ -40,9 +40,9 @@ export function SettingSheet({
   const { formatMessage } = useLocalizer();
   const runWithPro = useProGate();
   const { startSettingWrite } = useWriteActions(car);
-  const [chosenValue, setChosenValue] = useState<SettingValue | null>(null);
+  const [selectedValue, setSelectedValue] = useState<SettingValue | null>(null);
   const footnoteKey = getFootnoteKey(reading);
-  const newValue = chosenValue === currentValue ? null : chosenValue;
+  const newValue = selectedValue === currentValue ? null : selectedValue;
 
   function handleWrite(): void {
     if (!newValue) return;
@@ -83,8 +83,8 @@ export function SettingSheet({
                 subtitle={
                   value === currentValue ? formatMessage('customize.sheet.currentValue') : undefined
                 }
-                isSelected={value === (chosenValue ?? currentValue)}
-                onPress={() => setChosenValue(value)}
+                isSelected={value === (selectedValue ?? currentValue)}
+                onPress={() => setSelectedValue(value)}
               />
             ))}
           </RowGroup>

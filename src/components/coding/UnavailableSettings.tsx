@@ -9,7 +9,7 @@ import type { ModuleSettings, SettingReading } from '@/lib/operations/coding/rea
 const MODULE_REASONS = ['notRead', 'unknownModuleVersion', 'moduleLocked'] as const;
 
 /** Whether the setting has a row of its own. The others are named under their module's reason. */
-export function isListed({ unavailability }: SettingReading): boolean {
+export function hasOwnRow({ unavailability }: SettingReading): boolean {
   return !MODULE_REASONS.some((reason) => reason === unavailability);
 }
 

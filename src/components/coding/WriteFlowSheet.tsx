@@ -50,7 +50,7 @@ function getStageStatus(stage: WriteStage, currentStage: WriteStage): CheckStatu
   return WRITE_STAGES.indexOf(stage) < WRITE_STAGES.indexOf(currentStage) ? 'passed' : 'pending';
 }
 
-function ProgressView({ currentStage }: { currentStage: WriteStage }): ReactElement {
+function WriteStageList({ currentStage }: { currentStage: WriteStage }): ReactElement {
   const { formatMessage } = useLocalizer();
   return (
     <RowGroup>
@@ -102,7 +102,7 @@ export function WriteFlowSheet(): ReactElement | null {
       {flow.phase === 'confirming' && flow.question === 'notReady' && vehicle.fuel === null && (
         <Banner message={formatMessage('customize.confirmations.notReady.unknownFuel')} />
       )}
-      {flow.phase === 'running' && <ProgressView currentStage={flow.stage} />}
+      {flow.phase === 'running' && <WriteStageList currentStage={flow.stage} />}
       {flow.phase === 'finished' && <WriteResultView result={flow.result} />}
     </Sheet>
   );

@@ -10,7 +10,7 @@ import { useWriteStore } from '@/lib/hooks/useWriteStore';
 import type { ErrorKind } from '@/lib/i18n/describeError';
 import type { WriteJob, WriteJobResult } from '@/lib/stores/writeStore';
 
-/** Another attempt would end the same way. */
+/** Failures that a retry cannot resolve. */
 const PERMANENT_FAILURES: readonly ErrorKind[] = [
   'loginRejected',
   'moduleChanged',

@@ -5,6 +5,7 @@ import { FadeInView } from '@/components/ui/FadeInView';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { sizes } from '@/constants/theme';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { Localizer } from '@/lib/i18n/localizer';
 import { getSignalLevel, type AdapterChoice } from '@/lib/operations/connection/adapterChoices';
@@ -22,7 +23,11 @@ function SignalIcon({ rssi }: { rssi: number | null }): ReactElement | null {
   if (!level) return null;
   return (
     <View accessible role="img" aria-label={formatMessage(`connection.search.${level}`)}>
-      <Icon name={level} size={18} tone={level === 'signalStrong' ? 'success' : 'neutral'} />
+      <Icon
+        name={level}
+        size={sizes.smallIcon}
+        tone={level === 'signalStrong' ? 'success' : 'neutral'}
+      />
     </View>
   );
 }

@@ -24,7 +24,7 @@ interface FailureDefinition {
 
 const DEFAULT_FAILURE: FailureDefinition = { icon: 'error', tone: 'danger' };
 
-const FAILURES: Readonly<Partial<Record<ErrorKind, FailureDefinition>>> = {
+const FAILURE_DEFINITIONS: Readonly<Partial<Record<ErrorKind, FailureDefinition>>> = {
   permissionDenied: {
     icon: 'lock',
     tone: 'accent',
@@ -58,7 +58,7 @@ export function FailureView({
 }: FailureViewProps): ReactElement {
   const { formatMessage } = useLocalizer();
   const { permissions } = useServices();
-  const { icon, tone, settingsPage, tipIds } = FAILURES[errorKind] ?? DEFAULT_FAILURE;
+  const { icon, tone, settingsPage, tipIds } = FAILURE_DEFINITIONS[errorKind] ?? DEFAULT_FAILURE;
   const openSettings = useMutation({
     mutationFn: (page: SettingsPage) => permissions.openSettings(page),
   });

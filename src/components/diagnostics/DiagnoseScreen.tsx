@@ -46,7 +46,7 @@ function ScanActions({ scan, ...car }: ConnectedVehicle & { scan: Scan | null })
       {scan && clearableModules.length > 0 && (
         <ClearCodesButton {...car} scan={scan} modules={clearableModules} />
       )}
-      <ScanButton {...car} isRepeat={scan !== null} />
+      <ScanButton {...car} isRescan={scan !== null} />
     </ButtonRow>
   );
 }

@@ -85,7 +85,7 @@ function EcuDetails({
   const { formatMessage } = localizer;
   const title = formatModuleName(localizer, module.location);
   const readQuery = useModuleIdentification(vehicle, connection, module.location);
-  const isFresh = readQuery.isSuccess && Object.keys(readQuery.data).length > 0;
+  const hasCurrentData = readQuery.isSuccess && Object.keys(readQuery.data).length > 0;
 
   if (readQuery.isFetching) return <DiagnosticsQueryScreen title={title} query={readQuery} />;
   if (!connection && Object.keys(module.identification).length === 0) {
@@ -103,7 +103,7 @@ function EcuDetails({
   return (
     <Screen title={title} footer={footer}>
       <ErrorBanner error={readQuery.error} />
-      {readQuery.isSuccess && !isFresh && (
+      {readQuery.isSuccess && !hasCurrentData && (
         <Banner
           tone="warning"
           title={formatMessage('diagnostics.ecu.noDataTitle')}
@@ -112,7 +112,7 @@ function EcuDetails({
       )}
       <IdentificationFields
         module={module}
-        footnote={isFresh ? undefined : formatMessage('diagnostics.ecu.stored')}
+        footnote={hasCurrentData ? undefined : formatMessage('diagnostics.ecu.stored')}
       />
     </Screen>
   );
@@ -131,5 +131,5 @@ export function EcuDetailsScreen({ address }: { address: string }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: spacing.card, paddingVertical: spacing.gap, gap: 2 },
+  field: { paddingHorizontal: spacing.card, paddingVertical: spacing.gap, gap: spacing.line },
 });

@@ -42,7 +42,7 @@ function ModuleList({
   if (!modules) return <DiagnosticsQueryScreen title={title} query={modulesQuery} />;
   if (modules.length > 0) {
     const footer = connection && scan && scan.outcome !== 'finished' && (
-      <ScanButton vehicle={vehicle} connection={connection} isRepeat />
+      <ScanButton vehicle={vehicle} connection={connection} isRescan />
     );
     return (
       <Screen title={title} footer={footer}>

@@ -20,8 +20,8 @@ function ConnectedBanner({ vehicle, connection }: ConnectedVehicle): ReactElemen
   if (!isLightOn) return null;
 
   function showFaults(): void {
-    const isExplained = scan && getWarningLightState(scan, 'engine').isReportedOn;
-    if (!isExplained && !task) startScan();
+    const isLightOnInScan = scan && getWarningLightState(scan, 'engine').isReportedOn;
+    if (!isLightOnInScan && !task) startScan();
     router.navigate('/diagnose');
   }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FaultBadges, type ScanFaultProps } from '@/components/diagnostics/FaultBadges';
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
-import { Icon } from '@/components/ui/Icon';
+import { RowChevron } from '@/components/ui/RowChevron';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { colors, spacing } from '@/constants/theme';
 import type { Scan } from '@/lib/db/scans';
@@ -43,7 +43,7 @@ function FaultRow({
         </View>
         {hasBadges && <FaultBadges scan={scan} module={module} fault={fault} />}
       </View>
-      <Icon name="chevronRight" size={18} color={colors.inactiveIcon} />
+      <RowChevron />
     </HapticPressable>
   );
 }

@@ -8,12 +8,12 @@ import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar'
 export function ScanButton({
   vehicle,
   connection,
-  isRepeat = false,
-}: ConnectedVehicle & { isRepeat?: boolean }): ReactElement {
+  isRescan = false,
+}: ConnectedVehicle & { isRescan?: boolean }): ReactElement {
   const { formatMessage } = useLocalizer();
   const { startScan } = useDiagnosticsActions(vehicle, connection);
   const label = formatMessage(
-    isRepeat ? 'diagnostics.actions.scanAgain' : 'diagnostics.actions.scan',
+    isRescan ? 'diagnostics.actions.scanAgain' : 'diagnostics.actions.scan',
   );
   return <Button label={label} onPress={startScan} />;
 }

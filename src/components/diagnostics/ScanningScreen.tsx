@@ -3,10 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { getModuleIcon } from '@/components/diagnostics/getModuleIcon';
 import { FaultCountBadge } from '@/components/diagnostics/ModuleRow';
 import { openModule } from '@/components/diagnostics/openModule';
+import { TaskProgressCard } from '@/components/diagnostics/TaskProgressCard';
 import { ChecklistRow, type CheckStatus } from '@/components/ui/ChecklistRow';
 import { FadeInView } from '@/components/ui/FadeInView';
 import { ListRow } from '@/components/ui/ListRow';
-import { ProgressCard } from '@/components/ui/ProgressCard';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
@@ -16,7 +16,7 @@ import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useAppStores } from '@/lib/hooks/useAppStores';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useScreenAwake } from '@/lib/hooks/useScreenAwake';
-import { findScanModule, listCountedFaults } from '@/lib/operations/diagnostics/faultRules';
+import { listCountedFaults } from '@/lib/operations/diagnostics/faultRules';
 import type { DiagnosticsTask } from '@/lib/stores/diagnosticsStore';
 
 function getCheckStatus({ readFailure }: ScanModule): CheckStatus {
@@ -58,32 +58,6 @@ const ProgressRow = memo(function ProgressRow({
   );
 });
 
-function TaskProgress({ task: { kind, progress } }: { task: DiagnosticsTask }): ReactElement {
-  const localizer = useLocalizer();
-  const { formatMessage } = localizer;
-  const clearTitleId = progress ? 'rescanTitle' : 'clearTitle';
-
-  function formatStep(): string {
-    if (!progress)
-      return formatMessage(`diagnostics.progress.${kind === 'clear' ? 'clearing' : 'starting'}`);
-    const module = findScanModule(progress.scan, progress.currentAddress);
-    if (!module) return formatMessage('diagnostics.progress.searching');
-    return formatMessage('diagnostics.progress.reading', {
-      moduleName: formatModuleName(localizer, module),
-    });
-  }
-
-  return (
-    <ProgressCard
-      icon={kind === 'clear' ? 'erase' : 'diagnose'}
-      title={formatMessage(`diagnostics.progress.${kind === 'clear' ? clearTitleId : 'scanTitle'}`)}
-      currentStep={formatStep()}
-      progress={progress?.fraction ?? 0}
-      progressLabel={formatMessage('diagnostics.progress.label')}
-    />
-  );
-}
-
 export function ScanningScreen({
   title,
   task,
@@ -102,7 +76,7 @@ export function ScanningScreen({
   );
   return (
     <Screen title={title} footer={footer}>
-      <TaskProgress task={task} />
+      <TaskProgressCard task={task} />
       {!scan || modules.length === 0 ? (
         <SkeletonRows rowCount={6} />
       ) : (

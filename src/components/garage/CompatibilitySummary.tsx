@@ -18,9 +18,14 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 /** With larger text, a row's icon leaves too little width for its title beside the badge. */
 const MAX_FONT_SCALE_WITH_ICON = 1.15;
 
-type Support = 'confirmed' | 'expected' | 'notAvailable' | 'notAvailableYet';
+type SupportLevel = 'confirmed' | 'expected' | 'notAvailable' | 'notAvailableYet';
 
-function SupportBadge({ support }: { support: Support }): ReactElement {
+function getSupportLevel(isAvailable: boolean, isConfirmed: boolean): SupportLevel {
+  if (!isAvailable) return 'notAvailable';
+  return isConfirmed ? 'confirmed' : 'expected';
+}
+
+function SupportBadge({ support }: { support: SupportLevel }): ReactElement {
   const label = useLocalizer().formatMessage(`compatibility.${support}`);
   if (support === 'confirmed') return <StatusBadge tone="success" label={label} />;
   if (support === 'expected') return <StatusBadge label={label} />;
@@ -42,7 +47,6 @@ function FeatureGroupRow({
   const { fontScale } = useWindowDimensions();
   const { itemCount, requiresMakerAdapter } = compatibility.groups[group];
   const isAvailable = itemCount > 0;
-  const availableSupport = isConfirmed ? 'confirmed' : 'expected';
   const subtitleLines = [describeFeatureGroup(group, compatibility, formatMessage)];
   if (isAvailable && requiresMakerAdapter) {
     subtitleLines.push(formatMessage('connection.gate.lockedTitle'));
@@ -54,7 +58,7 @@ function FeatureGroupRow({
       iconTone={isAvailable ? 'accent' : 'neutral'}
       title={formatMessage(`compatibility.groups.${group}`)}
       subtitle={subtitleLines.join('\n')}
-      trailing={<SupportBadge support={isAvailable ? availableSupport : 'notAvailable'} />}
+      trailing={<SupportBadge support={getSupportLevel(isAvailable, isConfirmed)} />}
     />
   );
 }

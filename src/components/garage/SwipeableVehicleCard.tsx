@@ -8,7 +8,7 @@ import { VehicleCard } from '@/components/garage/VehicleCard';
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
-import { cardSurface, colors, spacing, toneColors } from '@/constants/theme';
+import { cardSurface, colors, sizes, spacing, toneColors } from '@/constants/theme';
 import type { GarageVehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
@@ -60,7 +60,7 @@ export function SwipeableVehicleCard({
           onPress={handleDeletePress}
           style={styles.deleteButton}
         >
-          <Icon name="delete" size={24} tone="danger" />
+          <Icon name="delete" size={sizes.largeIcon} tone="danger" />
           <AppText variant="label" tone="danger">
             {formatMessage('common.delete')}
           </AppText>

@@ -8,7 +8,7 @@ import { HeroBackdrop } from '@/components/ui/Hero';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Surface } from '@/components/ui/Surface';
 import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
-import { colors, spacing, toneColors, topDivider } from '@/constants/theme';
+import { colors, sizes, spacing, toneColors, topDivider } from '@/constants/theme';
 import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
 import { getBodyStyle } from '@/lib/catalog/models';
 import type { GarageVehicle } from '@/lib/db/vehicles';
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   header: { ...cardRow, paddingTop: spacing.card },
   artwork: { paddingTop: spacing.small, paddingBottom: spacing.tiny },
   banner: { padding: spacing.card, paddingTop: 0 },
-  footer: { ...cardRow, ...topDivider, minHeight: 48, paddingVertical: spacing.small },
+  footer: { ...cardRow, ...topDivider, minHeight: sizes.row, paddingVertical: spacing.small },
   fill: { flex: 1 },
 });

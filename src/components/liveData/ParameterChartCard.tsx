@@ -18,7 +18,7 @@ import {
   type SampleSeries,
 } from '@/lib/operations/liveData/sampleSeries';
 
-const CHART_SHARE_OF_WINDOW = 0.19;
+const CHART_TO_WINDOW_HEIGHT_RATIO = 0.19;
 const DURATION_SECONDS = SERIES_DURATION_MS / 1000;
 
 function FreshnessBadge({
@@ -109,7 +109,7 @@ export function ParameterChartCard({
         formatTick={formatTick}
         formatPoint={formatPoint}
         color={lineColor}
-        height={Math.round(windowHeight * CHART_SHARE_OF_WINDOW)}
+        height={Math.round(windowHeight * CHART_TO_WINDOW_HEIGHT_RATIO)}
         accessibilityLabel={formatMessage('liveData.chart.label')}
       />
     </Card>

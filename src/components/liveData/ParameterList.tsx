@@ -14,12 +14,14 @@ import type { ParameterSummary } from '@/lib/db/liveParameters';
 import type { Discovery } from '@/lib/hooks/useLiveParameters';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
+export type EmptyReason = 'noMatch' | 'noneChosen' | 'none';
+
 interface ParameterListProps {
   choices: readonly ParameterSummary[];
   selectedIds: readonly string[];
   onToggle: (id: string) => void;
   discovery: Discovery;
-  emptyReason: 'noMatch' | 'noneChosen' | 'none';
+  emptyReason: EmptyReason;
   header: ReactNode;
 }
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DiscoveryStatus } from '@/components/liveData/DiscoveryStatus';
-import { ParameterList } from '@/components/liveData/ParameterList';
+import { ParameterList, type EmptyReason } from '@/components/liveData/ParameterList';
 import { PresetChips } from '@/components/liveData/PresetChips';
 import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/FilterChips';
@@ -22,6 +22,13 @@ import { showToast } from '@/lib/toast';
 
 const GROUP_FILTERS = ['all', 'chosen', ...PARAMETER_GROUPS] as const;
 
+type GroupFilter = (typeof GROUP_FILTERS)[number];
+
+function getEmptyReason(isSearching: boolean, groupFilter: GroupFilter): EmptyReason {
+  if (isSearching) return 'noMatch';
+  return groupFilter === 'chosen' ? 'noneChosen' : 'none';
+}
+
 interface ParameterPickerProps {
   car: ConnectedVehicle;
   initialIds: readonly string[];
@@ -38,7 +45,7 @@ export function ParameterPicker({
   const { formatMessage } = localizer;
   const discovery = useSupportedParameters(car);
   const saveSelection = useSaveSelection(car.vehicle.id);
-  const [chosenIds, setChosenIds] = useState(initialIds);
+  const [storedIds, setStoredIds] = useState(initialIds);
   const [groupFilter, setGroupFilter] = useState(
     GROUP_FILTERS.find((group) => group === initialGroup) ?? 'all',
   );
@@ -47,10 +54,10 @@ export function ParameterPicker({
   const { parameters, isComplete } = discovery;
   const isSearching = searchText.trim() !== '';
   // An id without a row could not be deselected, so it does not count.
-  const selectedIds = chosenIds.filter(
+  const selectedIds = storedIds.filter(
     (id) => !isComplete || parameters.some((parameter) => parameter.id === id),
   );
-  const filterEmptyReason = groupFilter === 'chosen' ? 'noneChosen' : 'none';
+  const hasPresets = isComplete && !isSearching && groupFilter === 'all';
   const allChoices = listParameterChoices(parameters, selectedIds);
   const choices = isSearching
     ? searchParameters(localizer, allChoices, searchText)
@@ -62,10 +69,10 @@ export function ParameterPicker({
   }
 
   function selectIds(ids: readonly string[]): void {
-    setChosenIds(ids);
+    setStoredIds(ids);
     saveSelection.mutate(ids, {
       onError() {
-        setChosenIds(selectedIds);
+        setStoredIds(selectedIds);
         showToast(formatMessage('liveData.picker.saveFailed'), 'error');
       },
     });
@@ -125,11 +132,9 @@ export function ParameterPicker({
         selectedIds={selectedIds}
         onToggle={toggleParameter}
         discovery={discovery}
-        emptyReason={isSearching ? 'noMatch' : filterEmptyReason}
+        emptyReason={getEmptyReason(isSearching, groupFilter)}
         header={
-          isComplete &&
-          !isSearching &&
-          groupFilter === 'all' && (
+          hasPresets && (
             <PresetChips parameters={parameters} selectedIds={selectedIds} onSelect={selectIds} />
           )
         }

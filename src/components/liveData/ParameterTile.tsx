@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     ...cardSurface,
     flexGrow: 1,
     flexBasis: '40%',
-    gap: 2,
+    gap: spacing.line,
     padding: spacing.gap,
     paddingBottom: spacing.small,
   },

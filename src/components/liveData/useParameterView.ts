@@ -14,9 +14,9 @@ import {
 import type { LiveStore } from '@/lib/stores/liveStore';
 import { convertMeasurement } from '@/lib/units/convertMeasurement';
 
-/** A chart spans at least this many raw steps, and at least this share of the value. */
+/** A chart spans at least this many raw steps, and at least this fraction of the value. */
 const MIN_SPAN_STEP_COUNT = 4;
-const MIN_SPAN_SHARE = 0.08;
+const MIN_SPAN_FRACTION = 0.08;
 const MIN_SPAN = 0.04;
 
 const NO_VALUE: MeasurementParts = { value: MISSING_VALUE_TEXT, unit: '' };
@@ -55,7 +55,7 @@ export function useParameterView({ store, parameter, color }: ParameterViewProps
   const stepSize = convertValue(parameter.layouts[0]?.scale ?? 1) - convertValue(0);
   const minSpan = Math.max(
     stepSize * MIN_SPAN_STEP_COUNT,
-    Math.abs(convertValue(lastValue ?? 0)) * MIN_SPAN_SHARE,
+    Math.abs(convertValue(lastValue ?? 0)) * MIN_SPAN_FRACTION,
     MIN_SPAN,
   );
   return {

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     borderColor: colors.primaryAction,
     backgroundColor: toneColors.accent.background,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: spacing.line },
   nameRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

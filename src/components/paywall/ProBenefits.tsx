@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { spacing } from '@/constants/theme';
 import { isGenericObdOnly } from '@/lib/catalog/compatibility';
-import { getFamily } from '@/lib/catalog/makes';
+import { getDiagnosticProfile } from '@/lib/catalog/diagnostics';
 import type { VehicleProfile } from '@/lib/catalog/vehicleProfile';
 import { useCompatibility } from '@/lib/hooks/useCompatibility';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
@@ -56,7 +56,7 @@ function VehicleBenefits({ vehicle }: { vehicle: VehicleProfile }): ReactElement
           values={{ count: procedureCount }}
         />
       )}
-      {getFamily(vehicle.make) === 'ford' && !isGeneric && (
+      {getDiagnosticProfile(vehicle).advancedDiagnostics && !isGeneric && (
         <Benefit icon="diagnose" messageKey="paywall.benefits.advancedDiagnostics" />
       )}
       {groups.diagnostics.requiresMakerAdapter && (

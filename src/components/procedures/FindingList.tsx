@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import type { InspectionFinding } from '@/lib/db/procedureRuns';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
-const STATUSES: Readonly<Record<InspectionFinding['result'], CheckStatus>> = {
+const RESULT_STATUSES: Readonly<Record<InspectionFinding['result'], CheckStatus>> = {
   passed: 'passed',
   failed: 'failed',
   skipped: 'warning',
@@ -28,7 +28,7 @@ export function FindingList({
           subtitle={
             result === 'passed' ? undefined : formatMessage(`procedures.findingResults.${result}`)
           }
-          status={STATUSES[result]}
+          status={RESULT_STATUSES[result]}
         />
       ))}
     </RowGroup>

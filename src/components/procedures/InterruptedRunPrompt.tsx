@@ -37,7 +37,7 @@ export function InterruptedRunPrompt({
   const { database, procedureBindings } = useServices();
   const dismissResult = useProcedureStore((state) => state.dismissResult);
   const { mutate: updateRuns, isPending, error } = useRunUpdate();
-  const isInService = usePathname().startsWith('/service');
+  const isOnServiceRoute = usePathname().startsWith('/service');
   const binding = findBinding(car.vehicle, procedureBindings, run.procedure);
 
   function closePrompt(): void {
@@ -53,7 +53,7 @@ export function InterruptedRunPrompt({
   function handleConfirm(): void {
     if (!isStoppable(binding)) {
       acknowledgePrompt();
-      if (isInService) router.dismissTo('/service');
+      if (isOnServiceRoute) router.dismissTo('/service');
       else router.navigate('/service');
       return;
     }

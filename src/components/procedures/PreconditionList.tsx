@@ -13,7 +13,7 @@ import { formatPrecondition } from '@/lib/documents/procedureTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 /** These apply to some cars only, so they appear once the car has been read. */
-const CONDITIONAL_IDS: readonly PreconditionId[] = ['sootBelowLimit', 'brakeClosed'];
+const CAR_SPECIFIC_PRECONDITION_IDS: readonly PreconditionId[] = ['sootBelowLimit', 'brakeClosed'];
 
 interface PreconditionListProps {
   procedure: ProcedureCode;
@@ -29,7 +29,7 @@ export function PreconditionList({
 }: PreconditionListProps): ReactElement {
   const localizer = useLocalizer();
   const ids = PROCEDURE_FLOWS[procedure].preconditions.filter(
-    (id) => !CONDITIONAL_IDS.includes(id),
+    (id) => !CAR_SPECIFIC_PRECONDITION_IDS.includes(id),
   );
   return (
     <RowGroup title={localizer.formatMessage('service.checklist.title')}>

@@ -22,7 +22,7 @@ function InterruptedRunQueue({ car }: { car: ConnectedVehicle }): ReactElement |
   );
 }
 
-/** Supports the active run on any screen, and says what to do about the interrupted ones. */
+/** Runs the effects of the active run on any screen, and prompts about interrupted runs. */
 export function ProcedureMonitor(): ReactElement | null {
   useRunLifecycle();
   const car = useConnectedVehicle();

@@ -6,8 +6,8 @@ import { ProcedureBadges } from '@/components/procedures/ProcedureBadges';
 import { PROCEDURE_ICONS } from '@/components/procedures/procedureIcons';
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
-import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { RowChevron } from '@/components/ui/RowChevron';
 import { colors, spacing } from '@/constants/theme';
 import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
 import { summarizePreconditions } from '@/lib/documents/procedureTexts';
@@ -28,7 +28,7 @@ export function ProcedureRow({ binding }: { binding: ProcedureBinding }): ReactE
           <AppText variant="label" style={styles.texts}>
             {localizer.formatMessage(`procedures.flows.${procedure}.name`)}
           </AppText>
-          <Icon name="chevronRight" size={18} color={colors.inactiveIcon} />
+          <RowChevron />
         </View>
         <AppText variant="secondary" style={styles.preconditions}>
           {summarizePreconditions(procedure, localizer)}
@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.gap, padding: spacing.card },
   pressed: { backgroundColor: colors.pressedOverlay },
   texts: { flex: 1 },
-  preconditions: { marginTop: 2, marginBottom: spacing.small },
+  preconditions: { marginTop: spacing.line, marginBottom: spacing.small },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
 });

@@ -23,6 +23,7 @@ import { REGENERATION_SPEED_KMH, type StepId } from '@/lib/catalog/procedureFlow
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
+import type { MessageKey } from '@/lib/i18n/messageFormatter';
 import type { RunProgress } from '@/lib/operations/procedures/runRequest';
 
 const STEP_ICONS: Partial<Record<StepId, IconName>> = {
@@ -60,15 +61,19 @@ function StepInstruction({ progress }: { progress: RunProgress }): ReactElement 
   );
 }
 
+function getStepActionKey({ stepId, userAction }: RunProgress): MessageKey {
+  if (userAction === 'skip') return 'service.actions.skipStep';
+  return stepId === 'manualReset' ? 'service.actions.checkResult' : 'common.continue';
+}
+
 function StepButton({ progress }: { progress: RunProgress }): ReactElement {
   const { formatMessage } = useLocalizer();
   const control = useProcedureStore((state) => state.control);
   const { stepId, userAction } = progress;
-  const confirmKey = stepId === 'manualReset' ? 'service.actions.checkResult' : 'common.continue';
   return (
     <Button
       variant={userAction === 'skip' ? 'secondary' : 'primary'}
-      label={formatMessage(userAction === 'skip' ? 'service.actions.skipStep' : confirmKey)}
+      label={formatMessage(getStepActionKey(progress))}
       onPress={() => control?.confirmStep(stepId)}
     />
   );

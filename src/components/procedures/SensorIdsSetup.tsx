@@ -10,7 +10,7 @@ import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { sensorIdsInputSchema } from '@/lib/operations/procedures/inputSchemas';
 
-/** The car gives the number of fields and their first values. Later reads leave them alone. */
+/** The first read of the car sets the field count and initial values. Later reads change neither. */
 export function SensorIdsSetup(props: SetupProps): ReactElement {
   const { formatMessage } = useLocalizer();
   const form = useForm({

@@ -7,7 +7,7 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { MISSING_VALUE_TEXT } from '@/lib/i18n/numberFormatters';
 import { getMeasurement } from '@/lib/operations/procedures/readings';
 
-const WHEEL = { icon: 'wheel', tone: 'accent' } as const;
+const WHEEL_SPEED_APPEARANCE = { icon: 'wheel', tone: 'accent' } as const;
 
 const STAT_APPEARANCE = {
   exhaustTemperature1: { icon: 'temperature', tone: 'accent' },
@@ -15,10 +15,10 @@ const STAT_APPEARANCE = {
   vehicleSpeed: { icon: 'instruments', tone: 'accent' },
   batteryVoltage: { icon: 'battery', tone: 'success' },
   steeringAngle: { icon: 'steering', tone: 'accent' },
-  wheelSpeedFrontLeft: WHEEL,
-  wheelSpeedFrontRight: WHEEL,
-  wheelSpeedRearLeft: WHEEL,
-  wheelSpeedRearRight: WHEEL,
+  wheelSpeedFrontLeft: WHEEL_SPEED_APPEARANCE,
+  wheelSpeedFrontRight: WHEEL_SPEED_APPEARANCE,
+  wheelSpeedRearLeft: WHEEL_SPEED_APPEARANCE,
+  wheelSpeedRearRight: WHEEL_SPEED_APPEARANCE,
 } as const;
 
 type StatQuantity = keyof typeof STAT_APPEARANCE;

@@ -25,7 +25,7 @@ function VehicleNotice({ vehicle }: { vehicle: Vehicle }): ReactElement | null {
   );
 }
 
-/** Names the open brakes and unfinished runs that a deletion loses. Null stands for every vehicle. */
+/** Names the open brakes and unfinished runs that a deletion loses. Null selects every vehicle. */
 export function UnfinishedWorkNotice({ vehicleId }: { vehicleId: string | null }): ReactElement[] {
   return (useVehicles().data ?? [])
     .filter(({ id }) => vehicleId === null || id === vehicleId)

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServices } from '@/lib/hooks/useServices';
 import { showToast } from '@/lib/toast';
@@ -47,7 +47,7 @@ export function AboutScreen(): ReactElement {
             icon={icon}
             title={formatMessage(`settings.about.${id}`)}
             subtitle={formatMessage(`settings.about.${id}Terms`)}
-            trailing={<Icon name="externalLink" size={18} tone="neutral" />}
+            trailing={<Icon name="externalLink" size={sizes.smallIcon} tone="neutral" />}
             hasChevron={false}
             onPress={() => openLink(url)}
           />

@@ -44,7 +44,7 @@ export function SupportScreen(): ReactElement {
   const mailApp = useMailAppAvailability();
   const hasMailApp = mailApp.data ?? mailApp.isPending;
   const email = useAccount()?.email;
-  const contact = useContactSupport(hasMailApp);
+  const supportRequest = useContactSupport(hasMailApp);
   const form = useForm({ resolver: zodResolver(messageSchema), defaultValues: { message: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'message' });
 
@@ -54,7 +54,7 @@ export function SupportScreen(): ReactElement {
       details: details.map(({ label, value }) => `${label}: ${value}`).join('\n'),
       log: isLogAttached ? log : '',
     };
-    contact.mutate(request, {
+    supportRequest.mutate(request, {
       onSuccess() {
         // The user may have discarded the draft, so its text stays in the field.
         form.reset({ message: hasMailApp ? message : '' });
@@ -71,10 +71,10 @@ export function SupportScreen(): ReactElement {
 
   const sendAction = (
     <>
-      <RequestErrorBanner error={contact.error} />
+      <RequestErrorBanner error={supportRequest.error} />
       <Button
         label={formatMessage(hasMailApp ? 'settings.support.openDraft' : 'settings.support.send')}
-        isLoading={contact.isPending}
+        isLoading={supportRequest.isPending}
         onPress={submitForm}
       />
     </>

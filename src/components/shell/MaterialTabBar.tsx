@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
-import { colors, spacing, toneColors, topDivider } from '@/constants/theme';
+import { colors, sizes, spacing, toneColors, topDivider } from '@/constants/theme';
 
 /** A Material 3 navigation bar whose height follows the system text size. */
 export function MaterialTabBar({
@@ -35,7 +35,7 @@ export function MaterialTabBar({
           >
             <View style={styles.iconFrame}>
               {isSelected && <View style={styles.indicator} />}
-              {tabBarIcon?.({ focused: isSelected, color, size: 24 })}
+              {tabBarIcon?.({ focused: isSelected, color, size: sizes.largeIcon })}
             </View>
             <AppText
               variant="badge"

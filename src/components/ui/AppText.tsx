@@ -34,7 +34,7 @@ export function AppText({
     variant === 'secondary' || variant === 'caption' ? colors.secondaryText : colors.primaryText;
   const color = tone ? toneColors[tone].foreground : defaultColor;
   // Selectable text is copied, so it keeps its characters.
-  const isProse = typeof children === 'string' && !textProps.selectable;
+  const shouldBindWords = typeof children === 'string' && !textProps.selectable;
   return (
     <Text
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
@@ -42,7 +42,7 @@ export function AppText({
       style={[styles[variant], { color }, isCentered && styles.centered, style]}
       {...textProps}
     >
-      {isProse ? bindShortWords(children) : children}
+      {shouldBindWords ? bindShortWords(children) : children}
     </Text>
   );
 }

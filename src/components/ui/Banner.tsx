@@ -52,7 +52,7 @@ export function Banner({
           </View>
         )}
       </View>
-      {onPress && <Icon name="chevronRight" size={18} tone={tone} />}
+      {onPress && <Icon name="chevronRight" size={sizes.smallIcon} tone={tone} />}
     </>
   );
   if (!onPress)
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   pressable: { alignItems: 'center' },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: spacing.line },
   message: { fontSize: 14, lineHeight: 20 },
   action: { alignItems: 'flex-start', marginLeft: -spacing.tiny, marginBottom: -spacing.small },
 });

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { Surface } from '@/components/ui/Surface';
-import { spacing, toneColors, topDivider, type Tone } from '@/constants/theme';
+import { sizes, spacing, toneColors, topDivider, type Tone } from '@/constants/theme';
 
 interface CardProps {
   /** Without a title the card has no header row. */
@@ -41,7 +41,7 @@ export function Card({ title, icon, status, edgeTone, style, children }: CardPro
 const styles = StyleSheet.create({
   edge: { borderLeftWidth: 3 },
   header: {
-    minHeight: 48,
+    minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,

@@ -35,7 +35,7 @@ export function Chip({
         <AppText variant="secondary" numberOfLines={1} style={[styles.label, { color }]}>
           {label}
         </AppText>
-        {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
+        {trailingIcon && <Icon name={trailingIcon} size={sizes.badgeIcon} color={color} />}
       </Surface>
     </HapticPressable>
   );

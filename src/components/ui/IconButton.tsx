@@ -32,7 +32,7 @@ export function IconButton({
       onPress={onPress}
       style={[styles.button, isFilled && styles.filled]}
     >
-      <Icon name={icon} size={24} tone={tone} />
+      <Icon name={icon} size={sizes.largeIcon} tone={tone} />
     </HapticPressable>
   );
 }

@@ -154,7 +154,7 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: spacing.small },
   // With `box-only` a touch's `locationX` is relative to the plot, never to one of its children.
   plot: { flex: 1, pointerEvents: 'box-only' },
-  xAxis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 2 },
+  xAxis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.line },
   yAxis: {
     minWidth: spacing.large,
     flexDirection: 'column-reverse',

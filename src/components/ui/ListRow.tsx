@@ -3,10 +3,10 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
-import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { IconTile } from '@/components/ui/IconTile';
-import { colors, spacing, type Tone } from '@/constants/theme';
+import { RowChevron } from '@/components/ui/RowChevron';
+import { colors, sizes, spacing, type Tone } from '@/constants/theme';
 
 export interface RowContent {
   title: string;
@@ -58,7 +58,7 @@ export function ListRow({
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && (
         <View style={styles.chevron}>
-          <Icon name="chevronRight" size={18} color={colors.inactiveIcon} />
+          <RowChevron />
         </View>
       )}
     </>
@@ -84,7 +84,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 48,
+    minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gap,

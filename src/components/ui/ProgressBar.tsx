@@ -16,15 +16,9 @@ interface ProgressBarProps {
   /** Read by screen readers. */
   label: string;
   tone?: Tone;
-  height?: number;
 }
 
-export function ProgressBar({
-  progress,
-  label,
-  tone = 'accent',
-  height = 8,
-}: ProgressBarProps): ReactElement {
+export function ProgressBar({ progress, label, tone = 'accent' }: ProgressBarProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const percentage = getPercentage(progress);
   return (
@@ -32,7 +26,7 @@ export function ProgressBar({
       <Animated.View
         style={[
           styles.fill,
-          { width: `${percentage}%`, height, backgroundColor: toneColors[tone].foreground },
+          { width: `${percentage}%`, backgroundColor: toneColors[tone].foreground },
           !isMotionReduced && WIDTH_TRANSITION,
         ]}
       />
@@ -42,5 +36,5 @@ export function ProgressBar({
 
 const styles = StyleSheet.create({
   track: { borderRadius: radii.pill, backgroundColor: colors.divider, overflow: 'hidden' },
-  fill: { borderRadius: radii.pill },
+  fill: { height: 8, borderRadius: radii.pill },
 });

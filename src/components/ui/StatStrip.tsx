@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { Surface } from '@/components/ui/Surface';
-import { spacing, toneColors, type Tone } from '@/constants/theme';
+import { sizes, spacing, toneColors, type Tone } from '@/constants/theme';
 
 /** The window width, at the default text size, that one card needs. */
 const MIN_WINDOW_WIDTH_PER_CARD = 88;
@@ -36,7 +36,7 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
             { borderTopColor: toneColors[tone].foreground },
           ]}
         >
-          <Icon name={icon} size={18} tone={tone} />
+          <Icon name={icon} size={sizes.smallIcon} tone={tone} />
           <AppText
             variant="value"
             numberOfLines={1}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
-import { colors, radii, spacing, toneColors, type Tone } from '@/constants/theme';
+import { colors, radii, sizes, spacing, toneColors, type Tone } from '@/constants/theme';
 
 interface StatusBadgeProps {
   label: string;
@@ -26,7 +26,7 @@ export function StatusBadge({
   return (
     <View style={[styles.badge, isTinted && { backgroundColor: background }]}>
       {hasDot && <View style={[styles.dot, { backgroundColor: foreground }]} />}
-      {icon && <Icon name={icon} size={14} tone={tone} />}
+      {icon && <Icon name={icon} size={sizes.badgeIcon} tone={tone} />}
       <AppText variant="badge" tone={isTinted ? tone : undefined} isCentered style={styles.label}>
         {label}
       </AppText>

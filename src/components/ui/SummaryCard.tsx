@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.card,
   },
   texts: { flex: 1 },
-  title: { marginBottom: 2 },
+  title: { marginBottom: spacing.line },
 });

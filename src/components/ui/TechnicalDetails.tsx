@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,16 +7,11 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { LabeledValue } from '@/components/ui/ValueGrid';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
-interface TechnicalDetailsProps {
-  items?: readonly LabeledValue[];
-  children?: ReactNode;
-}
-
 /** A collapsed section for hex and protocol terms. Its values can be selected and copied. */
-export function TechnicalDetails({ items = [], children }: TechnicalDetailsProps): ReactElement {
+export function TechnicalDetails({ items }: { items: readonly LabeledValue[] }): ReactElement {
   const { formatMessage } = useLocalizer();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
@@ -25,7 +20,13 @@ export function TechnicalDetails({ items = [], children }: TechnicalDetailsProps
         title={formatMessage('shell.technicalDetails')}
         aria-expanded={isExpanded}
         hasChevron={false}
-        trailing={<Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={18} tone="neutral" />}
+        trailing={
+          <Icon
+            name={isExpanded ? 'chevronUp' : 'chevronDown'}
+            size={sizes.smallIcon}
+            tone="neutral"
+          />
+        }
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
@@ -36,7 +37,6 @@ export function TechnicalDetails({ items = [], children }: TechnicalDetailsProps
               <AppText selectable>{value}</AppText>
             </View>
           ))}
-          {children}
         </FadeInView>
       )}
     </RowGroup>

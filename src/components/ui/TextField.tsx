@@ -26,7 +26,7 @@ export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   return (
     <View accessible role="alert" style={styles.error}>
-      <Icon name="error" size={18} tone="danger" />
+      <Icon name="error" size={sizes.smallIcon} tone="danger" />
       <AppText variant="secondary" tone="danger" style={styles.errorMessage}>
         {message}
       </AppText>

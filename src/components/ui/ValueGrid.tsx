@@ -6,22 +6,18 @@ import { spacing } from '@/constants/theme';
 
 /** The window width, at the default text size, that one column needs. */
 const MIN_WINDOW_WIDTH_PER_COLUMN = 125;
+const MAX_COLUMN_COUNT = 3;
 
 export interface LabeledValue {
   label: string;
   value: string;
 }
 
-interface ValueGridProps {
-  items: readonly LabeledValue[];
-  /** A narrow screen or large text gets fewer columns. */
-  maxColumnCount?: number;
-}
-
-export function ValueGrid({ items, maxColumnCount = 3 }: ValueGridProps): ReactElement {
+/** A narrow screen or large text gets fewer columns. */
+export function ValueGrid({ items }: { items: readonly LabeledValue[] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const fittingColumnCount = Math.floor(width / (MIN_WINDOW_WIDTH_PER_COLUMN * fontScale));
-  const columnCount = Math.max(1, Math.min(maxColumnCount, fittingColumnCount));
+  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
   return (
     <View style={styles.grid}>
       {items.map(({ label, value }, index) => (
@@ -47,6 +43,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.card,
     marginRight: -spacing.small,
   },
-  cell: { justifyContent: 'space-between', gap: 2, paddingRight: spacing.small },
+  cell: { justifyContent: 'space-between', gap: spacing.line, paddingRight: spacing.small },
   value: { fontVariant: ['tabular-nums'] },
 });

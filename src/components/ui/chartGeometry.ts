@@ -29,7 +29,9 @@ export function getValueExtent(points: readonly ChartPoint[], minSpan: number): 
   if (values.length === 0) return [0, minSpan];
   const [min, max] = [Math.min(...values), Math.max(...values)];
   const span = Math.max(max - min, minSpan);
-  const start = Math.max((min + max - span) / 2, min >= 0 ? 0 : -Infinity);
+  const centeredStart = (min + max - span) / 2;
+  // Values that are never negative get no negative axis.
+  const start = min >= 0 ? Math.max(centeredStart, 0) : centeredStart;
   return [start, start + span];
 }
 
@@ -59,8 +61,13 @@ export function createPaths(
     const position = `${x} ${point.y.toFixed(1)}`;
     const isSegmentStart = (points[index - 1]?.y ?? null) === null;
     const isSegmentEnd = (points[index + 1]?.y ?? null) === null;
-    linePath += `${isSegmentStart ? `M${position}` : ''}L${position}`;
-    areaPath += `${isSegmentStart ? `M${x} ${baselineY}` : ''}L${position}${isSegmentEnd ? `V${baselineY}Z` : ''}`;
+    if (isSegmentStart) {
+      linePath += `M${position}`;
+      areaPath += `M${x} ${baselineY}`;
+    }
+    linePath += `L${position}`;
+    areaPath += `L${position}`;
+    if (isSegmentEnd) areaPath += `V${baselineY}Z`;
   });
   return { linePath, areaPath };
 }

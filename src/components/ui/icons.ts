@@ -27,7 +27,6 @@ export const ICONS = {
   play: { material: 'play', sfSymbol: 'play.fill' },
   stop: { material: 'stop', sfSymbol: 'stop.fill' },
   externalLink: { material: 'open-in-new', sfSymbol: 'arrow.up.right.square' },
-  list: { material: 'format-list-bulleted', sfSymbol: 'list.bullet' },
 
   // Status
   success: { material: 'check-circle', sfSymbol: 'checkmark.circle.fill' },
@@ -44,7 +43,6 @@ export const ICONS = {
   shield: { material: 'shield-check-outline', sfSymbol: 'checkmark.shield' },
   clock: { material: 'clock-outline', sfSymbol: 'clock' },
   timer: { material: 'timer-outline', sfSymbol: 'timer' },
-  calendar: { material: 'calendar-blank-outline', sfSymbol: 'calendar' },
 
   // Tabs and tools
   garage: { material: 'garage-variant', sfSymbol: 'door.garage.closed' },
@@ -58,7 +56,6 @@ export const ICONS = {
   usedCar: { material: 'clipboard-check-outline', sfSymbol: 'list.clipboard' },
   compatibility: { material: 'car-search-outline' },
   snapshot: { material: 'camera-outline', sfSymbol: 'camera' },
-  chart: { material: 'chart-line', sfSymbol: 'chart.xyaxis.line' },
   freezeFrame: { material: 'camera-timer' },
   backup: { material: 'archive-outline', sfSymbol: 'archivebox' },
   document: { material: 'file-document-outline', sfSymbol: 'doc.text' },

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     ...cardSurface,
     flexGrow: 1,
     flexBasis: '40%',
-    gap: 2,
+    gap: spacing.line,
     padding: spacing.gap,
     borderWidth: 1,
     borderColor: colors.surface,
