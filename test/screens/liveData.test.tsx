@@ -37,8 +37,9 @@ async function openPicker() {
 }
 
 function setAppState(appState: AppStateStatus) {
-  for (const [, listener] of jest.spyOn(AppState, 'addEventListener').mock.calls)
+  for (const [, listener] of jest.spyOn(AppState, 'addEventListener').mock.calls) {
     act(() => listener(appState));
+  }
 }
 
 test('the first visit shows an overview of real values', async () => {
@@ -67,10 +68,11 @@ test('a sample renders only its own tile or chart', async () => {
   viewSpy.mockClear();
 
   const ids = ['obd.05.coolantTemperature', 'obd.0C.engineSpeed'];
-  for (const id of ids)
+  for (const id of ids) {
     act(() =>
       store.getState().addSample(id, { timeMs: services.clock.getMonotonicTimeMs(), value: 90 }),
     );
+  }
 
   expect(viewSpy.mock.calls.map(([{ parameter }]) => parameter.id)).toEqual(ids);
   expect(screenSpy).not.toHaveBeenCalled();

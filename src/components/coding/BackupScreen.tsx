@@ -108,10 +108,11 @@ function BackupView({
   const { formatMessage } = useLocalizer();
   const query = useBackups(vehicle.id);
   const backup = query.data?.find(({ id }) => id === backupId);
-  if (!backup)
+  if (!backup) {
     return (
       <CodingQueryScreen title={formatMessage('customize.backups.detailTitle')} query={query} />
     );
+  }
   if (createRestore(backup).targets.length === 0) return <BackupLayout backup={backup} />;
   if (connection) return <RestorableBackup car={{ vehicle, connection }} backup={backup} />;
   return (

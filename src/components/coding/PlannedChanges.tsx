@@ -17,7 +17,8 @@ export function PlannedChanges({
   const { formatMessage } = useLocalizer();
   if (plan.isPending || plan.isFetching) return <SkeletonRows rowCount={1} />;
   if (plan.isError) return <ErrorBanner error={plan.error} onRetry={() => void plan.refetch()} />;
-  if (plan.data.length === 0)
+  if (plan.data.length === 0) {
     return <Banner tone="success" message={formatMessage('customize.changes.none')} />;
+  }
   return <ChangeList status="planned" differences={plan.data} />;
 }

@@ -84,8 +84,9 @@ export function SettingList({ car }: { car: ConnectedVehicle }): ReactElement {
   const [query, setQuery] = useState('');
   const [selectedSetting, setSelectedSetting] = useState<SettingDefinition | null>(null);
 
-  if (error && !isFetching)
+  if (error && !isFetching) {
     return <DescribedErrorState error={error} onRetry={() => void refetch()} />;
+  }
   if (!modules) return <SkeletonRows rowCount={7} />;
 
   const matchingModules = filterModules(modules, query, formatMessage);

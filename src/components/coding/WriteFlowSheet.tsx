@@ -19,8 +19,9 @@ import type { WriteFlow, WriteQuestion } from '@/lib/stores/writeStore';
 
 function getHeaderKeys(flow: WriteFlow): [titleKey: MessageKey, messageKey: MessageKey] {
   const { action } = flow.job;
-  if (flow.phase === 'running')
+  if (flow.phase === 'running') {
     return [`customize.progress.${action}`, 'customize.progress.message'];
+  }
   if (flow.phase === 'confirming') {
     const prefix = `customize.confirmations.${flow.question}` as const;
     return [`${prefix}.title`, `${prefix}.message`];

@@ -47,8 +47,9 @@ function AdvancedResults({
 }: AdvancedContext & { title: string }): ReactElement {
   const { formatMessage } = useLocalizer();
   const query = useAdvancedDiagnostics(request, locations);
-  if (!query.isSuccess || query.isFetching)
+  if (!query.isSuccess || query.isFetching) {
     return <DiagnosticsQueryScreen title={title} query={query} />;
+  }
 
   const footer = (
     <Button

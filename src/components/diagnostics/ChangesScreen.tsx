@@ -17,8 +17,9 @@ export function ChangesScreen({ scanId }: { scanId: string }): ReactElement {
   const scan = scanQuery.data;
   const previousQuery = useScan(scan?.previousScanId ?? null);
   const previousScan = previousQuery.data;
-  if (!scan || !previousScan)
+  if (!scan || !previousScan) {
     return <DiagnosticsQueryScreen title={title} query={scan ? previousQuery : scanQuery} />;
+  }
 
   const { newFaults, goneFaults } = compareScans(previousScan, scan);
   const clearedFaults = locateFaults(scan, listClearedFaults);

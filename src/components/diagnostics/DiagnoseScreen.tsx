@@ -62,11 +62,13 @@ function VehicleDiagnosis({
   const scan = scanQuery.data;
   const { shareAction, exportSheet } = useExportSheet(scan?.id ?? null);
 
-  if (task?.kind === 'scan' || task?.kind === 'clear')
+  if (task?.kind === 'scan' || task?.kind === 'clear') {
     return <ScanningScreen title={title} task={task} />;
+  }
   if (scan === undefined) return <DiagnosticsQueryScreen title={title} query={scanQuery} />;
-  if (!scan && !connection)
+  if (!scan && !connection) {
     return <BlockedToolScreen title={title} vehicle={vehicle} blockReason={blockReason} />;
+  }
 
   const footer = connection ? (
     <ScanActions vehicle={vehicle} connection={connection} scan={scan} />

@@ -12,8 +12,9 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 export function DiagnosticsQueryState({ query }: { query: UseQueryResult }): ReactElement {
   const { formatMessage } = useLocalizer();
   if (query.isPending || query.isFetching) return <SkeletonRows rowCount={6} />;
-  if (query.error)
+  if (query.error) {
     return <DescribedErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  }
   return (
     <EmptyState
       icon="diagnose"

@@ -56,8 +56,9 @@ function ModuleList({
       </Screen>
     );
   }
-  if (!connection)
+  if (!connection) {
     return <BlockedToolScreen title={title} vehicle={vehicle} blockReason={blockReason} />;
+  }
   return (
     <Screen title={title} footer={<ScanButton vehicle={vehicle} connection={connection} />}>
       <TaskErrorBanner vehicle={vehicle} connection={connection} />

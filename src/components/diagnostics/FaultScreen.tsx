@@ -75,13 +75,15 @@ function FaultTechnicalDetails({ module, fault }: ScanFaultProps): ReactElement 
     { label: formatMessage('diagnostics.fault.code'), value: formatFaultKey(fault) },
     { label: formatMessage('diagnostics.module.address'), value: module.address },
   ];
-  if (code !== fault.code)
+  if (code !== fault.code) {
     items.push({ label: formatMessage('diagnostics.fault.makerNumber'), value: code });
-  if (statusByte !== null)
+  }
+  if (statusByte !== null) {
     items.push({
       label: formatMessage('diagnostics.fault.statusByte'),
       value: formatHexNumber(statusByte),
     });
+  }
   return <TechnicalDetails items={items} />;
 }
 
@@ -144,9 +146,10 @@ export function FaultScreen({
   const scan = scanQuery.data;
   const module = scan && findScanModule(scan, address);
   const fault = module?.faults.find((candidate) => formatFaultKey(candidate) === faultKey);
-  if (!module || !fault)
+  if (!module || !fault) {
     return (
       <DiagnosticsQueryScreen title={formatMessage('diagnostics.fault.title')} query={scanQuery} />
     );
+  }
   return <FaultDetail scan={scan} module={module} fault={fault} />;
 }

@@ -82,9 +82,10 @@ export function ModuleScreen({
   const scanQuery = useScan(scanId);
   const scan = scanQuery.data;
   const module = scan && findScanModule(scan, address);
-  if (!module)
+  if (!module) {
     return (
       <DiagnosticsQueryScreen title={formatMessage('diagnostics.module.title')} query={scanQuery} />
     );
+  }
   return <ModuleDetail scan={scan} module={module} />;
 }

@@ -16,8 +16,9 @@ export function ReadinessScreen({ scanId }: { scanId: string }): ReactElement {
   const scanQuery = useScan(scanId);
   const scan = scanQuery.data;
   const monitors = scan ? listMonitorStates(scan) : [];
-  if (!scan || monitors.length === 0)
+  if (!scan || monitors.length === 0) {
     return <DiagnosticsQueryScreen title={title} query={scanQuery} />;
+  }
 
   const completeCount = monitors.filter(({ isComplete }) => isComplete).length;
   const isReady = completeCount === monitors.length;

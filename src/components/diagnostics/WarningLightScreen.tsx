@@ -26,10 +26,11 @@ export function WarningLightScreen({
   const scanQuery = useScan(scanId);
   const scan = scanQuery.data;
   const light = WARNING_LIGHTS.find((candidate) => candidate === lightId);
-  if (!scan || !light)
+  if (!scan || !light) {
     return (
       <DiagnosticsQueryScreen title={formatMessage('diagnostics.lights.title')} query={scanQuery} />
     );
+  }
 
   const state = getWarningLightState(scan, light);
   const appearance = getLightAppearance(state);

@@ -60,8 +60,9 @@ function ConnectedLiveData({ car }: { car: ConnectedVehicle }): ReactElement {
     );
   }
 
-  if (parameters?.length && failureCount === 0)
+  if (parameters?.length && failureCount === 0) {
     return <LiveSession car={car} parameters={parameters} />;
+  }
   return <Screen title={formatMessage('liveData.title')}>{renderPlaceholder()}</Screen>;
 }
 

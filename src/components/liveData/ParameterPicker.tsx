@@ -79,12 +79,15 @@ export function ParameterPicker({
   }
 
   function toggleParameter(id: string): void {
-    if (selectedIds.includes(id)) selectIds(selectedIds.filter((selectedId) => selectedId !== id));
-    else if (selectedIds.length < MAX_POLLED_PARAMETER_COUNT) selectIds([id, ...selectedIds]);
-    else
+    if (selectedIds.includes(id)) {
+      selectIds(selectedIds.filter((selectedId) => selectedId !== id));
+    } else if (selectedIds.length < MAX_POLLED_PARAMETER_COUNT) {
+      selectIds([id, ...selectedIds]);
+    } else {
       showToast(
         formatMessage('liveData.picker.limitReached', { maxCount: MAX_POLLED_PARAMETER_COUNT }),
       );
+    }
   }
 
   return (

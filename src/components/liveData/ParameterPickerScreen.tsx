@@ -19,8 +19,9 @@ function SelectionLoader({
 }: ParameterPickerScreenProps & { car: ConnectedVehicle }): ReactElement {
   const { formatMessage } = useLocalizer();
   const { data: storedIds, isError, refetch } = useStoredSelection(car.vehicle.id);
-  if (storedIds)
+  if (storedIds) {
     return <ParameterPicker car={car} initialIds={storedIds} initialGroup={initialGroup} />;
+  }
   return (
     <Screen title={formatMessage('liveData.chooseValues')}>
       {isError ? <ErrorState onRetry={() => void refetch()} /> : <SkeletonRows rowCount={8} />}

@@ -55,12 +55,13 @@ export function Banner({
       {onPress && <Icon name="chevronRight" size={sizes.smallIcon} tone={tone} />}
     </>
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View role="alert" style={style}>
         {content}
       </View>
     );
+  }
   return (
     <HapticPressable onPress={onPress} style={[style, styles.pressable]}>
       {content}

@@ -16,8 +16,9 @@ export interface HeaderAction {
 }
 
 export function HeaderButton({ label, onPress, icon, isDisabled }: HeaderAction): ReactElement {
-  if (icon)
+  if (icon) {
     return <IconButton icon={icon} label={label} onPress={onPress} isDisabled={isDisabled} />;
+  }
   return (
     <HapticPressable disabled={isDisabled} onPress={onPress} style={styles.button}>
       <AppText variant="button" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>

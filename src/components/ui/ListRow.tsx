@@ -63,12 +63,13 @@ export function ListRow({
       )}
     </>
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View style={styles.row} {...accessibilityProps}>
         {content}
       </View>
     );
+  }
   return (
     <HapticPressable
       disabled={isDisabled}

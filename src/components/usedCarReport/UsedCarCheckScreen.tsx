@@ -46,8 +46,9 @@ function VehicleCheck({
     if (connection) startCheck(connection);
   }, [shouldStart, connection, startCheck]);
 
-  if (isRunning)
+  if (isRunning) {
     return <CheckProgressScreen vehicle={vehicle} progress={progress} onStop={stopCheck} />;
+  }
   if (report === undefined) {
     return (
       <Screen title={title}>
@@ -55,8 +56,9 @@ function VehicleCheck({
       </Screen>
     );
   }
-  if (!report && !connection)
+  if (!report && !connection) {
     return <BlockedToolScreen title={title} vehicle={vehicle} blockReason={blockReason} />;
+  }
 
   const banners = (
     <>

@@ -9,12 +9,13 @@ const LOW_BATTERY_VOLTAGE = 12;
 const NO_READING = { value: MISSING_VALUE_TEXT, tone: 'neutral' } as const;
 
 export function createMileageStat(odometer: Measurement | null, localizer: Localizer): Stat {
-  if (!odometer)
+  if (!odometer) {
     return {
       icon: 'odometer',
       caption: localizer.formatMessage('liveData.stats.mileage'),
       ...NO_READING,
     };
+  }
   const { value, unit } = localizer.formatMeasurementParts(odometer);
   return { icon: 'odometer', caption: unit, value };
 }
@@ -46,9 +47,11 @@ export function createFaultStat(lastScan: LastScan | null, { formatMessage }: Lo
   const stat = { icon: 'fault', caption: formatMessage('vehicle.stats.faults') } as const;
   if (!lastScan) return { ...stat, ...NO_READING };
   const { faultCount, clearedFaultCount, isComplete } = lastScan.summary;
-  if (faultCount > 0)
+  if (faultCount > 0) {
     return { ...stat, value: `${faultCount}${isComplete ? '' : '+'}`, tone: 'danger' };
-  if (isComplete && clearedFaultCount === 0)
+  }
+  if (isComplete && clearedFaultCount === 0) {
     return { ...stat, icon: 'success', value: '0', tone: 'success' };
+  }
   return { ...stat, value: formatMessage('vehicle.stats.unknown'), tone: 'warning' };
 }

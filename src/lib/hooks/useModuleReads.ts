@@ -58,8 +58,9 @@ export function usePartNumberRead(
     ...CAR_QUERY_OPTIONS,
     queryKey: ['partNumbers', vehicle.id, connection !== null],
     async queryFn({ signal }) {
-      if (connection)
+      if (connection) {
         await identifyNewModules(services, { connection, vehicle, signal }, refreshModules);
+      }
       return null;
     },
   }).error;

@@ -78,8 +78,9 @@ export function createWriteStore(): WriteStore {
       },
       confirmQuestion(question) {
         const { flow } = getState();
-        if (flow?.phase === 'confirming' && flow.question === question)
+        if (flow?.phase === 'confirming' && flow.question === question) {
           advanceFlow(flow.job, flow.remainingQuestions);
+        }
       },
       closeFlow() {
         if (!isRunning()) setState({ flow: null });
