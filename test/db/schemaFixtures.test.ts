@@ -9,7 +9,7 @@ import { systemClock } from '@/lib/device/clock';
 import { loadDocument } from '@/lib/documents/loadDocument';
 import { renderText } from '@/lib/documents/renderText';
 import { createLocalizer } from '@/lib/i18n/localizer';
-import { resolveOpenWrites } from '@/lib/operations/coding/resolveOpenWrites';
+import { resolveOpenWrites } from '@/lib/operations/coding/openWrites';
 import { restoreBackup } from '@/lib/operations/coding/restoreBackup';
 import { METRIC_UNITS } from '@/lib/units/regionalUnits';
 

@@ -8,7 +8,7 @@ import { listRecentWrites } from '@/lib/db/historyEntries';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { listOpenRows } from '@/lib/db/writeJournal';
 import { readSettings } from '@/lib/operations/coding/readSettings';
-import { resolveOpenWrites } from '@/lib/operations/coding/resolveOpenWrites';
+import { resolveOpenWrites } from '@/lib/operations/coding/openWrites';
 import { restoreBackup } from '@/lib/operations/coding/restoreBackup';
 import { undoWrite } from '@/lib/operations/coding/undoWrite';
 import type { WriteRequest } from '@/lib/operations/coding/writeRequest';

@@ -17,7 +17,7 @@ import {
   acknowledgeRun,
   isStoppable,
   stopInterruptedRun,
-} from '@/lib/operations/procedures/recoverRuns';
+} from '@/lib/operations/procedures/interruptedRuns';
 import { showToast } from '@/lib/toast';
 
 interface InterruptedRunPromptProps {

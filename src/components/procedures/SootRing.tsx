@@ -9,7 +9,7 @@ import { MISSING_VALUE_TEXT } from '@/lib/i18n/numberFormatters';
 import { getMeasurement } from '@/lib/operations/procedures/readings';
 import {
   findSootQuantity,
-  getRemovedShare,
+  getRemovedSootFraction,
 } from '@/lib/operations/procedures/regenerationProgress';
 
 export function SootRing({
@@ -28,7 +28,7 @@ export function SootRing({
   const { value: initial, unit } = formatMeasurementParts(initialLevel);
   return (
     <ProgressRing
-      progress={getRemovedShare(before, current)}
+      progress={getRemovedSootFraction(before, current)}
       label={formatMessage('service.run.sootRemoved')}
     >
       <AppText variant="numeral" maxFontSizeMultiplier={1} numberOfLines={1} adjustsFontSizeToFit>

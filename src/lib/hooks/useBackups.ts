@@ -13,7 +13,7 @@ import type { SqlExecutor } from '@/lib/db/sqlExecutor';
 import { listOpenRows, listWriteRows, type JournalRow } from '@/lib/db/writeJournal';
 import { useServices } from '@/lib/hooks/useServices';
 import { invalidateVehicleData, useVehicleDataQuery } from '@/lib/hooks/useVehicleDataQuery';
-import { dismissOpenWrite, omitRepairs } from '@/lib/operations/coding/resolveOpenWrites';
+import { dismissOpenWrite, omitRepairs } from '@/lib/operations/coding/openWrites';
 
 const RECENT_WRITE_COUNT = 10;
 

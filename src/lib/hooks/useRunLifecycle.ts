@@ -10,7 +10,7 @@ import { useRunUpdate } from '@/lib/hooks/useRunUpdate';
 import { useScreenAwake } from '@/lib/hooks/useScreenAwake';
 import { useServices } from '@/lib/hooks/useServices';
 import { invalidateVehicleData } from '@/lib/hooks/useVehicleDataQuery';
-import { failAbandonedRuns } from '@/lib/operations/procedures/recoverRuns';
+import { failAbandonedRuns } from '@/lib/operations/procedures/interruptedRuns';
 
 const RESULT_HAPTICS: Partial<Record<RunState, 'success' | 'warning' | 'error'>> = {
   succeeded: 'success',

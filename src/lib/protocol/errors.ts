@@ -59,6 +59,10 @@ export function hasErrorCode(error: unknown, codes: readonly LinkErrorCode[]): b
   return error instanceof LinkError && codes.includes(error.code);
 }
 
+export function hasResponseCode(error: unknown, responseCode: number): boolean {
+  return error instanceof NegativeResponseError && error.responseCode === responseCode;
+}
+
 /** Whether `error` concerns one request only, so that the link is usable for the next request. */
 export function isModuleError(
   error: unknown,

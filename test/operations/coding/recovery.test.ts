@@ -4,7 +4,7 @@ import { deleteVehicle } from '@/lib/db/vehicles';
 import { listChangeTexts } from '@/lib/documents/writeTexts';
 import { createMessageFormatter } from '@/lib/i18n/messageFormatter';
 import { planRecovery } from '@/lib/operations/coding/recovery';
-import { dismissOpenWrite } from '@/lib/operations/coding/resolveOpenWrites';
+import { dismissOpenWrite } from '@/lib/operations/coding/openWrites';
 import { createRestore } from '@/lib/operations/coding/restoreBackup';
 import { writeRecord } from '@/lib/operations/coding/writeRecord';
 

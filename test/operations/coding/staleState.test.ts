@@ -1,4 +1,4 @@
-import { resolveOpenWrites } from '@/lib/operations/coding/resolveOpenWrites';
+import { resolveOpenWrites } from '@/lib/operations/coding/openWrites';
 import type { WriteStage } from '@/lib/operations/coding/writeRequest';
 
 import { prepareCoding, type CodingFixture } from '../../support/codingFixture';

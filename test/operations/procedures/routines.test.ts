@@ -1,6 +1,6 @@
 import { isBrakeOpen, markBrakeOpen } from '@/lib/db/openParkingBrakes';
 import { getRunDurationMs, listUnfinishedRuns } from '@/lib/db/procedureRuns';
-import { isStoppable, stopInterruptedRun } from '@/lib/operations/procedures/recoverRuns';
+import { isStoppable, stopInterruptedRun } from '@/lib/operations/procedures/interruptedRuns';
 import { RUN_TIMEOUT_MS, type RunControl } from '@/lib/operations/procedures/runControl';
 
 import { ResponseCode } from '../../simulator/ecu/responseCodes';

@@ -3,7 +3,7 @@ import { PROCEDURE_BINDINGS } from '@/lib/catalog/procedures';
 import { findProcedureRun, listUnfinishedRuns, type RunState } from '@/lib/db/procedureRuns';
 import { deleteVehicle } from '@/lib/db/vehicles';
 import { waitForDelay } from '@/lib/device/clock';
-import { failAbandonedRuns } from '@/lib/operations/procedures/recoverRuns';
+import { failAbandonedRuns } from '@/lib/operations/procedures/interruptedRuns';
 
 import { ResponseCode } from '../../simulator/ecu/responseCodes';
 import { prepareProcedure, PROCEDURE_CARS } from '../../support/procedureFixture';

@@ -64,7 +64,7 @@ export async function commitJournalRow(transaction: SqlExecutor, row: JournalRow
   });
 }
 
-/** A change of some bits keeps all the others, so it must not start from bytes that are in doubt. */
+/** A change of some bits keeps all the others, so it must not start from unverified bytes. */
 export async function assertNoOpenRow(
   executor: SqlExecutor,
   vehicleId: string,
@@ -74,7 +74,7 @@ export async function assertNoOpenRow(
   throw new WriteRefusedError('unfinishedWrite', `Record ${recordId} has an open journal row`);
 }
 
-/** Closes the open rows of a record whose content is no longer in doubt. */
+/** Closes the open rows of a record whose content has been rewritten or accepted. */
 export async function supersedeOpenRows(
   transaction: SqlExecutor,
   vehicleId: string,

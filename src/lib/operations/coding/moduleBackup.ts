@@ -17,30 +17,14 @@ import { getKnownRecords, saveKnownRecord } from '../../db/knownRecords';
 import type { ModuleIdentification } from '../../db/modules';
 import type { SqlExecutor } from '../../db/sqlExecutor';
 import { listOpenRows } from '../../db/writeJournal';
-import { areBytesEqual } from '../../protocol/bytes';
 import { readOptional } from '../../protocol/errors';
 import { formatHex } from '../../protocol/hex';
 import { formatModuleAddress } from '../../protocol/moduleAddress';
 import type { ModuleChannel } from '../diagnostics/moduleChannel';
 import { isSameIdentity } from './moduleIdentity';
-import { readRecordBytes } from './protocols/writeProtocols';
-import { WriteRefusedError } from './writeRefusedError';
+import { readStableBytes } from './readStableBytes';
 
-type ModuleSnapshot = Omit<Backup, 'reason'>;
-
-/** Reads `record` twice, because the link to the adapter has no checksum. */
-export async function readStableBytes(
-  channel: ModuleChannel,
-  record: RecordLocation,
-): Promise<Uint8Array> {
-  const firstBytes = await readRecordBytes(channel, record.protocol);
-  const secondBytes = await readRecordBytes(channel, record.protocol);
-  if (areBytesEqual(firstBytes, secondBytes)) return firstBytes;
-  throw new WriteRefusedError(
-    'unstableRecord',
-    `Record ${record.id} was read as ${formatHex(firstBytes)} and ${formatHex(secondBytes)}`,
-  );
-}
+type BackupCandidate = Omit<Backup, 'reason'>;
 
 /**
  * Reads the module's other settings records for its backup. One that cannot be read is left out,
@@ -68,7 +52,7 @@ export async function readOtherRecords(
 
 async function findBackupReason(
   executor: SqlExecutor,
-  { vehicleId, moduleAddress, identity, records }: ModuleSnapshot,
+  { vehicleId, moduleAddress, identity, records }: BackupCandidate,
 ): Promise<BackupReason | null> {
   const backups = await listBackups(executor, vehicleId);
   const lastBackup = backups.find((backup) => backup.moduleAddress === moduleAddress);
@@ -86,15 +70,15 @@ async function findBackupReason(
     : 'valuesChanged';
 }
 
-/** Adds a backup if the module has none, or if `snapshot` differs from its last known state. */
+/** Adds a backup if the module has none, or if `candidate` differs from its last known state. */
 export async function saveBackupIfChanged(
   executor: SqlExecutor,
-  snapshot: ModuleSnapshot,
+  candidate: BackupCandidate,
 ): Promise<void> {
-  const reason = await findBackupReason(executor, snapshot);
+  const reason = await findBackupReason(executor, candidate);
   if (!reason) return;
-  await insertBackup(executor, { ...snapshot, reason });
-  for (const { record, rawHex } of snapshot.records) {
-    await saveKnownRecord(executor, snapshot.vehicleId, record.id, rawHex);
+  await insertBackup(executor, { ...candidate, reason });
+  for (const { record, rawHex } of candidate.records) {
+    await saveKnownRecord(executor, candidate.vehicleId, record.id, rawHex);
   }
 }

@@ -54,7 +54,7 @@ export function isSameIdentity(left: ModuleIdentity, right: ModuleIdentity): boo
   );
 }
 
-/** Stored bytes go back only to the car and the module that they came from. */
+/** Stored bytes are written only to the car and the module that they came from. */
 export function assertSameIdentity(
   identity: ModuleIdentity,
   expectedIdentity: ModuleIdentity,

@@ -2,14 +2,14 @@ import type { ModuleIdentity, StoredRecord } from '../../db/backups';
 import { parseHex } from '../../protocol/hex';
 import type { ConnectedVehicle } from '../connection/connectedCar';
 import { createModuleChannel } from '../diagnostics/moduleChannel';
-import { readStableBytes } from './moduleBackup';
+import { enqueueRecordAccess } from './enqueueRecordAccess';
 import {
   assertSameIdentity,
   createIdentity,
   IDENTITY_FIELD_IDS,
   readModuleFields,
 } from './moduleIdentity';
-import { enqueueRecordAccess } from './recordAccess';
+import { readStableBytes } from './readStableBytes';
 import { WriteRefusedError } from './writeRefusedError';
 
 interface ComparedRecord extends StoredRecord {

@@ -15,9 +15,9 @@ import { describeError } from '../../i18n/describeError';
 import { isModuleError } from '../../protocol/errors';
 import type { ConnectedCar } from '../connection/connectedCar';
 import { createModuleChannel } from '../diagnostics/moduleChannel';
+import { enqueueRecordAccess } from './enqueueRecordAccess';
 import { listGuardFieldIds, readModuleFields } from './moduleIdentity';
 import { readRecordBytes } from './protocols/writeProtocols';
-import { enqueueRecordAccess } from './recordAccess';
 
 type SettingUnavailability =
   'notRead' | 'unknownModuleVersion' | 'unknownCurrentValue' | 'moduleLocked';
@@ -33,6 +33,10 @@ export interface ModuleSettings {
 
 type RecordReading = Uint8Array | SettingUnavailability;
 
+function isUnavailable(reading: RecordReading): reading is SettingUnavailability {
+  return typeof reading === 'string';
+}
+
 async function readRecord(car: ConnectedCar, record: RecordDefinition): Promise<RecordReading> {
   try {
     const bytes = await readRecordBytes(createModuleChannel(car, record.address), record.protocol);
@@ -46,14 +50,13 @@ async function readRecord(car: ConnectedCar, record: RecordDefinition): Promise<
 }
 
 function createReading(setting: SettingDefinition, recordReading: RecordReading): SettingReading {
-  if (typeof recordReading === 'string')
-    return { setting, value: null, unavailability: recordReading };
-  if (setting.valueGuard?.(recordReading) === false)
-    return createReading(setting, 'unknownModuleVersion');
+  if (isUnavailable(recordReading)) return { setting, value: null, unavailability: recordReading };
+  if (setting.valueGuard && !setting.valueGuard(recordReading)) {
+    return { setting, value: null, unavailability: 'unknownModuleVersion' };
+  }
   const value = decodeSetting(setting, recordReading);
-  return value
-    ? { setting, value, unavailability: null }
-    : createReading(setting, 'unknownCurrentValue');
+  if (value === null) return { setting, value, unavailability: 'unknownCurrentValue' };
+  return { setting, value, unavailability: null };
 }
 
 /** Reads each record once, and the identity once, after the module has shown that it answers. */
@@ -65,7 +68,7 @@ async function readModuleSettings(
   let fields: ModuleIdentification | undefined;
   for (const record of listSettingRecords(settings)) {
     let reading = await readRecord(car, record);
-    if (typeof reading !== 'string') {
+    if (!isUnavailable(reading)) {
       fields ??= await readModuleFields(car, record, listGuardFieldIds(record.identityGuard));
       if (!matchesIdentityGuard(record, fields)) reading = 'unknownModuleVersion';
     }

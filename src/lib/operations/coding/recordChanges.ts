@@ -28,13 +28,13 @@ export interface ChangeList {
   hasOtherChanges: boolean;
 }
 
-function describeDifference({ record, beforeHex, afterHex }: RecordDifference): ChangeList {
+function listRecordChanges({ record, beforeHex, afterHex }: RecordDifference): ChangeList {
   const oldBytes = parseHex(beforeHex);
   const newBytes = parseHex(afterHex);
   const changedSettings = listRecordSettings(record.id, oldBytes).filter(
     ({ field }) => readBitField(oldBytes, field) !== readBitField(newBytes, field),
   );
-  const explainedBytes = changedSettings.reduce(
+  const bytesAfterSettingChanges = changedSettings.reduce(
     (bytes, { field }) => copyBitField(newBytes, bytes, field),
     oldBytes,
   );
@@ -44,13 +44,13 @@ function describeDifference({ record, beforeHex, afterHex }: RecordDifference): 
       oldValue: decodeSetting(setting, oldBytes),
       newValue: decodeSetting(setting, newBytes),
     })),
-    hasOtherChanges: !areBytesEqual(explainedBytes, newBytes),
+    hasOtherChanges: !areBytesEqual(bytesAfterSettingChanges, newBytes),
   };
 }
 
 /** Expresses `differences` as changes of settings. */
 export function listChanges(differences: readonly RecordDifference[]): ChangeList {
-  const changeLists = differences.map(describeDifference);
+  const changeLists = differences.map(listRecordChanges);
   return {
     settingChanges: changeLists.flatMap(({ settingChanges }) => settingChanges),
     hasOtherChanges: changeLists.some(({ hasOtherChanges }) => hasOtherChanges),

@@ -15,17 +15,17 @@ import { writeRecord } from './writeRecord';
 import { WriteRefusedError } from './writeRefusedError';
 import type { WriteRequest, WriteResult } from './writeRequest';
 
-/** Stored bytes to put back into one module. It needs neither Pro nor a known current value. */
+/** Stored bytes to write to one module. That needs neither Pro nor a known current value. */
 export interface Recovery {
   action: 'restore' | 'undo';
   vehicleId: string;
   identity: ModuleIdentity;
   targets: readonly StoredRecord[];
-  /** When set, only the bits of this setting go back. */
+  /** When set, only the bits of this setting are written. */
   setting: SettingDefinition | null;
 }
 
-/** `interrupted`: some records went back, and the others are as they were. */
+/** `interrupted`: some records were written, and the others are unchanged. */
 export type RecoveryResult = WriteResult | { outcome: 'interrupted'; failure: ErrorKind };
 
 /** One write request. With a null `field` it replaces the whole record. */
@@ -42,8 +42,10 @@ function applyTarget(
   return field ? copyBitField(targetBytes, currentBytes, field) : targetBytes;
 }
 
+/** The `field` of each step that a record can need. */
 function listStepFields({ setting }: Recovery, { protocol }: RecordLocation): (BitField | null)[] {
-  return setting ? [setting.field] : (listWritableFields(protocol) ?? [null]);
+  if (setting) return [setting.field];
+  return listWritableFields(protocol) ?? [null];
 }
 
 /** Reads the module and lists the writes that `recovery` needs. It changes nothing. */
@@ -54,7 +56,7 @@ export async function planRecovery(
   if (recovery.vehicleId !== car.vehicle.id) {
     throw new WriteRefusedError('otherCar', `The bytes belong to vehicle ${recovery.vehicleId}`);
   }
-  // Such an adapter can garble the reads below, which would then be blamed on the car.
+  // Such an adapter can corrupt the reads below, which would be reported as a changed module.
   if (car.connection.adapter.kind === 'unknown') {
     throw new WriteRefusedError('adapterNotGenuine', 'connection.adapter.kind is "unknown"');
   }
@@ -112,6 +114,7 @@ async function writeSteps(
 
   const firstResult = await writeStep(context, stepRequest, firstStep);
   if (firstResult.failure) return firstResult;
+  // The car has changed by now, so a refusal becomes a result instead of a rejection.
   for (const step of laterSteps) {
     const { outcome, failure } = await writeStep(context, stepRequest, step).catch(
       (error: unknown): WriteResult => ({ outcome: 'failed', failure: describeError(error).kind }),
@@ -129,11 +132,11 @@ async function hasUnrepairableBits(
   recovery: Recovery,
 ): Promise<boolean> {
   const openRows = await listOpenRows(database, recovery.vehicleId);
-  const doubtfulTargets = recovery.targets.filter(
+  const unfinishedTargets = recovery.targets.filter(
     ({ record }) =>
       listWritableFields(record.protocol) && openRows.some((row) => row.record.id === record.id),
   );
-  const targets = await readMatchingRecords(car, recovery.identity, doubtfulTargets);
+  const targets = await readMatchingRecords(car, recovery.identity, unfinishedTargets);
   return targets.some(({ record, rawHex, currentBytes }) => {
     const repairedBytes = listStepFields(recovery, record).reduce(
       (bytes, field) => applyTarget(rawHex, bytes, field),
@@ -157,6 +160,7 @@ export function runRecovery(
     if (setting) await assertNoOpenRow(context.database, vehicleId, setting.record.id);
     const isUnrepairable = await hasUnrepairableBits(context, request, recovery);
     const result = await writeSteps(context, request, recovery);
+    // Only a complete recovery of whole records can close their open journal rows.
     if (result.failure || setting) return result;
     if (isUnrepairable) return { outcome: 'interrupted', failure: 'unrepairableRecord' };
     await commitAfterWrite(context.database, async (transaction) => {

@@ -8,7 +8,7 @@ export function createRestore({ vehicleId, identity, records }: Backup): Recover
   return { action: 'restore', vehicleId, identity, targets, setting: null };
 }
 
-/** Writes the settings records of `backup` back. Service counters and sensor IDs are left alone. */
+/** Writes the settings records of `backup` back. Service counters and sensor IDs are skipped. */
 export function restoreBackup(
   context: OperationContext,
   request: WriteRequest & { backup: Backup },

@@ -1,5 +1,6 @@
 import { findSetting } from '../../catalog/settings';
 import { listWriteRows, type JournalRow } from '../../db/writeJournal';
+import { groupBy } from '../../groupBy';
 import type { OperationContext } from '../operationContext';
 import { runRecovery, type Recovery, type RecoveryResult } from './recovery';
 import type { WriteRequest } from './writeRequest';
@@ -14,14 +15,15 @@ export function createUndo(rows: readonly JournalRow[]): Recovery | null {
   const [firstRow] = appliedRows;
   if (!firstRow || firstRow.action === 'repair') return null;
   const { vehicleId, identity, settingId, state } = firstRow;
-  const targets = appliedRows
-    .filter((row) => row === appliedRows.find(({ record }) => record.id === row.record.id))
-    .map(({ record, beforeHex }) => ({ record, rawHex: beforeHex }));
+  // A record that was written field by field has several rows. The first has its original bytes.
+  const targets = groupBy(appliedRows, ({ record }) => record.id).map(
+    ([{ record, beforeHex }]) => ({ record, rawHex: beforeHex }),
+  );
   const setting = state === 'verified' ? findSetting(settingId) : null;
   return { action: 'undo', vehicleId, identity, targets, setting: setting ?? null };
 }
 
-/** Puts back what the write with `writeId` replaced, also when that write is unfinished. */
+/** Restores what the write with `writeId` replaced, also when that write is unfinished. */
 export async function undoWrite(
   context: OperationContext,
   request: WriteRequest & { writeId: string },

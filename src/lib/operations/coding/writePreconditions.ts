@@ -31,7 +31,7 @@ export function listRequiredConfirmations(car: ConnectedVehicle): WriteConfirmat
   return confirmations;
 }
 
-/** An electric car can lack `pid`. The user's `notReady` confirmation then stands in for it. */
+/** An electric car can lack `pid`. The user's `notReady` confirmation then replaces it. */
 function isReadingRequired(car: ConnectedVehicle, pid: number): boolean {
   return !mayHaveElectricDrive(car) || isPidSupported(car, pid);
 }
@@ -70,6 +70,13 @@ function assertConfirmed(request: WriteRequest): void {
   }
 }
 
+/** Runs the genuineness test again, because the connection may have reused an earlier result. */
+export async function assertGenuineAdapter({ connection }: ConnectedVehicle): Promise<void> {
+  if ((await connection.verifyAdapter()) === 'unknown') {
+    throw new WriteRefusedError('adapterNotGenuine', 'verifyAdapter returned "unknown"');
+  }
+}
+
 /** Checks the car's identity, its state and the adapter. Sends reads only. */
 export async function assertWritePreconditions(request: WriteRequest): Promise<void> {
   const { connection } = request;
@@ -82,7 +89,5 @@ export async function assertWritePreconditions(request: WriteRequest): Promise<v
   if (refusalCode) {
     throw new WriteRefusedError(refusalCode, `No write is allowed in ${JSON.stringify(state)}`);
   }
-  if ((await connection.verifyAdapter()) === 'unknown') {
-    throw new WriteRefusedError('adapterNotGenuine', 'The adapter failed the genuineness test');
-  }
+  await assertGenuineAdapter(request);
 }

@@ -13,8 +13,9 @@ import { formatModuleAddress } from '../../protocol/moduleAddress';
 import { createModuleChannel, type ModuleChannel } from '../diagnostics/moduleChannel';
 import { createExpiringCheck } from '../expiringCheck';
 import type { OperationContext } from '../operationContext';
+import { enqueueRecordAccess } from './enqueueRecordAccess';
 import { commitJournalRow } from './journal';
-import { readOtherRecords, readStableBytes, saveBackupIfChanged } from './moduleBackup';
+import { readOtherRecords, saveBackupIfChanged } from './moduleBackup';
 import {
   assertKnownPartNumber,
   assertSameIdentity,
@@ -23,8 +24,8 @@ import {
   listGuardFieldIds,
   readModuleFields,
 } from './moduleIdentity';
-import { enqueueRecordAccess } from './recordAccess';
-import { sendAndVerify } from './sendAndVerify';
+import { readStableBytes } from './readStableBytes';
+import { sendAndVerifyWrite } from './sendAndVerifyWrite';
 import { assertWritePreconditions } from './writePreconditions';
 import { WriteRefusedError } from './writeRefusedError';
 import type { WriteRequest, WriteResult } from './writeRequest';
@@ -40,7 +41,7 @@ export interface RecordWriteRequest extends WriteRequest {
   expectedIdentity?: ModuleIdentity;
 }
 
-async function checkModule(
+async function verifyModuleIdentity(
   { database }: OperationContext,
   request: RecordWriteRequest,
   fields: ModuleIdentification,
@@ -134,13 +135,9 @@ async function runWriteSteps(
   const channel = createModuleChannel(request, record.address);
 
   return runInWriteSession(channel, protocol, async () => {
-    const identity = await checkModule(context, request, fields);
-    const row = createJournalRow(
-      context,
-      request,
-      identity,
-      await readCurrentBytes(channel, record),
-    );
+    const identity = await verifyModuleIdentity(context, request, fields);
+    const currentBytes = await readCurrentBytes(channel, record);
+    const row = createJournalRow(context, request, identity, currentBytes);
     if (!row) return { outcome: 'unchanged', failure: null };
 
     onProgress?.('backingUp');
@@ -150,7 +147,7 @@ async function runWriteSteps(
     await keepSessionOpen(channel, { protocol, clock: context.clock }, () =>
       commitBackupAndJournal(context, row, otherRecords),
     );
-    return sendAndVerify(context, channel, row, { onProgress, assertPreconditions });
+    return sendAndVerifyWrite(context, channel, row, { onProgress, assertPreconditions });
   });
 }
 

@@ -35,15 +35,16 @@ export async function keepSessionOpen<Result>(
   if (!WRITE_PROTOCOLS[protocol.kind].session) return task();
   const controller = new AbortController();
 
-  async function sendTesterPresent(): Promise<void> {
-    await waitForDelay(clock, TESTER_PRESENT_INTERVAL_MS, controller.signal);
-    if (controller.signal.aborted) return;
-    // If the session is lost, the module refuses the write, and the read-back reports that.
-    await driver.sendRequest(address, encodeTesterPresent()).catch(() => undefined);
-    await sendTesterPresent();
+  async function repeatTesterPresent(): Promise<void> {
+    for (;;) {
+      await waitForDelay(clock, TESTER_PRESENT_INTERVAL_MS, controller.signal);
+      if (controller.signal.aborted) return;
+      // If the session is lost, the module refuses the write, and the read-back reports that.
+      await driver.sendRequest(address, encodeTesterPresent()).catch(() => undefined);
+    }
   }
 
-  const keepAlive = sendTesterPresent();
+  const keepAlive = repeatTesterPresent();
   try {
     return await task();
   } finally {

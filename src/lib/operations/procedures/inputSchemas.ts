@@ -5,7 +5,7 @@ import type { MessageKey } from '../../i18n/messageFormatter';
 import { parseDecimal } from '../../i18n/parseDecimal';
 import { EMPTY_SENSOR_IDS, SENSOR_ID_DIGIT_COUNT } from '../../protocol/maker/toyotaSensorIds';
 
-/** Also the values of the error messages. */
+/** The `service.inputErrors` messages interpolate these values. */
 export const INPUT_LIMITS = {
   minCapacityAh: 20,
   maxCapacityAh: 150,
@@ -21,6 +21,7 @@ const ERROR_KEYS = {
   duplicateSensorId: 'service.inputErrors.duplicateSensorId',
 } as const satisfies Record<string, MessageKey>;
 
+const CAPACITY_UNIT_PATTERN = /a\s*h\s*$/i;
 const SERIAL_NUMBER_PATTERN = new RegExp(`^[0-9A-Z]{1,${INPUT_LIMITS.maxSerialLength}}$`);
 const SENSOR_ID_PATTERN = new RegExp(`^0?[0-9A-F]{${SENSOR_ID_DIGIT_COUNT}}$`);
 
@@ -31,7 +32,7 @@ function normalizeCode(text: string): string {
 
 const capacitySchema = z
   .string()
-  .transform((text) => parseDecimal(text.replace(/a\s*h\s*$/i, '')))
+  .transform((text) => parseDecimal(text.replace(CAPACITY_UNIT_PATTERN, '')))
   .pipe(
     z
       .int(ERROR_KEYS.capacity)

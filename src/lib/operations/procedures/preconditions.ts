@@ -27,7 +27,7 @@ interface PreconditionFacts extends ProcedureState {
 
 type CheckResult = Omit<PreconditionCheck, 'id'>;
 
-const UNKNOWN: CheckResult = { status: 'unknown' };
+const UNKNOWN_RESULT: CheckResult = { status: 'unknown' };
 
 function createResult(isMet: boolean, measurement?: Measurement): CheckResult {
   return { status: isMet ? 'passed' : 'failed', measurement };
@@ -37,32 +37,35 @@ function checkValue<Value>(
   value: Value | null | undefined,
   isMet: (value: Value) => boolean,
 ): CheckResult {
-  return value === null || value === undefined ? UNKNOWN : createResult(isMet(value));
+  return value === null || value === undefined ? UNKNOWN_RESULT : createResult(isMet(value));
 }
 
 function checkMinimum(value: number | null | undefined, limit: Measurement): CheckResult {
-  if (value === null || value === undefined) return UNKNOWN;
+  if (value === null || value === undefined) return UNKNOWN_RESULT;
   const { unit } = limit;
-  if (value >= limit.value) return createResult(true, { value, unit });
+  if (value >= limit.value) return { status: 'passed', measurement: { value, unit } };
   // Rounding down keeps a failing 11.96 V from being shown as the limit of 12.0 V.
   const stepsPerUnit = unit === 'V' ? 10 : 1;
-  return createResult(false, { value: Math.floor(value * stepsPerUnit) / stepsPerUnit, unit });
+  const roundedValue = Math.floor(value * stepsPerUnit) / stepsPerUnit;
+  return { status: 'failed', measurement: { value: roundedValue, unit } };
 }
 
 /** The engine lamp blocks too: on a car without a soot limit, it is the only sign of an overload. */
 function checkFaults({ readings, hasBlockingFault }: PreconditionFacts): CheckResult {
-  if (readings.engineLamp === 1 || hasBlockingFault) return createResult(false);
-  return readings.engineLamp === 0 && hasBlockingFault === false ? createResult(true) : UNKNOWN;
+  if (readings.engineLamp === 1 || hasBlockingFault) return { status: 'failed' };
+  return readings.engineLamp === 0 && hasBlockingFault === false
+    ? { status: 'passed' }
+    : UNKNOWN_RESULT;
 }
 
 /** With the ignition off no module answers, which says nothing about what the car supports. */
 function checkReadable({ isIgnitionOn }: PreconditionFacts, isRead: boolean): CheckResult {
-  return isIgnitionOn ? createResult(isRead) : UNKNOWN;
+  return isIgnitionOn ? createResult(isRead) : UNKNOWN_RESULT;
 }
 
 function checkSootReadable(facts: PreconditionFacts): CheckResult {
   const quantity = findSootQuantity(facts.readings);
-  if (quantity) return createResult(true, getMeasurement(facts.readings, quantity));
+  if (quantity) return { status: 'passed', measurement: getMeasurement(facts.readings, quantity) };
   return checkReadable(facts, 'regenerationActive' in facts.readings);
 }
 
@@ -73,19 +76,22 @@ function checkSootLimit({ readings }: PreconditionFacts): CheckResult | null {
   const masses = [readings.sootMass, readings.sootMassMeasured].filter(
     (mass) => mass !== undefined,
   );
-  if (masses.length === 0) return UNKNOWN;
+  if (masses.length === 0) return UNKNOWN_RESULT;
   const value = Math.max(...masses);
   return createResult(value < limit, { value, unit: 'g' });
 }
 
 function checkCounters({ readings, flow }: PreconditionFacts): CheckResult {
   const [counter] = listResettableCounters(readings, flow.quantities);
-  if (counter) return createResult(true, getMeasurement(readings, counter));
-  return flow.quantities.some((quantity) => quantity in readings) ? createResult(false) : UNKNOWN;
+  if (counter) return { status: 'passed', measurement: getMeasurement(readings, counter) };
+  const isAnyCounterRead = flow.quantities.some((quantity) => quantity in readings);
+  return isAnyCounterRead ? { status: 'failed' } : UNKNOWN_RESULT;
 }
 
 /** A rule returns null when its precondition does not apply to the car. */
-const RULES: Readonly<Record<PreconditionId, (facts: PreconditionFacts) => CheckResult | null>> = {
+const RULES_BY_PRECONDITION: Readonly<
+  Record<PreconditionId, (facts: PreconditionFacts) => CheckResult | null>
+> = {
   ignitionOn: ({ isIgnitionOn }) => createResult(isIgnitionOn),
   engineOff: ({ engineSpeedRpm }) => checkValue(engineSpeedRpm, (rpm) => rpm === 0),
   engineRunning: ({ isIgnitionOn, engineSpeedRpm }) =>
@@ -105,7 +111,7 @@ const RULES: Readonly<Record<PreconditionId, (facts: PreconditionFacts) => Check
     checkReadable(facts, facts.sensorIds.length > 0 || facts.sources.length > 0),
   brakeModuleReadable: (facts) => checkReadable(facts, typeof facts.hasOpenCircuit === 'boolean'),
   genuineAdapter: ({ adapterKind }) => checkValue(adapterKind, (kind) => kind !== 'unknown'),
-  brakeClosed: ({ isBrakeOpen }) => (isBrakeOpen ? createResult(false) : null),
+  brakeClosed: ({ isBrakeOpen }) => (isBrakeOpen ? { status: 'failed' } : null),
 };
 
 export function evaluatePreconditions(
@@ -113,7 +119,7 @@ export function evaluatePreconditions(
   facts: PreconditionFacts,
 ): PreconditionCheck[] {
   return ids.flatMap((id) => {
-    const result = RULES[id](facts);
+    const result = RULES_BY_PRECONDITION[id](facts);
     return result ? { id, ...result } : [];
   });
 }

@@ -46,7 +46,8 @@ export async function readStatusBits(
   channel: ModuleChannel,
   { localId, mask }: StatusBits,
 ): Promise<boolean | null> {
-  const statusByte = (await readOptionalRecord(channel, { kind: 'kwp', localId }))?.[0];
+  const record = await readOptionalRecord(channel, { kind: 'kwp', localId });
+  const statusByte = record?.[0];
   return statusByte === undefined ? null : (statusByte & mask) !== 0;
 }
 

@@ -1,6 +1,11 @@
 import type { AdapterDriver } from '../../adapter/adapterDriver';
 import type { ProcedureBinding } from '../../catalog/procedureBinding';
-import { NegativeResponseError, readOptional, readUnlessSilent } from '../../protocol/errors';
+import {
+  hasResponseCode,
+  NegativeResponseError,
+  readOptional,
+  readUnlessSilent,
+} from '../../protocol/errors';
 import {
   encodeDiagnosticSessionControl,
   SESSION_TYPES,
@@ -12,16 +17,13 @@ import {
   type RoutineAction,
 } from '../../protocol/uds/routineControl';
 
-type RoutineBinding = ProcedureBinding<'routine'>;
-
-function getResponseCode(error: unknown): number | null {
-  return error instanceof NegativeResponseError ? error.responseCode : null;
-}
+export type RoutineBinding = ProcedureBinding<'routine'>;
 
 /** Whether `error` proves that the module did not act on the request. */
 export function isRefusal(error: unknown): boolean {
-  const responseCode = getResponseCode(error);
-  return responseCode !== null && responseCode !== RESPONSE_CODES.responsePending;
+  return (
+    error instanceof NegativeResponseError && error.responseCode !== RESPONSE_CODES.responsePending
+  );
 }
 
 /** Polling keeps the session open. It ends by itself 5 s after the last request. */
@@ -48,7 +50,7 @@ export async function readRoutineStatus(
       return decodeRoutineStatus(response, binding.routineId);
     });
   } catch (error) {
-    if (getResponseCode(error) === RESPONSE_CODES.busyRepeatRequest) return null;
+    if (hasResponseCode(error, RESPONSE_CODES.busyRepeatRequest)) return null;
     throw error;
   }
 }
@@ -60,6 +62,6 @@ export async function stopRoutine(driver: AdapterDriver, binding: RoutineBinding
   try {
     await sendRoutineRequest(driver, binding, 'stop');
   } catch (error) {
-    if (getResponseCode(error) !== RESPONSE_CODES.requestSequenceError) throw error;
+    if (!hasResponseCode(error, RESPONSE_CODES.requestSequenceError)) throw error;
   }
 }

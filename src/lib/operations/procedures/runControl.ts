@@ -42,7 +42,9 @@ export class RunControl {
 
   setInBackground(isInBackground: boolean): void {
     const timeMs = this.clock.getMonotonicTimeMs();
-    this.backgroundDurationMs += timeMs - (this.backgroundStartTimeMs ?? timeMs);
+    if (this.backgroundStartTimeMs !== null) {
+      this.backgroundDurationMs += timeMs - this.backgroundStartTimeMs;
+    }
     this.backgroundStartTimeMs = isInBackground ? timeMs : null;
     if (isInBackground) this.requestExpiryTimeMs = timeMs;
     this.notifyChange?.();

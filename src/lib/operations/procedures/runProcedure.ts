@@ -10,21 +10,12 @@ import type { OperationContext } from '../operationContext';
 import { ActiveRun } from './activeRun';
 import { inspectBrakes } from './executors/inspectBrakes';
 import { monitorDrive } from './executors/monitorDrive';
+import { readSensors } from './executors/readSensors';
 import { runRoutine } from './executors/runRoutine';
 import { verifyManualReset } from './executors/verifyManualReset';
 import { writeBattery, writeCounters, writeSensorIds } from './executors/writeRecords';
-import {
-  createOutcomeError,
-  getRunReason,
-  isCancellation,
-  wasRunInterrupted,
-} from './procedureError';
+import { getRunReason, isCancellation, wasRunInterrupted } from './procedureError';
 import { authorizeRun, type RunRequest } from './runRequest';
-
-async function readSensors(activeRun: ActiveRun): Promise<void> {
-  const readings = await activeRun.readCurrentValues();
-  if (Object.keys(readings).length === 0) throw createOutcomeError('unverified');
-}
 
 /** An executor resolves when the car has shown the procedure to be complete, and rejects otherwise. */
 const PROCEDURE_EXECUTORS: {

@@ -45,6 +45,7 @@ export function listRunConfirmations(
 ): RunConfirmation[] {
   const { confirmations = [], preconditions } = PROCEDURE_FLOWS[binding.procedure];
   if (MODES_BY_KIND[binding.kind] !== 'commanded') return [...confirmations];
+  // READY must be off only where the engine must be off.
   const writeConfirmations = listRequiredConfirmations(car).filter(
     (confirmation) => confirmation !== 'notReady' || preconditions.includes('engineOff'),
   );

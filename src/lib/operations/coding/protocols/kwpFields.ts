@@ -10,10 +10,13 @@ import { encodeWriteDataByLocalIdentifier } from '../../../protocol/kwp/writeDat
 import { KWP_PROTOCOL } from './kwp';
 import type { ProtocolFunctions } from './protocolFunctions';
 
+const VALUE_BYTE_COUNT = 1;
+
 export const KWP_FIELDS_PROTOCOL: ProtocolFunctions<WriteProtocolParameters['kwpFields']> = {
   session: { sessionType: NISSAN_MANUFACTURER_SESSION, defaultSessionType: NISSAN_DEFAULT_SESSION },
   readBytes: KWP_PROTOCOL.readBytes,
   async writeBytes({ driver, address }, { fields }, { oldBytes, newBytes }) {
+    // The changed field is the one whose new bits alone turn `oldBytes` into `newBytes`.
     const changedField = fields.find(({ field }) =>
       areBytesEqual(copyBitField(newBytes, oldBytes, field), newBytes),
     );
@@ -22,7 +25,7 @@ export const KWP_FIELDS_PROTOCOL: ProtocolFunctions<WriteProtocolParameters['kwp
         `newBytes ${formatHex(newBytes)} and oldBytes ${formatHex(oldBytes)} must differ in one field`,
       );
     }
-    const value = encodeUnsigned(readBitField(newBytes, changedField.field), 1);
+    const value = encodeUnsigned(readBitField(newBytes, changedField.field), VALUE_BYTE_COUNT);
     await driver.sendRequest(
       address,
       encodeWriteDataByLocalIdentifier(changedField.writeId, value),

@@ -13,16 +13,16 @@ export interface RecordChange {
   newBytes: Uint8Array;
 }
 
-export interface ProtocolFunctions<Parameters> {
+export interface ProtocolFunctions<ProtocolParameters> {
   /** The session that is open from the first read of a write to its read-back. */
   session?: ManufacturerSession;
-  readBytes: (channel: ModuleChannel, parameters: Parameters) => Promise<Uint8Array>;
+  readBytes: (channel: ModuleChannel, parameters: ProtocolParameters) => Promise<Uint8Array>;
   /** Sends each of its requests once. The read-back decides the outcome, also when this rejects. */
   writeBytes: (
     channel: ModuleChannel,
-    parameters: Parameters,
+    parameters: ProtocolParameters,
     change: RecordChange,
   ) => Promise<void>;
   /** Set when a write can change only one of these fields instead of the whole record. */
-  listWritableFields?: (parameters: Parameters) => BitField[];
+  listWritableFields?: (parameters: ProtocolParameters) => BitField[];
 }

@@ -1,6 +1,6 @@
 import type { WriteProtocolParameters } from '../../../catalog/recordDefinition';
 import { saveRejectedLogin, wasLoginRejected } from '../../../db/rejectedLogins';
-import { NegativeResponseError } from '../../../protocol/errors';
+import { hasResponseCode, NegativeResponseError } from '../../../protocol/errors';
 import { formatHex } from '../../../protocol/hex';
 import {
   computeLoginKey,
@@ -29,7 +29,7 @@ const WORKSHOP_CODE_DID = 0xf198;
 const PROGRAMMING_DATE_DID = 0xf199;
 
 /** With these responses the module has not evaluated the key. Any other one rejects it. */
-const KEY_NOT_EVALUATED_CODES = [
+const KEY_NOT_EVALUATED_CODES: readonly number[] = [
   RESPONSE_CODES.busyRepeatRequest,
   RESPONSE_CODES.conditionsNotCorrect,
   RESPONSE_CODES.requestSequenceError,
@@ -38,8 +38,10 @@ const KEY_NOT_EVALUATED_CODES = [
   RESPONSE_CODES.serviceNotSupportedInActiveSession,
 ];
 
-function hasResponseCode(error: unknown, ...responseCodes: readonly number[]): boolean {
-  return error instanceof NegativeResponseError && responseCodes.includes(error.responseCode);
+function isKeyRejection(error: unknown): boolean {
+  return (
+    error instanceof NegativeResponseError && !KEY_NOT_EVALUATED_CODES.includes(error.responseCode)
+  );
 }
 
 /** Wrong keys lock a module, so a rejection is stored and that login code is never sent again. */
@@ -63,9 +65,7 @@ async function sendLogin(
   try {
     await driver.sendRequest(address, keyRequest);
   } catch (cause) {
-    const isRejected =
-      cause instanceof NegativeResponseError && !hasResponseCode(cause, ...KEY_NOT_EVALUATED_CODES);
-    if (!isRejected) throw cause;
+    if (!isKeyRejection(cause)) throw cause;
     await saveRejectedLogin(context.database, login);
     throw new WriteRefusedError('loginRejected', message, { cause });
   }
@@ -103,7 +103,8 @@ export const VAG_UDS_PROTOCOL: ProtocolFunctions<WriteProtocolParameters['vagUds
       await UDS_PROTOCOL.writeBytes(channel, parameters, change);
     } catch (cause) {
       if (!hasResponseCode(cause, RESPONSE_CODES.conditionsNotCorrect)) throw cause;
-      // The other conditions have just been checked, which leaves the diagnostic firewall.
+      // The preconditions have passed, so the cause is the gateway's diagnostic firewall, which
+      // blocks writes while the bonnet is closed.
       throw new WriteRefusedError('bonnetClosed', 'The module answered with NRC 22', { cause });
     }
   },

@@ -17,34 +17,40 @@ const MIN_SLOWEST_WHEEL_RATIO = 0.6;
 const WHEEL_SAMPLE_COUNT = 3;
 
 type InspectionBinding = ProcedureBinding<'brakeInspection'>;
-type Result = InspectionFinding['result'];
+type InspectionResult = InspectionFinding['result'];
 
 /** A check in which the user operates a control while its sensor is sampled. */
 interface SensorCheck<Sample> {
   id: InspectionFinding['id'] & StepId;
   readSample: () => Promise<Sample | null>;
   /** Returns null until `samples` decide the check. */
-  evaluateSamples: (samples: readonly Sample[]) => Result | null;
+  evaluateSamples: (samples: readonly Sample[]) => InspectionResult | null;
 }
 
-function evaluateSwitch(states: readonly boolean[]): Result | null {
+function evaluateSwitch(states: readonly boolean[]): InspectionResult | null {
   return states.includes(true) && states.includes(false) ? 'passed' : null;
 }
 
-function evaluateSteering(angles: readonly number[]): Result | null {
+function evaluateSteering(angles: readonly number[]): InspectionResult | null {
   const hasTurnedBothWays =
     angles.some((angle) => angle >= MIN_STEERING_ANGLE_DEGREES) &&
     angles.some((angle) => angle <= -MIN_STEERING_ANGLE_DEGREES);
   return hasTurnedBothWays ? 'passed' : null;
 }
 
-function evaluateWheelSpeeds(samples: readonly number[][]): Result | null {
-  const agreements = samples
+function areWheelSpeedsConsistent(speeds: readonly number[]): boolean {
+  return Math.min(...speeds) >= Math.max(...speeds) * MIN_SLOWEST_WHEEL_RATIO;
+}
+
+/** The last `WHEEL_SAMPLE_COUNT` samples in motion must all give the same result. */
+function evaluateWheelSpeeds(samples: readonly number[][]): InspectionResult | null {
+  const latestSamples = samples
     .filter((speeds) => Math.max(...speeds) >= MIN_WHEEL_SPEED_KMH)
-    .slice(-WHEEL_SAMPLE_COUNT)
-    .map((speeds) => Math.min(...speeds) >= Math.max(...speeds) * MIN_SLOWEST_WHEEL_RATIO);
-  if (agreements.length < WHEEL_SAMPLE_COUNT || new Set(agreements).size > 1) return null;
-  return agreements[0] ? 'passed' : 'failed';
+    .slice(-WHEEL_SAMPLE_COUNT);
+  if (latestSamples.length < WHEEL_SAMPLE_COUNT) return null;
+  const consistentCount = latestSamples.filter(areWheelSpeedsConsistent).length;
+  if (consistentCount === WHEEL_SAMPLE_COUNT) return 'passed';
+  return consistentCount === 0 ? 'failed' : null;
 }
 
 function listWheelSpeeds(readings: Readings): number[] | null {
@@ -57,18 +63,18 @@ function listWheelSpeeds(readings: Readings): number[] | null {
   return speeds.every((speed) => speed !== undefined) ? speeds : null;
 }
 
-function getFlagResult(isFaulty: boolean | null): Result {
+function evaluateFaultFlag(isFaulty: boolean | null): InspectionResult {
   if (isFaulty === null) return 'notReported';
   return isFaulty ? 'failed' : 'passed';
 }
 
 /** Replaces an earlier finding of the same check. */
-function addFinding(activeRun: ActiveRun, finding: InspectionFinding): void {
+function setFinding(activeRun: ActiveRun, finding: InspectionFinding): void {
   const otherFindings = activeRun.progress.run.findings.filter(({ id }) => id !== finding.id);
   activeRun.updateRun({ findings: [...otherFindings, finding] });
 }
 
-/** The brake lamp is no fault while the parking brake is applied. */
+/** The brake lamp is no fault while the parking brake is applied. Null when a state is unread. */
 async function readLampFault(
   channel: ModuleChannel,
   { statusBits }: InspectionBinding,
@@ -77,8 +83,9 @@ async function readLampFault(
   const isParkingBrakeApplied = await readStatusBits(channel, statusBits.parkingBrake);
   if (isBrakeLampOn && isParkingBrakeApplied === false) return true;
   const isFaultLampOn = await readStatusBits(channel, statusBits.faultLamps);
+  if (isFaultLampOn) return true;
   const isBrakeLampNormal = isBrakeLampOn === false || (isBrakeLampOn && isParkingBrakeApplied);
-  return isFaultLampOn || isBrakeLampNormal ? isFaultLampOn : null;
+  return isBrakeLampNormal ? isFaultLampOn : null;
 }
 
 async function inspectAtRest(
@@ -87,9 +94,9 @@ async function inspectAtRest(
   binding: InspectionBinding,
 ): Promise<void> {
   const hasLampFault = await readLampFault(channel, binding);
-  addFinding(activeRun, { id: 'lamps', result: getFlagResult(hasLampFault) });
+  setFinding(activeRun, { id: 'lamps', result: evaluateFaultFlag(hasLampFault) });
   const hasOpenCircuit = await readStatusBits(channel, binding.statusBits.openCircuits);
-  addFinding(activeRun, { id: 'openCircuits', result: getFlagResult(hasOpenCircuit) });
+  setFinding(activeRun, { id: 'openCircuits', result: evaluateFaultFlag(hasOpenCircuit) });
   // No source gives a tolerance for the zero points, so they are shown and not evaluated.
   const record = await readOptionalRecord(channel, {
     kind: 'kwp',
@@ -102,7 +109,7 @@ async function inspectAtRest(
 async function sampleUntilDecided<Sample>(
   { control }: ActiveRun,
   { id, readSample, evaluateSamples }: SensorCheck<Sample>,
-): Promise<Result> {
+): Promise<InspectionResult> {
   const samples: Sample[] = [];
   let missedSampleCount = 0;
   while (!control.isStepConfirmed(id)) {
@@ -118,9 +125,12 @@ async function sampleUntilDecided<Sample>(
   return 'skipped';
 }
 
-async function runCheck<Sample>(activeRun: ActiveRun, check: SensorCheck<Sample>): Promise<void> {
+async function runSensorCheck<Sample>(
+  activeRun: ActiveRun,
+  check: SensorCheck<Sample>,
+): Promise<void> {
   activeRun.startStep(check.id, 'skip');
-  addFinding(activeRun, { id: check.id, result: await sampleUntilDecided(activeRun, check) });
+  setFinding(activeRun, { id: check.id, result: await sampleUntilDecided(activeRun, check) });
 }
 
 /** Succeeds only when the car has shown every check to pass. */
@@ -130,29 +140,29 @@ export async function inspectBrakes(
 ): Promise<void> {
   const channel = createModuleChannel(activeRun.request, binding.address);
   await inspectAtRest(activeRun, channel, binding);
-  await runCheck(activeRun, {
+  await runSensorCheck(activeRun, {
     id: 'brakePedal',
     readSample: () => readStatusBits(channel, binding.statusBits.pedal),
     evaluateSamples: evaluateSwitch,
   });
-  await runCheck(activeRun, {
+  await runSensorCheck(activeRun, {
     id: 'parkingBrakeSwitch',
     readSample: () => readStatusBits(channel, binding.statusBits.parkingBrake),
     evaluateSamples: evaluateSwitch,
   });
-  await runCheck(activeRun, {
+  await runSensorCheck(activeRun, {
     id: 'steeringAngle',
     readSample: async () => (await activeRun.readCurrentValues()).steeringAngle ?? null,
     evaluateSamples: evaluateSteering,
   });
-  await runCheck(activeRun, {
+  await runSensorCheck(activeRun, {
     id: 'wheelSpeeds',
     readSample: async () => listWheelSpeeds(await activeRun.readCurrentValues()),
     evaluateSamples: evaluateWheelSpeeds,
   });
   // Some faults light a lamp only once the wheels turn or the parking brake is released.
   if (await readLampFault(channel, binding))
-    addFinding(activeRun, { id: 'lamps', result: 'failed' });
+    setFinding(activeRun, { id: 'lamps', result: 'failed' });
 
   const results = activeRun.progress.run.findings.map(({ result }) => result);
   if (results.includes('failed')) throw createOutcomeError('inspectionFault');

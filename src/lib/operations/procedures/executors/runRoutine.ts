@@ -1,6 +1,5 @@
-import type { ProcedureBinding } from '../../../catalog/procedureBinding';
 import { isBrakeOpen, markBrakeClosed, markBrakeOpen } from '../../../db/openParkingBrakes';
-import { WriteRefusedError } from '../../coding/writeRefusedError';
+import { assertGenuineAdapter } from '../../coding/writePreconditions';
 import type { ActiveRun } from '../activeRun';
 import { assertChecksPassed, evaluatePreconditions } from '../preconditions';
 import { createOutcomeError, getRunReason, isCancellation } from '../procedureError';
@@ -11,12 +10,11 @@ import {
   readRoutineStatus,
   sendRoutineRequest,
   stopRoutine,
+  type RoutineBinding,
 } from '../routineRequests';
 import { RUN_TIMEOUT_MS } from '../runControl';
 
 const POLL_INTERVAL_MS = 500;
-
-type RoutineBinding = ProcedureBinding<'routine'>;
 
 async function assertMonitoredPreconditions(activeRun: ActiveRun): Promise<void> {
   const { flow, request } = activeRun;
@@ -27,7 +25,7 @@ async function assertMonitoredPreconditions(activeRun: ActiveRun): Promise<void>
   assertChecksPassed(monitoredChecks);
 }
 
-async function waitForResult(activeRun: ActiveRun, binding: RoutineBinding): Promise<void> {
+async function waitForRoutineResult(activeRun: ActiveRun, binding: RoutineBinding): Promise<void> {
   const { driver, clock } = activeRun.request.connection;
   const { running, succeeded } = binding.statusCodes;
   const deadlineMs = clock.getMonotonicTimeMs() + RUN_TIMEOUT_MS;
@@ -67,24 +65,27 @@ async function startRoutine(activeRun: ActiveRun, binding: RoutineBinding): Prom
     activeRun.flow.brakeAction === 'open' && !(await isBrakeOpen(database, vehicle.id));
   await openSession(connection.driver, binding);
   activeRun.control.assertRequestIsCurrent();
+  // Stored before the request, so that an app exit cannot hide an open brake.
   if (opensClosedBrake) await markBrakeOpen(database, vehicle.id);
   try {
     await sendRoutineRequest(connection.driver, binding, 'start');
   } catch (error) {
-    if (!isRefusal(error)) await stopAfterError(activeRun, binding, error);
-    else if (opensClosedBrake) await markBrakeClosed(database, vehicle.id);
+    const mayHaveStarted = !isRefusal(error);
+    if (mayHaveStarted) {
+      await stopAfterError(activeRun, binding, error);
+    } else if (opensClosedBrake) {
+      await markBrakeClosed(database, vehicle.id);
+    }
     throw error;
   }
 }
 
 export async function runRoutine(activeRun: ActiveRun, binding: RoutineBinding): Promise<void> {
   const { flow, context, request } = activeRun;
-  if ((await request.connection.verifyAdapter()) === 'unknown') {
-    throw new WriteRefusedError('adapterNotGenuine', 'verifyAdapter returned "unknown"');
-  }
+  await assertGenuineAdapter(request);
   await startRoutine(activeRun, binding);
   try {
-    await waitForResult(activeRun, binding);
+    await waitForRoutineResult(activeRun, binding);
   } catch (error) {
     await stopAfterError(activeRun, binding, error);
     throw error;

@@ -19,6 +19,7 @@ export async function verifyManualReset(
   activeRun.startStep('verify');
   const deadlineMs = control.getForegroundTimeMs() + VERIFICATION_TIMEOUT_MS;
   let wasReset = false;
+  // A reset that is first seen at the deadline still gets its second sample.
   while (wasReset || control.getForegroundTimeMs() < deadlineMs) {
     const readings = await activeRun.readCurrentValues();
     const resetCount = counters.filter((counter) => isCounterReset(readings, counter)).length;

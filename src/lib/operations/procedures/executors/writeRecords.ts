@@ -31,6 +31,12 @@ function writeOneRecord(
   });
 }
 
+/** A refused record fails the run like a failed one. A `ProcedureError` keeps its own reason. */
+function convertRefusalToResult(error: unknown): WriteResult {
+  if (error instanceof ProcedureError) throw error;
+  return { outcome: 'failed', failure: describeError(error).kind };
+}
+
 async function writeRecords(
   activeRun: ActiveRun,
   records: readonly RecordDefinition[],
@@ -39,10 +45,7 @@ async function writeRecords(
   let isPartlyWritten = false;
   for (const record of records) {
     const { outcome, failure } = await writeOneRecord(activeRun, record, createBytes).catch(
-      (error: unknown): WriteResult => {
-        if (error instanceof ProcedureError) throw error;
-        return { outcome: 'failed', failure: describeError(error).kind };
-      },
+      convertRefusalToResult,
     );
     isPartlyWritten ||= outcome === 'verified' || outcome === 'unfinished';
     if (record === records.at(-1)) activeRun.startStep('verify');

@@ -22,7 +22,7 @@ interface ReadBack {
 }
 
 /** Resolves to why the request failed, or null. */
-async function sendOnce(
+async function sendWrite(
   context: OperationContext,
   channel: ModuleChannel,
   { vehicleId, identity, record, beforeHex, afterHex }: JournalRow,
@@ -58,6 +58,14 @@ async function readBackRecord(
   return readBackOnce(channel, row);
 }
 
+function createWriteResult(readBack: ReadBack, sendFailure: ErrorKind | null): WriteResult {
+  if (readBack.state === 'verified') return { outcome: 'verified', failure: null };
+  return {
+    outcome: readBack.state === 'failed' ? 'failed' : 'unfinished',
+    failure: sendFailure ?? readBack.failure ?? 'readBackMismatch',
+  };
+}
+
 function saveOutcome({ database }: OperationContext, row: JournalRow): Promise<void> {
   return commitAfterWrite(database, async (transaction) => {
     await commitJournalRow(transaction, row);
@@ -69,23 +77,17 @@ function saveOutcome({ database }: OperationContext, row: JournalRow): Promise<v
 }
 
 /** Sends the write of the committed `row` once, and lets the read-back decide. Never rejects. */
-export async function sendAndVerify(
+export async function sendAndVerifyWrite(
   context: OperationContext,
   channel: ModuleChannel,
   row: JournalRow,
   { onProgress, assertPreconditions }: SendOptions,
 ): Promise<WriteResult> {
   onProgress?.('writing');
-  const sendFailure = await sendOnce(context, channel, row, assertPreconditions);
+  const sendFailure = await sendWrite(context, channel, row, assertPreconditions);
   onProgress?.('verifying');
-  const { state, failure: readFailure } = await readBackRecord(context.clock, channel, row);
-  const result: WriteResult =
-    state === 'verified'
-      ? { outcome: 'verified', failure: null }
-      : {
-          outcome: state === 'failed' ? 'failed' : 'unfinished',
-          failure: sendFailure ?? readFailure ?? 'readBackMismatch',
-        };
-  await saveOutcome(context, { ...row, state, failure: result.failure });
+  const readBack = await readBackRecord(context.clock, channel, row);
+  const result = createWriteResult(readBack, sendFailure);
+  await saveOutcome(context, { ...row, state: readBack.state, failure: result.failure });
   return result;
 }

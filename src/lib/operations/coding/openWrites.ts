@@ -7,9 +7,9 @@ import {
 import { formatHex } from '../../protocol/hex';
 import type { ConnectedVehicle } from '../connection/connectedCar';
 import type { OperationContext } from '../operationContext';
+import { enqueueRecordAccess } from './enqueueRecordAccess';
 import { commitJournalRow, getJournalState, supersedeOpenRows } from './journal';
 import { readMatchingRecords } from './readMatchingRecords';
-import { enqueueRecordAccess } from './recordAccess';
 
 /** An open repair is not shown: the write that it repairs is still open, and has the intact bytes. */
 export function omitRepairs(openRows: readonly JournalRow[]): JournalRow[] {
@@ -23,8 +23,9 @@ async function resolveRow(
 ): Promise<void> {
   const storedRecord = { record: row.record, rawHex: row.beforeHex };
   const [comparedRecord] = await readMatchingRecords(car, row.identity, [storedRecord]);
-  const state = comparedRecord && getJournalState(row, formatHex(comparedRecord.currentBytes));
-  if (state !== 'verified' && state !== 'failed') return;
+  if (!comparedRecord) return;
+  const state = getJournalState(row, formatHex(comparedRecord.currentBytes));
+  if (state === 'open') return;
   const failure = state === 'verified' ? null : row.failure;
   await database.runTransaction(async (transaction) => {
     await commitJournalRow(transaction, { ...row, state, failure });
@@ -54,7 +55,7 @@ export async function resolveOpenWrites(
   return [...new Set(omitRepairs(rows).map(({ writeId }) => writeId))];
 }
 
-/** Closes an unfinished write without changing the car, such as after a garage has recoded it. */
+/** Closes an unfinished write without changing the car, as after a workshop has recoded it. */
 export function dismissOpenWrite({ database }: OperationContext, writeId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
     for (const { state, vehicleId, record } of await listWriteRows(transaction, writeId)) {
