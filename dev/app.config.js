@@ -1,7 +1,6 @@
 // Asset paths resolve against this directory, which is a separate Expo project.
-const { expo } = JSON.parse(
-  JSON.stringify(require('../app.json')).replaceAll('"./assets/', '"../assets/'),
-);
+const appJson = JSON.stringify(require('../app.json'));
+const { expo } = JSON.parse(appJson.replaceAll('"./assets/', '"../assets/'));
 
 module.exports = {
   ...expo,

@@ -18,6 +18,7 @@ function suspendLampFaults(car: SimulatedCar): () => void {
   const remainingFaults = faults.filter(({ obd }) => !obd?.isLampOn);
   engine.faults = remainingFaults;
   return () => {
+    // A clear or a scenario change replaces the array, and its result must stay.
     if (engine.faults === remainingFaults) engine.faults = faults;
   };
 }

@@ -9,8 +9,9 @@ export class FakeMailService implements MailService {
   }
 
   openDraft(draft: MailDraft): Promise<void> {
-    if (!this.hasMailApp)
+    if (!this.hasMailApp) {
       return Promise.reject(new Error('openDraft requires hasMailApp to be true'));
+    }
     this.drafts.push(draft);
     return Promise.resolve();
   }

@@ -40,12 +40,12 @@ test('Pro ends at expiresAt within the seven days', () => {
   });
 });
 
-test('a clock rollback does not revive a cache older than seven days', () => {
+test('a clock rollback does not reactivate a cache older than seven days', () => {
   const cache = recordClockReading(createCache(), getDayTimeMs(7));
   expect(resolveEntitlement(cache, getDayTimeMs(7) - 1).pro).toBe(false);
 });
 
-test('a clock rollback does not revive an expired subscription', () => {
+test('a clock rollback does not reactivate an expired subscription', () => {
   const cache = recordClockReading(createCache(2), getDayTimeMs(2));
   expect(resolveEntitlement(cache, getDayTimeMs(2) - 1).pro).toBe(false);
 });

@@ -23,7 +23,7 @@ import {
 } from '../support/historyFixture';
 
 interface ExportOptions {
-  car?: Pick<CodingFixture, 'clock' | 'database' | 'vehicle'>;
+  fixture?: Pick<CodingFixture, 'clock' | 'database' | 'vehicle'>;
   nickname?: string;
   language?: Language;
   regionCode?: string;
@@ -38,14 +38,14 @@ beforeAll(async () => {
 
 /** Exports the latest entry of `kind`, and returns what the mail app or share sheet received. */
 async function exportEntry(kind: HistoryKind, format: ExportFormat, options: ExportOptions = {}) {
-  const { car = golf, nickname = 'Daily Golf', language = 'en', regionCode = 'PL' } = options;
-  const { clock, database, vehicle } = car;
+  const { fixture = golf, nickname = 'Daily Golf', language = 'en', regionCode = 'PL' } = options;
+  const { clock, database, vehicle } = fixture;
   const services = { database, files: new FakeFileService(), mail: new FakeMailService() };
   const localizer = createLocalizer({ language, units: getRegionalUnits(regionCode), clock });
   services.mail.hasMailApp = options.hasMailApp ?? true;
   await updateVehicle(database, vehicle.id, { ...vehicle, nickname });
 
-  const entry = await getLatestEntry(car, kind);
+  const entry = await getLatestEntry(fixture, kind);
   await openExport(services, await prepareExport(services, localizer, entry.id, format));
   return { draft: services.mail.drafts[0], file: services.files.sharedFiles[0] };
 }
@@ -87,27 +87,27 @@ describe('the text of an entry', () => {
   });
 
   test('does not present a failed write as a change', async () => {
-    const car = await prepareCoding();
-    car.car.getEcu('cluster').discardsWrites = true;
-    await car.runWrite('vagMqb.cluster.lapTimer', 'on');
-    const { draft } = await exportEntry('write', 'mail', { car });
+    const fixture = await prepareCoding();
+    fixture.car.getEcu('cluster').discardsWrites = true;
+    await fixture.runWrite('vagMqb.cluster.lapTimer', 'on');
+    const { draft } = await exportEntry('write', 'mail', { fixture });
     expect(draft?.body).toContain('Intended change\n- Lap timer: Off → On');
   });
 
   test('says in its summary that faults were cleared', async () => {
-    const car = await prepareDiagnosis();
-    const scan = await car.runScan();
-    await car.clock.advanceTime(1);
-    await car.runClear(scan, ['7E0']);
-    const { draft } = await exportEntry('scan', 'mail', { car });
+    const fixture = await prepareDiagnosis();
+    const scan = await fixture.runScan();
+    await fixture.clock.advanceTime(1);
+    await fixture.runClear(scan, ['7E0']);
+    const { draft } = await exportEntry('scan', 'mail', { fixture });
     expect(draft?.body).toContain('2 faults were cleared');
   });
 
   test('does not list a silent module among those without faults', async () => {
-    const car = await prepareCoding();
-    car.car.getEcu('airbag').isSilent = true;
-    await recordScan(car);
-    const { draft } = await exportEntry('scan', 'mail', { car });
+    const fixture = await prepareCoding();
+    fixture.car.getEcu('airbag').isSilent = true;
+    await recordScan(fixture);
+    const { draft } = await exportEntry('scan', 'mail', { fixture });
     expect(draft?.body.match(/^- Airbag.*/gm)).toEqual([expect.stringContaining('[No response]')]);
   });
 });
@@ -133,19 +133,19 @@ describe('the destination', () => {
 });
 
 test('the PDF of a check draws each mileage relative to the highest', async () => {
-  const car = await recordHistory({
+  const fixture = await recordHistory({
     prepareCar: (simulatedCar) => applyUsedCarCondition(simulatedCar, 'rollback'),
   });
-  const { file } = await exportEntry('usedCarCheck', 'pdf', { car });
+  const { file } = await exportEntry('usedCarCheck', 'pdf', { fixture });
   expect(file?.content).toContain('<div class="bar accent"><div style="width: 55.0%">');
   expect(file?.content).toContain('<div class="bar danger"><div style="width: 100.0%">');
 });
 
 test('the entry of a deleted vehicle is rejected and leaves no file', async () => {
-  const car = await prepareCoding();
-  await recordScan(car);
-  const { clock, database, vehicle } = car;
-  const entry = await getLatestEntry(car, 'scan');
+  const fixture = await prepareCoding();
+  await recordScan(fixture);
+  const { clock, database, vehicle } = fixture;
+  const entry = await getLatestEntry(fixture, 'scan');
   const services = { database, files: new FakeFileService(), mail: new FakeMailService() };
   const localizer = createLocalizer({ language: 'en', units: getRegionalUnits(null), clock });
   await deleteVehicle(database, vehicle.id);

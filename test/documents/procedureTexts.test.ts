@@ -42,7 +42,7 @@ describe('listReadingChanges', () => {
 });
 
 describe('summarizePreconditions', () => {
-  it('names what the driver has to arrange', () => {
+  it('names the preconditions that the user can establish', () => {
     expect(summarizePreconditions('dpfRegeneration', localizer)).toMatch(
       /^Engine running, parked, battery over 12\.2\sV, /,
     );

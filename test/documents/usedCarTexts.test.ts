@@ -6,7 +6,7 @@ import { METRIC_UNITS } from '@/lib/units/regionalUnits';
 import { getFinding, prepareUsedCarCheck } from '../support/usedCarCheckFixture';
 import { VirtualClock } from '../support/virtualClock';
 
-function getLocalizer(language: Language, distance: 'km' | 'mi' = 'km') {
+function createTestLocalizer(language: Language, distance: 'km' | 'mi' = 'km') {
   return createLocalizer({
     language,
     units: { ...METRIC_UNITS, distance },
@@ -23,21 +23,24 @@ test.each([
   ['default', 'faults', 'pl', '3 usterki w pamięci'],
 ] as const)('%s summarises %s in %s', async (condition, checkId, language, expectedSummary) => {
   const report = await (await prepareUsedCarCheck({ condition })).runCheck();
-  expect(formatFinding(getLocalizer(language), getFinding(report, checkId)).summary).toBe(
+  expect(formatFinding(createTestLocalizer(language), getFinding(report, checkId)).summary).toBe(
     expectedSummary,
   );
 });
 
 test('a passed mileage states the change that it cannot detect', async () => {
   const finding = getFinding(await (await prepareUsedCarCheck()).runCheck(), 'mileage');
-  const { explanation } = formatFinding(getLocalizer('en'), { ...finding, dashboardKm: 300_000 });
+  const { explanation } = formatFinding(createTestLocalizer('en'), {
+    ...finding,
+    dashboardKm: 300_000,
+  });
   expect(explanation).toContain('up to 9,000\u00a0km');
 });
 
 test('a stored report follows the distance unit', async () => {
   const report = await (await prepareUsedCarCheck()).runCheck();
   const [dashboard] = formatFinding(
-    getLocalizer('en', 'mi'),
+    createTestLocalizer('en', 'mi'),
     getFinding(report, 'mileage'),
   ).evidence;
   expect(dashboard).toMatchObject({ label: 'Dashboard', value: '52,347\u00a0mi' });
@@ -50,7 +53,7 @@ test('a report without flags is not summarised as passed while checks are unread
     passedCount: 1,
     notReadCount: 6,
   } as const;
-  expect(formatReportSummary(getLocalizer('en'), summary)).toMatchObject({
+  expect(formatReportSummary(createTestLocalizer('en'), summary)).toMatchObject({
     result: 'notRead',
     numeral: '1',
     title: 'of 7 checks passed',

@@ -80,8 +80,9 @@ export async function prepareProcedure(procedure: ProcedureCode, options: Diagno
       onProgress(progress) {
         const { stepId, userAction } = progress;
         overrides.onProgress?.(progress);
-        if (!startedStepIds.has(stepId))
+        if (!startedStepIds.has(stepId)) {
           stepAction = Promise.resolve(actions[stepId]?.(car, control));
+        }
         startedStepIds.add(stepId);
         if (userAction === 'confirm') void stepAction.then(() => control.confirmStep(stepId));
       },

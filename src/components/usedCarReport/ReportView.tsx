@@ -17,7 +17,7 @@ import {
 } from '@/lib/documents/usedCarReport/reportTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useVehicle } from '@/lib/hooks/useVehicles';
-import { summarizeReport } from '@/lib/operations/usedCarReport/saveReport';
+import { summarizeReport } from '@/lib/operations/usedCarReport/summarizeReport';
 
 const RESULT_ORDER: readonly FindingResult[] = ['flagged', 'passed', 'notRead'];
 

@@ -32,7 +32,7 @@ function parseResponse<Body>(schema: ZodType<Body>, body: unknown): Body {
   throw new ApiError({ code: 'invalidResponse', message: result.error.message });
 }
 
-/** Rejects a page that a Wi-Fi portal returned in place of the server's empty response. */
+/** Rejects a page that a captive portal returned in place of the server's empty response. */
 function assertEmptyResponse(body: unknown): void {
   if (body) throw new ApiError({ code: 'invalidResponse', message: 'Expected an empty body' });
 }
@@ -72,9 +72,8 @@ export class ApiClient {
     const token = await this.tokenStore.getToken();
     if (token === null) return;
     await this.tokenStore.deleteToken();
-    this.sendRequest({ method: 'POST', url: '/auth/sign-out', data: {} }, token).catch(
-      () => undefined,
-    );
+    const revocationRequest = { method: 'POST', url: '/auth/sign-out', data: {} };
+    this.sendRequest(revocationRequest, token).catch(() => undefined);
   }
 
   async getAccount(): Promise<Account> {
@@ -117,8 +116,9 @@ export class ApiClient {
 
   private async sendSessionRequest(request: AxiosRequestConfig): Promise<unknown> {
     const token = await this.tokenStore.getToken();
-    if (token === null)
+    if (token === null) {
       throw new ApiError({ code: 'invalidSession', message: 'No token is stored' });
+    }
     try {
       return await this.sendRequest(request, token);
     } catch (error) {

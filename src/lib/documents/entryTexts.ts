@@ -24,8 +24,9 @@ export function describeScanStatus(
   if (faultCount > 0) {
     return { tone: 'danger', label: formatMessage('garage.scan.faults', { count: faultCount }) };
   }
-  if (clearedFaultCount > 0)
+  if (clearedFaultCount > 0) {
     return { tone: 'warning', label: formatMessage('garage.scan.cleared') };
+  }
   return isComplete
     ? { tone: 'success', label: formatMessage('garage.scan.noFaults') }
     : { tone: 'warning', label: formatMessage('garage.scan.partial') };
@@ -89,7 +90,10 @@ function describeSnapshot(
   };
 }
 
-function describeCheck(localizer: Localizer, summary: UsedCarReportSummary): EntryDescription {
+function describeUsedCarCheck(
+  localizer: Localizer,
+  summary: UsedCarReportSummary,
+): EntryDescription {
   const { formatMessage } = localizer;
   const { result, counts } = formatReportSummary(localizer, summary);
   const label = formatMessage(`history.usedCarCheck.${result}`, { count: summary.flaggedCount });
@@ -112,6 +116,6 @@ export function describeEntry(localizer: Localizer, entry: HistoryEntry): EntryD
     case 'snapshot':
       return describeSnapshot(localizer, entry.summary);
     case 'usedCarCheck':
-      return describeCheck(localizer, entry.summary);
+      return describeUsedCarCheck(localizer, entry.summary);
   }
 }

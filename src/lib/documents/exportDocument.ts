@@ -9,6 +9,11 @@ export interface DocumentStatus {
   tone: DocumentTone;
 }
 
+export interface LabeledText {
+  label: string;
+  value: string;
+}
+
 export interface DocumentRow {
   /** A short text before `label`, such as a fault code. */
   header?: string;
@@ -42,7 +47,7 @@ export interface ExportDocument extends DocumentContent {
   title: string;
   dateTime: string;
   vehicleName: string;
-  vehicleDetails: readonly { label: string; value: string }[];
+  vehicleDetails: readonly LabeledText[];
   footer: string;
 }
 

@@ -1,14 +1,18 @@
 import { describeFault } from '../catalog/dtc/describeFault';
 import { getFaultGuidance } from '../catalog/dtc/faultGuidance';
+import type { FaultIdentity } from '../catalog/dtc/faultIdentity';
+import type { ModuleKind } from '../catalog/moduleKinds';
 import type { Fault, FreezeFrame } from '../db/faults';
 import type { ModuleIdentification, ModuleLocation } from '../db/modules';
 import type { Scan } from '../db/scans';
 import type { Localizer } from '../i18n/localizer';
 import type { ScanChanges } from '../operations/diagnostics/compareScans';
 import { getFaultIdentity, type LocatedFault } from '../operations/diagnostics/faultRules';
-import type { DocumentStatus } from './exportDocument';
+import type { DocumentStatus, LabeledText } from './exportDocument';
 
 // Texts of a scan that screens, exports and the obd command share.
+
+const STATUS_TONES = { active: 'danger', stored: 'warning', pending: 'neutral' } as const;
 
 export function formatModuleName(
   { formatMessage }: Pick<Localizer, 'formatMessage'>,
@@ -20,17 +24,24 @@ export function formatModuleName(
 }
 
 /** A code without a description says so and names its system. */
-export function formatFaultTitle(
+export function formatFaultDescription(
   { formatMessage, language }: Pick<Localizer, 'formatMessage' | 'language'>,
-  scan: Pick<Scan, 'family'>,
-  { module, fault }: LocatedFault,
+  identity: FaultIdentity,
+  moduleKind: ModuleKind,
 ): string {
-  const identity = getFaultIdentity(scan, fault);
-  const systemName = formatMessage(getFaultGuidance(identity, module.kind).systemKey);
+  const systemName = formatMessage(getFaultGuidance(identity, moduleKind).systemKey);
   return (
     describeFault(identity, language) ??
     formatMessage('diagnostics.fault.undescribed', { systemName })
   );
+}
+
+export function formatFaultTitle(
+  localizer: Pick<Localizer, 'formatMessage' | 'language'>,
+  scan: Pick<Scan, 'family'>,
+  { module, fault }: LocatedFault,
+): string {
+  return formatFaultDescription(localizer, getFaultIdentity(scan, fault), module.kind);
 }
 
 /** "04L906026BK · software 4410", or an empty string when neither is known. */
@@ -46,7 +57,7 @@ export function formatIdentificationSummary(
 export function formatFreezeFrame(
   { formatMessage, formatMeasurement }: Localizer,
   { values, mileageKm, occurrenceCount }: FreezeFrame,
-): { label: string; value: string }[] {
+): LabeledText[] {
   const items = values.map((value) => ({
     label: formatMessage(`diagnostics.freezeFrame.fields.${value.id}`),
     value: formatMeasurement(value),
@@ -75,8 +86,6 @@ export function formatScanChanges(
     goneCount: goneFaults.length,
   });
 }
-
-const STATUS_TONES = { active: 'danger', stored: 'warning', pending: 'neutral' } as const;
 
 export function describeFaultStatus({ formatMessage }: Localizer, fault: Fault): DocumentStatus {
   if (fault.clearedAt !== null) {

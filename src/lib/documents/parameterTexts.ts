@@ -11,8 +11,9 @@ export function formatQuantityParts(
   value: number,
 ): MeasurementParts {
   const { unit, fractionDigits, isFlag } = QUANTITIES[quantity];
-  if (isFlag)
+  if (isFlag) {
     return { value: localizer.formatMessage(value ? 'liveData.yes' : 'liveData.no'), unit: '' };
+  }
   return localizer.formatMeasurementParts({ value, unit }, fractionDigits);
 }
 

@@ -18,16 +18,11 @@ import type { Localizer } from '../i18n/localizer';
 import { PRECONDITION_LIMITS } from '../operations/procedures/preconditions';
 import { getMeasurement } from '../operations/procedures/readings';
 import type { Measurement } from '../units/measurement';
-import type { DocumentStatus } from './exportDocument';
+import type { DocumentStatus, DocumentTone, LabeledText } from './exportDocument';
 
 interface OutcomeText {
   title: string;
   nextStep: string;
-}
-
-interface LabeledText {
-  label: string;
-  value: string;
 }
 
 type RunReadings = Pick<
@@ -35,7 +30,7 @@ type RunReadings = Pick<
   'procedure' | 'readingsBefore' | 'readingsAfter' | 'sensorIds'
 >;
 
-const STATE_TONES: Readonly<Record<RunState, DocumentStatus['tone']>> = {
+const STATE_TONES: Readonly<Record<RunState, DocumentTone>> = {
   checking: 'accent',
   running: 'accent',
   succeeded: 'success',
@@ -43,10 +38,11 @@ const STATE_TONES: Readonly<Record<RunState, DocumentStatus['tone']>> = {
   aborted: 'neutral',
 };
 
-const LIMITS: Partial<Record<PreconditionId, Measurement>> = PRECONDITION_LIMITS;
+/** Widens the type, so that any `PreconditionId` can be looked up. */
+const LIMITS_BY_PRECONDITION: Partial<Record<PreconditionId, Measurement>> = PRECONDITION_LIMITS;
 
-/** The preconditions that a driver arranges. The checklist shows the others too. */
-const SUMMARIZED_IDS: readonly PreconditionId[] = [
+/** The preconditions that the user can establish. The checklist shows the others too. */
+const SUMMARIZED_PRECONDITION_IDS: readonly PreconditionId[] = [
   'ignitionOn',
   'engineOff',
   'engineRunning',
@@ -58,10 +54,19 @@ const SUMMARIZED_IDS: readonly PreconditionId[] = [
 ];
 
 /** These change from moment to moment, so comparing them says nothing about the result. */
-const MOMENTARY_QUANTITY_PATTERN = /Speed|^steeringAngle$|^exhaustTemperature/;
+const MOMENTARY_QUANTITIES: readonly QuantityId[] = [
+  'engineSpeed',
+  'vehicleSpeed',
+  'wheelSpeedFrontLeft',
+  'wheelSpeedFrontRight',
+  'wheelSpeedRearLeft',
+  'wheelSpeedRearRight',
+  'steeringAngle',
+  'exhaustTemperature1',
+];
 
 export function formatPrecondition(id: PreconditionId, localizer: Localizer): string {
-  const limit = LIMITS[id];
+  const limit = LIMITS_BY_PRECONDITION[id];
   return localizer.formatMessage(`procedures.preconditions.${id}.label`, {
     limit: limit ? localizer.formatMeasurement(limit) : '',
   });
@@ -74,13 +79,13 @@ function lowerFirstLetter(text: string): string {
 /** Such as "Engine running, parked, battery over 12.2 V". */
 export function summarizePreconditions(procedure: ProcedureCode, localizer: Localizer): string {
   return PROCEDURE_FLOWS[procedure].preconditions
-    .filter((id) => SUMMARIZED_IDS.includes(id))
+    .filter((id) => SUMMARIZED_PRECONDITION_IDS.includes(id))
     .map((id) => formatPrecondition(id, localizer))
     .map((label, index) => (index === 0 ? label : lowerFirstLetter(label)))
     .join(', ');
 }
 
-function describeCheck(check: PreconditionCheck, localizer: Localizer): OutcomeText {
+function describeBlockingCheck(check: PreconditionCheck, localizer: Localizer): OutcomeText {
   const { formatMessage, formatMeasurement } = localizer;
   const { id, status, measurement } = check;
   if (status === 'unknown') {
@@ -102,7 +107,7 @@ export function describeRunState(state: RunState, { formatMessage }: Localizer):
 }
 
 export function describeRunReason(reason: RunReason, localizer: Localizer): OutcomeText {
-  if (reason.kind === 'precondition') return describeCheck(reason.check, localizer);
+  if (reason.kind === 'precondition') return describeBlockingCheck(reason.check, localizer);
   const prefix =
     reason.kind === 'error'
       ? (`errors.${reason.code}` as const)
@@ -116,12 +121,15 @@ export function describeRunReason(reason: RunReason, localizer: Localizer): Outc
 export function describeRunOutcome(run: ProcedureRun, localizer: Localizer): OutcomeText {
   const { formatMessage } = localizer;
   if (run.reason) return describeRunReason(run.reason, localizer);
-  const isActive = isRunActive(run);
+  if (isRunActive(run)) {
+    return {
+      title: formatMessage('service.states.running'),
+      nextStep: formatMessage('service.result.activeNextStep'),
+    };
+  }
   return {
-    title: formatMessage(isActive ? 'service.states.running' : 'service.result.success'),
-    nextStep: formatMessage(
-      isActive ? 'service.result.activeNextStep' : `procedures.flows.${run.procedure}.success`,
-    ),
+    title: formatMessage('service.result.success'),
+    nextStep: formatMessage(`procedures.flows.${run.procedure}.success`),
   };
 }
 
@@ -166,9 +174,7 @@ function listTireSensors(run: RunReadings, localizer: Localizer): LabeledText[] 
 export function listReadingChanges(run: RunReadings, localizer: Localizer): LabeledText[] {
   if (run.procedure === 'tireSensorReading') return listTireSensors(run, localizer);
   return PROCEDURE_FLOWS[run.procedure].quantities
-    .filter(
-      (quantity) => !QUANTITIES[quantity].isFlag && !MOMENTARY_QUANTITY_PATTERN.test(quantity),
-    )
+    .filter((quantity) => !QUANTITIES[quantity].isFlag && !MOMENTARY_QUANTITIES.includes(quantity))
     .flatMap((quantity) => {
       const value = formatChange(run, quantity, localizer);
       return value ? { label: localizer.formatMessage(`quantities.${quantity}`), value } : [];

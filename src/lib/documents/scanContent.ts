@@ -85,16 +85,16 @@ function createFaultSection(localizer: Localizer, scan: Scan, module: ScanModule
   };
 }
 
-function createModuleSections(localizer: Localizer, scan: Scan): DocumentSection[] {
+function createFaultlessModuleSections(localizer: Localizer, scan: Scan): DocumentSection[] {
   const { formatMessage } = localizer;
-  const modules = scan.modules.filter(({ faults }) => faults.length === 0);
-  const unreadRows = modules
+  const faultlessModules = scan.modules.filter(({ faults }) => faults.length === 0);
+  const unreadRows = faultlessModules
     .filter((module) => !isFullyRead(scan, module))
     .map<DocumentRow>((module) => ({
       label: formatModuleName(localizer, module),
       status: { tone: 'warning', label: formatUnreadReason(localizer, module) },
     }));
-  const healthyRows = modules
+  const healthyRows = faultlessModules
     .filter((module) => isFullyRead(scan, module))
     .map<DocumentRow>((module) => ({
       label: formatModuleName(localizer, module),
@@ -137,7 +137,7 @@ export function createScanContent(localizer: Localizer, scan: Scan): DocumentCon
   const clearedCount = modules.flatMap(listClearedFaults).length;
   const sections = [
     ...modules.map((module) => createFaultSection(localizer, scan, module)),
-    ...createModuleSections(localizer, scan),
+    ...createFaultlessModuleSections(localizer, scan),
     createReadinessSection(localizer, scan),
   ];
   return {

@@ -1,7 +1,7 @@
 import type { Finding } from '../db/usedCarFindings';
 import type { UsedCarReport } from '../db/usedCarReports';
 import type { Localizer } from '../i18n/localizer';
-import { summarizeReport } from '../operations/usedCarReport/saveReport';
+import { summarizeReport } from '../operations/usedCarReport/summarizeReport';
 import {
   listPresentTexts,
   type DocumentContent,

@@ -10,6 +10,7 @@ import {
 } from '../operations/coding/recordChanges';
 import { formatHex, parseHex } from '../protocol/hex';
 import { formatModuleAddress } from '../protocol/moduleAddress';
+import type { LabeledText } from './exportDocument';
 
 const OUTCOME_TONES = {
   verified: 'success',
@@ -19,11 +20,6 @@ const OUTCOME_TONES = {
 } as const;
 
 const MODULE_FIELD_IDS = ['address', 'vin', 'partNumber', 'softwareVersion'] as const;
-
-interface DetailItem {
-  label: string;
-  value: string;
-}
 
 interface ChangeText {
   title: string;
@@ -96,7 +92,7 @@ function listModuleDetails(
   address: string,
   identity: ModuleIdentity,
   formatMessage: MessageFormatter,
-): DetailItem[] {
+): LabeledText[] {
   const fields = { address, ...identity };
   return MODULE_FIELD_IDS.flatMap((fieldId) => {
     const value = fields[fieldId];
@@ -104,15 +100,15 @@ function listModuleDetails(
   });
 }
 
-function createBytesItem(label: string, hex: string): DetailItem {
+function createBytesText(label: string, hex: string): LabeledText {
   return { label, value: formatHex(parseHex(hex), ' ') };
 }
 
-/** What a garage needs to put the module of a write right with its own tool. */
+/** What a workshop needs to restore the module of a write with its own tool. */
 export function listWriteDetails(
   rows: readonly JournalRow[],
   formatMessage: MessageFormatter,
-): DetailItem[] {
+): LabeledText[] {
   const [firstRow] = rows;
   if (!firstRow) return [];
   return [
@@ -122,8 +118,8 @@ export function listWriteDetails(
       formatMessage,
     ),
     ...rows.flatMap(({ record, beforeHex, afterHex }) => [
-      createBytesItem(formatMessage('customize.details.before', { record: record.id }), beforeHex),
-      createBytesItem(formatMessage('customize.details.after', { record: record.id }), afterHex),
+      createBytesText(formatMessage('customize.details.before', { record: record.id }), beforeHex),
+      createBytesText(formatMessage('customize.details.after', { record: record.id }), afterHex),
     ]),
   ];
 }
@@ -131,9 +127,9 @@ export function listWriteDetails(
 export function listBackupDetails(
   { moduleAddress, identity, records }: Backup,
   formatMessage: MessageFormatter,
-): DetailItem[] {
+): LabeledText[] {
   return [
     ...listModuleDetails(moduleAddress, identity, formatMessage),
-    ...records.map(({ record, rawHex }) => createBytesItem(record.id, rawHex)),
+    ...records.map(({ record, rawHex }) => createBytesText(record.id, rawHex)),
   ];
 }

@@ -126,7 +126,7 @@ async function prepareOperation(writeCase: WriteCase, operationName: 'write' | '
   return { coding, originalHex, oldHex, newHex, getRecordHex, runFromStart, runRecovery };
 }
 
-function stopAppWithLink({ context, database, transport }: CodingFixture) {
+function failTransactionsWhileDisconnected({ context, database, transport }: CodingFixture) {
   context.database = {
     ...database,
     runTransaction: (task) =>
@@ -134,6 +134,12 @@ function stopAppWithLink({ context, database, transport }: CodingFixture) {
         ? database.runTransaction(task)
         : Promise.reject(new Error('The app has stopped')),
   };
+}
+
+/** What the record may hold after an operation with `outcome`. */
+function listAllowedHexes(outcome: string, oldHex: string, newHex: string) {
+  if (outcome === 'verified') return [newHex];
+  return outcome === 'unfinished' ? [oldHex, newHex] : [oldHex];
 }
 
 test('every write protocol has a case', () => {
@@ -147,27 +153,24 @@ describe.each(WRITE_CASES)('protocol $protocol', (writeCase) => {
     test.each(INTERRUPTIONS)('$name at each command', async ({ fault, isAppStopped }) => {
       const { coding, originalHex, oldHex, newHex, getRecordHex, runFromStart, runRecovery } =
         await prepareOperation(writeCase, operationName);
-      if (isAppStopped) stopAppWithLink(coding);
-      const faultlessRun = await runFromStart();
-      expect(faultlessRun).toMatchObject({ outcome: 'verified', recordHex: newHex });
+      if (isAppStopped) failTransactionsWhileDisconnected(coding);
+      const uninterruptedRun = await runFromStart();
+      expect(uninterruptedRun).toMatchObject({ outcome: 'verified', recordHex: newHex });
 
-      for (const [commandIndex, command] of faultlessRun.commands.entries()) {
+      for (const [commandIndex, command] of uninterruptedRun.commands.entries()) {
         const { outcome, recordHex, commands, sentWrites } = await runFromStart({
           ...fault,
           commandIndex,
         });
         const wasRefused = outcome === 'refused';
         const promptCount = wasRefused ? 0 : (await coding.reconnectCar()).length;
-        // A refusal must leave the initial state, from which `faultlessRun` has succeeded.
+        // A refusal must leave the initial state, from which `uninterruptedRun` has succeeded.
         if (!wasRefused) await runRecovery();
 
-        const allowedHexes = { verified: [newHex], unfinished: [oldHex, newHex] }[outcome] ?? [
-          oldHex,
-        ];
         expect({
           commandIndex,
           interruptedCommand: commands[commandIndex],
-          doesRecordMatchOutcome: allowedHexes.includes(recordHex),
+          doesRecordMatchOutcome: listAllowedHexes(outcome, oldHex, newHex).includes(recordHex),
           repeatedWriteCount: sentWrites.length - new Set(sentWrites).size,
           wasSentDespiteRefusal: wasRefused && sentWrites.length > 0,
           isPromptMissing: outcome === 'unfinished' && promptCount !== 1,

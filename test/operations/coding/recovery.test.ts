@@ -9,10 +9,8 @@ import { createRestore } from '@/lib/operations/coding/restoreBackup';
 import { writeRecord } from '@/lib/operations/coding/writeRecord';
 
 import { getSetting, prepareCoding } from '../../support/codingFixture';
+import { CLUSTER_CODING, LAP_TIMER, NEEDLE_SWEEP, REMOTE_HORN } from './codingConstants';
 
-const NEEDLE_SWEEP = 'vagMqb.cluster.needleSweep';
-const LAP_TIMER = 'vagMqb.cluster.lapTimer';
-const CLUSTER_CODING = '07A428186F8C00080188690B5601082080000000';
 const CORRUPT_CODING = 'FF'.repeat(20);
 
 async function prepareWrittenGolf({ isCorrupted = false } = {}) {
@@ -80,13 +78,13 @@ describe('restoreBackup', () => {
 
   test('writes each changed Nissan field with its own request', async () => {
     const coding = await prepareCoding({ car: 'pathfinder' });
-    await coding.runWrite('nissanR51.body.remoteHorn', 'on');
+    await coding.runWrite(REMOTE_HORN, 'on');
     await coding.runWrite('nissanR51.body.headlightOffDelay', 'seconds180');
     await coding.runRestore();
     expect(coding.listSentWrites()).toEqual(['3B2A01', '3B3907', '3B2A00', '3B3900']);
   });
 
-  test('leaves a service counter alone', async () => {
+  test('does not restore a service counter', async () => {
     const { context, request, clock, car, runWrite, runRestore } = await prepareCoding();
     const record: RecordDefinition = {
       ...getSetting(NEEDLE_SWEEP).record,
@@ -150,13 +148,13 @@ describe('undoWrite', () => {
     expect(dataIdentifiers.getHex(0x0600)).toBe(`07AC${CLUSTER_CODING.slice(4)}`);
   });
 
-  test('puts back the whole record of an unfinished write', async () => {
+  test('restores the whole record of an unfinished write', async () => {
     const { writeId, dataIdentifiers, runUndo } = await prepareWrittenGolf({ isCorrupted: true });
     await runUndo(writeId);
     expect(dataIdentifiers.getHex(0x0600)).toBe(CLUSTER_CODING);
   });
 
-  test('never puts back the corrupt bytes that a repair replaced', async () => {
+  test('never restores the corrupt bytes that a repair replaced', async () => {
     const { writeId, dataIdentifiers, runUndo, listWrites } = await prepareWrittenGolf({
       isCorrupted: true,
     });
@@ -241,9 +239,9 @@ describe('an unfinished write', () => {
   });
 });
 
-test('a restore through an adapter that truncates requests blames the adapter', async () => {
+test('a restore through an adapter that truncates requests is refused with adapterNotGenuine', async () => {
   const coding = await prepareCoding();
-  await coding.runWrite('vagMqb.cluster.lapTimer', 'on');
+  await coding.runWrite(LAP_TIMER, 'on');
   const { runRestore } = await prepareCoding({ adapterModel: 'sendsTwoRequestBytes' });
   await expect(runRestore(await coding.getFirstBackup())).rejects.toMatchObject({
     code: 'adapterNotGenuine',
@@ -254,7 +252,7 @@ test('an unfinished write stays open when bits outside the writable fields are w
   const coding = await prepareCoding({ car: 'pathfinder' });
   const records = coding.car.getEcu('bodySettings').localIdentifiers;
   coding.transport.dropLinkDuringNextWrite();
-  await coding.runWrite('nissanR51.body.remoteHorn', 'on');
+  await coding.runWrite(REMOTE_HORN, 'on');
   records.set(0x01, `${records.getHex(0x01)?.slice(0, -2)}FF`);
   await coding.reconnectCar();
 

@@ -2,8 +2,8 @@ import { resolveOpenWrites } from '@/lib/operations/coding/openWrites';
 import type { WriteStage } from '@/lib/operations/coding/writeRequest';
 
 import { prepareCoding, type CodingFixture } from '../../support/codingFixture';
+import { BELT_CHIME } from './codingConstants';
 
-const BELT_CHIME = 'toyotaKwp.seatBeltBuzzers.driverBeltChime';
 const SUSPENSION_MS = 60_000;
 
 /** Calls `onJournalCommit` between the commit of the journal row and the write request. */
@@ -16,7 +16,10 @@ function writeBeltChime({ runWrite }: CodingFixture, onJournalCommit: () => void
 
 test.each<[string, (coding: CodingFixture) => void]>([
   ['the app is suspended', ({ clock }) => clock.skipTime(SUSPENSION_MS)],
-  ['monotonic time stands still', ({ clock }) => clock.setTime(clock.getTimeMs() + SUSPENSION_MS)],
+  [
+    'the monotonic clock is paused',
+    ({ clock }) => clock.setTime(clock.getTimeMs() + SUSPENSION_MS),
+  ],
 ])('no write is sent to a car that drives off while %s', async (_description, suspendApp) => {
   const coding = await prepareCoding({ car: 'prius' });
 

@@ -3,12 +3,14 @@ import { writeRecord } from '@/lib/operations/coding/writeRecord';
 
 import type { SimulatedCar } from '../../simulator/simulatedCar';
 import { getSetting, prepareCoding, type CodingFixture } from '../../support/codingFixture';
+import {
+  BELT_CHIME,
+  CLUSTER_CODING,
+  LAP_TIMER,
+  NEEDLE_SWEEP,
+  REMOTE_HORN,
+} from './codingConstants';
 
-const NEEDLE_SWEEP = 'vagMqb.cluster.needleSweep';
-const LAP_TIMER = 'vagMqb.cluster.lapTimer';
-const BELT_CHIME = 'toyotaKwp.seatBeltBuzzers.driverBeltChime';
-const REMOTE_HORN = 'nissanR51.body.remoteHorn';
-const CLUSTER_CODING = '07A428186F8C00080188690B5601082080000000';
 const OTHER_CODING = '07A409086B84000800087A021400000000000000';
 
 async function expectRefusal(coding: CodingFixture, write: Promise<unknown>, code: string) {
@@ -206,8 +208,9 @@ describe('the outcome', () => {
     const meter = coding.car.getEcu('cluster');
     meter.forceResponse('3B', null);
     const onProgress = (stage: string) => {
-      if (stage === 'verifying')
+      if (stage === 'verifying') {
         coding.clock.startTimer(1000, () => meter.localIdentifiers.set(0xa7, '40'));
+      }
     };
     expect((await coding.runWrite(BELT_CHIME, 'off', { onProgress })).outcome).toBe('verified');
   });

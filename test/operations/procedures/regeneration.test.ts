@@ -10,7 +10,7 @@ import { prepareProcedure } from '../../support/procedureFixture';
 
 const REGENERATION_STATUS_PID = 0x8b;
 const SOOT_LIMIT_DID = 0x1abb;
-const FORTY_GRAMS = '0FA0';
+const FORTY_GRAMS_HEX = '0FA0';
 
 describe.each(['dpfRegeneration', 'dpfRegenerationDrive'] as const)('%s', (procedure) => {
   it.each<[string, Partial<CarState>]>([
@@ -21,7 +21,7 @@ describe.each(['dpfRegeneration', 'dpfRegenerationDrive'] as const)('%s', (proce
     ['sootBelowLimit', { sootMassGrams: 40 }],
   ])('fails %s in the state %j', async (id, carState) => {
     const { completeRun, car } = await prepareProcedure(procedure);
-    car.getEcu('engine').dataIdentifiers.set(SOOT_LIMIT_DID, FORTY_GRAMS);
+    car.getEcu('engine').dataIdentifiers.set(SOOT_LIMIT_DID, FORTY_GRAMS_HEX);
     car.setState(carState);
 
     expect((await completeRun()).reason).toMatchObject({ check: { id, status: 'failed' } });
@@ -45,7 +45,7 @@ describe.each(['dpfRegeneration', 'dpfRegenerationDrive'] as const)('%s', (proce
 describe('the preconditions of a regeneration', () => {
   it('compares the larger soot mass with the limit', async () => {
     const { completeRun, car } = await prepareProcedure('dpfRegenerationDrive');
-    car.getEcu('engine').dataIdentifiers.set(SOOT_LIMIT_DID, FORTY_GRAMS);
+    car.getEcu('engine').dataIdentifiers.set(SOOT_LIMIT_DID, FORTY_GRAMS_HEX);
     car.getEcu('engine').dataIdentifiers.set(0x114e, '1194');
 
     expect((await completeRun()).reason).toMatchObject({ check: { measurement: { value: 45 } } });
@@ -54,7 +54,7 @@ describe('the preconditions of a regeneration', () => {
   it('applies the limit when its first response is lost', async () => {
     const { completeRun, car } = await prepareProcedure('dpfRegenerationDrive');
     car.setState({ sootMassGrams: 44 });
-    car.getEcu('engine').dataIdentifiers.set(SOOT_LIMIT_DID, FORTY_GRAMS);
+    car.getEcu('engine').dataIdentifiers.set(SOOT_LIMIT_DID, FORTY_GRAMS_HEX);
     car.getEcu('engine').forceResponse('221ABB', null, 1);
     const planDrive = jest.fn();
 
@@ -125,7 +125,7 @@ describe('the guided drive', () => {
     expect((getRunDurationMs(run) ?? 0) / RUN_TIMEOUT_MS).toBeCloseTo(1, 1);
   });
 
-  it('goes on beyond ten minutes while the soot falls', async () => {
+  it('continues beyond ten minutes while the soot falls', async () => {
     const { completeRun, car, clock } = await prepareProcedure('dpfRegenerationDrive');
     clock.startTimer(0.8 * RUN_TIMEOUT_MS, () => car.setState({ sootMassGrams: 18 }));
     clock.startTimer(1.5 * RUN_TIMEOUT_MS, () => startRoadDrive(car));
@@ -180,13 +180,13 @@ describe('the guided drive', () => {
 });
 
 describe('isRegenerationComplete', () => {
-  const LOADED = { sootMass: 24, distanceSinceRegeneration: 400 };
+  const LOADED_FILTER_READINGS = { sootMass: 24, distanceSinceRegeneration: 400 };
 
   it.each<[Readings, Readings, boolean]>([
-    [LOADED, { sootMass: 6, distanceSinceRegeneration: 0.2 }, true],
-    [LOADED, { sootMass: 6, distanceSinceRegeneration: 420 }, false],
-    [LOADED, { sootMass: 24, distanceSinceRegeneration: 0 }, false],
-    [LOADED, {}, false],
+    [LOADED_FILTER_READINGS, { sootMass: 6, distanceSinceRegeneration: 0.2 }, true],
+    [LOADED_FILTER_READINGS, { sootMass: 6, distanceSinceRegeneration: 420 }, false],
+    [LOADED_FILTER_READINGS, { sootMass: 24, distanceSinceRegeneration: 0 }, false],
+    [LOADED_FILTER_READINGS, {}, false],
     [{ regenerationTrigger: 100 }, { regenerationTrigger: 5 }, true],
     [{ regenerationTrigger: 100 }, { regenerationTrigger: 90 }, false],
     [{ regenerationTrigger: 0 }, { regenerationTrigger: 0 }, false],

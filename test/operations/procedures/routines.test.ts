@@ -14,7 +14,7 @@ function cancelMidRoutine(car: SimulatedCar, control: RunControl) {
   car.scheduler.clock.startTimer(MID_ROUTINE_MS, () => control.cancelRun());
 }
 
-function leaveAndReturn(_: SimulatedCar, control: RunControl) {
+function cycleAppState(_: SimulatedCar, control: RunControl) {
   control.setInBackground(true);
   control.setInBackground(false);
 }
@@ -156,7 +156,7 @@ describe('opening the parking brake', () => {
   it('sends nothing when the user leaves the app between the tap and the request', async () => {
     const { completeRun, listCommands } = await prepareProcedure('parkingBrakeOpen');
 
-    const run = await completeRun({ stepActions: { retractMotors: leaveAndReturn } });
+    const run = await completeRun({ stepActions: { retractMotors: cycleAppState } });
 
     expect(run.reason).toMatchObject({ code: 'leftBeforeStart' });
     expect(listCommands()).toEqual([]);
@@ -173,7 +173,7 @@ describe('opening the parking brake', () => {
   it('allows leaving the app while it waits for the user', async () => {
     const { completeRun } = await prepareProcedure('parkingBrakeOpen');
 
-    const run = await completeRun({ stepActions: { releaseBrake: leaveAndReturn } });
+    const run = await completeRun({ stepActions: { releaseBrake: cycleAppState } });
 
     expect(run.state).toBe('succeeded');
   });

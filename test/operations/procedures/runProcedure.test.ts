@@ -152,9 +152,12 @@ describe('runProcedure', () => {
   });
 
   it('sends no command through an adapter that failed the genuineness test', async () => {
-    const { completeRun } = await prepareProcedure('parkingBrakeOpen', { adapterModel: 'fake' });
+    const { completeRun, listCommands } = await prepareProcedure('parkingBrakeOpen', {
+      adapterModel: 'fake',
+    });
 
     expect((await completeRun()).reason).toMatchObject({ check: { id: 'genuineAdapter' } });
+    expect(listCommands()).toEqual([]);
   });
 
   it('does not count the wait for the user towards the timeout', async () => {

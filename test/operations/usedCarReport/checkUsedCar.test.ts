@@ -87,7 +87,7 @@ test.each([
   expect(listCheckIds(await runCheck(), 'flagged')).toEqual([checkId]);
 });
 
-test('is refused while a write holds the connection', async () => {
+test('a check is refused while a write holds the connection', async () => {
   const { connection, runCheck } = await prepareUsedCarCheck();
   await expect(connection.runExclusive('write', () => runCheck())).rejects.toMatchObject({
     code: 'connectionBusy',
@@ -120,7 +120,7 @@ describe('mileage records', () => {
     ['plausible in both byte orders, of which one matches', '00 0D 00 00', 'matches'],
     ['higher in both byte orders', '00 20 30 00', 'higher'],
     ['not available', 'FF FF FF FF', undefined],
-  ])('a gearbox odometer that is %s', async (_, hex, expectedRelation) => {
+  ])('a gearbox odometer that is %s (%s) has the relation %s', async (_, hex, expectedRelation) => {
     const { car, runCheck } = await prepareUsedCarCheck();
     car.getEcu('gearbox').dataIdentifiers.set(0x3841, hex);
     const { comparisons } = getFinding(await runCheck(), 'mileage');
@@ -141,7 +141,7 @@ describe('mileage records', () => {
     ['miles', 296_150, 'passed'],
     ['neither unit', 120_000, 'flagged'],
   ])(
-    "an entered figure that equals the Prius's records in %s",
+    "an entered figure that equals the Prius's records in %s (%i km) is %s",
     async (_, enteredKm, expectedResult) => {
       const report = applyDashboardMileage(await checkCar({ car: 'prius' }), enteredKm);
       expect(getFinding(report, 'mileage').result).toBe(expectedResult);
@@ -180,7 +180,7 @@ describe('an unfinished check', () => {
   test('is interrupted when the ignition goes off', async () => {
     const { car, runCheck, getStoredReport } = await prepareUsedCarCheck();
     const onProgress = triggerAtModule('airbag', () => car.setState({ isIgnitionOn: false }));
-    await expect(runCheck({ onProgress })).rejects.toBeDefined();
+    await expect(runCheck({ onProgress })).rejects.toMatchObject({ code: 'ignitionOff' });
     expect((await getStoredReport()).outcome).toBe('interrupted');
   });
 

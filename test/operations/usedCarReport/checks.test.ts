@@ -61,19 +61,22 @@ describe('recentClear', () => {
     ['saturated counters', 65_535, 255, 'passed'],
     ['a distance that has wrapped', 30, 255, 'passed'],
     ['a warm-up counter that does not count', 18_000, 0, 'passed'],
-  ])('%s', (_, distanceSinceClear, warmUpsSinceClear, expectedResult) => {
-    const records = createRecords({ values: { distanceSinceClear, warmUpsSinceClear } });
-    expect(evaluateRecentClear(records).result).toBe(expectedResult);
-  });
+  ])(
+    'with %s (%i km, %i warm-ups) is %s',
+    (_, distanceSinceClear, warmUpsSinceClear, expectedResult) => {
+      const records = createRecords({ values: { distanceSinceClear, warmUpsSinceClear } });
+      expect(evaluateRecentClear(records).result).toBe(expectedResult);
+    },
+  );
 
-  const DISTANT_CLEAR = { distanceSinceClear: 18_000 };
+  const OLD_CLEAR_VALUES = { distanceSinceClear: 18_000 };
   const MONITOR_IDS = ['catalyst', 'evaporativeSystem', 'oxygenSensor'] as const;
 
   test.each([
     [1, {}, 'notRead'],
     [2, {}, 'flagged'],
-    [2, DISTANT_CLEAR, 'passed'],
-    [3, DISTANT_CLEAR, 'flagged'],
+    [2, OLD_CLEAR_VALUES, 'passed'],
+    [3, OLD_CLEAR_VALUES, 'flagged'],
   ])(
     '%i incomplete monitors with counters %j are %s',
     (incompleteCount, values, expectedResult) => {
@@ -94,7 +97,7 @@ describe('recentClear', () => {
     const faults = [createStoredFault('P0420', { obdLists: [...obdLists] })];
     const records = createRecords({
       modules: [createModule('engine', { faults })],
-      values: DISTANT_CLEAR,
+      values: OLD_CLEAR_VALUES,
     });
     expect(evaluateRecentClear(records).reason).toBe(expectedReason);
   });
@@ -134,7 +137,7 @@ describe('faults', () => {
     ['an active infotainment fault', 'infotainment', { status: 'active' }, 'faultsFound'],
     ['a fault without a status', 'infotainment', { isStatusReported: false }, 'faultsFound'],
     ['a past brake fault', 'brakes', {}, 'faultsFound'],
-  ] as const)('%s', (_, kind, overrides, expectedReason) => {
+  ] as const)('%s (%s, %j) gives %s', (_, kind, overrides, expectedReason) => {
     const faults = [createStoredFault('1555', { numbering: 'maker', ...overrides })];
     expect(
       evaluateFaults(createRecords({ modules: [createModule(kind, { faults })] })).reason,

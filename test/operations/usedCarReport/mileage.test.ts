@@ -104,7 +104,7 @@ describe('the dashboard', () => {
     expect(finding).toMatchObject({ result: 'passed', dashboardKm: 675_360 });
   });
 
-  test('is not excused by a wrap that no module confirms', () => {
+  test('is flagged when no module confirms a wrap', () => {
     expect(evaluateMileage([twoByteDashboard, createRecord('engine', [200_000])]).result).toBe(
       'flagged',
     );
@@ -117,7 +117,7 @@ describe('the dashboard', () => {
     expect(finding).toMatchObject({ result: 'passed', dashboardKm: 160_934 });
   });
 
-  test('can be entered when its unit is in doubt', () => {
+  test('can be entered when its unit is uncertain', () => {
     const finding = evaluateMileage([unitlessDashboard, createRecord('engine', [130_000])]);
     expect(canEnterDashboard(finding)).toBe(true);
   });

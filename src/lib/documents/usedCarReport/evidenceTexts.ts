@@ -1,5 +1,3 @@
-import { describeFault } from '../../catalog/dtc/describeFault';
-import { getFaultGuidance } from '../../catalog/dtc/faultGuidance';
 import type {
   EvidenceFault,
   EvidenceValue,
@@ -7,9 +5,8 @@ import type {
   MileageComparison,
 } from '../../db/usedCarFindings';
 import type { Localizer } from '../../i18n/localizer';
-import type { MonitorState } from '../../protocol/obd/readiness';
 import type { DocumentRow } from '../exportDocument';
-import { formatModuleName } from '../faultTexts';
+import { formatFaultDescription, formatModuleName } from '../faultTexts';
 
 export interface EvidenceText {
   label: string;
@@ -73,14 +70,10 @@ export function formatMileages(localizer: Localizer, finding: Finding<'mileage'>
 }
 
 function formatFault(localizer: Localizer, fault: EvidenceFault): EvidenceText {
-  const { formatMessage, language } = localizer;
-  const systemName = formatMessage(getFaultGuidance(fault, fault.module.kind).systemKey);
   return {
     label: `${fault.code} · ${formatModuleName(localizer, fault.module)}`,
-    value: formatMessage(`diagnostics.fault.statuses.${fault.status}`),
-    note:
-      describeFault(fault, language) ??
-      formatMessage('diagnostics.fault.undescribed', { systemName }),
+    value: localizer.formatMessage(`diagnostics.fault.statuses.${fault.status}`),
+    note: formatFaultDescription(localizer, fault, fault.module.kind),
     isFlagged: fault.isFlagged,
   };
 }
@@ -96,8 +89,7 @@ function formatVins(localizer: Localizer, { vins }: Finding<'vin'>): EvidenceTex
 
 function formatReadiness(
   { formatMessage }: Localizer,
-  monitors: readonly MonitorState[],
-  isFlagged: boolean,
+  { monitors, reason }: Finding<'recentClear'>,
 ): EvidenceText[] {
   if (monitors.length === 0) return [];
   const incompleteNames = monitors
@@ -109,7 +101,7 @@ function formatReadiness(
       label: formatMessage('diagnostics.readiness.title'),
       value: `${monitors.length - incompleteNames.length} / ${monitors.length}`,
       note: incompleteNames.length > 0 ? note : undefined,
-      isFlagged,
+      isFlagged: reason === 'monitorsIncomplete',
     },
   ];
 }
@@ -127,12 +119,12 @@ function formatCoverage(localizer: Localizer, finding: Finding<'faults'>): Evide
   ];
 }
 
-function formatOwnEvidence(localizer: Localizer, finding: Finding): EvidenceText[] {
+function formatCheckSpecificEvidence(localizer: Localizer, finding: Finding): EvidenceText[] {
   if (finding.checkId === 'mileage') return formatMileages(localizer, finding);
   if (finding.checkId === 'vin') return formatVins(localizer, finding);
   if (finding.checkId === 'faults') return formatCoverage(localizer, finding);
-  if (finding.checkId !== 'recentClear') return [];
-  return formatReadiness(localizer, finding.monitors, finding.reason === 'monitorsIncomplete');
+  if (finding.checkId === 'recentClear') return formatReadiness(localizer, finding);
+  return [];
 }
 
 export function formatEvidence(localizer: Localizer, finding: Finding): EvidenceText[] {
@@ -141,6 +133,6 @@ export function formatEvidence(localizer: Localizer, finding: Finding): Evidence
   return [
     ...values.map((value) => formatEvidenceValue(localizer, value)),
     ...faults.map((fault) => formatFault(localizer, fault)),
-    ...formatOwnEvidence(localizer, finding),
+    ...formatCheckSpecificEvidence(localizer, finding),
   ];
 }

@@ -4,7 +4,7 @@ import type { Localizer } from '../../i18n/localizer';
 import { getMaxDriftKm } from '../../operations/usedCarReport/checks/mileage';
 import type { DocumentTone } from '../exportDocument';
 import { formatEvidence, type EvidenceText } from './evidenceTexts';
-import { formatSummaryDetail } from './summaryDetail';
+import { formatSummaryDetail } from './formatSummaryDetail';
 
 export interface FindingText {
   title: string;
@@ -22,7 +22,7 @@ export interface ReportSummaryText {
   numeral: string;
   /** Continues the numeral, as in "things to ask the seller". */
   title: string;
-  /** "3 passed · 1 could not be read". Empty when the title says it all. */
+  /** "3 passed · 1 could not be read". Empty when every check has passed. */
   counts: string;
   /** Null for a check that finished. */
   warning: string | null;
@@ -39,25 +39,22 @@ export function getFindingTone({ checkId, result }: Finding): DocumentTone {
   return result === 'flagged' && checkId !== 'mileage' ? 'warning' : RESULT_TONES[result];
 }
 
-function formatExplanation(localizer: Localizer, finding: Finding): string {
-  const dashboardKm = finding.checkId === 'mileage' ? finding.dashboardKm : null;
-  return localizer.formatMessage(`usedCarReasons.${finding.reason}.explanation`, {
-    drift:
-      dashboardKm === null
-        ? ''
-        : localizer.formatMeasurement({ value: getMaxDriftKm(dashboardKm), unit: 'km' }, 0),
-  });
+/** The value of the `%{drift}` placeholder, which only explanations of a mileage have. */
+function formatMaxDrift({ formatMeasurement }: Localizer, finding: Finding): string {
+  if (finding.checkId !== 'mileage' || finding.dashboardKm === null) return '';
+  return formatMeasurement({ value: getMaxDriftKm(finding.dashboardKm), unit: 'km' }, 0);
 }
 
 export function formatFinding(localizer: Localizer, finding: Finding): FindingText {
   const { formatMessage } = localizer;
   const { checkId, result, reason } = finding;
+  const drift = formatMaxDrift(localizer, finding);
   const detail = formatSummaryDetail(localizer, finding);
   return {
     title: formatMessage(`usedCar.checks.${checkId}.title`),
     status: formatMessage(`usedCar.${checkId === 'mileage' ? 'mileage' : 'results'}.${result}`),
     summary: formatMessage(`usedCarReasons.${reason}.summary`, { detail }),
-    explanation: formatExplanation(localizer, finding),
+    explanation: formatMessage(`usedCarReasons.${reason}.explanation`, { drift }),
     evidence: formatEvidence(localizer, finding),
     question: formatMessage(
       finding.result === 'flagged'

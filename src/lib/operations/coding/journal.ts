@@ -44,8 +44,9 @@ function getSettingChange({ settingId, beforeHex, afterHex }: JournalRow): Write
 export async function commitJournalRow(transaction: SqlExecutor, row: JournalRow): Promise<void> {
   const { writeId, vehicleId, action, settingId, record, createdAt } = row;
   await saveJournalRow(transaction, row);
-  if (row.state === 'verified')
+  if (row.state === 'verified') {
     await saveKnownRecord(transaction, vehicleId, record.id, row.afterHex);
+  }
   // A procedure has a history entry of its own.
   if (action === 'procedure') return;
   const outcome = getWriteOutcome(await listWriteRows(transaction, writeId));

@@ -24,8 +24,9 @@ function createSettingBytes(
   { setting, value }: SettingWriteRequest,
   currentBytes: Uint8Array,
 ): Uint8Array {
-  if (decodeSetting(setting, currentBytes) !== null)
+  if (decodeSetting(setting, currentBytes) !== null) {
     return encodeSetting(setting, currentBytes, value);
+  }
   throw new WriteRefusedError(
     'unknownCurrentValue',
     `Setting ${getSettingId(setting)} has no known value in ${formatHex(currentBytes)}`,

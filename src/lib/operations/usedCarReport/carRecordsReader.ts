@@ -17,8 +17,8 @@ import { CHECKED_QUANTITIES } from './evaluateRecords';
 import { getModuleReference } from './evidence';
 import { repeatUnansweredReads } from './repeatUnansweredReads';
 
-/** The share of the progress that the pass over all addresses takes. */
-const SCAN_PROGRESS_SHARE = 0.95;
+/** The fraction of the progress that the scan of all addresses takes. */
+const SCAN_PROGRESS_FRACTION = 0.95;
 
 export interface CheckProgress {
   /** From 0 to 1. */
@@ -35,7 +35,7 @@ export interface ReadRecordsRequest extends ConnectedCar {
   onProgress?: (progress: CheckProgress) => void;
 }
 
-/** Decoding each layout separately keeps every interpretation of a record. It is requested once. */
+/** An odometer gets one reading for each layout, from one request, so that none is discarded. */
 function splitLayouts(parameter: LiveParameter): LiveParameter[] {
   if (parameter.quantity !== 'odometer') return [parameter];
   return parameter.layouts.map((layout) => ({ ...parameter, layouts: [layout] }));
@@ -82,7 +82,7 @@ export class CarRecordsReader {
       onModuleAnswered: (module) => this.readModuleDetails(module),
       onProgress: ({ fraction, scan, currentAddress }) =>
         request.onProgress?.({
-          fraction: fraction * SCAN_PROGRESS_SHARE,
+          fraction: fraction * SCAN_PROGRESS_FRACTION,
           currentModule: findScanModule(scan, currentAddress),
           records: this.getRecords(),
         }),
@@ -110,8 +110,9 @@ export class CarRecordsReader {
     for (const fault of module.faults) {
       if (this.isAborted()) return;
       const { mileageKm } = await readMakerFreezeFrame(car, module, fault);
-      if (mileageKm !== undefined)
+      if (mileageKm !== undefined) {
         this.faultMileages.push({ module: getModuleReference(module), mileageKm });
+      }
     }
   }
 

@@ -11,14 +11,15 @@ const MILEAGE_PATTERN = /^(\d+|\d{1,3}(?:[\s.,]\d{3})+)(?:[.,]\d)?$/;
 
 /** Returns kilometres, or null when `text` is not a plausible mileage in `unit`. */
 export function parseMileage(text: string, unit: UnitPreferences['distance']): number | null {
-  const digits = MILEAGE_PATTERN.exec(text.trim())?.[1]?.replace(/\D/g, '');
-  if (!digits) return null;
+  const integerPart = MILEAGE_PATTERN.exec(text.trim())?.[1];
+  if (!integerPart) return null;
+  const digits = integerPart.replace(/\D/g, '');
   const mileageKm = Number(digits) * (unit === 'mi' ? KILOMETRES_PER_MILE : 1);
   const { min, max } = QUANTITIES.odometer;
   return mileageKm >= min && mileageKm <= max ? mileageKm : null;
 }
 
-/** Whether the dashboard's figure is missing or in doubt, and a record exists to compare with it. */
+/** Whether the dashboard's figure is missing or uncertain, and a record exists to compare with it. */
 export function canEnterDashboard({ dashboardOrigin, comparisons }: Finding<'mileage'>): boolean {
   return dashboardOrigin !== 'read' && comparisons.length > 0;
 }

@@ -12,7 +12,7 @@ import { evaluateVin } from './checks/vin';
 import { listMileageRecords, MILEAGE_QUANTITIES } from './mileageRecords';
 
 interface Check {
-  evaluateRecords: (records: CarRecords) => Finding | null;
+  createFinding: (records: CarRecords) => Finding | null;
   quantities: readonly QuantityId[];
   /** Whether any module can change the result, so that only a finished read can pass. */
   needsEveryModule?: boolean;
@@ -21,17 +21,17 @@ interface Check {
 /** In display order. */
 const CHECKS: readonly Check[] = [
   {
-    evaluateRecords: (records) => evaluateMileage(listMileageRecords(records)),
+    createFinding: (records) => evaluateMileage(listMileageRecords(records)),
     quantities: MILEAGE_QUANTITIES,
     needsEveryModule: true,
   },
-  { evaluateRecords: evaluateRecentClear, quantities: CLEAR_QUANTITIES },
-  { evaluateRecords: evaluateAirbag, quantities: CRASH_QUANTITIES, needsEveryModule: true },
-  { evaluateRecords: evaluateVin, quantities: [], needsEveryModule: true },
-  { evaluateRecords: evaluateFaults, quantities: [], needsEveryModule: true },
-  { evaluateRecords: evaluateService, quantities: SERVICE_QUANTITIES },
-  { evaluateRecords: evaluateBattery, quantities: BATTERY_QUANTITIES },
-  { evaluateRecords: evaluateDpf, quantities: DPF_QUANTITIES },
+  { createFinding: evaluateRecentClear, quantities: CLEAR_QUANTITIES },
+  { createFinding: evaluateAirbag, quantities: CRASH_QUANTITIES, needsEveryModule: true },
+  { createFinding: evaluateVin, quantities: [], needsEveryModule: true },
+  { createFinding: evaluateFaults, quantities: [], needsEveryModule: true },
+  { createFinding: evaluateService, quantities: SERVICE_QUANTITIES },
+  { createFinding: evaluateBattery, quantities: BATTERY_QUANTITIES },
+  { createFinding: evaluateDpf, quantities: DPF_QUANTITIES },
 ];
 
 export const CHECKED_QUANTITIES = CHECKS.flatMap(({ quantities }) => quantities);
@@ -43,6 +43,7 @@ export function markUnfinished(finding: Finding): Finding {
     : { ...finding, result: 'notRead', reason: 'unfinished' };
 }
 
+/** Whether an unfinished read has reached every source of `check`. */
 function hasAllRecords(check: Check, { pendingQuantities }: CarRecords): boolean {
   return !check.needsEveryModule && !check.quantities.some((id) => pendingQuantities.includes(id));
 }
@@ -50,7 +51,7 @@ function hasAllRecords(check: Check, { pendingQuantities }: CarRecords): boolean
 /** One finding for each check that applies to the car. */
 export function evaluateRecords(records: CarRecords): Finding[] {
   return CHECKS.flatMap((check) => {
-    const finding = check.evaluateRecords(records);
+    const finding = check.createFinding(records);
     if (!finding) return [];
     const isProvenPass = finding.result === 'passed' && hasAllRecords(check, records);
     return records.outcome === 'finished' || isProvenPass ? finding : markUnfinished(finding);

@@ -35,16 +35,12 @@ export function listEvidenceValues(
     }));
 }
 
-export function createEvidenceFault(
-  scan: Scan,
-  { module, fault }: LocatedFault,
-  isFlagged = true,
-): EvidenceFault {
+export function createEvidenceFault(scan: Scan, { module, fault }: LocatedFault): EvidenceFault {
   return {
     ...getFaultIdentity(scan, fault),
     module: getModuleReference(module),
     status: fault.status,
-    isFlagged,
+    isFlagged: true,
   };
 }
 

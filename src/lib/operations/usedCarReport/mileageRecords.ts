@@ -17,13 +17,16 @@ const SOURCES_BY_QUANTITY: Partial<Record<QuantityId, MileageRecord['source']>> 
 
 export const MILEAGE_QUANTITIES = Object.keys(SOURCES_BY_QUANTITY) as QuantityId[];
 
+const VALUES_PER_BYTE = 256;
 /** The two highest raw values of a counter mean "saturated" or "not available". */
 const RESERVED_RAW_VALUE_COUNT = 2;
 /** The coarsest step in which a module stores the mileage of a fault (BMW E-series diesel). */
 const FAULT_RESOLUTION_KM = 8;
 
+/** The mileage at which the counter overflows to zero. */
 function getWrapKm({ layouts, resolution }: ParameterReading): number {
-  return Math.min(...layouts.map(({ format }) => 256 ** getByteCount(format))) * resolution;
+  const byteCount = Math.min(...layouts.map(({ format }) => getByteCount(format)));
+  return VALUES_PER_BYTE ** byteCount * resolution;
 }
 
 function isSaturated(reading: ParameterReading): boolean {

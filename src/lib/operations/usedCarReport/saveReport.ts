@@ -1,22 +1,7 @@
 import type { Database } from '../../db/database';
 import { saveHistoryEntry } from '../../db/historyEntries';
-import type { FindingResult } from '../../db/usedCarFindings';
-import {
-  saveUsedCarReport,
-  type UsedCarReport,
-  type UsedCarReportSummary,
-} from '../../db/usedCarReports';
-
-export function summarizeReport({ findings, outcome }: UsedCarReport): UsedCarReportSummary {
-  const countFindings = (result: FindingResult): number =>
-    findings.filter((finding) => finding.result === result).length;
-  return {
-    outcome,
-    flaggedCount: countFindings('flagged'),
-    passedCount: countFindings('passed'),
-    notReadCount: countFindings('notRead'),
-  };
-}
+import { saveUsedCarReport, type UsedCarReport } from '../../db/usedCarReports';
+import { summarizeReport } from './summarizeReport';
 
 /** Stores or updates `report` and its history entry. */
 export function saveReport(database: Database, report: UsedCarReport): Promise<void> {

@@ -161,8 +161,9 @@ export async function inspectBrakes(
     evaluateSamples: evaluateWheelSpeeds,
   });
   // Some faults light a lamp only once the wheels turn or the parking brake is released.
-  if (await readLampFault(channel, binding))
+  if (await readLampFault(channel, binding)) {
     setFinding(activeRun, { id: 'lamps', result: 'failed' });
+  }
 
   const results = activeRun.progress.run.findings.map(({ result }) => result);
   if (results.includes('failed')) throw createOutcomeError('inspectionFault');

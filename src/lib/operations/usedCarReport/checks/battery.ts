@@ -17,10 +17,10 @@ export const BATTERY_QUANTITIES: readonly QuantityId[] = ['batteryVoltage', ...S
 const MIN_REST_VOLTS = 12.2;
 const MIN_LOADED_VOLTS = 12.0;
 /** No battery reaches this by itself, so the value is that of the alternator or converter. */
-const CHARGING_VOLTS = 13.0;
+const MIN_CHARGING_VOLTS = 13.0;
 /** Above the 15.5 V that a charging system uses for a cold battery. */
 const MAX_CHARGING_VOLTS = 15.8;
-/** Stop-start cars hold about 80 % on purpose, so only less than half is remarkable. */
+/** Stop-start cars hold about 80 % on purpose, so only less than half is flagged. */
 const MIN_PERCENTAGE = 50;
 
 const LIMIT_TESTS: LimitTests = {
@@ -30,10 +30,10 @@ const LIMIT_TESTS: LimitTests = {
 };
 
 /** Wiring only loses voltage, so the highest reading is the nearest to the battery's. */
-function listVoltage({ readings, adapterVoltage }: CarRecords): EvidenceValue[] {
-  const voltages = readings.flatMap(({ quantity, value }) =>
-    quantity === 'batteryVoltage' ? value : [],
-  );
+function listVoltageEvidence({ readings, adapterVoltage }: CarRecords): EvidenceValue[] {
+  const voltages = readings
+    .filter(({ quantity }) => quantity === 'batteryVoltage')
+    .map(({ value }) => value);
   const value = voltages.length > 0 ? Math.max(...voltages) : adapterVoltage;
   if (value === null) return [];
   const isFlagged = value < MIN_LOADED_VOLTS || value > MAX_CHARGING_VOLTS;
@@ -46,16 +46,17 @@ function getVerdict(values: readonly EvidenceValue[]): Verdicts['battery'] {
     const isOvercharged = volts !== undefined && volts > MAX_CHARGING_VOLTS;
     return { result: 'flagged', reason: isOvercharged ? 'batteryOvercharged' : 'batteryLow' };
   }
-  if (!values.some(({ quantity }) => CONDITION_QUANTITIES.includes(quantity))) {
+  const hasSensorValue = values.some(({ quantity }) => CONDITION_QUANTITIES.includes(quantity));
+  if (!hasSensorValue) {
     if (volts === undefined) return { result: 'notRead', reason: 'notReported' };
-    if (volts > CHARGING_VOLTS) return { result: 'notRead', reason: 'batteryCharging' };
+    if (volts > MIN_CHARGING_VOLTS) return { result: 'notRead', reason: 'batteryCharging' };
   }
   return { result: 'passed', reason: 'batteryNormal' };
 }
 
 export function evaluateBattery(records: CarRecords): Finding<'battery'> {
   const values = [
-    ...listVoltage(records),
+    ...listVoltageEvidence(records),
     ...listEvidenceValues(records, SENSOR_QUANTITIES, LIMIT_TESTS),
   ];
   return { checkId: 'battery', ...getVerdict(values), values };

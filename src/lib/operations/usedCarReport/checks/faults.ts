@@ -11,7 +11,7 @@ import { isFullyRead, isScanComplete } from '../../diagnostics/summarizeScan';
 import type { CarRecords } from '../carRecords';
 import { countFlagged, createEvidenceFault, getModuleReference } from '../evidence';
 
-/** Most used cars hold a past fault in a comfort system. It is listed, but raises no question. */
+/** Most used cars hold a past fault in a comfort system. It is listed, but not flagged. */
 function isMinorPastFault(scan: Scan, { module, fault }: LocatedFault): boolean {
   const isPast = fault.status === 'stored' && fault.isStatusReported && !fault.isLampRequested;
   const { urgency } = getFaultGuidance(getFaultIdentity(scan, fault), module.kind);
@@ -25,9 +25,10 @@ function getVerdict(scan: Scan, faults: readonly EvidenceFault[]): Verdicts['fau
 }
 
 export function evaluateFaults({ scan }: CarRecords): Finding<'faults'> {
-  const faults = locateFaults(scan, listCountedFaults).map((fault) =>
-    createEvidenceFault(scan, fault, !isMinorPastFault(scan, fault)),
-  );
+  const faults = locateFaults(scan, listCountedFaults).map((fault) => ({
+    ...createEvidenceFault(scan, fault),
+    isFlagged: !isMinorPastFault(scan, fault),
+  }));
   const unreadModules = scan.modules.filter((module) => !isFullyRead(scan, module));
   return {
     checkId: 'faults',

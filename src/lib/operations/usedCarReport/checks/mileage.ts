@@ -7,7 +7,7 @@ import type {
 } from '../../../db/usedCarFindings';
 import { groupBy } from '../../../groupBy';
 
-/** Modules count separately. Twice the 1.4 % between a Golf's engine and cluster in OBDb. */
+/** Modules count separately. In OBDb, a Golf's engine and cluster differ by 1.4 %, half of this. */
 const DRIFT_RATIO = 0.03;
 /** Covers factory test distance, which the dashboard omits, and modules that save once per trip. */
 const MIN_DRIFT_KM = 200;
@@ -24,7 +24,7 @@ interface Interpretation {
   deviation: number;
 }
 
-/** A rollback by less than this cannot be told from drift. */
+/** A rollback by less than this cannot be distinguished from drift. */
 export function getMaxDriftKm(dashboardKm: number): number {
   return Math.max(MIN_DRIFT_KM, dashboardKm * DRIFT_RATIO);
 }
@@ -48,6 +48,7 @@ function listInterpretations(dashboard: Counter, record: Counter): Interpretatio
     .sort((left, right) => Math.abs(left.deviation) - Math.abs(right.deviation));
 }
 
+/** The candidates of `counter` after one overflow. A counter that cannot overflow has none. */
 function unwrapCounter(counter: Counter): Counter {
   const { candidatesKm, wrapKm } = counter;
   return { ...counter, candidatesKm: wrapKm ? candidatesKm.map((km) => km + wrapKm) : [] };
@@ -73,14 +74,15 @@ function getRelation(dashboard: Counter, record: MileageRecord): MileageRelation
 
 function compareRecord(dashboard: Counter | undefined, record: MileageRecord): MileageComparison {
   const { module, source, candidatesKm } = record;
-  const [nearest] = dashboard
-    ? [...listMatches(dashboard, record), ...listInterpretations(dashboard, record)]
-    : [];
+  const lowestKm = Math.min(...candidatesKm);
+  if (!dashboard) return { module, source, mileageKm: lowestKm, relation: null };
+  const nearestInterpretation =
+    listMatches(dashboard, record)[0] ?? listInterpretations(dashboard, record)[0];
   return {
     module,
     source,
-    mileageKm: nearest?.mileageKm ?? Math.min(...candidatesKm),
-    relation: dashboard ? getRelation(dashboard, record) : null,
+    mileageKm: nearestInterpretation?.mileageKm ?? lowestKm,
+    relation: getRelation(dashboard, record),
   };
 }
 
@@ -123,7 +125,7 @@ function getVerdict(
 }
 
 /** Another module's odometer that agrees with one candidate settles the dashboard's unit and wrap. */
-function findDashboard(records: readonly MileageRecord[]): Counter | undefined {
+function findDashboardCounter(records: readonly MileageRecord[]): Counter | undefined {
   const dashboard = records.find(isDashboardRecord);
   if (!dashboard) return undefined;
   const [match] = records
@@ -132,7 +134,7 @@ function findDashboard(records: readonly MileageRecord[]): Counter | undefined {
   return match ? { ...dashboard, candidatesKm: [match.dashboardKm] } : dashboard;
 }
 
-function getReadOrigin(dashboard: Counter | undefined): Finding<'mileage'>['dashboardOrigin'] {
+function getDashboardOrigin(dashboard: Counter | undefined): Finding<'mileage'>['dashboardOrigin'] {
   if (!dashboard) return 'unread';
   return dashboard.candidatesKm.length > 1 ? 'uncertain' : 'read';
 }
@@ -142,13 +144,13 @@ export function evaluateMileage(records: MileageRecord[], enteredKm?: number): F
   const isEntered = enteredKm !== undefined;
   const dashboard = isEntered
     ? { candidatesKm: [enteredKm], resolutionKm: 1, wrapKm: null }
-    : findDashboard(records);
+    : findDashboardCounter(records);
   const comparisons = selectComparisons(records.map((record) => compareRecord(dashboard, record)));
   return {
     checkId: 'mileage',
     ...getVerdict(dashboard, comparisons),
     dashboardKm: dashboard?.candidatesKm[0] ?? null,
-    dashboardOrigin: isEntered ? 'entered' : getReadOrigin(dashboard),
+    dashboardOrigin: isEntered ? 'entered' : getDashboardOrigin(dashboard),
     comparisons,
     records,
   };

@@ -15,27 +15,27 @@ import {
 export const CLEAR_QUANTITIES: readonly QuantityId[] = ['distanceSinceClear', 'warmUpsSinceClear'];
 
 /** About a week of driving, in which the slowest self-tests may not have found a fault again. */
-const RECENT_DISTANCE_KM = 200;
-const RECENT_WARM_UP_COUNT = 10;
+const RECENT_CLEAR_DISTANCE_KM = 200;
+const RECENT_CLEAR_WARM_UP_COUNT = 10;
 /** With one counter this high, the other is low only because it has wrapped or is not counting. */
-const DISTANT_DISTANCE_KM = 5000;
-const DISTANT_WARM_UP_COUNT = 100;
+const OLD_CLEAR_DISTANCE_KM = 5000;
+const OLD_CLEAR_WARM_UP_COUNT = 100;
 /** Emission inspections accept one incomplete monitor, since some need rare conditions. */
 const MAX_INCOMPLETE_MONITOR_COUNT = 1;
 /** Where the counters show no recent clear, a diesel's NOx and filter monitors can both be due. */
 const MAX_INCOMPLETE_MONITOR_COUNT_WITH_COUNTERS = 2;
 
 const LIMIT_TESTS: LimitTests = {
-  distanceSinceClear: (distanceKm) => distanceKm < RECENT_DISTANCE_KM,
-  warmUpsSinceClear: (count) => count < RECENT_WARM_UP_COUNT,
+  distanceSinceClear: (distanceKm) => distanceKm < RECENT_CLEAR_DISTANCE_KM,
+  warmUpsSinceClear: (count) => count < RECENT_CLEAR_WARM_UP_COUNT,
 };
 
 type ClearEvidence = Pick<Finding<'recentClear'>, 'values' | 'monitors' | 'faults'>;
 
-function isClearDistant({ readings }: CarRecords): boolean {
+function isLastClearOld({ readings }: CarRecords): boolean {
   return (
-    (findValue(readings, 'distanceSinceClear') ?? 0) >= DISTANT_DISTANCE_KM ||
-    (findValue(readings, 'warmUpsSinceClear') ?? 0) >= DISTANT_WARM_UP_COUNT
+    (findValue(readings, 'distanceSinceClear') ?? 0) >= OLD_CLEAR_DISTANCE_KM ||
+    (findValue(readings, 'warmUpsSinceClear') ?? 0) >= OLD_CLEAR_WARM_UP_COUNT
   );
 }
 
@@ -65,12 +65,9 @@ function getVerdict({ values, monitors, faults }: ClearEvidence): Verdicts['rece
 export function evaluateRecentClear(records: CarRecords): Finding<'recentClear'> {
   const { scan } = records;
   const permanentFaults = locateFaults(scan, ({ faults }) => faults.filter(isLeftByClear));
+  const limitTests = isLastClearOld(records) ? {} : LIMIT_TESTS;
   const evidence: ClearEvidence = {
-    values: listEvidenceValues(
-      records,
-      CLEAR_QUANTITIES,
-      isClearDistant(records) ? {} : LIMIT_TESTS,
-    ),
+    values: listEvidenceValues(records, CLEAR_QUANTITIES, limitTests),
     monitors: listMonitorStates(scan),
     faults: permanentFaults.map((fault) => createEvidenceFault(scan, fault)),
   };

@@ -3,7 +3,7 @@ import { groupBy } from '../../../groupBy';
 import type { CarRecords } from '../carRecords';
 import { countFlagged } from '../evidence';
 
-/** A module that stores part of the VIN pads it. No manufacturer identifier starts like this. */
+/** A padded, partial VIN starts with 0 or three equal characters. No manufacturer code does. */
 const PADDED_START_PATTERN = /^(0|(.)\2\2)/;
 /** ISO 3779 ends a VIN with digits, and a serial number is never zero. */
 const SERIAL_NUMBER_PATTERN = /(?!000000).{2}\d{4}$/;
@@ -17,7 +17,8 @@ function findMajorityVin(vins: readonly ModuleVin[]): string | undefined {
   const [largestGroup, nextGroup] = groupBy(vins, ({ vin }) => vin).sort(
     (left, right) => right.length - left.length,
   );
-  return largestGroup?.length === nextGroup?.length ? undefined : largestGroup?.[0].vin;
+  const isTie = largestGroup?.length === nextGroup?.length;
+  return isTie ? undefined : largestGroup?.[0].vin;
 }
 
 function getVerdict(vins: Finding<'vin'>['vins']): Verdicts['vin'] {
