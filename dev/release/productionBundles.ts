@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
-export interface ProductionBundle {
+interface ProductionBundle {
   platform: string;
   byteCount: number;
   /** The bundled modules, as absolute paths from the repository root. */

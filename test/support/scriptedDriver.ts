@@ -8,7 +8,7 @@ import { Emitter } from '../simulator/emitter';
 import { VirtualClock } from './virtualClock';
 
 /** Returns the adapter's text, prompt included, or undefined for the default reply. */
-export type ReplyScript = (command: string) => string | undefined;
+type ReplyScript = (command: string) => string | undefined;
 
 function getDefaultReply(command: string) {
   if (command === 'ATZ') return 'ELM327 v1.4b\r\r>';
@@ -35,7 +35,7 @@ export function createFixedReplyScript(reply: string): ReplyScript {
 }
 
 /** A stateless adapter that answers with literal text, at once. */
-export class ScriptedTransport implements AdapterTransport {
+class ScriptedTransport implements AdapterTransport {
   commandLog: string[] = [];
   private readonly replyBuffer = new ReplyBuffer();
   private readonly replies = new Emitter<string>();

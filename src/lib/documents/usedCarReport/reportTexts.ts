@@ -6,7 +6,7 @@ import type { DocumentTone } from '../exportDocument';
 import { formatEvidence, type EvidenceText } from './evidenceTexts';
 import { formatSummaryDetail } from './formatSummaryDetail';
 
-export interface FindingText {
+interface FindingText {
   title: string;
   status: string;
   /** One line. */
@@ -16,7 +16,7 @@ export interface FindingText {
   question: string;
 }
 
-export interface ReportSummaryText {
+interface ReportSummaryText {
   /** `passed` only when every check has passed. */
   result: FindingResult;
   numeral: string;
