@@ -1,5 +1,6 @@
 import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
-import { listReadingChanges, summarizePreconditions } from '@/lib/documents/procedureTexts';
+import { summarizePreconditions } from '@/lib/documents/procedureTexts';
+import { listReadingChanges } from '@/lib/documents/procedureResultTexts';
 import { createLocalizer } from '@/lib/i18n/localizer';
 import { METRIC_UNITS } from '@/lib/units/regionalUnits';
 
@@ -16,7 +17,7 @@ function listRows(
   run: Partial<Parameters<typeof listReadingChanges>[0]>,
 ) {
   const emptyRun = { procedure, readingsBefore: {}, readingsAfter: {}, sensorIds: [] };
-  return listReadingChanges({ ...emptyRun, ...run }, localizer).map(({ label, value }) =>
+  return listReadingChanges(localizer, { ...emptyRun, ...run }).map(({ label, value }) =>
     `${label}: ${value}`.replaceAll('\u00a0', ' '),
   );
 }
@@ -43,7 +44,7 @@ describe('listReadingChanges', () => {
 
 describe('summarizePreconditions', () => {
   it('names the preconditions that the user can establish', () => {
-    expect(summarizePreconditions('dpfRegeneration', localizer)).toMatch(
+    expect(summarizePreconditions(localizer, 'dpfRegeneration')).toMatch(
       /^Engine running, parked, battery over 12\.2\sV, /,
     );
   });

@@ -24,8 +24,8 @@ function RecentWrites({ vehicleId }: { vehicleId: string }): ReactElement | null
       {writes.map(({ writeId, createdAt, ...summary }) => (
         <ListRow
           key={writeId}
-          title={formatWriteTitle(summary, formatMessage)}
-          subtitle={[formatWriteChange(summary, formatMessage), formatDateTime(createdAt)]
+          title={formatWriteTitle(formatMessage, summary)}
+          subtitle={[formatWriteChange(formatMessage, summary), formatDateTime(createdAt)]
             .filter(Boolean)
             .join('\n')}
           trailing={<WriteOutcomeBadge outcome={summary.outcome} />}

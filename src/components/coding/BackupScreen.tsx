@@ -34,7 +34,7 @@ function SavedValues({ backup }: { backup: Backup }): ReactElement | null {
       <ListRow
         key={setting.name}
         title={formatMessage(`carSettings.${setting.name}.title`)}
-        value={formatSettingValue(decodeSetting(setting, bytes), formatMessage)}
+        value={formatSettingValue(formatMessage, decodeSetting(setting, bytes))}
       />
     ));
   });
@@ -68,7 +68,7 @@ function BackupLayout({ backup, footer, children }: BackupLayoutProps): ReactEle
       {records.some(({ record }) => !record.isRestorable) && (
         <Banner message={formatMessage('customize.backups.notRestorable')} />
       )}
-      <TechnicalDetails items={listBackupDetails(backup, formatMessage)} />
+      <TechnicalDetails items={listBackupDetails(formatMessage, backup)} />
     </Screen>
   );
 }

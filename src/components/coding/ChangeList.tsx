@@ -15,7 +15,7 @@ export function ChangeList({ status, differences }: ChangeListProps): ReactEleme
   const { formatMessage } = useLocalizer();
   return (
     <RowGroup title={formatMessage(`customize.changes.${status}`)}>
-      {listChangeTexts(differences, formatMessage).map(({ title, detail }) => (
+      {listChangeTexts(formatMessage, differences).map(({ title, detail }) => (
         <ListRow key={title} title={title} subtitle={detail} />
       ))}
     </RowGroup>

@@ -69,7 +69,7 @@ function ModuleGroup({
           icon={setting.topic}
           title={formatMessage(`carSettings.${setting.name}.title`)}
           subtitle={setting.isHiddenFeature ? formatMessage('customize.hiddenFeature') : undefined}
-          value={isRefreshing ? undefined : formatSettingValue(value, formatMessage)}
+          value={isRefreshing ? undefined : formatSettingValue(formatMessage, value)}
           trailing={isRefreshing && <Skeleton width={VALUE_SKELETON_WIDTH} />}
           onPress={() => onSelect(setting)}
         />

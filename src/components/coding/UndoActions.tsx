@@ -10,7 +10,7 @@ import type { Vehicle } from '@/lib/db/vehicles';
 import { useDismissOpenWrite } from '@/lib/hooks/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useToolAccess } from '@/lib/hooks/useToolAccess';
-import type { Recovery } from '@/lib/operations/coding/recovery';
+import type { Recovery } from '@/lib/operations/coding/recoveryPlan';
 
 function DismissButton({ writeId }: { writeId: string }): ReactElement {
   const { formatMessage } = useLocalizer();

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useRecoveryPlan } from '@/lib/hooks/useCodingReads';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useWriteActions } from '@/lib/hooks/useWriteActions';
-import type { Recovery } from '@/lib/operations/coding/recovery';
+import type { Recovery } from '@/lib/operations/coding/recoveryPlan';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 interface UndoDialogProps {

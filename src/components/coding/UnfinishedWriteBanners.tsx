@@ -15,7 +15,7 @@ export function UnfinishedWriteBanners({ vehicleId }: { vehicleId: string }): Re
       tone="danger"
       title={formatMessage('customize.unfinished.title')}
       message={formatMessage('customize.unfinished.message', {
-        name: formatWriteTitle(row, formatMessage),
+        name: formatWriteTitle(formatMessage, row),
       })}
       onPress={() =>
         router.navigate({ pathname: '/customize/write', params: { writeId: row.writeId } })

@@ -62,7 +62,7 @@ export function WriteDetailScreen({ writeId, headerAction }: WriteDetailScreenPr
         <StatusBadge icon="module" label={formatMessage(`modules.${lastRow.record.moduleKind}`)} />
       </BadgeRow>
       <View>
-        <AppText variant="heading">{formatWriteTitle(lastRow, formatMessage)}</AppText>
+        <AppText variant="heading">{formatWriteTitle(formatMessage, lastRow)}</AppText>
         <AppText variant="secondary">
           {[vehicle?.nickname, formatDateTime(lastRow.createdAt)].filter(Boolean).join(' · ')}
         </AppText>
@@ -72,7 +72,7 @@ export function WriteDetailScreen({ writeId, headerAction }: WriteDetailScreenPr
       )}
       {outcome === 'failed' && <FailureBanner failure={lastRow.failure} tone="warning" />}
       <ChangeList status={outcome === 'verified' ? 'made' : 'attempted'} differences={rows} />
-      <TechnicalDetails items={listWriteDetails(rows, formatMessage)} />
+      <TechnicalDetails items={listWriteDetails(formatMessage, rows)} />
     </Screen>
   );
 }

@@ -7,5 +7,5 @@ import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 export function WriteOutcomeBadge({ outcome }: { outcome: WriteOutcome }): ReactElement {
   const { formatMessage } = useLocalizer();
-  return <StatusBadge {...describeWriteOutcome(outcome, formatMessage)} />;
+  return <StatusBadge {...describeWriteOutcome(formatMessage, outcome)} />;
 }

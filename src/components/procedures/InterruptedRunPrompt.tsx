@@ -70,7 +70,7 @@ export function InterruptedRunPrompt({
       isVisible
       isLoading={isPending}
       title={formatMessage('service.interruption.title')}
-      message={`${describeRunOutcome(run, localizer).title} · ${formatDayAndTime(run.startedAt)}`}
+      message={`${describeRunOutcome(localizer, run).title} · ${formatDayAndTime(run.startedAt)}`}
       confirmLabel={formatMessage(`service.interruption.${isStoppable(binding) ? 'stop' : 'open'}`)}
       cancelLabel={formatMessage('common.close')}
       onConfirm={handleConfirm}

@@ -38,7 +38,7 @@ export function PreconditionList({
         : ids.map((id) => (
             <ChecklistRow
               key={id}
-              title={formatPrecondition(id, localizer)}
+              title={formatPrecondition(localizer, id)}
               status={isReading ? 'running' : 'pending'}
             />
           ))}

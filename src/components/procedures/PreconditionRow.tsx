@@ -15,7 +15,7 @@ export function PreconditionRow({ id, status, measurement }: PreconditionCheck):
   };
   return (
     <ChecklistRow
-      title={formatPrecondition(id, localizer)}
+      title={formatPrecondition(localizer, id)}
       subtitle={subtitles[status]}
       value={measurement && formatMeasurement(measurement)}
       status={status}

@@ -18,7 +18,7 @@ import { spacing } from '@/constants/theme';
 import { MODES_BY_KIND, type ProcedureBinding } from '@/lib/catalog/procedureBinding';
 import type { ProcedureInput } from '@/lib/db/procedureRuns';
 import type { Vehicle } from '@/lib/db/vehicles';
-import { listReadingChanges } from '@/lib/documents/procedureTexts';
+import { listReadingChanges } from '@/lib/documents/procedureResultTexts';
 import type { LiveChecklist } from '@/lib/hooks/useChecklist';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
@@ -86,7 +86,7 @@ export function ProcedureOverview(props: ProcedureOverviewProps): ReactElement {
       />
       <ValueRowGroup
         title={localizer.formatMessage('service.checklist.currentValues')}
-        items={listReadingChanges(currentValues, localizer)}
+        items={listReadingChanges(localizer, currentValues)}
       />
     </Screen>
   );

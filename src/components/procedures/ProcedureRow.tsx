@@ -31,7 +31,7 @@ export function ProcedureRow({ binding }: { binding: ProcedureBinding }): ReactE
           <RowChevron />
         </View>
         <AppText variant="secondary" style={styles.preconditions}>
-          {summarizePreconditions(procedure, localizer)}
+          {summarizePreconditions(localizer, procedure)}
         </AppText>
         <ProcedureBadges binding={binding} />
       </View>

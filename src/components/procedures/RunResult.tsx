@@ -7,12 +7,8 @@ import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { ValueRowGroup } from '@/components/ui/ValueRowGroup';
 import type { ProcedureRun, RunState } from '@/lib/db/procedureRuns';
-import {
-  describeRunOutcome,
-  describeRunState,
-  listReadingChanges,
-  listRunDetails,
-} from '@/lib/documents/procedureTexts';
+import { describeRunOutcome, describeRunState } from '@/lib/documents/procedureTexts';
+import { listReadingChanges, listRunDetails } from '@/lib/documents/procedureResultTexts';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { wasRunInterrupted } from '@/lib/operations/procedures/procedureError';
@@ -35,8 +31,8 @@ interface RunResultProps {
 export function RunResult({ run, children }: RunResultProps): ReactElement {
   const localizer = useLocalizer();
   const { formatMessage } = localizer;
-  const { title, nextStep } = describeRunOutcome(run, localizer);
-  const { label, tone } = describeRunState(run.state, localizer);
+  const { title, nextStep } = describeRunOutcome(localizer, run);
+  const { label, tone } = describeRunState(localizer, run.state);
   useAnnouncement(title);
   return (
     <>
@@ -57,11 +53,11 @@ export function RunResult({ run, children }: RunResultProps): ReactElement {
       <FindingList findings={run.findings} />
       <ValueRowGroup
         title={formatMessage('service.result.readings')}
-        items={listReadingChanges(run, localizer)}
+        items={listReadingChanges(localizer, run)}
       />
       <ValueRowGroup
         title={formatMessage('service.result.details')}
-        items={listRunDetails(run, localizer)}
+        items={listRunDetails(localizer, run)}
       />
     </>
   );

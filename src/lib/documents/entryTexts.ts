@@ -53,10 +53,10 @@ function describeScan(localizer: Localizer, summary: ScanSummary): EntryDescript
 
 function describeWrite({ formatMessage }: Localizer, summary: WriteSummary): EntryDescription {
   return {
-    title: formatWriteTitle(summary, formatMessage),
+    title: formatWriteTitle(formatMessage, summary),
     detail:
-      formatWriteChange(summary, formatMessage) ?? formatMessage(`modules.${summary.moduleKind}`),
-    status: describeWriteOutcome(summary.outcome, formatMessage),
+      formatWriteChange(formatMessage, summary) ?? formatMessage(`modules.${summary.moduleKind}`),
+    status: describeWriteOutcome(formatMessage, summary.outcome),
   };
 }
 
@@ -68,14 +68,14 @@ function formatRunDetail(
     const duration = localizer.formatDuration(durationMs);
     return localizer.formatMessage('history.procedure.abortedAfter', { duration });
   }
-  return reason && describeRunReason(reason, localizer).title;
+  return reason && describeRunReason(localizer, reason).title;
 }
 
 function describeProcedure(localizer: Localizer, summary: ProcedureSummary): EntryDescription {
   return {
     title: localizer.formatMessage(`procedures.flows.${summary.procedure}.name`),
     detail: formatRunDetail(localizer, summary),
-    status: describeRunState(summary.state, localizer),
+    status: describeRunState(localizer, summary.state),
   };
 }
 

@@ -1,24 +1,19 @@
 import type { ProcedureRun } from '../db/procedureRuns';
 import type { Localizer } from '../i18n/localizer';
 import { hasRows, type DocumentContent } from './exportDocument';
-import {
-  describeRunOutcome,
-  describeRunState,
-  listFindings,
-  listReadingChanges,
-  listRunDetails,
-} from './procedureTexts';
+import { listFindings, listReadingChanges, listRunDetails } from './procedureResultTexts';
+import { describeRunOutcome, describeRunState } from './procedureTexts';
 
 export function createProcedureContent(localizer: Localizer, run: ProcedureRun): DocumentContent {
   const { formatMessage } = localizer;
-  const { title, nextStep } = describeRunOutcome(run, localizer);
+  const { title, nextStep } = describeRunOutcome(localizer, run);
   return {
-    status: describeRunState(run.state, localizer),
+    status: describeRunState(localizer, run.state),
     summaryLines: [title, nextStep],
     sections: [
-      { title: formatMessage('service.result.findings'), rows: listFindings(run, localizer) },
-      { title: formatMessage('service.result.readings'), rows: listReadingChanges(run, localizer) },
-      { title: formatMessage('service.result.details'), rows: listRunDetails(run, localizer) },
+      { title: formatMessage('service.result.findings'), rows: listFindings(localizer, run) },
+      { title: formatMessage('service.result.readings'), rows: listReadingChanges(localizer, run) },
+      { title: formatMessage('service.result.details'), rows: listRunDetails(localizer, run) },
     ].filter(hasRows),
   };
 }

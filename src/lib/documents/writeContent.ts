@@ -14,9 +14,9 @@ export function createWriteContent(
   const { record, failure } = lastRow;
   const outcome = getWriteOutcome(rows);
   const isVerified = outcome === 'verified';
-  const changes = listChangeTexts(rows, formatMessage);
+  const changes = listChangeTexts(formatMessage, rows);
   return {
-    status: describeWriteOutcome(outcome, formatMessage),
+    status: describeWriteOutcome(formatMessage, outcome),
     summaryLines: listPresentTexts([
       formatMessage(`modules.${record.moduleKind}`),
       !isVerified && failure && formatMessage(`errors.${failure}.title`),
@@ -28,7 +28,7 @@ export function createWriteContent(
       },
       {
         title: formatMessage('shell.technicalDetails'),
-        rows: listWriteDetails(rows, formatMessage),
+        rows: listWriteDetails(formatMessage, rows),
       },
     ],
   };

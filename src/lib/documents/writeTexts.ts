@@ -28,33 +28,33 @@ interface ChangeText {
 }
 
 export function formatSettingValue(
-  value: SettingValue | null,
   formatMessage: MessageFormatter,
+  value: SettingValue | null,
 ): string {
   return formatMessage(value ? `settingValues.${value}` : 'customize.unknownValue');
 }
 
 function formatValueChange(
-  { oldValue, newValue }: Omit<SettingChange, 'setting'>,
   formatMessage: MessageFormatter,
+  { oldValue, newValue }: Omit<SettingChange, 'setting'>,
 ): string {
   return formatMessage('customize.changes.change', {
-    oldValue: formatSettingValue(oldValue, formatMessage),
-    newValue: formatSettingValue(newValue, formatMessage),
+    oldValue: formatSettingValue(formatMessage, oldValue),
+    newValue: formatSettingValue(formatMessage, newValue),
   });
 }
 
 /** "Off → On", or null for a write that is not about one setting. */
 export function formatWriteChange(
-  { change }: WriteSummary,
   formatMessage: MessageFormatter,
+  { change }: WriteSummary,
 ): string | null {
-  return change && formatValueChange(change, formatMessage);
+  return change && formatValueChange(formatMessage, change);
 }
 
 export function describeWriteOutcome(
-  outcome: WriteOutcome,
   formatMessage: MessageFormatter,
+  outcome: WriteOutcome,
 ): { label: string; tone: (typeof OUTCOME_TONES)[WriteOutcome] } {
   return {
     label: formatMessage(`customize.write.outcomes.${outcome}`),
@@ -64,8 +64,8 @@ export function describeWriteOutcome(
 
 /** "Lap timer", "Undo: Lap timer" or "Backup restore". */
 export function formatWriteTitle(
-  { action, settingId }: Pick<WriteSummary, 'action' | 'settingId'>,
   formatMessage: MessageFormatter,
+  { action, settingId }: Pick<WriteSummary, 'action' | 'settingId'>,
 ): string {
   const name = findSetting(settingId)?.name;
   if (!name) return formatMessage(`customize.write.actions.${action}`);
@@ -75,13 +75,13 @@ export function formatWriteTitle(
 
 /** One text for each setting that `differences` change, and one for all other bytes. */
 export function listChangeTexts(
-  differences: readonly RecordDifference[],
   formatMessage: MessageFormatter,
+  differences: readonly RecordDifference[],
 ): ChangeText[] {
   const { settingChanges, hasOtherChanges } = listChanges(differences);
   const texts = settingChanges.map((change) => ({
     title: formatMessage(`carSettings.${change.setting.name}.title`),
-    detail: formatValueChange(change, formatMessage),
+    detail: formatValueChange(formatMessage, change),
   }));
   if (!hasOtherChanges) return texts;
   const title = formatMessage('customize.changes.otherValues');
@@ -89,9 +89,9 @@ export function listChangeTexts(
 }
 
 function listModuleDetails(
+  formatMessage: MessageFormatter,
   address: string,
   identity: ModuleIdentity,
-  formatMessage: MessageFormatter,
 ): LabeledText[] {
   const fields = { address, ...identity };
   return MODULE_FIELD_IDS.flatMap((fieldId) => {
@@ -106,16 +106,16 @@ function createBytesText(label: string, hex: string): LabeledText {
 
 /** What a workshop needs to restore the module of a write with its own tool. */
 export function listWriteDetails(
-  rows: readonly JournalRow[],
   formatMessage: MessageFormatter,
+  rows: readonly JournalRow[],
 ): LabeledText[] {
   const [firstRow] = rows;
   if (!firstRow) return [];
   return [
     ...listModuleDetails(
+      formatMessage,
       formatModuleAddress(firstRow.record.address),
       firstRow.identity,
-      formatMessage,
     ),
     ...rows.flatMap(({ record, beforeHex, afterHex }) => [
       createBytesText(formatMessage('customize.details.before', { record: record.id }), beforeHex),
@@ -125,11 +125,11 @@ export function listWriteDetails(
 }
 
 export function listBackupDetails(
-  { moduleAddress, identity, records }: Backup,
   formatMessage: MessageFormatter,
+  { moduleAddress, identity, records }: Backup,
 ): LabeledText[] {
   return [
-    ...listModuleDetails(moduleAddress, identity, formatMessage),
+    ...listModuleDetails(formatMessage, moduleAddress, identity),
     ...records.map(({ record, rawHex }) => createBytesText(record.id, rawHex)),
   ];
 }

@@ -5,7 +5,7 @@ import { useServices } from '@/lib/hooks/useServices';
 import { invalidateVehicleData } from '@/lib/hooks/useVehicleDataQuery';
 import { readSettings, type ModuleSettings } from '@/lib/operations/coding/readSettings';
 import type { RecordDifference } from '@/lib/operations/coding/recordChanges';
-import { planRecovery, type Recovery } from '@/lib/operations/coding/recovery';
+import { planRecovery, type Recovery } from '@/lib/operations/coding/recoveryPlan';
 import { resolveOpenWrites } from '@/lib/operations/coding/openWrites';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { readVehicleState, type VehicleState } from '@/lib/operations/connection/readVehicleState';

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { describeError, type ErrorKind } from '@/lib/i18n/describeError';
-import type { RecoveryResult } from '@/lib/operations/coding/recovery';
+import type { RecoveryResult } from '@/lib/operations/coding/runRecovery';
 import { listRequiredConfirmations } from '@/lib/operations/coding/writePreconditions';
 import type {
   WriteConfirmation,

@@ -1,7 +1,7 @@
 import { TOYOTA_PROCEDURE_BINDINGS } from '@/lib/catalog/toyota/procedures';
 import { deleteVehicle, insertVehicle } from '@/lib/db/vehicles';
 import { WRITE_PROTOCOLS } from '@/lib/operations/coding/protocols/writeProtocols';
-import type { RecoveryResult } from '@/lib/operations/coding/recovery';
+import type { RecoveryResult } from '@/lib/operations/coding/runRecovery';
 import { writeRecord } from '@/lib/operations/coding/writeRecord';
 import type { WriteResult } from '@/lib/operations/coding/writeRequest';
 

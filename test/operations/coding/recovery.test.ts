@@ -3,7 +3,7 @@ import { listRecoveryData } from '@/lib/db/recoveryData';
 import { deleteVehicle } from '@/lib/db/vehicles';
 import { listChangeTexts } from '@/lib/documents/writeTexts';
 import { createMessageFormatter } from '@/lib/i18n/messageFormatter';
-import { planRecovery } from '@/lib/operations/coding/recovery';
+import { planRecovery } from '@/lib/operations/coding/recoveryPlan';
 import { dismissOpenWrite } from '@/lib/operations/coding/openWrites';
 import { createRestore } from '@/lib/operations/coding/restoreBackup';
 import { writeRecord } from '@/lib/operations/coding/writeRecord';
@@ -133,7 +133,7 @@ describe('restoreBackup', () => {
     const plan = await clock.runUntilSettled(
       planRecovery(request, createRestore(await getFirstBackup())),
     );
-    expect(listChangeTexts(plan, createMessageFormatter('en'))).toMatchObject([
+    expect(listChangeTexts(createMessageFormatter('en'), plan)).toMatchObject([
       { title: 'Needle sweep at start', detail: 'On → Off' },
       { title: 'Other values in this module' },
     ]);

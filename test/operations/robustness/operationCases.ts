@@ -5,7 +5,7 @@ import { listVehicles } from '@/lib/db/vehicles';
 import { prepareExport } from '@/lib/documents/exportEntry';
 import { describeError } from '@/lib/i18n/describeError';
 import { createLocalizer } from '@/lib/i18n/localizer';
-import type { RecoveryResult } from '@/lib/operations/coding/recovery';
+import type { RecoveryResult } from '@/lib/operations/coding/runRecovery';
 import { connectAndSaveAdapter } from '@/lib/operations/connection/connectAndSaveAdapter';
 import { listClearedFaults } from '@/lib/operations/diagnostics/faultRules';
 import {

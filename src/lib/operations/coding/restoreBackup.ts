@@ -1,6 +1,7 @@
 import type { Backup } from '../../db/backups';
 import type { OperationContext } from '../operationContext';
-import { runRecovery, type Recovery, type RecoveryResult } from './recovery';
+import type { Recovery } from './recoveryPlan';
+import { runRecovery, type RecoveryResult } from './runRecovery';
 import type { WriteRequest } from './writeRequest';
 
 export function createRestore({ vehicleId, identity, records }: Backup): Recovery {

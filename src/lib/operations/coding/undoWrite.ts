@@ -2,7 +2,8 @@ import { findSetting } from '../../catalog/settings';
 import { listWriteRows, type JournalRow } from '../../db/writeJournal';
 import { groupBy } from '../../groupBy';
 import type { OperationContext } from '../operationContext';
-import { runRecovery, type Recovery, type RecoveryResult } from './recovery';
+import type { Recovery } from './recoveryPlan';
+import { runRecovery, type RecoveryResult } from './runRecovery';
 import type { WriteRequest } from './writeRequest';
 
 /**
