@@ -14,7 +14,7 @@ const localizer = createLocalizer({
 
 function listRows(
   procedure: ProcedureCode,
-  run: Partial<Parameters<typeof listReadingChanges>[0]>,
+  run: Partial<Parameters<typeof listReadingChanges>[1]>,
 ) {
   const emptyRun = { procedure, readingsBefore: {}, readingsAfter: {}, sensorIds: [] };
   return listReadingChanges(localizer, { ...emptyRun, ...run }).map(({ label, value }) =>
