@@ -1,13 +1,14 @@
 import { connectCar } from './support/connectCar';
 import { expect, test } from './support/fixtures';
 import { fillProfile } from './support/garageActions';
+import { FRESH_INSTALL } from './support/signInActions';
 
 /** The default scenario runs the link at the speed of a real adapter. */
 const SCAN_TIMEOUT_MS = 45_000;
 
 test('a new user adds the Golf, connects, scans and reads a fault', async ({ app, page }) => {
   test.slow();
-  await app.openApp({ preferences: { hasCompletedWelcome: false } });
+  await app.openApp(FRESH_INSTALL);
   await page.getByRole('button', { name: /^Skip/ }).click();
 
   await app.getButton('garage.addVehicle').click();

@@ -18,10 +18,7 @@ test('the guided drive cleans the filter in the default scenario', async ({ app,
   await expect(page.getByText('20.5 g → 4.1 g')).toBeVisible();
 });
 
-test('an open parking brake is remembered after a reload until it is closed', async ({
-  app,
-  page,
-}) => {
+test('an open parking brake persists across a reload until it is closed', async ({ app, page }) => {
   test.slow();
   const vehicle = await openConnectedApp(app, { url: '/service', account: 'pro' });
   await selectProcedure(app, 'parkingBrakeOpen');

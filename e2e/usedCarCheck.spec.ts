@@ -1,18 +1,19 @@
 import { selectAdapter } from './support/connectCar';
 import { expect, test } from './support/fixtures';
+import { FRESH_INSTALL } from './support/signInActions';
 
-const CASES = [
+const VIN_CASES = [
   { car: 'golf', description: 'a VIN with a model', expectedName: 'Volkswagen Golf · 2018' },
   { car: 'f150', description: 'a VIN without a model', expectedName: 'Ford · 2017' },
 ] as const;
 
-for (const { car, description, expectedName } of CASES) {
+for (const { car, description, expectedName } of VIN_CASES) {
   test(`a buyer gets a report offline from a fresh install, for ${description}`, async ({
     app,
     page,
   }) => {
     await app.openApp({
-      preferences: { hasCompletedWelcome: false },
+      ...FRESH_INSTALL,
       scenario: { car, usedCarCondition: 'rollback', isOnline: false, link: 'instant' },
     });
 

@@ -18,6 +18,11 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 // renderApp waits for the call of `hide`.
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
+  deactivateKeepAwake: jest.fn(() => Promise.resolve()),
+}));
+
 // The bottom sheet warns at each opening, because the test renderer has no native node handles.
 const printWarning = console.warn;
 console.warn = (...values: unknown[]) => {

@@ -7,7 +7,13 @@ import { createErrorResponse, TEST_EMAIL } from '../fakeBackend';
 import { completeSignIn, requestCode } from '../support/accountActions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
-import { confirmSheet, openRoute, pressButton, typeText } from '../support/screenActions';
+import {
+  confirmSheet,
+  openRoute,
+  pressButton,
+  selectOption,
+  typeText,
+} from '../support/screenActions';
 import { createVehicle } from '../support/vehicleFixtures';
 
 const FRESH_INSTALL = { preferences: { hasCompletedWelcome: false } };
@@ -136,7 +142,7 @@ describe('Settings', () => {
     await renderApp();
     await openRoute('/settings');
     await pressButton(/^Language/);
-    fireEvent.press(await screen.findByRole('radio', { name: 'Polski' }));
+    await selectOption('Polski');
     await pressButton('Wstecz');
     await expectText('Jednostki');
     await openRoute('/garage');
@@ -147,7 +153,7 @@ describe('Settings', () => {
   test('a language chosen offline reaches the account when the connection returns', async () => {
     const app = await renderApp({ account: 'free', url: '/settings/language' });
     app.setScenario({ isOnline: false });
-    fireEvent.press(await screen.findByRole('radio', { name: 'Polski' }));
+    await selectOption('Polski');
     app.setScenario({ isOnline: true });
     await advanceTime(50);
     expect(app.backend.accountsByEmail.get(TEST_EMAIL)?.language).toBe('pl');
@@ -155,7 +161,7 @@ describe('Settings', () => {
 
   test('one unit changes without the others', async () => {
     const app = await renderApp({ url: '/settings/units' });
-    fireEvent.press(await screen.findByRole('radio', { name: /^Miles/ }));
+    await selectOption(/^Miles/);
     await app.restartApp('/settings');
     await expectText('mi · °C · bar');
   });

@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
 
 import { listBackups } from '@/lib/db/backups';
@@ -7,13 +7,8 @@ import { listBackups } from '@/lib/db/backups';
 import type { InitialState } from '../support/initialState';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { connectApp, renderConnectedApp } from '../support/renderConnectedApp';
-import { openRoute, pressButton, typeText } from '../support/screenActions';
+import { openRoute, pressButton, selectOption, typeText } from '../support/screenActions';
 import { createVehicleForCar } from '../support/vehicleFixtures';
-
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
-  deactivateKeepAwake: jest.fn(() => Promise.resolve()),
-}));
 
 const ORIGINAL_CODING = '07A428186F8C00080188690B5601082080000000';
 
@@ -32,7 +27,7 @@ async function renderCustomize(initialState: InitialState = {}) {
 
 async function requestWrite(settingName: RegExp, valueName: string) {
   await pressButton(settingName);
-  fireEvent.press(await screen.findByRole('radio', { name: valueName }));
+  await selectOption(valueName);
   await pressButton('Write');
 }
 

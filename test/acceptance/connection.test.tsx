@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { Text } from 'react-native';
 
 import { ConnectionGate } from '@/components/connection/ConnectionGate';
@@ -10,6 +10,7 @@ import type { InitialState } from '../support/initialState';
 import { interceptAppState } from '../support/interceptAppState';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
+import { pressButton, typeText } from '../support/screenActions';
 import { createVehicleForCar } from '../support/vehicleFixtures';
 
 const GOLF = createVehicleForCar('golf');
@@ -25,11 +26,6 @@ function ToolRoute() {
 }
 
 const TOOL_OPTIONS = { url: '/tool', routes: { tool: ToolRoute } };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
 
 async function openConnectScreen(initialState: InitialState = {}) {
   const app = await renderApp({ ...TOOL_OPTIONS, vehicles: [GOLF], ...initialState });
@@ -49,14 +45,14 @@ async function expectConnectedTool(app: { getPathname: () => string }, nickname:
   expect(app.getPathname()).toBe('/tool');
 }
 
-it('acceptance 4: a denied permission shows its message and a settings link', async () => {
+test('acceptance 4: a denied permission shows its message and a settings link', async () => {
   const { standIns } = await openConnectScreen({ scenario: { permission: 'denied' } });
   expect(await screen.findByText('Bluetooth permission needed')).toBeOnTheScreen();
   await pressButton('Open settings');
   expect(standIns.permissions.openedSettingsPages).toEqual(['app']);
 });
 
-it('acceptance 5: a v1.4 adapter that rejects the genuineness commands is unknown', async () => {
+test('acceptance 5: a v1.4 adapter that rejects the genuineness commands is unknown', async () => {
   const app = await selectAdapter(/OBDII/, { scenario: { adapter: 'fake' } });
   expect(await screen.findByText('Results may be unreliable')).toBeOnTheScreen();
   expect(screen.getByText('OBDII · unknown')).toBeOnTheScreen();
@@ -65,7 +61,7 @@ it('acceptance 5: a v1.4 adapter that rejects the genuineness commands is unknow
 });
 
 describe('search', () => {
-  it('rechecks the permission on return from the settings', async () => {
+  test('rechecks the permission on return from the settings', async () => {
     const emitAppStates = interceptAppState();
     const app = await openConnectScreen({ scenario: { permission: 'denied' } });
     app.standIns.permissions.status = 'granted';
@@ -73,7 +69,7 @@ describe('search', () => {
     expect(await screen.findByText('Choose your adapter')).toBeOnTheScreen();
   });
 
-  it('does not repeat the request when the permission dialog closes', async () => {
+  test('does not repeat the request when the permission dialog closes', async () => {
     const emitAppStates = interceptAppState();
     const app = await openConnectScreen({ scenario: { permission: 'denied' } });
     const requestPermission = jest.spyOn(app.standIns.permissions, 'requestPermission');
@@ -81,7 +77,7 @@ describe('search', () => {
     expect(requestPermission).not.toHaveBeenCalled();
   });
 
-  it.each([
+  test.each([
     ['bluetoothOff', 'Bluetooth is off', 'bluetooth'],
     ['locationOff', 'Location is off', 'location'],
   ] as const)('links %s to its settings page', async (bluetoothObstacle, title, page) => {
@@ -91,7 +87,7 @@ describe('search', () => {
     expect(standIns.permissions.openedSettingsPages).toEqual([page]);
   });
 
-  it('searches again after finding no adapter', async () => {
+  test('searches again after finding no adapter', async () => {
     const app = await openConnectScreen({ scenario: { adapter: 'none' } });
     await advanceTime(SEARCH_DURATION_MS);
     expect(screen.getByText('No adapter found')).toBeOnTheScreen();
@@ -100,7 +96,7 @@ describe('search', () => {
     expect(await screen.findByText('OBDLink CX')).toBeOnTheScreen();
   });
 
-  it('lists the last adapter first after a disconnect', async () => {
+  test('lists the last adapter first after a disconnect', async () => {
     await selectAdapter(/OBDLink CX/);
     await pressButton('Disconnect');
     await screen.findByText('Telltale Link');
@@ -110,14 +106,14 @@ describe('search', () => {
 });
 
 describe('handshake', () => {
-  it('shows the adapter type, the voltage and the VIN', async () => {
+  test('shows the adapter type, the voltage and the VIN', async () => {
     await selectAdapter(/Telltale Link/, { scenario: { voltage: 12.4 } });
     expect(await screen.findByText('WVWZZZAUZJW123456')).toBeOnTheScreen();
     expect(screen.getByText('Telltale Link · maker’s own')).toBeOnTheScreen();
     expect(screen.getByText('Battery 12.4 V')).toBeOnTheScreen();
   });
 
-  it('returns to the adapter list on Cancel', async () => {
+  test('returns to the adapter list on Cancel', async () => {
     const app = await selectAdapter(/OBDLink CX/, { scenario: { link: 'slow' } });
     expect(screen.getByText('Talking to your car')).toBeOnTheScreen();
     await pressButton('Cancel');
@@ -125,14 +121,14 @@ describe('handshake', () => {
     expect(app.adapter.isConnected()).toBe(false);
   });
 
-  it('is aborted when the modal closes', async () => {
+  test('is aborted when the modal closes', async () => {
     const app = await selectAdapter(/OBDLink CX/, { scenario: { link: 'slow' } });
     act(() => router.back());
     await advanceTime(1_000);
     expect(app.adapter.isConnected()).toBe(false);
   });
 
-  it('gives fake ELM327 guidance for a device without a prompt', async () => {
+  test('gives fake ELM327 guidance for a device without a prompt', async () => {
     await selectAdapter(/HMSoft/, { scenario: { adapter: 'noPrompt' } });
     expect(
       await screen.findByText(/fake or defective ELM327/, {}, FAILURE_TIMEOUT),
@@ -140,7 +136,7 @@ describe('handshake', () => {
     expect(screen.getByText(/genuine ELM327, version 1.4/)).toBeOnTheScreen();
   });
 
-  it('succeeds on retry after the ignition is switched on', async () => {
+  test('succeeds on retry after the ignition is switched on', async () => {
     const app = await selectAdapter(/OBDLink CX/, { scenario: { isIgnitionOn: false } });
     await screen.findByText('Switch the ignition on', {}, FAILURE_TIMEOUT);
     app.adapter.car.setState({ isIgnitionOn: true });
@@ -148,7 +144,7 @@ describe('handshake', () => {
     expect(await screen.findByText('Connected to Daily Golf')).toBeOnTheScreen();
   });
 
-  it('disables Disconnect while a write holds the connection', async () => {
+  test('disables Disconnect while a write holds the connection', async () => {
     const app = await selectAdapter(/OBDLink CX/);
     await screen.findByText('Connected to Daily Golf');
     const { connection } = app.getStores().connection.getState();
@@ -158,19 +154,19 @@ describe('handshake', () => {
 });
 
 describe('vehicle match', () => {
-  it('returns to the opener for the active vehicle', async () => {
+  test('returns to the opener for the active vehicle', async () => {
     const app = await selectAdapter(/OBDLink CX/);
     await pressButton('Done');
     await expectConnectedTool(app, 'Daily Golf');
   });
 
-  it('switches to another saved vehicle with the VIN', async () => {
+  test('switches to another saved vehicle with the VIN', async () => {
     const app = await selectAdapter(/OBDLink CX/, { vehicles: [PRIUS, GOLF] });
     await pressButton('Switch to Daily Golf');
     await expectConnectedTool(app, 'Daily Golf');
   });
 
-  it('stores the VIN on a plausible vehicle only after confirmation', async () => {
+  test('stores the VIN on a plausible vehicle only after confirmation', async () => {
     const app = await selectAdapter(/OBDLink CX/, { vehicles: [{ ...GOLF, vin: null }] });
     await screen.findByText('Is this your Daily Golf?');
     expect(await listVehicles(app.services.database)).toMatchObject([{ vin: null }]);
@@ -179,7 +175,7 @@ describe('vehicle match', () => {
     expect(await listVehicles(app.services.database)).toMatchObject([{ vin: GOLF.vin }]);
   });
 
-  it('creates a vehicle from the VIN without reconnecting', async () => {
+  test('creates a vehicle from the VIN without reconnecting', async () => {
     const app = await selectAdapter(/OBDLink CX/, { vehicles: [] });
     await pressButton('Create vehicle from VIN');
     const { connection } = app.getStores().connection.getState();
@@ -189,14 +185,14 @@ describe('vehicle match', () => {
     expect(app.getStores().connection.getState().connection).toBe(connection);
   });
 
-  it('asks which vehicle a car without a VIN is', async () => {
+  test('asks which vehicle a car without a VIN is', async () => {
     const vehicles = [PRIUS, createVehicleForCar('noVin')];
     const app = await selectAdapter(/OBDLink CX/, { vehicles, scenario: { car: 'noVin' } });
     await pressButton(/Daily Qashqai/);
     await expectConnectedTool(app, 'Daily Qashqai');
   });
 
-  it('assigns a car without a VIN to the vehicle added for it', async () => {
+  test('assigns a car without a VIN to the vehicle added for it', async () => {
     await selectAdapter(/OBDLink CX/, { scenario: { car: 'noVin' } });
     await screen.findByText('Which vehicle is this?');
     act(() => router.navigate('/vehicle-form?make=nissan&model=Qashqai&year=2010'));
@@ -206,38 +202,38 @@ describe('vehicle match', () => {
 });
 
 describe('tool gate', () => {
-  it('offers Connect when the garage is empty', async () => {
+  test('offers Connect when the garage is empty', async () => {
     const app = await renderApp(TOOL_OPTIONS);
     await screen.findByText('No vehicle selected');
     await pressButton('Connect');
     expect(app.getPathname()).toBe('/connect');
   });
 
-  it('withholds a connection to another car', async () => {
+  test('withholds a connection to another car', async () => {
     await renderConnectedApp({ ...TOOL_OPTIONS, vehicles: [PRIUS] });
     expect(await screen.findByText('Connected to a different car')).toBeOnTheScreen();
     expect(screen.queryByText(/^Tool for/)).toBeNull();
   });
 
-  it('withdraws the connection when the VIN of the vehicle is edited', async () => {
+  test('withdraws the connection when the VIN of the vehicle is edited', async () => {
     const { vehicle } = await renderConnectedApp(TOOL_OPTIONS);
     act(() => router.navigate(`/vehicle-form?vehicleId=${vehicle.id}`));
-    fireEvent.changeText(await screen.findByLabelText('VIN'), 'WVWZZZAUZJW654321');
+    await typeText('VIN', 'WVWZZZAUZJW654321');
     await pressButton('Save');
     expect(await screen.findByText('Connected to a different car')).toBeOnTheScreen();
   });
 
-  it("opens diagnostics on a BMW E90 with the maker's adapter", async () => {
+  test("opens diagnostics on a BMW E90 with the maker's adapter", async () => {
     const app = await renderConnectedApp({ ...TOOL_OPTIONS, scenario: { car: 'bmwE90' } });
     await expectConnectedTool(app, app.vehicle.nickname);
   });
 
-  it('locks diagnostics on a BMW E90 with a third-party adapter', async () => {
+  test('locks diagnostics on a BMW E90 with a third-party adapter', async () => {
     await renderConnectedApp({ ...TOOL_OPTIONS, scenario: { car: 'bmwE90', adapter: 'genuine' } });
     expect(await screen.findByText("Requires the maker's adapter")).toBeOnTheScreen();
   });
 
-  it('reconnects to the same adapter after a lost link', async () => {
+  test('reconnects to the same adapter after a lost link', async () => {
     const app = await renderConnectedApp(TOOL_OPTIONS);
     act(() => app.adapter.dropLink());
     await pressButton('Reconnect');

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { advanceTime } from '../support/renderApp';
+import { advanceTime, type RenderAppOptions } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
 import { confirmSheet, openRoute, pressButton } from '../support/screenActions';
 
 const LISTED_MODULES_DURATION_MS = 5000;
 const SCAN_DURATION_MS = 20_000;
 
-async function renderScanResult(options: Parameters<typeof renderConnectedApp>[0] = {}) {
+async function renderScanResult(options: RenderAppOptions = {}) {
   const app = await renderConnectedApp({ url: '/diagnose', ...options });
   await pressButton('Scan all modules');
   await screen.findByRole('button', { name: 'Scan again' });

@@ -5,33 +5,24 @@ import { listVehicles } from '@/lib/db/vehicles';
 
 import { fillProfile, requestGolfDeletion } from '../support/garageActions';
 import { createMemoryDatabase } from '../support/memoryDatabase';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
+import { pressButton, typeText } from '../support/screenActions';
 import { createVehicle, insertScanEntry } from '../support/vehicleFixtures';
 
 const GOLF_VIN = 'WVWZZZAUZJW123456';
 const GOLF = createVehicle({ vin: GOLF_VIN });
 const RAV4 = createVehicle({ id: 'rav4', nickname: 'Family RAV4', make: 'toyota', model: 'RAV4' });
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime(0);
-}
-
 describe('Garage', () => {
-  it('acceptance 1: a fresh install shows the empty state with "Add vehicle"', async () => {
+  test('acceptance 1: a fresh install shows the empty state with "Add vehicle"', async () => {
     await renderApp({ account: 'free' });
 
     expect(await screen.findByText('No vehicles yet')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add vehicle' })).toBeOnTheScreen();
   });
 
-  it('acceptance 12: deleting a vehicle deletes its history entries', async () => {
+  test('acceptance 12: deleting a vehicle deletes its history entries', async () => {
     const { services } = await renderApp({
       vehicles: [GOLF],
       seedDatabase: (database) => insertScanEntry(database, GOLF.id),
@@ -44,7 +35,7 @@ describe('Garage', () => {
     expect(await services.database.selectRows('SELECT id FROM history_entries')).toEqual([]);
   });
 
-  it('deletes the exported files of that vehicle only', async () => {
+  test('deletes the exported files of that vehicle only', async () => {
     const { files } = (await renderApp({ vehicles: [GOLF, RAV4] })).standIns;
     await files.writeTextFile({ directoryName: GOLF.id, fileName: 'scan.txt' }, 'Golf');
     await files.writeTextFile({ directoryName: RAV4.id, fileName: 'scan.txt' }, 'RAV4');
@@ -55,7 +46,7 @@ describe('Garage', () => {
     await waitFor(() => expect([...files.contentsByUri.values()]).toEqual(['RAV4']));
   });
 
-  it('keeps the vehicle when its deletion is cancelled', async () => {
+  test('keeps the vehicle when its deletion is cancelled', async () => {
     const { services } = await renderApp({ vehicles: [GOLF] });
 
     await requestGolfDeletion();
@@ -64,7 +55,7 @@ describe('Garage', () => {
     expect(await listVehicles(services.database)).toHaveLength(1);
   });
 
-  it('does not label a partial scan "No faults"', async () => {
+  test('does not label a partial scan "No faults"', async () => {
     await renderApp({
       vehicles: [GOLF],
       seedDatabase: (database) => insertScanEntry(database, GOLF.id, { isComplete: false }),
@@ -75,7 +66,7 @@ describe('Garage', () => {
     expect(screen.queryByText('No faults')).toBeNull();
   });
 
-  it('keeps an opened vehicle active across a restart', async () => {
+  test('keeps an opened vehicle active across a restart', async () => {
     const app = await renderApp({ vehicles: [GOLF, { ...RAV4, createdAt: 0 }] });
 
     await pressButton(/^Family RAV4/);
@@ -84,7 +75,7 @@ describe('Garage', () => {
     expect(await screen.findByRole('heading', { name: 'Family RAV4' })).toBeOnTheScreen();
   });
 
-  it('offers a retry after a failed read', async () => {
+  test('offers a retry after a failed read', async () => {
     const database = await createMemoryDatabase();
     await database.executeScript('ALTER TABLE vehicles RENAME TO unreadable');
     await renderApp({ services: { database } });
@@ -101,7 +92,7 @@ describe('Garage', () => {
 });
 
 describe('Vehicle form', () => {
-  it('adds a vehicle and returns to Garage', async () => {
+  test('adds a vehicle and returns to Garage', async () => {
     const app = await renderApp();
 
     await pressButton('Add vehicle');
@@ -112,18 +103,18 @@ describe('Vehicle form', () => {
     expect(app.getPathname()).toBe('/garage');
   });
 
-  it('acceptance 3: a 16-character VIN blocks saving', async () => {
+  test('acceptance 3: a 16-character VIN blocks saving', async () => {
     const { services } = await renderApp({ url: '/vehicle-form' });
 
     await fillProfile('Volkswagen', 'Golf', '2018');
-    await fillField('VIN', GOLF_VIN.slice(0, 16));
+    await typeText('VIN', GOLF_VIN.slice(0, 16));
     await pressButton('Save');
 
     expect(await screen.findByText('VIN must be 17 characters')).toBeOnTheScreen();
     expect(await listVehicles(services.database)).toEqual([]);
   });
 
-  it('saves a vehicle prefilled from a VIN as the active one', async () => {
+  test('saves a vehicle prefilled from a VIN as the active one', async () => {
     const app = await renderApp({ url: `/vehicle-form?vin=${GOLF_VIN}`, vehicles: [RAV4] });
 
     await pressButton('Save');
@@ -139,37 +130,37 @@ describe('Vehicle form', () => {
     });
   });
 
-  it('rejects a VIN that is already in the garage', async () => {
+  test('rejects a VIN that is already in the garage', async () => {
     await renderApp({ url: `/vehicle-form?vehicleId=${RAV4.id}`, vehicles: [GOLF, RAV4] });
 
-    await fillField('VIN', GOLF_VIN.toLowerCase());
+    await typeText('VIN', GOLF_VIN.toLowerCase());
     await pressButton('Save');
 
     expect(await screen.findByText(/this VIN is already in your garage/)).toBeOnTheScreen();
   });
 
-  it('returns to Vehicle home with the edited details', async () => {
+  test('returns to Vehicle home with the edited details', async () => {
     await renderApp({ url: '/vehicle', vehicles: [GOLF] });
 
     await pressButton(/^Edit vehicle/);
-    await fillField('Nickname', 'Weekend Golf');
+    await typeText('Nickname', 'Weekend Golf');
     await pressButton('Save');
 
     expect(await screen.findByRole('heading', { name: 'Weekend Golf' })).toBeOnTheScreen();
   });
 
-  it('keeps the typed text when saving fails', async () => {
+  test('keeps the typed text when saving fails', async () => {
     const { services } = await renderApp({ url: `/vehicle-form?vin=${GOLF_VIN}` });
     await services.database.executeScript('PRAGMA query_only = ON');
 
-    await fillField('Nickname', 'Weekend Golf');
+    await typeText('Nickname', 'Weekend Golf');
     await pressButton('Save');
 
     expect(await screen.findByText(/Could not save the vehicle/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Weekend Golf');
   });
 
-  it.each([
+  test.each([
     ['Keep editing', '/vehicle-form'],
     ['Discard', '/garage'],
   ])(
@@ -177,7 +168,7 @@ describe('Vehicle form', () => {
     async (answer, expectedPathname) => {
       const app = await renderApp();
       await pressButton('Add vehicle');
-      await fillField('Model', 'Golf');
+      await typeText('Model', 'Golf');
 
       act(() => router.back());
       await pressButton(answer);
@@ -188,7 +179,7 @@ describe('Vehicle form', () => {
 });
 
 describe('Compatibility check', () => {
-  it("names the groups that require the maker's adapter", async () => {
+  test("names the groups that require the maker's adapter", async () => {
     await renderApp({ url: '/compatibility' });
 
     await fillProfile('BMW', '320d', '2009');
@@ -196,7 +187,7 @@ describe('Compatibility check', () => {
     expect(await screen.findByText(/modules\sRequires the maker's adapter/)).toBeOnTheScreen();
   });
 
-  it('passes the checked car to the vehicle form', async () => {
+  test('passes the checked car to the vehicle form', async () => {
     await renderApp();
     await pressButton(/^Is my car supported/);
     await fillProfile('Ford', 'f150', '2017');
@@ -207,7 +198,7 @@ describe('Compatibility check', () => {
     expect(await screen.findByRole('button', { name: /Ford F-150 · 2017/ })).toBeOnTheScreen();
   });
 
-  it('confirms nothing before a scan', async () => {
+  test('confirms nothing before a scan', async () => {
     await renderApp({ url: `/compatibility?vehicleId=${GOLF.id}`, vehicles: [GOLF] });
 
     await screen.findAllByText('Expected');
@@ -215,7 +206,7 @@ describe('Compatibility check', () => {
     expect(screen.queryByText('Confirmed')).toBeNull();
   });
 
-  it('confirms diagnostics after a scan', async () => {
+  test('confirms diagnostics after a scan', async () => {
     await renderApp({
       url: `/compatibility?vehicleId=${GOLF.id}`,
       vehicles: [GOLF],
@@ -227,7 +218,7 @@ describe('Compatibility check', () => {
 });
 
 describe('Vehicle home', () => {
-  it('locks Diagnose on a BMW E90 with a third-party adapter', async () => {
+  test('locks Diagnose on a BMW E90 with a third-party adapter', async () => {
     await renderConnectedApp({ url: '/vehicle', scenario: { car: 'bmwE90', adapter: 'genuine' } });
 
     const tile = await screen.findByRole('button', { name: /^Diagnose/ });
@@ -236,7 +227,7 @@ describe('Vehicle home', () => {
     expect(tile).toHaveTextContent(/Requires the maker's adapter/);
   });
 
-  it("opens Diagnose on a BMW E90 with the maker's adapter", async () => {
+  test("opens Diagnose on a BMW E90 with the maker's adapter", async () => {
     const app = await renderConnectedApp({ url: '/vehicle', scenario: { car: 'bmwE90' } });
 
     await pressButton(/^Diagnose/);
@@ -244,7 +235,7 @@ describe('Vehicle home', () => {
     expect(app.getPathname()).toBe('/diagnose');
   });
 
-  it('disables a tool that has no items and gives the reason', async () => {
+  test('disables a tool that has no items and gives the reason', async () => {
     await renderApp({ url: '/vehicle', vehicles: [createVehicle({ make: 'other' })] });
 
     const tile = await screen.findByRole('button', { name: /^Customize/ });
@@ -253,13 +244,13 @@ describe('Vehicle home', () => {
     expect(tile).toHaveTextContent(/Only for supported makes/);
   });
 
-  it('shows the battery voltage of the connection', async () => {
+  test('shows the battery voltage of the connection', async () => {
     await renderConnectedApp({ url: '/vehicle', scenario: { voltage: 11.8 } });
 
     expect(await screen.findByLabelText('Battery: 11.8 V')).toBeOnTheScreen();
   });
 
-  it('offers Connect after a disconnect', async () => {
+  test('offers Connect after a disconnect', async () => {
     await renderConnectedApp({ url: '/vehicle' });
 
     await pressButton(/^Disconnect/);
@@ -267,7 +258,7 @@ describe('Vehicle home', () => {
     expect(await screen.findByRole('button', { name: 'Connect' })).toBeOnTheScreen();
   });
 
-  it('refuses to delete the vehicle during a procedure', async () => {
+  test('refuses to delete the vehicle during a procedure', async () => {
     const app = await renderConnectedApp({ url: '/vehicle' });
     const { connection } = app.getStores().connection.getState();
     act(() => void connection?.runExclusive('procedure', () => new Promise(() => undefined)));

@@ -9,7 +9,7 @@ import { completeSignIn } from '../support/accountActions';
 import type { InitialState } from '../support/initialState';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { connectApp } from '../support/renderConnectedApp';
-import { confirmSheet, openRoute, pressButton } from '../support/screenActions';
+import { confirmSheet, openRoute, pressButton, selectOption } from '../support/screenActions';
 import { createVehicle } from '../support/vehicleFixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -50,7 +50,7 @@ describe('paywall', () => {
 
   test('the renewal terms follow the selected plan', async () => {
     await renderApp({ account: 'free', url: '/paywall' });
-    fireEvent.press(await screen.findByRole('radio', { name: /3 months/ }));
+    await selectOption(/3 months/);
     expect(screen.getByText(/£24.99 today, then every 3 months/)).toBeOnTheScreen();
   });
 

@@ -10,23 +10,18 @@ import { performManualReset } from '../simulator/userActions';
 import { fillProfile, requestGolfDeletion } from '../support/garageActions';
 import { interceptAppState } from '../support/interceptAppState';
 import { PROCEDURE_CARS } from '../support/procedureFixture';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, renderApp, type RenderAppOptions } from '../support/renderApp';
 import { connectApp, renderConnectedApp } from '../support/renderConnectedApp';
 import { confirmSheet, openRoute, pressButton, typeText } from '../support/screenActions';
 import { createVehicle } from '../support/vehicleFixtures';
 
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
-  deactivateKeepAwake: jest.fn(() => Promise.resolve()),
-}));
-
-type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
-
-const PRODUCTION: AppOptions = { services: { procedureBindings: PROCEDURE_BINDINGS } };
+const PRODUCTION_OPTIONS: RenderAppOptions = {
+  services: { procedureBindings: PROCEDURE_BINDINGS },
+};
 const OPEN_BRAKE_TITLE = 'Parking brake is open';
 const SUCCESS_TITLE = 'Procedure complete';
 
-function renderProcedure(procedure: ProcedureCode, options: AppOptions = {}) {
+function renderProcedure(procedure: ProcedureCode, options: RenderAppOptions = {}) {
   const engine = procedure.startsWith('dpf') ? 'running' : 'off';
   return renderConnectedApp({
     url: `/service/${procedure}`,
@@ -41,7 +36,7 @@ async function startWithConfirmation() {
   await confirmSheet('Confirm and start');
 }
 
-async function renderRunning(procedure: ProcedureCode, options?: AppOptions) {
+async function renderRunningProcedure(procedure: ProcedureCode, options?: RenderAppOptions) {
   const app = await renderProcedure(procedure, options);
   await startWithConfirmation();
   await pressButton('Continue');
@@ -49,7 +44,7 @@ async function renderRunning(procedure: ProcedureCode, options?: AppOptions) {
   return app;
 }
 
-async function addGolf(options?: AppOptions) {
+async function fillGolfForm(options?: RenderAppOptions) {
   await renderApp({ url: '/garage', ...options });
   await pressButton('Add vehicle');
   await fillProfile('Volkswagen', 'Golf', '2018');
@@ -61,8 +56,8 @@ function expectSupport(procedureName: string, expectedSupport: string) {
 }
 
 describe('the compatibility check', () => {
-  it('acceptance 2: lists the procedures of a 2018 Golf', async () => {
-    await addGolf();
+  test('acceptance 2: lists the procedures of a 2018 Golf', async () => {
+    await fillGolfForm();
 
     expectSupport('EPB retraction', 'Expected');
     expectSupport('Service reset: inspection', 'Expected');
@@ -72,8 +67,8 @@ describe('the compatibility check', () => {
     expect(await screen.findByRole('button', { name: /Volkswagen Golf · 2018/ })).toBeOnTheScreen();
   });
 
-  it('acceptance 2: shows which are not available yet with the production bindings', async () => {
-    await addGolf(PRODUCTION);
+  test('acceptance 2: shows which are not available yet with the production bindings', async () => {
+    await fillGolfForm(PRODUCTION_OPTIONS);
 
     expectSupport('EPB retraction', 'Not available yet');
     expectSupport('Service reset: inspection', 'Expected');
@@ -84,8 +79,8 @@ describe('the compatibility check', () => {
 });
 
 describe('cancelling', () => {
-  it('acceptance 9: stops a running regeneration and lists it in History', async () => {
-    const app = await renderRunning('dpfRegeneration');
+  test('acceptance 9: stops a running regeneration and lists it in History', async () => {
+    const app = await renderRunningProcedure('dpfRegeneration');
     expect(screen.getByText('Burning off soot')).toBeOnTheScreen();
 
     await pressButton('Cancel');
@@ -98,8 +93,8 @@ describe('cancelling', () => {
     );
   });
 
-  it('acceptance 9: aborts the guided drive with the production bindings', async () => {
-    const app = await renderRunning('dpfRegenerationDrive', PRODUCTION);
+  test('acceptance 9: aborts the guided drive with the production bindings', async () => {
+    const app = await renderRunningProcedure('dpfRegenerationDrive', PRODUCTION_OPTIONS);
     expect(screen.getByText('Drive at 70 km/h or more')).toBeOnTheScreen();
 
     await pressButton('Cancel');
@@ -111,7 +106,7 @@ describe('cancelling', () => {
     );
   });
 
-  it('asks before going back cancels the run', async () => {
+  test('asks before going back cancels the run', async () => {
     const app = await renderProcedure('dpfRegeneration', { url: '/service' });
     await pressButton(/^DPF regeneration: parked/);
     await startWithConfirmation();
@@ -126,8 +121,8 @@ describe('cancelling', () => {
 });
 
 describe('the parking brake', () => {
-  it('closes after 40 minutes with the app closed, Pro expired and no network', async () => {
-    const app = await renderRunning('parkingBrakeOpen');
+  test('closes after 40 minutes with the app closed, Pro expired and no network', async () => {
+    const app = await renderRunningProcedure('parkingBrakeOpen');
     await screen.findByText(SUCCESS_TITLE);
     await app.standIns.billing.expireEntitlement();
     await app.restartApp();
@@ -148,12 +143,12 @@ describe('the parking brake', () => {
   });
 
   const vehicle = createVehicle();
-  const openBrakeState: AppOptions = {
+  const openBrakeState: RenderAppOptions = {
     vehicles: [vehicle],
     seedDatabase: (database) => markBrakeOpen(database, vehicle.id),
   };
 
-  it.each([
+  test.each([
     ['/garage', 'Do not drive until it is closed.'],
     ['/vehicle', 'Do not drive. Refit the brakes, then close it here.'],
   ])('is shown as open on %s', async (url, expectedMessage) => {
@@ -162,7 +157,7 @@ describe('the parking brake', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['/garage', requestGolfDeletion],
     ['/settings', () => pressButton('Delete account and data')],
   ])('is named before a deletion on %s', async (url, requestDeletion) => {
@@ -175,8 +170,8 @@ describe('the parking brake', () => {
 });
 
 describe('an interrupted run', () => {
-  it('fails with the lost link as its reason', async () => {
-    const app = await renderRunning('dpfRegeneration');
+  test('fails with the lost link as its reason', async () => {
+    const app = await renderRunningProcedure('dpfRegeneration');
 
     act(() => app.adapter.dropLink());
 
@@ -184,8 +179,8 @@ describe('an interrupted run', () => {
     expect(screen.getByText(/may still be regenerating/)).toBeOnTheScreen();
   });
 
-  it('can be stopped offline on the next connection', async () => {
-    const app = await renderRunning('dpfRegeneration');
+  test('can be stopped offline on the next connection', async () => {
+    const app = await renderRunningProcedure('dpfRegeneration');
     app.setScenario({ isOnline: false });
     await app.restartApp('/garage');
 
@@ -197,7 +192,7 @@ describe('an interrupted run', () => {
 });
 
 describe('starting', () => {
-  it('updates the checklist when the car changes', async () => {
+  test('updates the checklist when the car changes', async () => {
     const app = await renderProcedure('inspectionReset');
     await screen.findByText('12.6 V');
 
@@ -206,22 +201,22 @@ describe('starting', () => {
     expect(await screen.findByText('Charge the battery or connect a charger.')).toBeOnTheScreen();
   });
 
-  it('opens a paywall that counts only the bound procedures', async () => {
-    await renderProcedure('inspectionReset', { ...PRODUCTION, account: 'free' });
+  test('opens a paywall that counts only the bound procedures', async () => {
+    await renderProcedure('inspectionReset', { ...PRODUCTION_OPTIONS, account: 'free' });
 
     await pressButton('Start');
 
     expect(await screen.findByText(/3 service procedures/)).toBeOnTheScreen();
   });
 
-  it('is not offered for an unbound procedure', async () => {
-    await renderProcedure('batteryRegistration', { ...PRODUCTION, account: 'free' });
+  test('is not offered for an unbound procedure', async () => {
+    await renderProcedure('batteryRegistration', { ...PRODUCTION_OPTIONS, account: 'free' });
 
     expect(await screen.findByText('Not available yet')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
   });
 
-  it('keeps the typed battery details after a failed precondition', async () => {
+  test('keeps the typed battery details after a failed precondition', async () => {
     await renderProcedure('batteryRegistration', { scenario: { voltage: 11.8 } });
     await typeText('Capacity', '70 Ah');
     fireEvent.press(screen.getByText('AGM'));
@@ -236,8 +231,8 @@ describe('starting', () => {
 });
 
 describe('a complete run', () => {
-  it('shows the counter before and after a guided reset', async () => {
-    const app = await renderProcedure('oilServiceReset', PRODUCTION);
+  test('shows the counter before and after a guided reset', async () => {
+    const app = await renderProcedure('oilServiceReset', PRODUCTION_OPTIONS);
     await pressButton('Start');
     await screen.findByText(/Hold the 0.0 button/);
 
@@ -247,8 +242,8 @@ describe('a complete run', () => {
     expect(await screen.findByText('12,400 km → 0 km')).toBeOnTheScreen();
   });
 
-  it('registers one typed tyre sensor ID and keeps the others', async () => {
-    const app = await renderProcedure('tireSensorRegistration', PRODUCTION);
+  test('registers one typed tyre sensor ID and keeps the others', async () => {
+    const app = await renderProcedure('tireSensorRegistration', PRODUCTION_OPTIONS);
     await typeText('Sensor 2 ID', 'b7 0f 12 e');
 
     await pressButton('Start');
@@ -260,9 +255,9 @@ describe('a complete run', () => {
 });
 
 describe('an active run', () => {
-  it('keeps the screen awake until it ends', async () => {
+  test('keeps the screen awake until it ends', async () => {
     jest.clearAllMocks();
-    await renderRunning('dpfRegenerationDrive');
+    await renderRunningProcedure('dpfRegenerationDrive');
     expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
     expect(deactivateKeepAwake).not.toHaveBeenCalled();
 
@@ -271,7 +266,7 @@ describe('an active run', () => {
     expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });
 
-  it('is not cancelled by a double tap on Continue', async () => {
+  test('is not cancelled by a double tap on Continue', async () => {
     await renderProcedure('dpfRegeneration');
     await startWithConfirmation();
     await advanceTime(5000);
@@ -281,10 +276,10 @@ describe('an active run', () => {
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
   });
 
-  it('pauses the guided drive in the background', async () => {
-    const setAppState = interceptAppState();
-    const app = await renderRunning('dpfRegenerationDrive');
-    await setAppState('background');
+  test('pauses the guided drive in the background', async () => {
+    const emitAppStates = interceptAppState();
+    const app = await renderRunningProcedure('dpfRegenerationDrive');
+    await emitAppStates('background');
     const commandCount = app.adapter.commandLog.length;
 
     await advanceTime(10_000);

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, renderApp, type RenderAppOptions } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
-import { pressButton } from '../support/screenActions';
+import { pressButton, typeText } from '../support/screenActions';
 
-type Scenario = NonNullable<Parameters<typeof renderApp>[0]>['scenario'];
+type Scenario = RenderAppOptions['scenario'];
 
 /** On the typical link the engine has been read by then, and the last module has not. */
 const PARTIAL_CHECK_DURATION_MS = 5000;
@@ -59,7 +59,7 @@ describe('a dashboard that cannot be read', () => {
   async function enterMileage(text: string) {
     await startCheck({ car: 'corolla' });
     await pressButton('Enter dashboard mileage');
-    fireEvent.changeText(await screen.findByLabelText('Mileage'), text);
+    await typeText('Mileage', text);
     await pressButton('Compare');
   }
 

@@ -7,14 +7,14 @@ import { LinkError, NegativeResponseError } from '@/lib/protocol/errors';
 import { createMemoryDatabase } from '../support/memoryDatabase';
 import { insertTestVehicle } from '../support/vehicleFixtures';
 
-it('selects the title and next step of a link error by its code', () => {
+test('selects the title and next step of a link error by its code', () => {
   const formatMessage = createMessageFormatter('en');
   const { titleKey, nextStepKey } = describeError(new LinkError('bluetoothOff', 'PoweredOff'));
   expect(formatMessage(titleKey)).toBe('Bluetooth is off');
   expect(formatMessage(nextStepKey)).toMatch(/^Switch Bluetooth on/);
 });
 
-it.each([
+test.each([
   [0x11, 'requestUnsupported'],
   [0x21, 'moduleBusy'],
   [0x22, 'conditionsNotMet'],
@@ -26,7 +26,7 @@ it.each([
   expect(describeError(new NegativeResponseError(0x2e, responseCode)).kind).toBe(expectedKind);
 });
 
-it.each([
+test.each([
   [new ConnectionBusyError('write'), 'connectionBusy'],
   [new ProRequiredError('clearCodes'), 'proRequired'],
   [new Error('write failed: ENOSPC (No space left on device)'), 'storageFull'],
@@ -34,14 +34,14 @@ it.each([
   expect(describeError(error).kind).toBe(expectedKind);
 });
 
-it('describes SQLITE_FULL as full storage', async () => {
+test('describes SQLITE_FULL as full storage', async () => {
   const database = await createMemoryDatabase();
   await database.executeScript('PRAGMA max_page_count = 1');
   const result = insertTestVehicle(database, { nickname: 'x'.repeat(100_000) });
   expect(await result.catch(describeError)).toMatchObject({ kind: 'storageFull' });
 });
 
-it.each([new TypeError('undefined is not a function'), 'text', null, { code: 'ignitionOff' }])(
+test.each([new TypeError('undefined is not a function'), 'text', null, { code: 'ignitionOff' }])(
   'describes %p as unexpected',
   (error) => {
     expect(describeError(error).kind).toBe('unexpected');

@@ -2,17 +2,15 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
 import type { Database } from '@/lib/db/database';
-
 import { HISTORY_PAGE_SIZE } from '@/lib/db/historyEntries';
+
 import type { CodingFixture } from '../support/codingFixture';
 import { recordHistory } from '../support/historyFixture';
 import { copyAllRows } from '../support/memoryDatabase';
-import { renderApp } from '../support/renderApp';
+import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
-import { openRoute, pressButton } from '../support/screenActions';
+import { openRoute, pressButton, selectOption } from '../support/screenActions';
 import { createVehicle, insertScanEntry } from '../support/vehicleFixtures';
-
-type AppOptions = Parameters<typeof renderApp>[0];
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -22,11 +20,11 @@ beforeAll(async () => {
   golf = await recordHistory();
 });
 
-function renderHistory(options: AppOptions = {}) {
+function renderHistory(options: RenderAppOptions = {}) {
   return renderApp({ url: '/history', vehicles: [createVehicle()], ...options });
 }
 
-function renderRecordedHistory(options: AppOptions = {}) {
+function renderRecordedHistory(options: RenderAppOptions = {}) {
   const seedDatabase = (database: Database) => copyAllRows(golf.database, database);
   return renderApp({ url: '/history', seedDatabase, ...options });
 }
@@ -36,15 +34,11 @@ async function openEntry(name: RegExp) {
   fireEvent.press(await list.findByRole('button', { name }));
 }
 
-async function openScanExport(options?: AppOptions) {
+async function openScanExport(options?: RenderAppOptions) {
   const app = await renderRecordedHistory(options);
   await openEntry(/Full scan/);
   await pressButton('Export');
   return app;
-}
-
-async function selectOption(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 describe('the list', () => {
@@ -145,7 +139,7 @@ describe('an entry', () => {
     expect(standIns.mail.drafts[0]?.body).toMatch(expectedText);
   });
 
-  test('that is gone leads back to the list', async () => {
+  test('that does not exist leads back to the list', async () => {
     const app = await renderHistory({ url: '/history-entry/unknown' });
     await pressButton('Back to History');
     expect(app.getPathname()).toBe('/history');

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, renderApp, type RenderAppOptions } from '../support/renderApp';
 import { renderConnectedApp } from '../support/renderConnectedApp';
 import { confirmSheet, openRoute, pressButton, typeText } from '../support/screenActions';
 import { createVehicleForCar } from '../support/vehicleFixtures';
@@ -18,7 +18,7 @@ test('a reinstalled app does not send the token that the keychain kept', async (
 });
 
 describe('the used-car check from a Garage that has vehicles', () => {
-  async function connectForCheck(options: Parameters<typeof renderApp>[0]) {
+  async function connectForCheck(options: RenderAppOptions) {
     await renderApp({ url: '/garage', ...options });
     // The iOS preset also mounts the Vehicle tab, whose link follows that of the Garage.
     const [garageLink] = await screen.findAllByRole('button', { name: /Used-car check/ });

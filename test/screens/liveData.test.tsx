@@ -1,7 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import { SnapshotDetail } from '@/components/liveData/SnapshotDetail';
 import * as parameterView from '@/components/liveData/useParameterView';
@@ -9,18 +8,14 @@ import * as screenModule from '@/components/ui/Screen';
 import { saveSelectedIds } from '@/lib/db/liveParameters';
 import * as liveStore from '@/lib/stores/liveStore';
 
+import { interceptAppState } from '../support/interceptAppState';
 import { STANDARD_IDS } from '../support/liveDataFixture';
-import { advanceTime } from '../support/renderApp';
+import { advanceTime, type RenderAppOptions } from '../support/renderApp';
 import { connectApp, renderConnectedApp } from '../support/renderConnectedApp';
-
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
-  deactivateKeepAwake: jest.fn(() => Promise.resolve()),
-}));
 
 const COOLANT_TILE = 'Coolant temperature: 88 °C';
 
-async function openLiveData(options: Parameters<typeof renderConnectedApp>[0] = {}) {
+async function openLiveData(options: RenderAppOptions = {}) {
   const app = await renderConnectedApp({ url: '/live-data', ...options });
   await screen.findByText('Live · 4 Hz');
   async function countCommands(durationMs: number) {
@@ -34,12 +29,6 @@ async function openLiveData(options: Parameters<typeof renderConnectedApp>[0] = 
 async function openPicker() {
   fireEvent.press(screen.getByText('Add or remove values'));
   await screen.findByText('Ready-made sets');
-}
-
-function setAppState(appState: AppStateStatus) {
-  for (const [, listener] of jest.spyOn(AppState, 'addEventListener').mock.calls) {
-    act(() => listener(appState));
-  }
 }
 
 test('the first visit shows an overview of real values', async () => {
@@ -104,10 +93,11 @@ test('Pause stops the requests and Resume restarts them', async () => {
 });
 
 test('polling stops in the background and resumes in the foreground', async () => {
+  const emitAppStates = interceptAppState();
   const { countCommands } = await openLiveData();
-  setAppState('background');
+  await emitAppStates('background');
   expect(await countCommands(1000)).toBe(0);
-  setAppState('active');
+  await emitAppStates('active');
   expect(await countCommands(500)).toBeGreaterThan(0);
 });
 
@@ -154,7 +144,7 @@ test('a value found by search is polled after the picker closes', async () => {
   expect(await screen.findByText('Min 78 · Max 78')).toBeOnTheScreen();
 });
 
-test('a preset is remembered after a restart', async () => {
+test('a preset persists across a restart', async () => {
   const app = await openLiveData();
   await openPicker();
   fireEvent.press(screen.getByText('Battery health'));

@@ -18,10 +18,13 @@ import { showToast } from '@/lib/toast';
 
 import { createSqlJsExecutor, openSqlJsDatabase } from '../support/memoryDatabase';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(500);
+const SHEET_ANIMATION_DURATION_MS = 500;
+
+async function pressButtonAndFinishAnimation(name: string) {
+  await pressButton(name);
+  await advanceTime(SHEET_ANIMATION_DURATION_MS);
 }
 
 describe('startup', () => {
@@ -33,7 +36,7 @@ describe('startup', () => {
     await renderApp({ url: '/missing', services: { database: createDatabase(openConnection) } });
     expect(screen.getByText('Could not open your garage')).toBeOnTheScreen();
 
-    await pressButton('Try again');
+    await pressButtonAndFinishAnimation('Try again');
 
     expect(await screen.findByText('This screen does not exist')).toBeOnTheScreen();
   });
@@ -95,7 +98,7 @@ describe('query cache', () => {
 
   test('a persisted query survives a failed refetch and a restart', async () => {
     const app = await renderQueryThatSucceedsOnce({ persist: true });
-    await pressButton('Loaded');
+    await pressButtonAndFinishAnimation('Loaded');
 
     await app.restartApp('/example');
 
@@ -144,7 +147,7 @@ test('a non-dismissible sheet returns when an earlier gesture finishes closing i
   await renderApp({ url: '/example', routes: { example } });
 
   fireEvent(await screen.findByTestId('sheet'), 'close');
-  await advanceTime(500);
+  await advanceTime(SHEET_ANIMATION_DURATION_MS);
 
   expect(screen.getByText('Writing')).toBeOnTheScreen();
 });
@@ -168,17 +171,17 @@ describe('confirmation dialog', () => {
 
   beforeEach(async () => {
     await renderApp({ url: '/example', routes: { example: DialogScreen } });
-    await pressButton('Open');
+    await pressButtonAndFinishAnimation('Open');
   });
 
   test('calls onConfirm', async () => {
-    await pressButton('Confirm');
+    await pressButtonAndFinishAnimation('Confirm');
 
     expect(screen.getByText('Confirmed')).toBeOnTheScreen();
   });
 
   test('closes on cancel', async () => {
-    await pressButton('Cancel');
+    await pressButtonAndFinishAnimation('Cancel');
 
     expect(screen.queryByText('Are you sure?')).toBeNull();
   });
@@ -189,14 +192,14 @@ describe('confirmation dialog', () => {
     });
 
     test('returns its screen to TalkBack when it closes', async () => {
-      await pressButton('Cancel');
+      await pressButtonAndFinishAnimation('Cancel');
 
       expect(screen.getByRole('button', { name: 'Open' })).toBeOnTheScreen();
     });
 
     test('closes on the back button', async () => {
       act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-      await advanceTime(500);
+      await advanceTime(SHEET_ANIMATION_DURATION_MS);
 
       expect(screen.queryByText('Are you sure?')).toBeNull();
     });
@@ -204,7 +207,7 @@ describe('confirmation dialog', () => {
 
   test('hides while another route covers its screen', async () => {
     act(() => router.push('/garage'));
-    await advanceTime(500);
+    await advanceTime(SHEET_ANIMATION_DURATION_MS);
 
     expect(screen.queryByText('Are you sure?')).toBeNull();
   });

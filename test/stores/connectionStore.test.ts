@@ -21,13 +21,13 @@ async function setUpStore(car: CarId = 'golf') {
   return { clock, transport, database, store, vehicle, connect, getVehicleStatus };
 }
 
-it('is connected for the vehicle with the VIN of the car', async () => {
+test('is connected for the vehicle with the VIN of the car', async () => {
   const { connect, getVehicleStatus } = await setUpStore();
   await connect();
   expect(getVehicleStatus()).toBe('connected');
 });
 
-it('is disconnected for a vehicle after the adapter has moved to another car', async () => {
+test('is disconnected for a vehicle after the adapter has moved to another car', async () => {
   const { transport, store, connect, getVehicleStatus } = await setUpStore();
   await connect();
   transport.setCar('f150');
@@ -36,7 +36,7 @@ it('is disconnected for a vehicle after the adapter has moved to another car', a
   expect(getVehicleStatus()).toBe('disconnected');
 });
 
-it('does not apply a confirmation to the next connection', async () => {
+test('does not apply a confirmation to the next connection', async () => {
   const { store, vehicle, connect, getVehicleStatus } = await setUpStore('noVin');
   await connect();
   store.getState().confirmVehicle(vehicle);
@@ -45,20 +45,20 @@ it('does not apply a confirmation to the next connection', async () => {
   expect(getVehicleStatus()).toBe('disconnected');
 });
 
-it('mirrors a lost link', async () => {
+test('mirrors a lost link', async () => {
   const { transport, connect, getVehicleStatus } = await setUpStore();
   await connect();
   transport.dropLink();
   expect(getVehicleStatus()).toBe('lost');
 });
 
-it('records a maker adapter', async () => {
+test('records a maker adapter', async () => {
   const { database, connect } = await setUpStore();
   await connect();
   expect(await wasMakerAdapterSeen(database)).toBe(true);
 });
 
-it('connects when the adapter cannot be saved', async () => {
+test('connects when the adapter cannot be saved', async () => {
   const { database, connect, getVehicleStatus } = await setUpStore();
   await database.executeScript('PRAGMA query_only = ON');
   await connect();
@@ -66,7 +66,7 @@ it('connects when the adapter cannot be saved', async () => {
   expect(await findLastAdapter(database)).toBeNull();
 });
 
-it('keeps the traffic of a failed attempt', async () => {
+test('keeps the traffic of a failed attempt', async () => {
   const { transport, store, connect } = await setUpStore();
   transport.isSilent = true;
   await connect();
@@ -74,7 +74,7 @@ it('keeps the traffic of a failed attempt', async () => {
   expect(store.getState().trafficLog.formatEntries()).toContain('TX "AT');
 });
 
-it('discards the traffic and closes the link on reset', async () => {
+test('discards the traffic and closes the link on reset', async () => {
   const { clock, transport, store, connect } = await setUpStore();
   await connect();
   await clock.runUntilSettled(store.getState().resetConnection());
@@ -90,7 +90,7 @@ describe.each([0, 100, 1_000])('%d ms into an attempt', (elapsedMs) => {
     return context;
   }
 
-  it('cancelling closes the link and reports no failure', async () => {
+  test('cancelling closes the link and reports no failure', async () => {
     const { clock, transport, store } = await startAttempt();
     store.getState().cancelAttempt();
     await clock.advanceTime(30_000);
@@ -98,7 +98,7 @@ describe.each([0, 100, 1_000])('%d ms into an attempt', (elapsedMs) => {
     expect(transport.isConnected()).toBe(false);
   });
 
-  it('a second attempt replaces the first', async () => {
+  test('a second attempt replaces the first', async () => {
     const { clock, transport, store, connect } = await startAttempt();
     await connect();
     await clock.advanceTime(30_000);

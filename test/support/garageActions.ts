@@ -1,10 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressButton, typeText } from './screenActions';
+import { pressButton, selectOption, typeText } from './screenActions';
 
 export async function fillProfile(make: string, model: string, year: string) {
   await pressButton('Make: Choose a make');
-  fireEvent.press(await screen.findByRole('radio', { name: make }));
+  await selectOption(make);
   await typeText('Model', model);
   await typeText('Year', year);
 }

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, renderRouter, waitFor } from 'expo-router/testing-library';
 import * as SplashScreen from 'expo-splash-screen';
+import { randomUUID } from 'node:crypto';
 import type { ReactElement, ReactNode } from 'react';
 
 import { AppProviders } from '@/components/shell/AppProviders';
@@ -17,7 +16,7 @@ import { FakeBackend, PRO_ENTITLEMENT, TEST_EMAIL } from '../fakeBackend';
 import { createPreferencesEntry, insertInitialRows, type InitialState } from './initialState';
 import { createMemoryDatabase } from './memoryDatabase';
 
-interface RenderAppOptions extends InitialState {
+export interface RenderAppOptions extends InitialState {
   services?: Partial<Services>;
   /** Extra routes by file name without extension, for testing a component inside the real shell. */
   routes?: Record<string, () => ReactElement>;

@@ -2,7 +2,7 @@ import { act, waitFor } from 'expo-router/testing-library';
 
 import { ADAPTER_MODELS } from '../simulator/adapterModels';
 import { DEFAULT_ADAPTER_ID, resolveConnectedState } from './connectedState';
-import { advanceTime, renderApp } from './renderApp';
+import { advanceTime, renderApp, type RenderAppOptions } from './renderApp';
 
 type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
@@ -18,7 +18,7 @@ export async function connectApp(app: RenderedApp, adapterId = DEFAULT_ADAPTER_I
 }
 
 /** Like `renderApp`, with the scenario's car saved as the active `vehicle` and connected. */
-export async function renderConnectedApp(options: Parameters<typeof renderApp>[0] = {}) {
+export async function renderConnectedApp(options: RenderAppOptions = {}) {
   const { vehicle, vehicles, adapterId } = resolveConnectedState(options);
   const app = await renderApp({ ...options, vehicles });
   await connectApp(app, adapterId);

@@ -25,3 +25,7 @@ export async function openRoute(href: Href) {
   act(() => router.navigate(href));
   await advanceTime(SETTLE_DURATION_MS);
 }
+
+export async function selectOption(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
