@@ -170,6 +170,21 @@ describe('opening the parking brake', () => {
     expect(listCommands()).toEqual([]);
   });
 
+  it('sends nothing when the app is suspended while it stores the open brake', async () => {
+    const { completeRun, clock, context, listCommands } =
+      await prepareProcedure('parkingBrakeOpen');
+    const { database } = context;
+    const runStatement = database.runStatement.bind(database);
+    jest.spyOn(database, 'runStatement').mockImplementation((sql, values) => {
+      if (sql.includes('INTO open_parking_brakes')) clock.skipTime(RUN_TIMEOUT_MS);
+      return runStatement(sql, values);
+    });
+
+    await completeRun();
+
+    expect(listCommands()).toEqual([]);
+  });
+
   it('allows leaving the app while it waits for the user', async () => {
     const { completeRun } = await prepareProcedure('parkingBrakeOpen');
 

@@ -64,13 +64,15 @@ async function startRoutine(activeRun: ActiveRun, binding: RoutineBinding): Prom
   const opensClosedBrake =
     activeRun.flow.brakeAction === 'open' && !(await isBrakeOpen(database, vehicle.id));
   await openSession(connection.driver, binding);
-  activeRun.control.assertRequestIsCurrent();
   // Stored before the request, so that an app exit cannot hide an open brake.
   if (opensClosedBrake) await markBrakeOpen(database, vehicle.id);
+  let isRequestSent = false;
   try {
+    activeRun.control.assertRequestIsCurrent();
+    isRequestSent = true;
     await sendRoutineRequest(connection.driver, binding, 'start');
   } catch (error) {
-    const mayHaveStarted = !isRefusal(error);
+    const mayHaveStarted = isRequestSent && !isRefusal(error);
     if (mayHaveStarted) {
       await stopAfterError(activeRun, binding, error);
     } else if (opensClosedBrake) {
