@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
 import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
 import { PROCEDURE_BINDINGS } from '@/lib/catalog/procedures';
@@ -274,6 +274,19 @@ describe('an active run', () => {
     await pressButton('Continue');
 
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  });
+
+  test('shows a warning only while the car does not respond during the guided drive', async () => {
+    const app = await renderRunningProcedure('dpfRegenerationDrive');
+
+    app.setScenario({ isIgnitionOn: false });
+    expect(await screen.findByText(/^The car is not answering/)).toBeOnTheScreen();
+
+    app.setScenario({ isIgnitionOn: true });
+    await waitFor(() =>
+      expect(screen.queryByText(/^The car is not answering/)).not.toBeOnTheScreen(),
+    );
+    expect(screen.getByText('Drive at 70 km/h or more')).toBeOnTheScreen();
   });
 
   test('pauses the guided drive in the background', async () => {

@@ -138,6 +138,16 @@ if (Platform.OS === 'ios') {
   });
 }
 
+test('a toast is unmounted after it hides', async () => {
+  await renderApp({ url: '/missing' });
+  act(() => showToast('Saved'));
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+
+  await advanceTime(5000);
+
+  expect(screen.queryByText('Saved', { includeHiddenElements: true })).toBeNull();
+});
+
 test('a non-dismissible sheet returns when an earlier gesture finishes closing it', async () => {
   const example = () => (
     <Sheet isVisible isDismissible={false} title="Writing" onClose={jest.fn()}>

@@ -10,6 +10,7 @@ import { SafetyBanner } from '@/components/procedures/SafetyBanner';
 import { SootRing } from '@/components/procedures/SootRing';
 import { StepHeader } from '@/components/procedures/StepHeader';
 import { StepReadings } from '@/components/procedures/StepReadings';
+import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { FadeInView } from '@/components/ui/FadeInView';
 import type { IconName } from '@/components/ui/icons';
@@ -110,6 +111,9 @@ export function RunScreen({ progress, binding }: RunScreenProps): ReactElement {
       footer={footer}
     >
       <StepHeader progress={progress} />
+      {progress.isCarUnresponsive && (
+        <Banner tone="warning" icon="ignition" message={formatMessage('service.run.noResponse')} />
+      )}
       <StepInstruction progress={progress} />
       {stepId === 'manualReset' && binding.kind === 'manualReset' && (
         <ManualSteps method={binding.method} />

@@ -8,7 +8,11 @@ import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { WindowOverlay } from '@/components/ui/WindowOverlay';
 import { cardSurface, colors, spacing, type Tone } from '@/constants/theme';
+import { useServices } from '@/lib/hooks/useServices';
 import { addToastListener, type ToastKind } from '@/lib/toast';
+
+/** The library calls `onHide` at the start of this animation. */
+const EXIT_ANIMATION_DURATION_MS = 500;
 
 interface ToastRequest {
   id: number;
@@ -34,6 +38,7 @@ const TOAST_CONFIG: Record<ToastKind, ToastConfig[string]> = {
 
 /** Displays the messages of `showToast`. */
 export function ToastHost(): ReactElement | null {
+  const { clock } = useServices();
   const topOffset = useSafeAreaInsets().top + spacing.small;
   const [request, setRequest] = useState<ToastRequest | null>(null);
 
@@ -45,8 +50,16 @@ export function ToastHost(): ReactElement | null {
     [],
   );
   useEffect(() => {
-    if (request) Toast.show({ type: request.kind, text1: request.message });
-  }, [request]);
+    if (!request) return;
+    // The library leaves a hidden toast mounted, where screen readers can still reach it.
+    const clearRequest = (): void =>
+      setRequest((current) => (current === request ? null : current));
+    Toast.show({
+      type: request.kind,
+      text1: request.message,
+      onHide: () => clock.startTimer(EXIT_ANIMATION_DURATION_MS, clearRequest),
+    });
+  }, [request, clock]);
 
   if (!request) return null;
   // Each request mounts a new overlay, because an earlier one lies below any modal opened since.

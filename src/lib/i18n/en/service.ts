@@ -53,6 +53,7 @@ export const service = {
   run: {
     step: 'Step %{number} of %{total} · %{time} elapsed',
     sootLevel: '%{unit} soot, from %{initial}',
+    noResponse: 'The car is not answering. Start the engine to carry on.',
     sootRemoved: 'Soot removed',
     captions: {
       exhaustTemperature1: 'Exhaust',

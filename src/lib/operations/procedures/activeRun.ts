@@ -54,6 +54,7 @@ export class ActiveRun {
       stepId: 'checks',
       userAction: null,
       isCancellable: true,
+      isCarUnresponsive: false,
       monitoredChecks: [],
       startTimeMs: context.clock.getMonotonicTimeMs(),
     };

@@ -22,6 +22,8 @@ export interface RunProgress {
   userAction: 'confirm' | 'skip' | null;
   /** False once a write has begun, which cannot be stopped halfway. */
   isCancellable: boolean;
+  /** True while the last poll of a guided drive returned no reading. */
+  isCarUnresponsive: boolean;
   /** The latest result of the flow's `monitoredPreconditions`. */
   monitoredChecks: PreconditionCheck[];
   /** On the monotonic clock. */

@@ -16,6 +16,7 @@ export async function monitorDrive(activeRun: ActiveRun): Promise<void> {
   while (control.getForegroundTimeMs() - lastProgressTimeMs < RUN_TIMEOUT_MS) {
     await control.waitForForeground();
     const readings = await activeRun.readCurrentValues();
+    activeRun.updateProgress({ isCarUnresponsive: Object.keys(readings).length === 0 });
     if (isRegenerationComplete(readingsBefore, readings, wasRegenerating)) {
       // A second sample must agree, because the link to the adapter has no checksum.
       if (activeRun.progress.stepId === 'verify') return;
