@@ -67,6 +67,8 @@ test('guided drive and cancelling', async ({ app }) => {
   await setSootMass(app, 14);
   await app.page.getByText(/^1[34][.,]\d$/).waitFor();
   await app.saveScreenshot('service-drive');
+  await app.setScenario({ isIgnitionOn: false });
+  await saveWhenVisible(app, 'service.run.noResponse', 'drive-no-response');
   await app.getButton('common.cancel').click();
   await saveWhenVisible(app, 'service.states.aborted', 'cancelled');
 });
