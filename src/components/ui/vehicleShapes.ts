@@ -1,7 +1,7 @@
 export type ArtworkBodyStyle = 'hatchback' | 'sedan' | 'suv' | 'pickup';
 
 /** SVG path data and coordinates in a 640 × 240 view box. The vehicle faces right. */
-export interface VehicleShape {
+interface VehicleShape {
   body: string;
   glass: string;
   pillars: string;

@@ -6,7 +6,7 @@ import type { MessageKey } from './messageFormatter';
 /** An entry of the `errors` namespace. It does not depend on the language, so a row can store it. */
 export type ErrorKind = keyof typeof errors;
 
-export interface ErrorDescription {
+interface ErrorDescription {
   kind: ErrorKind;
   titleKey: MessageKey;
   nextStepKey: MessageKey;

@@ -13,7 +13,7 @@ export interface DiagnosticsTask {
   progress?: ScanProgress;
 }
 
-export interface TaskControls {
+interface TaskControls {
   signal: AbortSignal;
   updateTask: (changes: Partial<DiagnosticsTask>) => void;
 }

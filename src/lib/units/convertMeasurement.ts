@@ -2,7 +2,7 @@ import type { Measurement, Unit, UnitPreferences } from './measurement';
 
 export type DisplayUnit = Unit | 'mi' | 'mph' | '°F' | 'bar' | 'psi';
 
-export interface DisplayMeasurement {
+interface DisplayMeasurement {
   value: number;
   unit: DisplayUnit;
 }
