@@ -1,8 +1,11 @@
 // These identifiers are invented. Only the simulator understands them, and no real car may get them.
 import { BMW_BRAKES, BMW_ENGINE } from '@/lib/catalog/bmw/modules';
-import { RESTRICTED_FILTER_CODES, type ProcedureBinding } from '@/lib/catalog/procedureBinding';
-import { PROCEDURE_BINDINGS } from '@/lib/catalog/procedures';
-import type { RecordLocation } from '@/lib/catalog/recordDefinition';
+import {
+  RESTRICTED_FILTER_CODES,
+  type ProcedureBinding,
+} from '@/lib/catalog/procedures/procedureBinding';
+import { PROCEDURE_BINDINGS } from '@/lib/catalog/procedures/procedures';
+import type { RecordLocation } from '@/lib/catalog/coding/recordDefinition';
 import { VAG_BODY, VAG_BRAKES, VAG_ENGINE } from '@/lib/catalog/vag/modules';
 import type { ModuleAddress } from '@/lib/protocol/moduleAddress';
 

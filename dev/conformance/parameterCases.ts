@@ -1,7 +1,10 @@
-import type { MakeCode } from '@/lib/catalog/makes';
-import { KILOPASCALS_PER_PSI, type ParameterDefinition } from '@/lib/catalog/parameterDefinition';
-import { listParameterDefinitions } from '@/lib/catalog/parameters';
-import { QUANTITIES } from '@/lib/catalog/quantities';
+import type { MakeCode } from '@/lib/catalog/vehicles/makes';
+import {
+  KILOPASCALS_PER_PSI,
+  type ParameterDefinition,
+} from '@/lib/catalog/liveData/parameterDefinition';
+import { listParameterDefinitions } from '@/lib/catalog/liveData/parameters';
+import { QUANTITIES } from '@/lib/catalog/liveData/quantities';
 import { groupBy } from '@/lib/groupBy';
 import { RECORD_CODECS } from '@/lib/operations/liveData/recordRequests';
 import { formatHex } from '@/lib/protocol/hex';

@@ -1,4 +1,4 @@
-import { QUANTITIES } from '@/lib/catalog/quantities';
+import { QUANTITIES } from '@/lib/catalog/liveData/quantities';
 import { groupBy } from '@/lib/groupBy';
 import { parseHex } from '@/lib/protocol/hex';
 import { decodeSignal } from '@/lib/protocol/signal';

@@ -1,14 +1,14 @@
 import { getCompatibility } from '@/lib/catalog/compatibility';
 import type { Evidence } from '@/lib/catalog/evidence';
-import { MAKES, type FamilyCode, type SupportedMakeCode } from '@/lib/catalog/makes';
-import { IN_PRODUCTION, type Generation } from '@/lib/catalog/modelDefinition';
-import type { ModelRange } from '@/lib/catalog/modelRange';
-import { MODELS_BY_MAKE } from '@/lib/catalog/models';
-import { PLATFORMS, type PlatformCode } from '@/lib/catalog/platforms';
-import { MODES_BY_KIND } from '@/lib/catalog/procedureBinding';
-import { PROCEDURE_BINDINGS, PROCEDURES_BY_FAMILY } from '@/lib/catalog/procedures';
-import { SETTINGS } from '@/lib/catalog/settings';
-import type { FeatureGroup } from '@/lib/catalog/vehicleProfile';
+import { MAKES, type FamilyCode, type SupportedMakeCode } from '@/lib/catalog/vehicles/makes';
+import { IN_PRODUCTION, type Generation } from '@/lib/catalog/vehicles/modelDefinition';
+import type { ModelRange } from '@/lib/catalog/vehicles/modelRange';
+import { MODELS_BY_MAKE } from '@/lib/catalog/vehicles/models';
+import { PLATFORMS, type PlatformCode } from '@/lib/catalog/vehicles/platforms';
+import { MODES_BY_KIND } from '@/lib/catalog/procedures/procedureBinding';
+import { PROCEDURE_BINDINGS, PROCEDURES_BY_FAMILY } from '@/lib/catalog/procedures/procedures';
+import { SETTINGS } from '@/lib/catalog/coding/settings';
+import type { FeatureGroup } from '@/lib/catalog/vehicles/vehicleProfile';
 import { groupBy } from '@/lib/groupBy';
 import { createMessageFormatter } from '@/lib/i18n/messageFormatter';
 

@@ -1,4 +1,4 @@
-import type { PlatformCode } from '@/lib/catalog/platforms';
+import type { PlatformCode } from '@/lib/catalog/vehicles/platforms';
 
 const PRE_CAN = 'Before CAN';
 

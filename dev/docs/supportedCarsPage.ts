@@ -1,4 +1,4 @@
-import { MAKES, type FamilyCode } from '@/lib/catalog/makes';
+import { MAKES, type FamilyCode } from '@/lib/catalog/vehicles/makes';
 
 import {
   createModelTable,

@@ -1,6 +1,6 @@
-import { decodeVin } from '@/lib/catalog/decodeVin';
-import { normalizeModelName } from '@/lib/catalog/models';
-import type { VehicleProfile } from '@/lib/catalog/vehicleProfile';
+import { decodeVin } from '@/lib/catalog/vehicles/decodeVin';
+import { normalizeModelName } from '@/lib/catalog/vehicles/models';
+import type { VehicleProfile } from '@/lib/catalog/vehicles/vehicleProfile';
 
 import type { ObdArguments } from './parseArguments';
 

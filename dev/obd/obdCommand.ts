@@ -1,4 +1,4 @@
-import type { VehicleProfile } from '@/lib/catalog/vehicleProfile';
+import type { VehicleProfile } from '@/lib/catalog/vehicles/vehicleProfile';
 import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
 
 export type OptionValues = Readonly<Partial<Record<string, string>>>;

@@ -1,5 +1,5 @@
-import { getDiagnosticProfile } from '@/lib/catalog/diagnostics';
-import type { VehicleProfile } from '@/lib/catalog/vehicleProfile';
+import { getDiagnosticProfile } from '@/lib/catalog/diagnostics/getDiagnosticProfile';
+import type { VehicleProfile } from '@/lib/catalog/vehicles/vehicleProfile';
 import type { LiveParameter } from '@/lib/operations/liveData/liveParameter';
 import {
   MAX_POLLED_PARAMETER_COUNT,

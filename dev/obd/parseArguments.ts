@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
-import { MAKE_CODES, type MakeCode } from '@/lib/catalog/makes';
-import type { VehicleProfile } from '@/lib/catalog/vehicleProfile';
+import { MAKE_CODES, type MakeCode } from '@/lib/catalog/vehicles/makes';
+import type { VehicleProfile } from '@/lib/catalog/vehicles/vehicleProfile';
 import { normalizeSearchText } from '@/lib/i18n/normalizeSearchText';
 
 import { OBD_COMMANDS } from './commands';

@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useActiveProgress } from '@/lib/hooks/useProcedureStore';
+import { useActiveProgress } from '@/lib/hooks/procedures/useProcedureStore';
 
 import type { SimulatedCar } from '../../test/simulator/simulatedCar';
 import { loadFilter, parkCar, startRoadDrive } from '../../test/simulator/userActions';

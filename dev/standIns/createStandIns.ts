@@ -1,7 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
 import { ApiClient } from '@/lib/api/apiClient';
-import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
+import type { ProcedureBinding } from '@/lib/catalog/procedures/procedureBinding';
 import type { Database } from '@/lib/db/database';
 import type { Clock } from '@/lib/device/clock';
 import type { TokenStore } from '@/lib/device/tokenStore';

@@ -1,4 +1,4 @@
-import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
+import type { ProcedureCode } from '@/lib/catalog/procedures/procedureFlows';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
 
 import type { Scenario } from '../../dev/scenario/scenario';

@@ -1,4 +1,4 @@
-import type { SettingName, SettingValue } from '@/lib/catalog/settingDefinition';
+import type { SettingName, SettingValue } from '@/lib/catalog/coding/settingDefinition';
 
 import type { InitialState } from '../../test/support/initialState';
 import type { AppPage } from './appPage';

@@ -1,4 +1,4 @@
-import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
+import type { ProcedureCode } from '@/lib/catalog/procedures/procedureFlows';
 
 import type { AppPage } from './appPage';
 

@@ -1,7 +1,7 @@
 import type { AdapterTransport } from './adapter/adapterTransport';
 import type { ApiClient } from './api/apiClient';
 import type { BillingService } from './billing/billingService';
-import type { ProcedureBinding } from './catalog/procedureBinding';
+import type { ProcedureBinding } from './catalog/procedures/procedureBinding';
 import type { BluetoothPermissions } from './device/bluetoothPermissions';
 import type { FileService } from './device/fileService';
 import type { MailService } from './device/mailService';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
 import { Button } from '@/components/ui/Button';
-import { useProGate } from '@/lib/hooks/useProGate';
+import { useProGate } from '@/lib/hooks/account/useProGate';
 
 import { PURCHASE_DELAY_MS } from '../../dev/fakeBilling';
 import { createErrorResponse, PRO_ENTITLEMENT, TEST_EMAIL } from '../fakeBackend';

@@ -2,8 +2,8 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
-import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
-import { PROCEDURE_BINDINGS } from '@/lib/catalog/procedures';
+import type { ProcedureCode } from '@/lib/catalog/procedures/procedureFlows';
+import { PROCEDURE_BINDINGS } from '@/lib/catalog/procedures/procedures';
 import { markBrakeOpen } from '@/lib/db/openParkingBrakes';
 
 import { performManualReset } from '../simulator/userActions';

@@ -1,5 +1,5 @@
 import { getCompatibility } from '@/lib/catalog/compatibility';
-import { PROCEDURE_BINDINGS } from '@/lib/catalog/procedures';
+import { PROCEDURE_BINDINGS } from '@/lib/catalog/procedures/procedures';
 import type { Vehicle } from '@/lib/db/vehicles';
 
 import { createVehicle } from '../support/vehicleFixtures';

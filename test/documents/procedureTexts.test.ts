@@ -1,4 +1,4 @@
-import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
+import type { ProcedureCode } from '@/lib/catalog/procedures/procedureFlows';
 import { summarizePreconditions } from '@/lib/documents/procedureTexts';
 import { listReadingChanges } from '@/lib/documents/procedureResultTexts';
 import { createLocalizer } from '@/lib/i18n/localizer';

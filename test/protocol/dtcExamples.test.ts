@@ -1,4 +1,4 @@
-import { getDiagnosticProfile } from '@/lib/catalog/diagnostics';
+import { getDiagnosticProfile } from '@/lib/catalog/diagnostics/getDiagnosticProfile';
 import { formatFaultKey } from '@/lib/operations/diagnostics/faultRules';
 import { findFaultProtocol } from '@/lib/operations/diagnostics/moduleReader';
 import { decodeSnapshot } from '@/lib/operations/diagnostics/readFreezeFrames';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getDiagnosticProfile } from '@/lib/catalog/diagnostics';
+import { getDiagnosticProfile } from '@/lib/catalog/diagnostics/getDiagnosticProfile';
 import { decodeSnapshot } from '@/lib/operations/diagnostics/readFreezeFrames';
 import { concatBytes } from '@/lib/protocol/bytes';
 import { decodeOptional } from '@/lib/protocol/errors';

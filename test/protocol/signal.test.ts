@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { STANDARD_PARAMETERS } from '@/lib/catalog/obd/parameters';
-import { PARAMETERS_BY_FAMILY } from '@/lib/catalog/parameters';
-import { QUANTITIES } from '@/lib/catalog/quantities';
+import { PARAMETERS_BY_FAMILY } from '@/lib/catalog/liveData/parameters';
+import { QUANTITIES } from '@/lib/catalog/liveData/quantities';
 import { parseHex } from '@/lib/protocol/hex';
 import { decodeSignal, type SignalLayout } from '@/lib/protocol/signal';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { SettingValue } from '@/lib/catalog/settingDefinition';
-import { findSetting } from '@/lib/catalog/settings';
+import type { SettingValue } from '@/lib/catalog/coding/settingDefinition';
+import { findSetting } from '@/lib/catalog/coding/settings';
 import { listBackups, type Backup } from '@/lib/db/backups';
 import type { Database } from '@/lib/db/database';
 import { listRecentWrites } from '@/lib/db/historyEntries';

@@ -1,4 +1,4 @@
-import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
+import type { ProcedureCode } from '@/lib/catalog/procedures/procedureFlows';
 import { listHistoryPage, type HistoryKind } from '@/lib/db/historyEntries';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { readScanDetails } from '@/lib/operations/diagnostics/readScanDetails';

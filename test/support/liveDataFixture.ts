@@ -1,4 +1,4 @@
-import type { QuantityId } from '@/lib/catalog/quantities';
+import type { QuantityId } from '@/lib/catalog/liveData/quantities';
 import type { Vehicle } from '@/lib/db/vehicles';
 import type { LiveParameter } from '@/lib/operations/liveData/liveParameter';
 import { pollParameters, type PollOptions } from '@/lib/operations/liveData/pollParameters';

@@ -1,5 +1,5 @@
-import type { ProcedureCode, StepId } from '@/lib/catalog/procedureFlows';
-import { findBinding } from '@/lib/catalog/procedures';
+import type { ProcedureCode, StepId } from '@/lib/catalog/procedures/procedureFlows';
+import { findBinding } from '@/lib/catalog/procedures/procedures';
 import type { ProcedureInput } from '@/lib/db/procedureRuns';
 import { RunControl } from '@/lib/operations/procedures/runControl';
 import { runProcedure } from '@/lib/operations/procedures/runProcedure';

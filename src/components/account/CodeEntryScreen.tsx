@@ -12,7 +12,7 @@ import { getApiFailure } from '@/lib/api/apiError';
 import { playResultHaptic } from '@/lib/haptics';
 import { useCountdown } from '@/lib/hooks/useCountdown';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useRequestCode, useSignIn } from '@/lib/hooks/useSessionMutations';
+import { useRequestCode, useSignIn } from '@/lib/hooks/account/useSessionMutations';
 import { navigateBack } from '@/lib/navigateBack';
 import { showToast } from '@/lib/toast';
 

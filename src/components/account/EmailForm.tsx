@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { playResultHaptic } from '@/lib/haptics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useRequestCode } from '@/lib/hooks/useSessionMutations';
+import { useRequestCode } from '@/lib/hooks/account/useSessionMutations';
 
 import { codeRequestSchema } from '../../../contract/account';
 

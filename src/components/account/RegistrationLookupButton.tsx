@@ -6,8 +6,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { playResultHaptic } from '@/lib/haptics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useRegistrationLookup, type LookupResult } from '@/lib/hooks/useRegistrationLookup';
-import { useSession } from '@/lib/hooks/useSession';
+import { useRegistrationLookup, type LookupResult } from '@/lib/hooks/garage/useRegistrationLookup';
+import { useSession } from '@/lib/hooks/account/useSession';
 
 import { ukRegistrationSchema } from '../../../contract/registration';
 

@@ -3,11 +3,11 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { openSignIn } from '@/components/account/openSignIn';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useAccountSync } from '@/lib/hooks/useAccountSync';
-import { useIsConnectionBusy } from '@/lib/hooks/useConnectionStore';
+import { useAccountSync } from '@/lib/hooks/account/useAccountSync';
+import { useIsConnectionBusy } from '@/lib/hooks/connection/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServices } from '@/lib/hooks/useServices';
-import { useSession } from '@/lib/hooks/useSession';
+import { useSession } from '@/lib/hooks/account/useSession';
 
 /** These routes ask for the sign-in themselves. */
 const SIGN_IN_PATHS = ['/welcome', '/sign-in-code', '/sign-in', '/paywall'];

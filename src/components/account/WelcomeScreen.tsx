@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { usePreferences } from '@/lib/hooks/usePreferences';
-import { useSkipSignIn } from '@/lib/hooks/useSessionMutations';
+import { useSkipSignIn } from '@/lib/hooks/account/useSessionMutations';
 import { LANGUAGES } from '@/lib/i18n/messageTypes';
 
 export function WelcomeScreen(): ReactElement {

@@ -12,7 +12,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { formatWriteChange, formatWriteTitle } from '@/lib/documents/writeTexts';
-import { useBackups, useRecentWrites } from '@/lib/hooks/useBackups';
+import { useBackups, useRecentWrites } from '@/lib/hooks/coding/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 function RecentWrites({ vehicleId }: { vehicleId: string }): ReactElement | null {

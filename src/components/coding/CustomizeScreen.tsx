@@ -9,11 +9,11 @@ import { UnknownAdapterBanner } from '@/components/connection/UnknownAdapterBann
 import { VehicleGate } from '@/components/connection/VehicleGate';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { listSettings } from '@/lib/catalog/settings';
+import { listSettings } from '@/lib/catalog/coding/settings';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import type { ToolAccess } from '@/lib/hooks/useToolAccess';
-import { useIsWriting } from '@/lib/hooks/useWriteStore';
+import type { ToolAccess } from '@/lib/hooks/connection/useToolAccess';
+import { useIsWriting } from '@/lib/hooks/coding/useWriteStore';
 
 /** The backups stay reachable without a connection, and for a car that has no settings. */
 function CustomizeView({

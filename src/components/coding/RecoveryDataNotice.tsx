@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { useRecoveryData } from '@/lib/hooks/useBackups';
+import { useRecoveryData } from '@/lib/hooks/coding/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 const NOTICES = [

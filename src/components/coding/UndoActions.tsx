@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import type { Vehicle } from '@/lib/db/vehicles';
-import { useDismissOpenWrite } from '@/lib/hooks/useBackups';
+import { useDismissOpenWrite } from '@/lib/hooks/coding/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useToolAccess } from '@/lib/hooks/useToolAccess';
+import { useToolAccess } from '@/lib/hooks/connection/useToolAccess';
 import type { Recovery } from '@/lib/operations/coding/recoveryPlan';
 
 function DismissButton({ writeId }: { writeId: string }): ReactElement {

@@ -4,9 +4,9 @@ import { PlannedChanges } from '@/components/coding/PlannedChanges';
 import { WriteConditions } from '@/components/coding/WriteConditions';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useRecoveryPlan } from '@/lib/hooks/useCodingReads';
+import { useRecoveryPlan } from '@/lib/hooks/coding/useCodingReads';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useWriteActions } from '@/lib/hooks/useWriteActions';
+import { useWriteActions } from '@/lib/hooks/coding/useWriteActions';
 import type { Recovery } from '@/lib/operations/coding/recoveryPlan';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 

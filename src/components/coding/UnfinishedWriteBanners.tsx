@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { formatWriteTitle } from '@/lib/documents/writeTexts';
-import { useOpenJournalRows } from '@/lib/hooks/useBackups';
+import { useOpenJournalRows } from '@/lib/hooks/coding/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 export function UnfinishedWriteBanners({ vehicleId }: { vehicleId: string }): ReactElement[] {

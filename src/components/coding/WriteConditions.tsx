@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FailureBanner } from '@/components/coding/FailureBanner';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
-import { usePolledVehicleState } from '@/lib/hooks/useCodingReads';
+import { usePolledVehicleState } from '@/lib/hooks/coding/useCodingReads';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { Localizer } from '@/lib/i18n/localizer';
 import { findStateRefusal, MIN_WRITE_VOLTS } from '@/lib/operations/coding/writePreconditions';

@@ -13,10 +13,10 @@ import { Screen } from '@/components/ui/Screen';
 import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
 import { TechnicalDetails } from '@/components/ui/TechnicalDetails';
 import { formatWriteTitle, listWriteDetails } from '@/lib/documents/writeTexts';
-import { useWriteJournalRows } from '@/lib/hooks/useBackups';
+import { useWriteJournalRows } from '@/lib/hooks/coding/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicles } from '@/lib/hooks/useVehicles';
-import { useIsWriting } from '@/lib/hooks/useWriteStore';
+import { useVehicles } from '@/lib/hooks/garage/useVehicles';
+import { useIsWriting } from '@/lib/hooks/coding/useWriteStore';
 import { getWriteOutcome } from '@/lib/operations/coding/journal';
 import { createUndo } from '@/lib/operations/coding/undoWrite';
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { useBlockNotice, type BlockNoticeProps } from '@/components/connection/useBlockNotice';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { useOpenJournalRows } from '@/lib/hooks/useBackups';
+import { useOpenJournalRows } from '@/lib/hooks/coding/useBackups';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useToolAccess } from '@/lib/hooks/useToolAccess';
-import { useWriteStore } from '@/lib/hooks/useWriteStore';
+import { useToolAccess } from '@/lib/hooks/connection/useToolAccess';
+import { useWriteStore } from '@/lib/hooks/coding/useWriteStore';
 import type { ErrorKind } from '@/lib/i18n/describeError';
 import type { WriteJob, WriteJobResult } from '@/lib/stores/writeStore';
 

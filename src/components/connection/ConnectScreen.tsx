@@ -4,9 +4,9 @@ import { ConnectedView } from '@/components/connection/ConnectedView';
 import { FailureView } from '@/components/connection/FailureView';
 import { ProgressView } from '@/components/connection/ProgressView';
 import { SearchView } from '@/components/connection/SearchView';
-import { useAdapterSearch } from '@/lib/hooks/useAdapterSearch';
-import { useConnectAdapter } from '@/lib/hooks/useConnectAdapter';
-import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useAdapterSearch } from '@/lib/hooks/connection/useAdapterSearch';
+import { useConnectAdapter } from '@/lib/hooks/connection/useConnectAdapter';
+import { useConnectionStore } from '@/lib/hooks/connection/useConnectionStore';
 import { describeError } from '@/lib/i18n/describeError';
 
 export function ConnectScreen(): ReactElement {

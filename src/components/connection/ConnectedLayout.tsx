@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TechnicalDetails } from '@/components/ui/TechnicalDetails';
 import type { TransportKind } from '@/lib/adapter/adapterTransport';
-import { useConnectionStore, useIsConnectionBusy } from '@/lib/hooks/useConnectionStore';
+import { useConnectionStore, useIsConnectionBusy } from '@/lib/hooks/connection/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { VehicleConnection } from '@/lib/operations/connection/vehicleConnection';
 import type { ObdProtocol } from '@/lib/protocol/obdProtocol';

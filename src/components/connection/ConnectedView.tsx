@@ -8,9 +8,9 @@ import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicleMatch } from '@/lib/hooks/useVehicleMatch';
-import { useSaveVehicle } from '@/lib/hooks/useVehicleMutations';
-import { useVehicles } from '@/lib/hooks/useVehicles';
+import { useVehicleMatch } from '@/lib/hooks/connection/useVehicleMatch';
+import { useSaveVehicle } from '@/lib/hooks/garage/useVehicleMutations';
+import { useVehicles } from '@/lib/hooks/garage/useVehicles';
 
 interface VehicleViewProps extends ConnectionProps {
   vehicle: Vehicle;

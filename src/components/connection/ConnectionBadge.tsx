@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import type { Tone } from '@/constants/theme';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useConnectionStatus } from '@/lib/hooks/useVehicleConnection';
+import { useConnectionStatus } from '@/lib/hooks/connection/useVehicleConnection';
 import type { SavedVehicleIdentity } from '@/lib/operations/connection/matchVehicle';
 import type { ConnectionStatus } from '@/lib/stores/connectionStore';
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { UnknownAdapterBanner } from '@/components/connection/UnknownAdapterBanner';
 import { useBlockNotice, type BlockNoticeProps } from '@/components/connection/useBlockNotice';
 import { Banner } from '@/components/ui/Banner';
-import type { FeatureGroup } from '@/lib/catalog/vehicleProfile';
+import type { FeatureGroup } from '@/lib/catalog/vehicles/vehicleProfile';
 import type { Vehicle } from '@/lib/db/vehicles';
-import { useToolAccess } from '@/lib/hooks/useToolAccess';
+import { useToolAccess } from '@/lib/hooks/connection/useToolAccess';
 
 interface ConnectionBannerProps {
   vehicle: Vehicle;

@@ -6,11 +6,11 @@ import { useFinishConnect } from '@/components/connection/useFinishConnect';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
+import { formatVehicleModel } from '@/lib/catalog/vehicles/formatVehicleModel';
 import type { Vehicle } from '@/lib/db/vehicles';
-import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useConnectionStore } from '@/lib/hooks/connection/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicles } from '@/lib/hooks/useVehicles';
+import { useVehicles } from '@/lib/hooks/garage/useVehicles';
 
 export function NoVinView({ connection }: ConnectionProps): ReactElement {
   const { formatMessage } = useLocalizer();

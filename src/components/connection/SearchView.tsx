@@ -6,7 +6,7 @@ import { ConnectLayout } from '@/components/connection/ConnectLayout';
 import { TipList, type TipId } from '@/components/connection/TipList';
 import { Button } from '@/components/ui/Button';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import type { AdapterSearch } from '@/lib/hooks/useAdapterSearch';
+import type { AdapterSearch } from '@/lib/hooks/connection/useAdapterSearch';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { navigateBack } from '@/lib/navigateBack';
 import type { AdapterChoice } from '@/lib/operations/connection/adapterChoices';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { useConnectionStore } from '@/lib/hooks/useConnectionStore';
+import { useConnectionStore } from '@/lib/hooks/connection/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
+import { useVehicleConnection } from '@/lib/hooks/connection/useVehicleConnection';
 import type { SavedVehicleIdentity } from '@/lib/operations/connection/matchVehicle';
 
 export function UnknownAdapterWarning(): ReactElement {

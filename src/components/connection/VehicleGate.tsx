@@ -3,10 +3,10 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { GarageQueryState } from '@/components/garage/GarageQueryState';
 import { Screen } from '@/components/ui/Screen';
 import { NoVehicleState } from '@/components/vehicle/NoVehicleState';
-import type { FeatureGroup } from '@/lib/catalog/vehicleProfile';
+import type { FeatureGroup } from '@/lib/catalog/vehicles/vehicleProfile';
 import type { GarageVehicle } from '@/lib/db/vehicles';
-import { useToolAccess, type ToolAccess } from '@/lib/hooks/useToolAccess';
-import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+import { useToolAccess, type ToolAccess } from '@/lib/hooks/connection/useToolAccess';
+import { useActiveVehicle } from '@/lib/hooks/garage/useVehicles';
 
 export interface GateProps<Context> {
   /** The navigation bar title of the screens that the gate shows instead of `children`. */

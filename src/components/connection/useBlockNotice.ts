@@ -4,10 +4,10 @@ import type { ButtonAction } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/icons';
 import type { Tone } from '@/constants/theme';
 import type { Vehicle } from '@/lib/db/vehicles';
-import { useConnectAdapter } from '@/lib/hooks/useConnectAdapter';
-import { useConnectionStore, useIsConnectionBusy } from '@/lib/hooks/useConnectionStore';
+import { useConnectAdapter } from '@/lib/hooks/connection/useConnectAdapter';
+import { useConnectionStore, useIsConnectionBusy } from '@/lib/hooks/connection/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import type { ToolBlockReason } from '@/lib/hooks/useToolAccess';
+import type { ToolBlockReason } from '@/lib/hooks/connection/useToolAccess';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
 
 interface NoticeDefinition {

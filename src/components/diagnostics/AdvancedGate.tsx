@@ -5,13 +5,13 @@ import { DiagnosticsQueryScreen } from '@/components/diagnostics/DiagnosticsQuer
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { getDiagnosticProfile } from '@/lib/catalog/diagnostics';
+import { getDiagnosticProfile } from '@/lib/catalog/diagnostics/getDiagnosticProfile';
 import type { ModuleLocation } from '@/lib/db/modules';
-import { useEntitlement } from '@/lib/hooks/useEntitlement';
+import { useEntitlement } from '@/lib/hooks/account/useEntitlement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useProGate } from '@/lib/hooks/useProGate';
-import { useKnownModules } from '@/lib/hooks/useScans';
-import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+import { useProGate } from '@/lib/hooks/account/useProGate';
+import { useKnownModules } from '@/lib/hooks/diagnostics/useScans';
+import { useActiveVehicle } from '@/lib/hooks/garage/useVehicles';
 import type { AdvancedRequest } from '@/lib/operations/diagnostics/readAdvancedDiagnostics';
 
 export interface AdvancedContext {

@@ -17,7 +17,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useAdvancedDiagnostics } from '@/lib/hooks/useModuleReads';
+import { useAdvancedDiagnostics } from '@/lib/hooks/diagnostics/useModuleReads';
 
 function AsBuiltLinks({ locations }: Pick<AdvancedContext, 'locations'>): ReactElement {
   const localizer = useLocalizer();

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useAsBuiltData } from '@/lib/hooks/useModuleReads';
+import { useAsBuiltData } from '@/lib/hooks/diagnostics/useModuleReads';
 import type { AdvancedRequest } from '@/lib/operations/diagnostics/readAdvancedDiagnostics';
 import type { ModuleAddress } from '@/lib/protocol/moduleAddress';
 

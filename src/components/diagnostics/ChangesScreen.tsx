@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useScan } from '@/lib/hooks/useScans';
+import { useScan } from '@/lib/hooks/diagnostics/useScans';
 import { compareScans } from '@/lib/operations/diagnostics/compareScans';
 import { listClearedFaults, locateFaults } from '@/lib/operations/diagnostics/faultRules';
 

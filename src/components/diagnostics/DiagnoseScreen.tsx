@@ -17,10 +17,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { Scan } from '@/lib/db/scans';
 import type { GarageVehicle } from '@/lib/db/vehicles';
-import { useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
+import { useDiagnosticsTask } from '@/lib/hooks/diagnostics/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useLatestScan } from '@/lib/hooks/useScans';
-import type { ToolAccess } from '@/lib/hooks/useToolAccess';
+import { useLatestScan } from '@/lib/hooks/diagnostics/useScans';
+import type { ToolAccess } from '@/lib/hooks/connection/useToolAccess';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { listClearableFaults } from '@/lib/operations/diagnostics/faultRules';
 

@@ -17,15 +17,15 @@ import { spacing } from '@/constants/theme';
 import {
   IDENTIFICATION_FIELD_IDS,
   type IdentificationFieldId,
-} from '@/lib/catalog/diagnosticProfile';
+} from '@/lib/catalog/diagnostics/diagnosticProfile';
 import type { KnownModule } from '@/lib/db/modules';
 import type { GarageVehicle } from '@/lib/db/vehicles';
 import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useModuleIdentification } from '@/lib/hooks/useModuleReads';
-import { useKnownModules } from '@/lib/hooks/useScans';
-import type { ToolAccess } from '@/lib/hooks/useToolAccess';
-import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+import { useModuleIdentification } from '@/lib/hooks/diagnostics/useModuleReads';
+import { useKnownModules } from '@/lib/hooks/diagnostics/useScans';
+import type { ToolAccess } from '@/lib/hooks/connection/useToolAccess';
+import { useActiveVehicle } from '@/lib/hooks/garage/useVehicles';
 
 const TECHNICAL_FIELD_IDS: readonly IdentificationFieldId[] = [
   'dataSet',

@@ -13,11 +13,11 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import type { GarageVehicle } from '@/lib/db/vehicles';
-import { useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
+import { useDiagnosticsTask } from '@/lib/hooks/diagnostics/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { usePartNumberRead } from '@/lib/hooks/useModuleReads';
-import { useKnownModules, useLatestScan } from '@/lib/hooks/useScans';
-import type { ToolAccess } from '@/lib/hooks/useToolAccess';
+import { usePartNumberRead } from '@/lib/hooks/diagnostics/useModuleReads';
+import { useKnownModules, useLatestScan } from '@/lib/hooks/diagnostics/useScans';
+import type { ToolAccess } from '@/lib/hooks/connection/useToolAccess';
 
 function PartNumberReader({
   vehicle,

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import type { GarageVehicle } from '@/lib/db/vehicles';
-import { useDiagnosticsActions, useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
+import { useDiagnosticsActions, useDiagnosticsTask } from '@/lib/hooks/diagnostics/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useIsEngineLightOn } from '@/lib/hooks/useModuleReads';
-import { useLatestScan } from '@/lib/hooks/useScans';
-import { useToolAccess } from '@/lib/hooks/useToolAccess';
+import { useIsEngineLightOn } from '@/lib/hooks/diagnostics/useModuleReads';
+import { useLatestScan } from '@/lib/hooks/diagnostics/useScans';
+import { useToolAccess } from '@/lib/hooks/connection/useToolAccess';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { getWarningLightState } from '@/lib/operations/diagnostics/warningLightStates';
 

@@ -17,13 +17,13 @@ import { describeFailureType } from '@/lib/catalog/dtc/describeFailureType';
 import { describeFault } from '@/lib/catalog/dtc/describeFault';
 import { getFaultGuidance } from '@/lib/catalog/dtc/faultGuidance';
 import type { Urgency } from '@/lib/catalog/dtc/guidanceRules';
-import { MAKES } from '@/lib/catalog/makes';
+import { MAKES } from '@/lib/catalog/vehicles/makes';
 import type { Fault } from '@/lib/db/faults';
 import { formatFaultTitle } from '@/lib/documents/faultTexts';
-import { useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
+import { useDiagnosticsTask } from '@/lib/hooks/diagnostics/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useScan } from '@/lib/hooks/useScans';
-import { useVehicle } from '@/lib/hooks/useVehicles';
+import { useScan } from '@/lib/hooks/diagnostics/useScans';
+import { useVehicle } from '@/lib/hooks/garage/useVehicles';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
 import {
   findScanModule,

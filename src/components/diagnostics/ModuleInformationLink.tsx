@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { ModuleInformationRow } from '@/components/diagnostics/ModuleInformationRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useKnownModules } from '@/lib/hooks/useScans';
-import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+import { useKnownModules } from '@/lib/hooks/diagnostics/useScans';
+import { useActiveVehicle } from '@/lib/hooks/garage/useVehicles';
 
 /** Links a scan's module to its ECU information, which is available for the active vehicle only. */
 export function ModuleInformationLink({

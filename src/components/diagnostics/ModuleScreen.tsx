@@ -12,7 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { formatModuleName } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useScan } from '@/lib/hooks/useScans';
+import { useScan } from '@/lib/hooks/diagnostics/useScans';
 import { findScanModule } from '@/lib/operations/diagnostics/faultRules';
 import { isFullyRead } from '@/lib/operations/diagnostics/summarizeScan';
 

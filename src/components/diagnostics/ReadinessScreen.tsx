@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useScan } from '@/lib/hooks/useScans';
+import { useScan } from '@/lib/hooks/diagnostics/useScans';
 import { listMonitorStates } from '@/lib/operations/diagnostics/summarizeScan';
 
 export function ReadinessScreen({ scanId }: { scanId: string }): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { Scan, ScanModule } from '@/lib/db/scans';
 import { formatModuleName } from '@/lib/documents/faultTexts';
-import { useDiagnosticsActions, useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
+import { useDiagnosticsActions, useDiagnosticsTask } from '@/lib/hooks/diagnostics/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useDiagnosticsActions } from '@/lib/hooks/useDiagnostics';
+import { useDiagnosticsActions } from '@/lib/hooks/diagnostics/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { getDiagnosticProfile } from '@/lib/catalog/diagnostics';
+import { getDiagnosticProfile } from '@/lib/catalog/diagnostics/getDiagnosticProfile';
 import type { Scan } from '@/lib/db/scans';
 import { formatScanChanges } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useScan } from '@/lib/hooks/useScans';
-import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+import { useScan } from '@/lib/hooks/diagnostics/useScans';
+import { useActiveVehicle } from '@/lib/hooks/garage/useVehicles';
 import { compareScans, countScanChanges } from '@/lib/operations/diagnostics/compareScans';
 import { listMonitorStates, summarizeScan } from '@/lib/operations/diagnostics/summarizeScan';
 

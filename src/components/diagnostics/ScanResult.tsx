@@ -8,7 +8,7 @@ import { WarningLightStrip } from '@/components/diagnostics/WarningLightStrip';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Scan, ScanModule } from '@/lib/db/scans';
-import { useDiagnosticsTask } from '@/lib/hooks/useDiagnostics';
+import { useDiagnosticsTask } from '@/lib/hooks/diagnostics/useDiagnostics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { getModuleStatus } from '@/lib/operations/diagnostics/summarizeScan';
 

@@ -4,7 +4,7 @@ import { SummaryCard } from '@/components/ui/SummaryCard';
 import type { Scan } from '@/lib/db/scans';
 import { formatScanChanges } from '@/lib/documents/faultTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useScan } from '@/lib/hooks/useScans';
+import { useScan } from '@/lib/hooks/diagnostics/useScans';
 import { compareScans, countScanChanges } from '@/lib/operations/diagnostics/compareScans';
 import { listCountedFaults } from '@/lib/operations/diagnostics/faultRules';
 import { hasAnswered, summarizeScan } from '@/lib/operations/diagnostics/summarizeScan';

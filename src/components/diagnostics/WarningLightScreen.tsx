@@ -12,7 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { WARNING_LIGHTS } from '@/lib/catalog/dtc/warningLights';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useScan } from '@/lib/hooks/useScans';
+import { useScan } from '@/lib/hooks/diagnostics/useScans';
 import { getWarningLightState } from '@/lib/operations/diagnostics/warningLightStates';
 
 export function WarningLightScreen({

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/icons';
-import type { ModuleKind } from '@/lib/catalog/moduleKinds';
+import type { ModuleKind } from '@/lib/catalog/diagnostics/moduleKinds';
 
 const MODULE_ICONS: Partial<Record<ModuleKind, IconName>> = {
   engine: 'engineOutline',

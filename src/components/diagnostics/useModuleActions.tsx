@@ -6,7 +6,7 @@ import { RetryButton } from '@/components/diagnostics/RetryButton';
 import { useScannedVehicle } from '@/components/diagnostics/useScannedCar';
 import { ButtonRow } from '@/components/ui/Button';
 import type { Scan, ScanModule } from '@/lib/db/scans';
-import { useToolAccess } from '@/lib/hooks/useToolAccess';
+import { useToolAccess } from '@/lib/hooks/connection/useToolAccess';
 import { listClearableFaults } from '@/lib/operations/diagnostics/faultRules';
 
 /** The footer that clears or rereads `module`, or connects first. Null when it has no action. */

@@ -1,8 +1,8 @@
 import type { Scan } from '@/lib/db/scans';
 import type { GarageVehicle } from '@/lib/db/vehicles';
-import { useLatestScan } from '@/lib/hooks/useScans';
-import { useToolAccess } from '@/lib/hooks/useToolAccess';
-import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+import { useLatestScan } from '@/lib/hooks/diagnostics/useScans';
+import { useToolAccess } from '@/lib/hooks/connection/useToolAccess';
+import { useActiveVehicle } from '@/lib/hooks/garage/useVehicles';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 /** The active vehicle if `scan` is its latest scan, or else null. */

@@ -9,10 +9,10 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { VehicleHero } from '@/components/vehicle/VehicleHero';
-import type { VehicleProfile } from '@/lib/catalog/vehicleProfile';
+import type { VehicleProfile } from '@/lib/catalog/vehicles/vehicleProfile';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicleForm } from '@/lib/hooks/useVehicleForm';
-import { useVehicle } from '@/lib/hooks/useVehicles';
+import { useVehicleForm } from '@/lib/hooks/garage/useVehicleForm';
+import { useVehicle } from '@/lib/hooks/garage/useVehicles';
 import { listConfirmedGroups } from '@/lib/operations/garage/listConfirmedGroups';
 import { EMPTY_FORM_VALUES } from '@/lib/operations/garage/vehicleFormValues';
 

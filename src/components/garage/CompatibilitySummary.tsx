@@ -11,8 +11,8 @@ import {
   FEATURE_GROUPS,
   type FeatureGroup,
   type VehicleProfile,
-} from '@/lib/catalog/vehicleProfile';
-import { useCompatibility } from '@/lib/hooks/useCompatibility';
+} from '@/lib/catalog/vehicles/vehicleProfile';
+import { useCompatibility } from '@/lib/hooks/garage/useCompatibility';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 /** With larger text, a row's icon leaves too little width for its title beside the badge. */

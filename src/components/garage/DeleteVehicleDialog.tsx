@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { playResultHaptic } from '@/lib/haptics';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useDeleteVehicle } from '@/lib/hooks/useVehicleMutations';
+import { useDeleteVehicle } from '@/lib/hooks/garage/useVehicleMutations';
 import { ConnectionBusyError } from '@/lib/operations/connection/connectionBusyError';
 
 interface DeleteVehicleDialogProps {

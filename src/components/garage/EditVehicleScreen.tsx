@@ -4,7 +4,7 @@ import { DeleteVehicleDialog } from '@/components/garage/DeleteVehicleDialog';
 import { MissingVehicleScreen } from '@/components/garage/MissingVehicleScreen';
 import { VehicleForm } from '@/components/garage/VehicleForm';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicle } from '@/lib/hooks/useVehicles';
+import { useVehicle } from '@/lib/hooks/garage/useVehicles';
 import { navigateBack } from '@/lib/navigateBack';
 import { convertToFormValues } from '@/lib/operations/garage/vehicleFormValues';
 

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicles } from '@/lib/hooks/useVehicles';
+import { useVehicles } from '@/lib/hooks/garage/useVehicles';
 
 /** The body of a screen that has no vehicle to show. `children` is its state once loaded. */
 export function GarageQueryState({ children }: { children: ReactNode }): ReactElement {

@@ -15,7 +15,7 @@ import { spacing } from '@/constants/theme';
 import type { GarageVehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { usePreferences } from '@/lib/hooks/usePreferences';
-import { useActiveVehicle, useVehicles } from '@/lib/hooks/useVehicles';
+import { useActiveVehicle, useVehicles } from '@/lib/hooks/garage/useVehicles';
 
 /** Enough cards to fill the tallest phone screen. */
 const INITIAL_CARD_COUNT = 4;

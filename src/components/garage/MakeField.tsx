@@ -11,7 +11,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { FieldError } from '@/components/ui/TextField';
 import { cardSurface, colors, sizes, spacing } from '@/constants/theme';
-import { MAKE_CODES, MAKES, type MakeCode } from '@/lib/catalog/makes';
+import { MAKE_CODES, MAKES, type MakeCode } from '@/lib/catalog/vehicles/makes';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { VehicleFormValues } from '@/lib/operations/garage/vehicleFormValues';
 

@@ -6,8 +6,8 @@ import { VehicleTextField } from '@/components/garage/VehicleTextField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { LabeledField } from '@/components/ui/LabeledField';
-import { listModelNames } from '@/lib/catalog/models';
-import { FUEL_TYPES } from '@/lib/catalog/vehicleProfile';
+import { listModelNames } from '@/lib/catalog/vehicles/models';
+import { FUEL_TYPES } from '@/lib/catalog/vehicles/vehicleProfile';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { VehicleFormValues } from '@/lib/operations/garage/vehicleFormValues';
 

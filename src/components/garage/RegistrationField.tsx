@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { RegistrationLookupButton } from '@/components/account/RegistrationLookupButton';
 import { VehicleTextField } from '@/components/garage/VehicleTextField';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import type { LookupResult } from '@/lib/hooks/useRegistrationLookup';
+import type { LookupResult } from '@/lib/hooks/garage/useRegistrationLookup';
 import type { VehicleFormValues } from '@/lib/operations/garage/vehicleFormValues';
 
 export function RegistrationField(): ReactElement {

@@ -9,11 +9,11 @@ import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Surface } from '@/components/ui/Surface';
 import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
 import { colors, sizes, spacing, toneColors, topDivider } from '@/constants/theme';
-import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
-import { getBodyStyle } from '@/lib/catalog/models';
+import { formatVehicleModel } from '@/lib/catalog/vehicles/formatVehicleModel';
+import { getBodyStyle } from '@/lib/catalog/vehicles/models';
 import type { GarageVehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useConnectionStatus } from '@/lib/hooks/useVehicleConnection';
+import { useConnectionStatus } from '@/lib/hooks/connection/useVehicleConnection';
 
 interface VehicleCardProps {
   vehicle: GarageVehicle;

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui/icons';
 import { isGenericObdOnly, type Compatibility } from '@/lib/catalog/compatibility';
-import type { FeatureGroup } from '@/lib/catalog/vehicleProfile';
+import type { FeatureGroup } from '@/lib/catalog/vehicles/vehicleProfile';
 import type { MessageFormatter } from '@/lib/i18n/messageFormatter';
 
 export const FEATURE_ICONS: Readonly<Record<FeatureGroup, IconName>> = {

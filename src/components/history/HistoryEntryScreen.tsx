@@ -14,7 +14,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { StoredReport } from '@/components/usedCarReport/StoredReport';
 import type { HistoryEntry, HistoryKind } from '@/lib/db/historyEntries';
 import { describeEntry } from '@/lib/documents/entryTexts';
-import { useHistoryEntry, useHistoryRefresh } from '@/lib/hooks/useHistory';
+import { useHistoryEntry, useHistoryRefresh } from '@/lib/hooks/history/useHistory';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 function EntryBody({ id, kind }: HistoryEntry<Exclude<HistoryKind, 'write'>>): ReactElement {

@@ -12,7 +12,7 @@ import { ScreenList } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import type { HistoryFilter } from '@/lib/db/historyEntries';
-import { useHistoryEntries, useNextPageRequest } from '@/lib/hooks/useHistory';
+import { useHistoryEntries, useNextPageRequest } from '@/lib/hooks/history/useHistory';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 interface HistoryListProps extends HistoryFilter {

@@ -10,9 +10,9 @@ import { FilterChips } from '@/components/ui/FilterChips';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import type { HistoryFilter } from '@/lib/db/historyEntries';
-import { useHistoryRefresh } from '@/lib/hooks/useHistory';
+import { useHistoryRefresh } from '@/lib/hooks/history/useHistory';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+import { useActiveVehicle } from '@/lib/hooks/garage/useVehicles';
 
 const KIND_FILTERS: readonly HistoryFilter['kind'][] = [
   'all',

@@ -4,11 +4,11 @@ import { Chip } from '@/components/ui/FilterChips';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
+import { formatVehicleModel } from '@/lib/catalog/vehicles/formatVehicleModel';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { usePreferences } from '@/lib/hooks/usePreferences';
-import { useVehicles } from '@/lib/hooks/useVehicles';
+import { useVehicles } from '@/lib/hooks/garage/useVehicles';
 
 /** Changes the app's active vehicle, so that History and the tools always show the same car. */
 export function VehiclePicker({ activeVehicle }: { activeVehicle: Vehicle }): ReactElement {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ExportSheet } from '@/components/history/ExportSheet';
 import type { HeaderAction } from '@/components/ui/HeaderButton';
-import { useHistoryEntry } from '@/lib/hooks/useHistory';
+import { useHistoryEntry } from '@/lib/hooks/history/useHistory';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 interface ExportControls {

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import type { Discovery } from '@/lib/hooks/useLiveParameters';
+import type { Discovery } from '@/lib/hooks/liveData/useLiveParameters';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 /** Progress or failure of a discovery. Nothing once it has finished. */

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
-import { useSelectedParameters } from '@/lib/hooks/useLiveParameters';
+import { useSelectedParameters } from '@/lib/hooks/liveData/useLiveParameters';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import { MAX_POLLED_PARAMETER_COUNT } from '@/lib/operations/liveData/pollParameters';

@@ -10,7 +10,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
-import { useLivePolling } from '@/lib/hooks/useLivePolling';
+import { useLivePolling } from '@/lib/hooks/liveData/useLivePolling';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import type { LiveParameter } from '@/lib/operations/liveData/liveParameter';

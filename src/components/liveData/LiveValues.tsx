@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { Surface } from '@/components/ui/Surface';
 import { colors, spacing } from '@/constants/theme';
-import { PARAMETER_GROUPS, type ParameterGroup } from '@/lib/catalog/quantities';
+import { PARAMETER_GROUPS, type ParameterGroup } from '@/lib/catalog/liveData/quantities';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { LiveParameter } from '@/lib/operations/liveData/liveParameter';
 import type { LiveStore } from '@/lib/stores/liveStore';

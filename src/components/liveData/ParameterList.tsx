@@ -9,9 +9,9 @@ import { RowGroupItem, SectionTitle } from '@/components/ui/RowGroup';
 import { ScreenList } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
-import { QUANTITIES } from '@/lib/catalog/quantities';
+import { QUANTITIES } from '@/lib/catalog/liveData/quantities';
 import type { ParameterSummary } from '@/lib/db/liveParameters';
-import type { Discovery } from '@/lib/hooks/useLiveParameters';
+import type { Discovery } from '@/lib/hooks/liveData/useLiveParameters';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 export type EmptyReason = 'noMatch' | 'noneChosen' | 'none';

@@ -5,7 +5,7 @@ import { ParameterPicker } from '@/components/liveData/ParameterPicker';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useStoredSelection } from '@/lib/hooks/useLiveParameters';
+import { useStoredSelection } from '@/lib/hooks/liveData/useLiveParameters';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { FilterChips } from '@/components/ui/FilterChips';
 import { SectionTitle } from '@/components/ui/RowGroup';
-import { PRESET_IDS } from '@/lib/catalog/parameterPresets';
+import { PRESET_IDS } from '@/lib/catalog/liveData/parameterPresets';
 import type { ParameterSummary } from '@/lib/db/liveParameters';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { selectPresetIds } from '@/lib/operations/liveData/parameterSelection';

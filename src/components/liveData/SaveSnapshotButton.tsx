@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useSaveSnapshot } from '@/lib/hooks/useSnapshots';
+import { useSaveSnapshot } from '@/lib/hooks/liveData/useSnapshots';
 import type { LiveParameter } from '@/lib/operations/liveData/liveParameter';
 import { EMPTY_SERIES, getFreshness } from '@/lib/operations/liveData/sampleSeries';
 import type { LiveStore } from '@/lib/stores/liveStore';

@@ -7,10 +7,10 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { QUANTITIES } from '@/lib/catalog/quantities';
+import { QUANTITIES } from '@/lib/catalog/liveData/quantities';
 import { formatQuantity } from '@/lib/documents/parameterTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useSnapshot } from '@/lib/hooks/useSnapshots';
+import { useSnapshot } from '@/lib/hooks/liveData/useSnapshots';
 
 /** The body of a screen that shows a stored snapshot, in the current language and units. */
 export function SnapshotDetail({ snapshotId }: { snapshotId: string }): ReactElement {

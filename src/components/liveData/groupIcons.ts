@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/icons';
-import type { ParameterGroup } from '@/lib/catalog/quantities';
+import type { ParameterGroup } from '@/lib/catalog/liveData/quantities';
 
 export const GROUP_ICONS: Readonly<Record<ParameterGroup, IconName>> = {
   engine: 'liveData',

@@ -1,7 +1,7 @@
 import { getValueExtent, type ChartPoint, type Interval } from '@/components/ui/chartGeometry';
 import { colors } from '@/constants/theme';
 import { formatQuantityParts } from '@/lib/documents/parameterTexts';
-import { useSampleSeries } from '@/lib/hooks/useLivePolling';
+import { useSampleSeries } from '@/lib/hooks/liveData/useLivePolling';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { usePreferences } from '@/lib/hooks/usePreferences';
 import { MISSING_VALUE_TEXT, type MeasurementParts } from '@/lib/i18n/numberFormatters';

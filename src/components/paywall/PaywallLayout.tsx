@@ -6,11 +6,11 @@ import { useRestoreAction } from '@/components/paywall/useRestoreAction';
 import { AppText } from '@/components/ui/AppText';
 import { Hero } from '@/components/ui/Hero';
 import { Screen } from '@/components/ui/Screen';
-import { getBodyStyle } from '@/lib/catalog/models';
+import { getBodyStyle } from '@/lib/catalog/vehicles/models';
 import { useIsCompactWindow } from '@/lib/hooks/useIsCompactWindow';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useBlockedFeature } from '@/lib/hooks/useProGate';
-import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+import { useBlockedFeature } from '@/lib/hooks/account/useProGate';
+import { useActiveVehicle } from '@/lib/hooks/garage/useVehicles';
 
 interface PaywallLayoutProps {
   isPurchasing?: boolean;

@@ -11,12 +11,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { usePlans } from '@/lib/hooks/useBilling';
-import { useAccountRefresh, useEntitlement } from '@/lib/hooks/useEntitlement';
+import { usePlans } from '@/lib/hooks/account/useBilling';
+import { useAccountRefresh, useEntitlement } from '@/lib/hooks/account/useEntitlement';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useBlockedActionRelease } from '@/lib/hooks/useProGate';
-import { useSession } from '@/lib/hooks/useSession';
+import { useBlockedActionRelease } from '@/lib/hooks/account/useProGate';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { navigateBack } from '@/lib/navigateBack';
 import { showToast } from '@/lib/toast';
 

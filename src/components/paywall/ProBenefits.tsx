@@ -6,11 +6,11 @@ import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { spacing } from '@/constants/theme';
 import { isGenericObdOnly } from '@/lib/catalog/compatibility';
-import { getDiagnosticProfile } from '@/lib/catalog/diagnostics';
-import type { VehicleProfile } from '@/lib/catalog/vehicleProfile';
-import { useCompatibility } from '@/lib/hooks/useCompatibility';
+import { getDiagnosticProfile } from '@/lib/catalog/diagnostics/getDiagnosticProfile';
+import type { VehicleProfile } from '@/lib/catalog/vehicles/vehicleProfile';
+import { useCompatibility } from '@/lib/hooks/garage/useCompatibility';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+import { useActiveVehicle } from '@/lib/hooks/garage/useVehicles';
 import type { MessageKey, MessageValues } from '@/lib/i18n/messageFormatter';
 
 interface BenefitProps {

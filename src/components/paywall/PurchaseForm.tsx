@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { PurchaseError, type PlanCode, type PlanOffer } from '@/lib/billing/billingService';
 import { playResultHaptic } from '@/lib/haptics';
-import { usePurchase } from '@/lib/hooks/useBilling';
+import { usePurchase } from '@/lib/hooks/account/useBilling';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 

@@ -1,8 +1,8 @@
 import { formatRequestError } from '@/components/account/formatRequestError';
 import { openSignIn } from '@/components/account/openSignIn';
-import { useRestorePurchases } from '@/lib/hooks/useBilling';
+import { useRestorePurchases } from '@/lib/hooks/account/useBilling';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useAccount } from '@/lib/hooks/useSession';
+import { useAccount } from '@/lib/hooks/account/useSession';
 import { showToast } from '@/lib/toast';
 
 /** Reports the outcome in a toast. Without an account it opens the sign-in, which restores Pro. */

@@ -4,7 +4,7 @@ import { openProcedure } from '@/components/procedures/openProcedure';
 import { PROCEDURE_ICONS } from '@/components/procedures/procedureIcons';
 import { Banner } from '@/components/ui/Banner';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useActiveProgress } from '@/lib/hooks/useProcedureStore';
+import { useActiveProgress } from '@/lib/hooks/procedures/useProcedureStore';
 
 /** Leads back to a run whose screen was left, such as through a link. */
 export function ActiveRunBanner({ vehicleId }: { vehicleId: string }): ReactElement | null {

@@ -12,7 +12,7 @@ import { FilterChips } from '@/components/ui/FilterChips';
 import { LabeledField } from '@/components/ui/LabeledField';
 import { FieldError } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
-import { BATTERY_TECHNOLOGIES } from '@/lib/catalog/procedureBinding';
+import { BATTERY_TECHNOLOGIES } from '@/lib/catalog/procedures/procedureBinding';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { batteryInputSchema } from '@/lib/operations/procedures/inputSchemas';
 

@@ -5,12 +5,12 @@ import { PROCEDURE_ICONS } from '@/components/procedures/procedureIcons';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
-import { findBinding } from '@/lib/catalog/procedures';
+import { findBinding } from '@/lib/catalog/procedures/procedures';
 import type { ProcedureRun } from '@/lib/db/procedureRuns';
 import { describeRunOutcome } from '@/lib/documents/procedureTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
-import { useRunUpdate } from '@/lib/hooks/useRunUpdate';
+import { useProcedureStore } from '@/lib/hooks/procedures/useProcedureStore';
+import { useRunUpdate } from '@/lib/hooks/procedures/useRunUpdate';
 import { useServices } from '@/lib/hooks/useServices';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 import {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { spacing } from '@/constants/theme';
-import type { ManualMethod } from '@/lib/catalog/procedureBinding';
+import type { ManualMethod } from '@/lib/catalog/procedures/procedureBinding';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 const STEP_NUMBERS = [1, 2, 3, 4] as const;

@@ -4,7 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { openProcedure } from '@/components/procedures/openProcedure';
 import { Banner } from '@/components/ui/Banner';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useIsBrakeOpen } from '@/lib/hooks/useProcedureRuns';
+import { useIsBrakeOpen } from '@/lib/hooks/procedures/useProcedureRuns';
 
 interface OpenBrakeBannerProps {
   vehicleId: string;

@@ -7,7 +7,7 @@ import {
   PROCEDURE_FLOWS,
   type PreconditionId,
   type ProcedureCode,
-} from '@/lib/catalog/procedureFlows';
+} from '@/lib/catalog/procedures/procedureFlows';
 import type { PreconditionCheck } from '@/lib/db/procedureRuns';
 import { formatPrecondition } from '@/lib/documents/procedureTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { BadgeRow, StatusBadge } from '@/components/ui/StatusBadge';
-import { MODES_BY_KIND, type ProcedureBinding } from '@/lib/catalog/procedureBinding';
-import { PROCEDURE_FLOWS } from '@/lib/catalog/procedureFlows';
-import { useEntitlement } from '@/lib/hooks/useEntitlement';
+import { MODES_BY_KIND, type ProcedureBinding } from '@/lib/catalog/procedures/procedureBinding';
+import { PROCEDURE_FLOWS } from '@/lib/catalog/procedures/procedureFlows';
+import { useEntitlement } from '@/lib/hooks/account/useEntitlement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 export function ProcedureBadges({ binding }: { binding: ProcedureBinding }): ReactElement {

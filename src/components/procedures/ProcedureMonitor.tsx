@@ -2,9 +2,9 @@ import { usePathname } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { InterruptedRunPrompt } from '@/components/procedures/InterruptedRunPrompt';
-import { useConnectedVehicle } from '@/lib/hooks/useConnectedVehicle';
-import { useInterruptedRuns } from '@/lib/hooks/useProcedureRuns';
-import { useRunLifecycle } from '@/lib/hooks/useRunLifecycle';
+import { useConnectedVehicle } from '@/lib/hooks/connection/useConnectedVehicle';
+import { useInterruptedRuns } from '@/lib/hooks/procedures/useProcedureRuns';
+import { useRunLifecycle } from '@/lib/hooks/procedures/useRunLifecycle';
 import type { ConnectedVehicle } from '@/lib/operations/connection/connectedCar';
 
 /** Mounted for the life of one connection. It waits for Connect to close, since a prompt navigates. */

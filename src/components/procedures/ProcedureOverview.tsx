@@ -15,14 +15,14 @@ import { Screen } from '@/components/ui/Screen';
 import { Surface } from '@/components/ui/Surface';
 import { ValueRowGroup } from '@/components/ui/ValueRowGroup';
 import { spacing } from '@/constants/theme';
-import { MODES_BY_KIND, type ProcedureBinding } from '@/lib/catalog/procedureBinding';
+import { MODES_BY_KIND, type ProcedureBinding } from '@/lib/catalog/procedures/procedureBinding';
 import type { ProcedureInput } from '@/lib/db/procedureRuns';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { listReadingChanges } from '@/lib/documents/procedureResultTexts';
-import type { LiveChecklist } from '@/lib/hooks/useChecklist';
+import type { LiveChecklist } from '@/lib/hooks/procedures/useChecklist';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
-import { useToolAccess } from '@/lib/hooks/useToolAccess';
+import { useProcedureStore } from '@/lib/hooks/procedures/useProcedureStore';
+import { useToolAccess } from '@/lib/hooks/connection/useToolAccess';
 import { createReadings } from '@/lib/operations/procedures/readings';
 
 export interface SetupProps {

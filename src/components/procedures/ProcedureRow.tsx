@@ -9,7 +9,7 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import { IconTile } from '@/components/ui/IconTile';
 import { RowChevron } from '@/components/ui/RowChevron';
 import { colors, spacing } from '@/constants/theme';
-import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
+import type { ProcedureBinding } from '@/lib/catalog/procedures/procedureBinding';
 import { summarizePreconditions } from '@/lib/documents/procedureTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 

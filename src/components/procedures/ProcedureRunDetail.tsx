@@ -4,7 +4,7 @@ import { RunResult } from '@/components/procedures/RunResult';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useProcedureRun } from '@/lib/hooks/useProcedureRuns';
+import { useProcedureRun } from '@/lib/hooks/procedures/useProcedureRuns';
 
 /** The stored run `runId`, as the content of a `Screen`. */
 export function ProcedureRunDetail({ runId }: { runId: string }): ReactElement {

@@ -10,12 +10,12 @@ import { SensorIdsSetup } from '@/components/procedures/SensorIdsSetup';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { isProcedureCode, PROCEDURE_FLOWS } from '@/lib/catalog/procedureFlows';
-import { findBinding } from '@/lib/catalog/procedures';
+import { isProcedureCode, PROCEDURE_FLOWS } from '@/lib/catalog/procedures/procedureFlows';
+import { findBinding } from '@/lib/catalog/procedures/procedures';
 import { isRunActive, type ProcedureInput } from '@/lib/db/procedureRuns';
-import { useChecklist } from '@/lib/hooks/useChecklist';
+import { useChecklist } from '@/lib/hooks/procedures/useChecklist';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
+import { useProcedureStore } from '@/lib/hooks/procedures/useProcedureStore';
 import { useServices } from '@/lib/hooks/useServices';
 
 const SETUPS_BY_INPUT = { battery: BatterySetup, sensorIds: SensorIdsSetup };

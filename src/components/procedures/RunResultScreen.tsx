@@ -7,10 +7,10 @@ import { SafetyBanner } from '@/components/procedures/SafetyBanner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
-import { isRegeneration } from '@/lib/catalog/procedureFlows';
+import { isRegeneration } from '@/lib/catalog/procedures/procedureFlows';
 import type { ProcedureRun } from '@/lib/db/procedureRuns';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
+import { useProcedureStore } from '@/lib/hooks/procedures/useProcedureStore';
 import { wasRunInterrupted } from '@/lib/operations/procedures/procedureError';
 
 interface RunResultScreenProps {

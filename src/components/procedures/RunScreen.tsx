@@ -19,11 +19,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { StopButton } from '@/components/ui/StopButton';
 import { spacing } from '@/constants/theme';
-import type { ProcedureBinding } from '@/lib/catalog/procedureBinding';
-import { REGENERATION_SPEED_KMH, type StepId } from '@/lib/catalog/procedureFlows';
+import type { ProcedureBinding } from '@/lib/catalog/procedures/procedureBinding';
+import { REGENERATION_SPEED_KMH, type StepId } from '@/lib/catalog/procedures/procedureFlows';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useProcedureStore } from '@/lib/hooks/useProcedureStore';
+import { useProcedureStore } from '@/lib/hooks/procedures/useProcedureStore';
 import type { MessageKey } from '@/lib/i18n/messageFormatter';
 import type { RunProgress } from '@/lib/operations/procedures/runRequest';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { isRegeneration, type ProcedureCode } from '@/lib/catalog/procedureFlows';
+import { isRegeneration, type ProcedureCode } from '@/lib/catalog/procedures/procedureFlows';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 export function SafetyBanner({ procedure }: { procedure: ProcedureCode }): ReactElement {

@@ -13,7 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { MissingModelBanner } from '@/components/vehicle/MissingModelBanner';
-import { listProcedures } from '@/lib/catalog/procedures';
+import { listProcedures } from '@/lib/catalog/procedures/procedures';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useServices } from '@/lib/hooks/useServices';

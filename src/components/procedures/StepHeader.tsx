@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { colors, radii, spacing } from '@/constants/theme';
-import { listSteps, PROCEDURE_FLOWS } from '@/lib/catalog/procedureFlows';
+import { listSteps, PROCEDURE_FLOWS } from '@/lib/catalog/procedures/procedureFlows';
 import { useElapsedTime } from '@/lib/hooks/useElapsedTime';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import type { RunProgress } from '@/lib/operations/procedures/runRequest';

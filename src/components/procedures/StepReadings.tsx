@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { StatStrip, type Stat } from '@/components/ui/StatStrip';
-import type { StepId } from '@/lib/catalog/procedureFlows';
+import type { StepId } from '@/lib/catalog/procedures/procedureFlows';
 import type { Readings } from '@/lib/db/procedureRuns';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { MISSING_VALUE_TEXT } from '@/lib/i18n/numberFormatters';

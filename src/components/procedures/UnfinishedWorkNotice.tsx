@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useIsBrakeOpen, useUnfinishedRuns } from '@/lib/hooks/useProcedureRuns';
-import { useVehicles } from '@/lib/hooks/useVehicles';
+import { useIsBrakeOpen, useUnfinishedRuns } from '@/lib/hooks/procedures/useProcedureRuns';
+import { useVehicles } from '@/lib/hooks/garage/useVehicles';
 
 function VehicleNotice({ vehicle }: { vehicle: Vehicle }): ReactElement | null {
   const { formatMessage } = useLocalizer();

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/icons';
-import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
+import type { ProcedureCode } from '@/lib/catalog/procedures/procedureFlows';
 
 export const PROCEDURE_ICONS: Readonly<Record<ProcedureCode, IconName>> = {
   inspectionReset: 'serviceInterval',

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useSession } from '@/lib/hooks/useSession';
+import { useSession } from '@/lib/hooks/account/useSession';
 
 export function AccountGroup(): ReactElement {
   const { formatMessage } = useLocalizer();

@@ -9,8 +9,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useAccount } from '@/lib/hooks/useSession';
-import { useSignOut } from '@/lib/hooks/useSessionMutations';
+import { useAccount } from '@/lib/hooks/account/useSession';
+import { useSignOut } from '@/lib/hooks/account/useSessionMutations';
 import { navigateBack } from '@/lib/navigateBack';
 
 export function AccountScreen(): ReactElement {

@@ -9,9 +9,9 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { NoteRow } from '@/components/ui/NoteRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useDeleteAllData } from '@/lib/hooks/useDeleteAllData';
+import { useDeleteAllData } from '@/lib/hooks/account/useDeleteAllData';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useSession } from '@/lib/hooks/useSession';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { ConnectionBusyError } from '@/lib/operations/connection/connectionBusyError';
 import { showToast } from '@/lib/toast';
 

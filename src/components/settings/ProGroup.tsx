@@ -7,7 +7,7 @@ import { SubscriptionBadge } from '@/components/settings/SubscriptionBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { colors } from '@/constants/theme';
-import { useEntitlement } from '@/lib/hooks/useEntitlement';
+import { useEntitlement } from '@/lib/hooks/account/useEntitlement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 export function ProGroup(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { useEntitlement } from '@/lib/hooks/useEntitlement';
+import { useEntitlement } from '@/lib/hooks/account/useEntitlement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 export function SubscriptionBadge(): ReactElement {

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
-import { useAccountRefresh, useEntitlement } from '@/lib/hooks/useEntitlement';
+import { useAccountRefresh, useEntitlement } from '@/lib/hooks/account/useEntitlement';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 
 export function SubscriptionScreen(): ReactElement {

@@ -7,7 +7,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import type { SupportDetail } from '@/lib/hooks/useSupport';
+import type { SupportDetail } from '@/lib/hooks/account/useSupport';
 
 /** Up to 50 lines. iOS does not draw one text view that is as tall as a whole log. */
 const LOG_BLOCK_PATTERN = /.+(?:\n.+){0,49}/g;

@@ -13,12 +13,12 @@ import { TextField } from '@/components/ui/TextField';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { useMailAppAvailability } from '@/lib/hooks/useMailAppAvailability';
 import { useServices } from '@/lib/hooks/useServices';
-import { useAccount } from '@/lib/hooks/useSession';
+import { useAccount } from '@/lib/hooks/account/useSession';
 import {
   useContactSupport,
   useSupportDetails,
   useTrafficLogSnapshot,
-} from '@/lib/hooks/useSupport';
+} from '@/lib/hooks/account/useSupport';
 import { showToast } from '@/lib/toast';
 
 import { MAX_SUPPORT_MESSAGE_LENGTH, supportRequestSchema } from '../../../contract/support';

@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 
 import { StartupGate } from '@/components/shell/StartupGate';
 import { colors } from '@/constants/theme';
-import { createPersistOptions, createQueryClient } from '@/lib/hooks/queryClient';
+import { createPersistOptions, createQueryClient } from '@/lib/hooks/queries/queryClient';
 import { AppStoresContext } from '@/lib/hooks/useAppStores';
 import { LocalizerContext } from '@/lib/hooks/useLocalizer';
-import { useQueryManagers } from '@/lib/hooks/useQueryManagers';
+import { useQueryManagers } from '@/lib/hooks/queries/useQueryManagers';
 import { ServicesContext } from '@/lib/hooks/useServices';
 import { createLocalizer } from '@/lib/i18n/localizer';
 import type { Services } from '@/lib/services';

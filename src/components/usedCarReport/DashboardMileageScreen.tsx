@@ -10,7 +10,10 @@ import { TextField } from '@/components/ui/TextField';
 import { ReportQueryState } from '@/components/usedCarReport/ReportQueryState';
 import type { UsedCarReport } from '@/lib/db/usedCarReports';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useSaveDashboardMileage, useUsedCarReport } from '@/lib/hooks/useUsedCarReports';
+import {
+  useSaveDashboardMileage,
+  useUsedCarReport,
+} from '@/lib/hooks/usedCarReport/useUsedCarReports';
 import { navigateBack } from '@/lib/navigateBack';
 import { parseMileage } from '@/lib/operations/usedCarReport/dashboardMileage';
 

@@ -7,7 +7,7 @@ import { SummaryCard } from '@/components/ui/SummaryCard';
 import { CHECK_ICONS } from '@/components/usedCarReport/checkIcons';
 import { FindingSheet } from '@/components/usedCarReport/FindingSheet';
 import { MileageCard } from '@/components/usedCarReport/MileageCard';
-import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
+import { formatVehicleModel } from '@/lib/catalog/vehicles/formatVehicleModel';
 import type { CheckId, Finding, FindingResult } from '@/lib/db/usedCarFindings';
 import type { UsedCarReport } from '@/lib/db/usedCarReports';
 import {
@@ -16,7 +16,7 @@ import {
   RESULT_TONES,
 } from '@/lib/documents/usedCarReport/reportTexts';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicle } from '@/lib/hooks/useVehicles';
+import { useVehicle } from '@/lib/hooks/garage/useVehicles';
 import { summarizeReport } from '@/lib/operations/usedCarReport/summarizeReport';
 
 const RESULT_ORDER: readonly FindingResult[] = ['flagged', 'passed', 'notRead'];

@@ -14,9 +14,9 @@ import { ReportQueryState } from '@/components/usedCarReport/ReportQueryState';
 import { ReportScreen } from '@/components/usedCarReport/ReportScreen';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import type { ToolAccess } from '@/lib/hooks/useToolAccess';
-import { useUsedCarCheck } from '@/lib/hooks/useUsedCarCheck';
-import { useLatestUsedCarReport } from '@/lib/hooks/useUsedCarReports';
+import type { ToolAccess } from '@/lib/hooks/connection/useToolAccess';
+import { useUsedCarCheck } from '@/lib/hooks/usedCarReport/useUsedCarCheck';
+import { useLatestUsedCarReport } from '@/lib/hooks/usedCarReport/useUsedCarReports';
 
 interface UsedCarCheckScreenProps {
   /** Starts the check at once if the vehicle has a usable connection. */

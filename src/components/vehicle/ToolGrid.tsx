@@ -8,11 +8,11 @@ import { StatusBadge } from '@/components/ui/StatusBadge';
 import { ToolTile } from '@/components/vehicle/ToolTile';
 import { spacing } from '@/constants/theme';
 import type { Compatibility } from '@/lib/catalog/compatibility';
-import { FEATURE_GROUPS, type FeatureGroup } from '@/lib/catalog/vehicleProfile';
+import { FEATURE_GROUPS, type FeatureGroup } from '@/lib/catalog/vehicles/vehicleProfile';
 import type { GarageVehicle } from '@/lib/db/vehicles';
-import { useCompatibility } from '@/lib/hooks/useCompatibility';
+import { useCompatibility } from '@/lib/hooks/garage/useCompatibility';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useToolAccess } from '@/lib/hooks/useToolAccess';
+import { useToolAccess } from '@/lib/hooks/connection/useToolAccess';
 
 const TOOL_ROUTES: Readonly<Record<FeatureGroup, Href>> = {
   customizations: '/customize',

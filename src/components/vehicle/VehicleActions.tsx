@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Vehicle } from '@/lib/db/vehicles';
-import { useConnectionStore, useIsConnectionBusy } from '@/lib/hooks/useConnectionStore';
+import { useConnectionStore, useIsConnectionBusy } from '@/lib/hooks/connection/useConnectionStore';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
+import { useVehicleConnection } from '@/lib/hooks/connection/useVehicleConnection';
 import type { ConnectedAdapter } from '@/lib/operations/connection/vehicleConnection';
 
 function DisconnectRow({ adapter }: { adapter: ConnectedAdapter }): ReactElement {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Hero } from '@/components/ui/Hero';
 import { radii, spacing } from '@/constants/theme';
-import { formatVehicleModel } from '@/lib/catalog/formatVehicleModel';
-import { getBodyStyle } from '@/lib/catalog/models';
+import { formatVehicleModel } from '@/lib/catalog/vehicles/formatVehicleModel';
+import { getBodyStyle } from '@/lib/catalog/vehicles/models';
 import type { Vehicle } from '@/lib/db/vehicles';
 import { useIsCompactWindow } from '@/lib/hooks/useIsCompactWindow';
 

@@ -16,8 +16,8 @@ import { VehicleActions } from '@/components/vehicle/VehicleActions';
 import { VehicleHero } from '@/components/vehicle/VehicleHero';
 import { VehicleStats } from '@/components/vehicle/VehicleStats';
 import type { GarageVehicle } from '@/lib/db/vehicles';
-import { useToolAccess } from '@/lib/hooks/useToolAccess';
-import { useActiveVehicle } from '@/lib/hooks/useVehicles';
+import { useToolAccess } from '@/lib/hooks/connection/useToolAccess';
+import { useActiveVehicle } from '@/lib/hooks/garage/useVehicles';
 
 function VehicleHome({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
   const { blockReason } = useToolAccess(vehicle);

@@ -9,8 +9,8 @@ import {
 } from '@/components/vehicle/statFactories';
 import type { GarageVehicle } from '@/lib/db/vehicles';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
-import { useVehicleConnection } from '@/lib/hooks/useVehicleConnection';
-import { useVehicleStats } from '@/lib/hooks/useVehicleStats';
+import { useVehicleConnection } from '@/lib/hooks/connection/useVehicleConnection';
+import { useVehicleStats } from '@/lib/hooks/liveData/useVehicleStats';
 
 export function VehicleStats({ vehicle }: { vehicle: GarageVehicle }): ReactElement {
   const localizer = useLocalizer();

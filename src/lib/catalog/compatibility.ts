@@ -1,12 +1,12 @@
 import type { MessageKey } from '../i18n/messageFormatter';
-import { getPlatform, requiresMakerAdapter } from './models';
-import { listModules } from './modules';
-import { countQuantities } from './parameters';
-import type { ProcedureBinding } from './procedureBinding';
-import { PROCEDURE_FLOWS } from './procedureFlows';
-import { listProcedures } from './procedures';
-import { listSettings } from './settings';
-import type { FeatureGroup, VehicleProfile } from './vehicleProfile';
+import { getPlatform, requiresMakerAdapter } from './vehicles/models';
+import { listModules } from './diagnostics/modules';
+import { countQuantities } from './liveData/parameters';
+import type { ProcedureBinding } from './procedures/procedureBinding';
+import { PROCEDURE_FLOWS } from './procedures/procedureFlows';
+import { listProcedures } from './procedures/procedures';
+import { listSettings } from './coding/settings';
+import type { FeatureGroup, VehicleProfile } from './vehicles/vehicleProfile';
 
 /** Every supported car has an engine module that answers OBD-II. */
 const GENERIC_MODULE_COUNT = 1;

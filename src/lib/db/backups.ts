@@ -1,5 +1,5 @@
-import type { ModuleKind } from '../catalog/moduleKinds';
-import type { RecordLocation } from '../catalog/recordDefinition';
+import type { ModuleKind } from '../catalog/diagnostics/moduleKinds';
+import type { RecordLocation } from '../catalog/coding/recordDefinition';
 import type { SqlExecutor } from './sqlExecutor';
 
 /** The car and module that bytes were read from. A field is null when it was not reported. */

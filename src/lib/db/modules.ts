@@ -1,6 +1,6 @@
-import type { IdentificationFieldId } from '../catalog/diagnosticProfile';
-import { getFamily, type FamilyCode } from '../catalog/makes';
-import type { ModuleKind } from '../catalog/moduleKinds';
+import type { IdentificationFieldId } from '../catalog/diagnostics/diagnosticProfile';
+import { getFamily, type FamilyCode } from '../catalog/vehicles/makes';
+import type { ModuleKind } from '../catalog/diagnostics/moduleKinds';
 import type { ModuleAddress } from '../protocol/moduleAddress';
 import type { SqlExecutor } from './sqlExecutor';
 import type { Vehicle } from './vehicles';

@@ -1,6 +1,6 @@
-import type { BatteryTechnology, ProcedureMode } from '../catalog/procedureBinding';
-import type { PreconditionId, ProcedureCode } from '../catalog/procedureFlows';
-import type { QuantityId } from '../catalog/quantities';
+import type { BatteryTechnology, ProcedureMode } from '../catalog/procedures/procedureBinding';
+import type { PreconditionId, ProcedureCode } from '../catalog/procedures/procedureFlows';
+import type { QuantityId } from '../catalog/liveData/quantities';
 import type { ErrorKind } from '../i18n/describeError';
 import type { ZeroPoints } from '../protocol/maker/toyotaZeroPoints';
 import type { Measurement } from '../units/measurement';

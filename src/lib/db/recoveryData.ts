@@ -1,4 +1,4 @@
-import type { ModuleKind } from '../catalog/moduleKinds';
+import type { ModuleKind } from '../catalog/diagnostics/moduleKinds';
 import type { SqlExecutor } from './sqlExecutor';
 
 /** The module of each backup and of each open journal row. */

@@ -1,5 +1,5 @@
-import type { DiagnosticProfile, FaultService } from '../catalog/diagnosticProfile';
-import type { FamilyCode } from '../catalog/makes';
+import type { DiagnosticProfile, FaultService } from '../catalog/diagnostics/diagnosticProfile';
+import type { FamilyCode } from '../catalog/vehicles/makes';
 import type { Readiness } from '../protocol/obd/readiness';
 import { listFaults, replaceFaults, type Fault } from './faults';
 import type { ModuleLocation } from './modules';

@@ -1,5 +1,5 @@
-import type { ModuleKind } from '../catalog/moduleKinds';
-import type { QuantityId } from '../catalog/quantities';
+import type { ModuleKind } from '../catalog/diagnostics/moduleKinds';
+import type { QuantityId } from '../catalog/liveData/quantities';
 import type { Measurement } from '../units/measurement';
 import type { SqlExecutor } from './sqlExecutor';
 

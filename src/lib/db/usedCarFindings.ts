@@ -1,5 +1,5 @@
 import type { FaultIdentity } from '../catalog/dtc/faultIdentity';
-import type { QuantityId } from '../catalog/quantities';
+import type { QuantityId } from '../catalog/liveData/quantities';
 import type { FaultStatus } from '../protocol/dtcStatus';
 import type { MonitorState } from '../protocol/obd/readiness';
 import type { Measurement } from '../units/measurement';

@@ -1,4 +1,4 @@
-import type { VehicleProfile } from '../catalog/vehicleProfile';
+import type { VehicleProfile } from '../catalog/vehicles/vehicleProfile';
 import type { ScanSummary } from './scans';
 import type { SqlExecutor } from './sqlExecutor';
 

@@ -1,6 +1,6 @@
-import type { ModuleKind } from '../catalog/moduleKinds';
-import type { RecordLocation } from '../catalog/recordDefinition';
-import type { SettingValue } from '../catalog/settingDefinition';
+import type { ModuleKind } from '../catalog/diagnostics/moduleKinds';
+import type { RecordLocation } from '../catalog/coding/recordDefinition';
+import type { SettingValue } from '../catalog/coding/settingDefinition';
 import type { ErrorKind } from '../i18n/describeError';
 import type { ModuleIdentity } from './backups';
 import type { SqlExecutor, SqlValue } from './sqlExecutor';

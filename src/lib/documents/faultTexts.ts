@@ -1,7 +1,7 @@
 import { describeFault } from '../catalog/dtc/describeFault';
 import { getFaultGuidance } from '../catalog/dtc/faultGuidance';
 import type { FaultIdentity } from '../catalog/dtc/faultIdentity';
-import type { ModuleKind } from '../catalog/moduleKinds';
+import type { ModuleKind } from '../catalog/diagnostics/moduleKinds';
 import type { Fault, FreezeFrame } from '../db/faults';
 import type { ModuleIdentification, ModuleLocation } from '../db/modules';
 import type { Scan } from '../db/scans';

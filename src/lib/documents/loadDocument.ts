@@ -1,4 +1,4 @@
-import { formatVehicleModel } from '../catalog/formatVehicleModel';
+import { formatVehicleModel } from '../catalog/vehicles/formatVehicleModel';
 import type { HistoryEntry } from '../db/historyEntries';
 import { findProcedureRun } from '../db/procedureRuns';
 import { findScan } from '../db/scans';

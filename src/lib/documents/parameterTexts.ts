@@ -1,4 +1,4 @@
-import { QUANTITIES, type QuantityId } from '../catalog/quantities';
+import { QUANTITIES, type QuantityId } from '../catalog/liveData/quantities';
 import type { ParameterSummary } from '../db/liveParameters';
 import type { Localizer } from '../i18n/localizer';
 import { matchesSearchQuery } from '../i18n/normalizeSearchText';

@@ -1,5 +1,5 @@
-import { PROCEDURE_FLOWS, TIRE_SENSOR_SLOTS } from '../catalog/procedureFlows';
-import { QUANTITIES, type QuantityId } from '../catalog/quantities';
+import { PROCEDURE_FLOWS, TIRE_SENSOR_SLOTS } from '../catalog/procedures/procedureFlows';
+import { QUANTITIES, type QuantityId } from '../catalog/liveData/quantities';
 import { getRunDurationMs, type ProcedureRun, type Readings } from '../db/procedureRuns';
 import type { Localizer } from '../i18n/localizer';
 import { getMeasurement } from '../operations/procedures/readings';

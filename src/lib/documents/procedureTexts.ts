@@ -2,7 +2,7 @@ import {
   PROCEDURE_FLOWS,
   type PreconditionId,
   type ProcedureCode,
-} from '../catalog/procedureFlows';
+} from '../catalog/procedures/procedureFlows';
 import {
   isRunActive,
   type PreconditionCheck,

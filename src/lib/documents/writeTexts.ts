@@ -1,5 +1,5 @@
-import type { SettingValue } from '../catalog/settingDefinition';
-import { findSetting } from '../catalog/settings';
+import type { SettingValue } from '../catalog/coding/settingDefinition';
+import { findSetting } from '../catalog/coding/settings';
 import type { Backup, ModuleIdentity } from '../db/backups';
 import type { JournalRow, WriteOutcome, WriteSummary } from '../db/writeJournal';
 import type { MessageFormatter } from '../i18n/messageFormatter';

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { ApiClient } from '../api/apiClient';
 import { createBackendBilling } from '../billing/backendBilling';
-import { PROCEDURE_BINDINGS } from '../catalog/procedures';
+import { PROCEDURE_BINDINGS } from '../catalog/procedures/procedures';
 import { createDatabase } from '../db/database';
 import { systemClock } from '../device/clock';
 import type { AppInfo, Services } from '../services';

@@ -1,5 +1,5 @@
 import type { FaultIdentity } from '@/lib/catalog/dtc/faultIdentity';
-import type { FamilyCode } from '@/lib/catalog/makes';
+import type { FamilyCode } from '@/lib/catalog/vehicles/makes';
 
 export function createSaeFault(code: string, family: FamilyCode | null = null): FaultIdentity {
   return { code, numbering: 'sae', family };

@@ -1,4 +1,4 @@
-import { getPlatform } from '@/lib/catalog/models';
+import { getPlatform } from '@/lib/catalog/vehicles/models';
 
 import { createProfile } from '../../../dev/obd/createProfile';
 

@@ -1,4 +1,4 @@
-import { getSettingId, listSettingValues } from '@/lib/catalog/settingDefinition';
+import { getSettingId, listSettingValues } from '@/lib/catalog/coding/settingDefinition';
 import { waitForDelay } from '@/lib/device/clock';
 import { readSettings } from '@/lib/operations/coding/readSettings';
 import { writeSetting } from '@/lib/operations/coding/writeSetting';

@@ -1,4 +1,4 @@
-import type { RecordDefinition } from '@/lib/catalog/recordDefinition';
+import type { RecordDefinition } from '@/lib/catalog/coding/recordDefinition';
 import { listRecoveryData } from '@/lib/db/recoveryData';
 import { deleteVehicle } from '@/lib/db/vehicles';
 import { listChangeTexts } from '@/lib/documents/writeTexts';

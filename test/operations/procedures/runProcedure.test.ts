@@ -1,5 +1,5 @@
-import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
-import { PROCEDURE_BINDINGS } from '@/lib/catalog/procedures';
+import type { ProcedureCode } from '@/lib/catalog/procedures/procedureFlows';
+import { PROCEDURE_BINDINGS } from '@/lib/catalog/procedures/procedures';
 import { findProcedureRun, listUnfinishedRuns, type RunState } from '@/lib/db/procedureRuns';
 import { deleteVehicle } from '@/lib/db/vehicles';
 import { waitForDelay } from '@/lib/device/clock';

@@ -1,5 +1,5 @@
-import type { ProcedureCode } from '@/lib/catalog/procedureFlows';
-import { getSettingId } from '@/lib/catalog/settingDefinition';
+import type { ProcedureCode } from '@/lib/catalog/procedures/procedureFlows';
+import { getSettingId } from '@/lib/catalog/coding/settingDefinition';
 import type { Scan } from '@/lib/db/scans';
 import { listVehicles } from '@/lib/db/vehicles';
 import { prepareExport } from '@/lib/documents/exportEntry';

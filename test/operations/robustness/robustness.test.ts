@@ -1,4 +1,4 @@
-import { MODES_BY_KIND } from '@/lib/catalog/procedureBinding';
+import { MODES_BY_KIND } from '@/lib/catalog/procedures/procedureBinding';
 import { createDatabase } from '@/lib/db/database';
 import { describeError } from '@/lib/i18n/describeError';
 

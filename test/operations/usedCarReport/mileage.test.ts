@@ -1,4 +1,4 @@
-import type { ModuleKind } from '@/lib/catalog/moduleKinds';
+import type { ModuleKind } from '@/lib/catalog/diagnostics/moduleKinds';
 import type { MileageRecord } from '@/lib/db/usedCarFindings';
 import { evaluateMileage } from '@/lib/operations/usedCarReport/checks/mileage';
 import { canEnterDashboard, parseMileage } from '@/lib/operations/usedCarReport/dashboardMileage';

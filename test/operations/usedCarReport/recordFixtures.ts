@@ -1,5 +1,5 @@
-import type { ModuleKind } from '@/lib/catalog/moduleKinds';
-import { QUANTITIES, type QuantityId } from '@/lib/catalog/quantities';
+import type { ModuleKind } from '@/lib/catalog/diagnostics/moduleKinds';
+import { QUANTITIES, type QuantityId } from '@/lib/catalog/liveData/quantities';
 import type { Fault } from '@/lib/db/faults';
 import type { Scan, ScanModule } from '@/lib/db/scans';
 import { createFault } from '@/lib/operations/diagnostics/createFault';

@@ -9,7 +9,7 @@ import {
   decodeVinField,
 } from '../../protocol/maker/identificationFields';
 import { encodeClearDiagnosticInformation } from '../../protocol/uds/clearDiagnosticInformation';
-import { STANDARD_UDS_FAULTS, type DiagnosticProfile } from '../diagnosticProfile';
+import { STANDARD_UDS_FAULTS, type DiagnosticProfile } from '../diagnostics/diagnosticProfile';
 import { BMW_GATEWAY, createBmwAddress } from './modules';
 
 // Sources: uholeschak/ediabaslib, HadiCherkaoui/klartext, rabiiie/BMW-OBD, kmalinich/dieslg8.

@@ -2,7 +2,7 @@
  * Sources: OBDb (generations.yaml) and BMW's service bulletin on the introduction of D-CAN.
  * Other rows are model-written from public production years.
  */
-import { IN_PRODUCTION, defineModel, type ModelDefinition } from '../modelDefinition';
+import { IN_PRODUCTION, defineModel, type ModelDefinition } from '../vehicles/modelDefinition';
 
 export const BMW_MODELS: readonly ModelDefinition[] = [
   defineModel(

@@ -1,5 +1,5 @@
 import type { ModuleAddress } from '../../protocol/moduleAddress';
-import type { ModuleDefinition } from '../moduleDefinition';
+import type { ModuleDefinition } from '../diagnostics/moduleDefinition';
 
 // Sources: uholeschak/ediabaslib, HadiCherkaoui/klartext, OBDb/BMW-3-Series,
 // openvehicles/Open-Vehicle-Monitoring-System-3. Every address is in one of them. They name only

@@ -9,7 +9,7 @@ import {
   type ParameterDefinition,
   type ParameterRow,
   type RowOptions,
-} from '../parameterDefinition';
+} from '../liveData/parameterDefinition';
 import {
   BMW_AIRBAG,
   BMW_BODY,

@@ -1,4 +1,4 @@
-import { RESTRICTED_FILTER_CODES, type ProcedureBinding } from '../procedureBinding';
+import { RESTRICTED_FILTER_CODES, type ProcedureBinding } from '../procedures/procedureBinding';
 import { BMW_ENGINE, BMW_INSTRUMENTS } from './modules';
 
 const E_SERIES = [{ platform: 'bmwE' }, { platform: 'miniR' }] as const;

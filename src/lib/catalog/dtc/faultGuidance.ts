@@ -1,5 +1,5 @@
 import type { MessageKey } from '../../i18n/messageFormatter';
-import type { ModuleKind } from '../moduleKinds';
+import type { ModuleKind } from '../diagnostics/moduleKinds';
 import { SPECIFIC_RANGES, SUBSYSTEM_RANGES, type CodeRangeTable } from './codeRanges';
 import { COMMON_CAUSES } from './commonCauses';
 import type { FaultIdentity } from './faultIdentity';

@@ -1,4 +1,4 @@
-import type { FamilyCode } from '../makes';
+import type { FamilyCode } from '../vehicles/makes';
 
 /** What identifies a fault in the catalog. */
 export interface FaultIdentity {

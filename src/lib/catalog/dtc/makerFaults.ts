@@ -1,6 +1,6 @@
 import { BMW_FAULT_CODES } from '../bmw/faultCodes';
 import { FORD_FAULT_CODES } from '../ford/faultCodes';
-import type { FamilyCode } from '../makes';
+import type { FamilyCode } from '../vehicles/makes';
 import { NISSAN_FAULT_CODES } from '../nissan/faultCodes';
 import { TOYOTA_FAULT_CODES } from '../toyota/faultCodes';
 import { VAG_FAULT_CODES } from '../vag/faultCodes';

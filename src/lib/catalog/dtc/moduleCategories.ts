@@ -1,4 +1,4 @@
-import type { ModuleKind } from '../moduleKinds';
+import type { ModuleKind } from '../diagnostics/moduleKinds';
 import type { FaultCategory } from './guidanceRules';
 
 /** The category of a fault of which only the reporting module is known. */

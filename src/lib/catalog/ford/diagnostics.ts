@@ -4,7 +4,7 @@ import {
   STANDARD_KWP_FAULTS,
   STANDARD_UDS_FAULTS,
   type DiagnosticProfile,
-} from '../diagnosticProfile';
+} from '../diagnostics/diagnosticProfile';
 
 // Sources: commaai/openpilot (pull request 31569), commaai/opendbc, OBDb/Ford-F-150,
 // wilcox101-maker/Open-Source-OBDII-Scan-Tool. The KWP2000 requests are those of ISO 14230-3.

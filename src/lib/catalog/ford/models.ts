@@ -2,7 +2,7 @@
  * Sources: OBDb (Ford-* generations.yaml) and commaai/opendbc (ford/values.py).
  * Other rows are model-written from public production years.
  */
-import { IN_PRODUCTION, defineModel, type ModelDefinition } from '../modelDefinition';
+import { IN_PRODUCTION, defineModel, type ModelDefinition } from '../vehicles/modelDefinition';
 
 export const FORD_MODELS: readonly ModelDefinition[] = [
   defineModel('B-Max', 'hatchback', [[2012, 2017, 'fordUds']]),

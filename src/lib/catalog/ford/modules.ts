@@ -1,5 +1,5 @@
 import type { ModuleAddress } from '../../protocol/moduleAddress';
-import type { ModuleDefinition } from '../moduleDefinition';
+import type { ModuleDefinition } from '../diagnostics/moduleDefinition';
 
 // Sources: OBDb/Ford-F-150, commaai/opendbc, wilcox101-maker/Open-Source-OBDII-Scan-Tool,
 // tonesto7/forscan-utilities, jertel/carfix.

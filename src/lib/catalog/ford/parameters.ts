@@ -9,7 +9,7 @@ import {
   PERCENT_PER_BYTE,
   type ParameterDefinition,
   type ParameterRow,
-} from '../parameterDefinition';
+} from '../liveData/parameterDefinition';
 import {
   FORD_AIRBAG,
   FORD_BODY,

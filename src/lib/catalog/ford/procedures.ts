@@ -1,4 +1,4 @@
-import type { ProcedureBinding } from '../procedureBinding';
+import type { ProcedureBinding } from '../procedures/procedureBinding';
 import { FORD_BODY } from './modules';
 
 export const FORD_PROCEDURE_BINDINGS: readonly ProcedureBinding[] = [

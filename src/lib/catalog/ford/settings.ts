@@ -1,9 +1,9 @@
 import { createBitField } from '../../protocol/bitField';
 import { encodeUnsigned } from '../../protocol/bytes';
 import type { Evidence } from '../evidence';
-import type { ModelRange } from '../modelRange';
-import type { RecordDefinition } from '../recordDefinition';
-import { OFF_ON, type SettingDefinition } from '../settingDefinition';
+import type { ModelRange } from '../vehicles/modelRange';
+import type { RecordDefinition } from '../coding/recordDefinition';
+import { OFF_ON, type SettingDefinition } from '../coding/settingDefinition';
 import { FORD_BODY, FORD_INFOTAINMENT, FORD_INSTRUMENTS, FORD_STEERING_COLUMN } from './modules';
 
 // F-150 positions, part numbers and block lengths: the owners' reference and the 2017 factory

@@ -3,7 +3,7 @@ import {
   STANDARD_KWP_FAULTS,
   STANDARD_UDS_FAULTS,
   type DiagnosticProfile,
-} from '../diagnosticProfile';
+} from '../diagnostics/diagnosticProfile';
 import { NISSAN_DEFAULT_SESSION, NISSAN_MANUFACTURER_SESSION } from './modules';
 
 // Sources: NilsonStroeder/openscan-obd, tsymbal-nn/CVTz50, balrog-kun/nissan-qashqai-can-info,

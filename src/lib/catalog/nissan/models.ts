@@ -3,7 +3,7 @@
  * NilsonStroeder/openscan-obd and balrog-kun/nissan-qashqai-can-info.
  * Other rows are model-written from public production years.
  */
-import { IN_PRODUCTION, defineModel, type ModelDefinition } from '../modelDefinition';
+import { IN_PRODUCTION, defineModel, type ModelDefinition } from '../vehicles/modelDefinition';
 
 export const NISSAN_MODELS: readonly ModelDefinition[] = [
   defineModel('350Z', 'sedan', [

@@ -1,5 +1,5 @@
 import type { ModuleAddress } from '../../protocol/moduleAddress';
-import type { ModuleDefinition } from '../moduleDefinition';
+import type { ModuleDefinition } from '../diagnostics/moduleDefinition';
 
 // Sources: OBDb/Nissan-Leaf, OBDb/Nissan-Rogue, NilsonStroeder/openscan-obd, rynbrd/r51-ecu,
 // balrog-kun/nissan-qashqai-can-info, darblinko/q50-obd-scanner, commaai/opendbc,

@@ -12,7 +12,7 @@ import {
   type ParameterDefinition,
   type ParameterRow,
   type RowOptions,
-} from '../parameterDefinition';
+} from '../liveData/parameterDefinition';
 import {
   NISSAN_AIRBAG,
   NISSAN_BRAKES,

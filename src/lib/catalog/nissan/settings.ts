@@ -1,7 +1,7 @@
 import { createBitField } from '../../protocol/bitField';
 import type { EvidenceGrade } from '../evidence';
-import type { RecordDefinition } from '../recordDefinition';
-import { OFF_ON, type SettingDefinition } from '../settingDefinition';
+import type { RecordDefinition } from '../coding/recordDefinition';
+import { OFF_ON, type SettingDefinition } from '../coding/settingDefinition';
 import { NISSAN_BODY_SETTINGS } from './modules';
 
 // The requests of the Pathfinder R51's factory head unit: rynbrd/r51-ecu, docs/settings.md.

@@ -1,5 +1,5 @@
 import { getByteCount } from '../../protocol/signal';
-import { QUANTITIES, type QuantityId } from '../quantities';
+import { QUANTITIES, type QuantityId } from '../liveData/quantities';
 import { FULL_SCALE_OVERRIDES, STANDARD_PARAMETERS } from './parameters';
 
 // Sources: uholeschak/ediabaslib (17xx), OBDb/Ford-F-150 (DD01, F4xx).

@@ -7,7 +7,7 @@ import {
   PERCENT_PER_BYTE,
   type ParameterRow,
   type RowOptions,
-} from '../parameterDefinition';
+} from '../liveData/parameterDefinition';
 
 // Each row is [identifier, quantity, format, scale, offset, options].
 

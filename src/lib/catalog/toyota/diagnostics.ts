@@ -8,7 +8,7 @@ import {
   STANDARD_KWP_FAULTS,
   STANDARD_UDS_FAULTS,
   type DiagnosticProfile,
-} from '../diagnosticProfile';
+} from '../diagnostics/diagnosticProfile';
 
 // Sources: alrighdee/BETSY, jafinch78/Toyota-Hybrid-CYD35-Diagnostic-CAN-Logger, commaai/opendbc,
 // Ircama/ELM327-emulator, OBDb/Toyota.

@@ -2,7 +2,7 @@
  * Sources: OBDb (Toyota-*, Lexus-* and Scion-* recordings by model year) and commaai/opendbc.
  * Other rows are model-written from public production years.
  */
-import { IN_PRODUCTION, defineModel, type ModelDefinition } from '../modelDefinition';
+import { IN_PRODUCTION, defineModel, type ModelDefinition } from '../vehicles/modelDefinition';
 
 export const TOYOTA_MODELS: readonly ModelDefinition[] = [
   defineModel('4Runner', 'suv', [

@@ -1,5 +1,5 @@
 import type { ModuleAddress } from '../../protocol/moduleAddress';
-import type { ModuleDefinition } from '../moduleDefinition';
+import type { ModuleDefinition } from '../diagnostics/moduleDefinition';
 
 // Sources: OBDb/Toyota, commaai/opendbc, legop3/priuscan, roosht3/tpms-relearn, alrighdee/BETSY,
 // daedalus/carhacking.

@@ -12,7 +12,7 @@ import {
   type ParameterDefinition,
   type ParameterRow,
   type RowOptions,
-} from '../parameterDefinition';
+} from '../liveData/parameterDefinition';
 import {
   TOYOTA_AIRBAG,
   TOYOTA_BRAKES,

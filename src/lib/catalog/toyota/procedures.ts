@@ -1,5 +1,5 @@
-import type { ProcedureBinding } from '../procedureBinding';
-import type { RecordDefinition } from '../recordDefinition';
+import type { ProcedureBinding } from '../procedures/procedureBinding';
+import type { RecordDefinition } from '../coding/recordDefinition';
 import { TOYOTA_BRAKES, TOYOTA_INSTRUMENTS, TOYOTA_TIRE_PRESSURE } from './modules';
 
 const KWP_RANGES = [{ platform: 'toyotaKwp' }] as const;

@@ -1,7 +1,7 @@
 import { createBitField, readBitField } from '../../protocol/bitField';
-import type { ModelRange } from '../modelRange';
-import type { RecordDefinition } from '../recordDefinition';
-import { OFF_ON, type SettingDefinition, type SettingName } from '../settingDefinition';
+import type { ModelRange } from '../vehicles/modelRange';
+import type { RecordDefinition } from '../coding/recordDefinition';
+import { OFF_ON, type SettingDefinition, type SettingName } from '../coding/settingDefinition';
 import { TOYOTA_INSTRUMENTS } from './modules';
 
 /** The Prius Mk4 has a UDS engine, but its meter answers service 21 in OBDb/Toyota-Prius. */

@@ -10,7 +10,7 @@ import {
   STANDARD_KWP_FAULTS,
   STANDARD_UDS_FAULTS,
   type DiagnosticProfile,
-} from '../diagnosticProfile';
+} from '../diagnostics/diagnosticProfile';
 import { createVagAddress, EMISSION_RESPONSE_OFFSET, VAG_ENGINE, VAG_GATEWAY } from './modules';
 
 // Sources: uholeschak/ediabaslib, Sam-Sanjay-Satish/Mac-VAG-Diagnostic-Tool, bri3d/mcd-diag-rs,

@@ -3,7 +3,7 @@
  * and orviwan/vibesODB2.
  * Other rows are model-written from public production years.
  */
-import { IN_PRODUCTION, defineModel, type ModelDefinition } from '../modelDefinition';
+import { IN_PRODUCTION, defineModel, type ModelDefinition } from '../vehicles/modelDefinition';
 
 export const VOLKSWAGEN_MODELS: readonly ModelDefinition[] = [
   // From 2023 the Amarok has Ford's electronics, which no platform of this family describes.

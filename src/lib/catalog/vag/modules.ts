@@ -1,5 +1,5 @@
 import type { ModuleAddress } from '../../protocol/moduleAddress';
-import type { ModuleDefinition } from '../moduleDefinition';
+import type { ModuleDefinition } from '../diagnostics/moduleDefinition';
 
 // Sources: uholeschak/ediabaslib, Sam-Sanjay-Satish/Mac-VAG-Diagnostic-Tool, OBDb/Volkswagen,
 // DaSonOfPoseidon/OBDCracker, openvehicles/Open-Vehicle-Monitoring-System-3, commaai/opendbc.

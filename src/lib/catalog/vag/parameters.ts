@@ -9,7 +9,7 @@ import {
   locateField,
   type ParameterDefinition,
   type ParameterRow,
-} from '../parameterDefinition';
+} from '../liveData/parameterDefinition';
 import {
   createVagAddress,
   VAG_AIRBAG,

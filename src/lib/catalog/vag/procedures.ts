@@ -1,5 +1,5 @@
-import { RESTRICTED_FILTER_CODES, type ProcedureBinding } from '../procedureBinding';
-import type { RecordDefinition } from '../recordDefinition';
+import { RESTRICTED_FILTER_CODES, type ProcedureBinding } from '../procedures/procedureBinding';
+import type { RecordDefinition } from '../coding/recordDefinition';
 import { VAG_ENGINE, VAG_INSTRUMENTS } from './modules';
 
 const MQB_CLUSTER_LOGIN_CODE = 20103;

@@ -1,8 +1,8 @@
 import { createBitField, readBitField } from '../../protocol/bitField';
 import type { Evidence } from '../evidence';
-import type { ModelRange } from '../modelRange';
-import type { RecordDefinition } from '../recordDefinition';
-import { OFF_ON, type SettingDefinition } from '../settingDefinition';
+import type { ModelRange } from '../vehicles/modelRange';
+import type { RecordDefinition } from '../coding/recordDefinition';
+import { OFF_ON, type SettingDefinition } from '../coding/settingDefinition';
 import {
   VAG_BODY,
   VAG_CLIMATE,

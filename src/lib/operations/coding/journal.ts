@@ -1,5 +1,5 @@
-import { decodeSetting } from '../../catalog/settingDefinition';
-import { findSetting } from '../../catalog/settings';
+import { decodeSetting } from '../../catalog/coding/settingDefinition';
+import { findSetting } from '../../catalog/coding/settings';
 import type { Database } from '../../db/database';
 import { saveHistoryEntry } from '../../db/historyEntries';
 import { saveKnownRecord } from '../../db/knownRecords';

@@ -3,9 +3,9 @@ import {
   getRecordLocation,
   matchesIdentityGuard,
   type RecordLocation,
-} from '../../catalog/recordDefinition';
-import { listSettingRecords, listSettings } from '../../catalog/settings';
-import type { VehicleProfile } from '../../catalog/vehicleProfile';
+} from '../../catalog/coding/recordDefinition';
+import { listSettingRecords, listSettings } from '../../catalog/coding/settings';
+import type { VehicleProfile } from '../../catalog/vehicles/vehicleProfile';
 import {
   insertBackup,
   listBackups,

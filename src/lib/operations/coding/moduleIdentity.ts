@@ -1,9 +1,9 @@
-import type { IdentificationFieldId } from '../../catalog/diagnosticProfile';
+import type { IdentificationFieldId } from '../../catalog/diagnostics/diagnosticProfile';
 import {
   GUARD_FIELD_IDS,
   type IdentityGuard,
   type RecordLocation,
-} from '../../catalog/recordDefinition';
+} from '../../catalog/coding/recordDefinition';
 import { listBackups, type ModuleIdentity } from '../../db/backups';
 import { listKnownModules, type ModuleIdentification } from '../../db/modules';
 import type { SqlExecutor } from '../../db/sqlExecutor';

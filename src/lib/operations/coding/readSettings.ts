@@ -1,15 +1,15 @@
-import { MODULE_KINDS, type ModuleKind } from '../../catalog/moduleKinds';
+import { MODULE_KINDS, type ModuleKind } from '../../catalog/diagnostics/moduleKinds';
 import {
   hasExpectedLength,
   matchesIdentityGuard,
   type RecordDefinition,
-} from '../../catalog/recordDefinition';
+} from '../../catalog/coding/recordDefinition';
 import {
   decodeSetting,
   type SettingDefinition,
   type SettingValue,
-} from '../../catalog/settingDefinition';
-import { listSettingRecords, listSettings } from '../../catalog/settings';
+} from '../../catalog/coding/settingDefinition';
+import { listSettingRecords, listSettings } from '../../catalog/coding/settings';
 import type { ModuleIdentification } from '../../db/modules';
 import { describeError } from '../../i18n/describeError';
 import { isModuleError } from '../../protocol/errors';

@@ -1,4 +1,4 @@
-import type { RecordLocation } from '../../catalog/recordDefinition';
+import type { RecordLocation } from '../../catalog/coding/recordDefinition';
 import { areBytesEqual } from '../../protocol/bytes';
 import { formatHex } from '../../protocol/hex';
 import type { ModuleChannel } from '../diagnostics/moduleChannel';

@@ -1,10 +1,10 @@
-import type { RecordLocation } from '../../catalog/recordDefinition';
+import type { RecordLocation } from '../../catalog/coding/recordDefinition';
 import {
   decodeSetting,
   type SettingDefinition,
   type SettingValue,
-} from '../../catalog/settingDefinition';
-import { listRecordSettings } from '../../catalog/settings';
+} from '../../catalog/coding/settingDefinition';
+import { listRecordSettings } from '../../catalog/coding/settings';
 import { copyBitField, readBitField } from '../../protocol/bitField';
 import { areBytesEqual } from '../../protocol/bytes';
 import { parseHex } from '../../protocol/hex';

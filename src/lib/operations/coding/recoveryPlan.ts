@@ -1,5 +1,5 @@
-import type { RecordLocation } from '../../catalog/recordDefinition';
-import type { SettingDefinition } from '../../catalog/settingDefinition';
+import type { RecordLocation } from '../../catalog/coding/recordDefinition';
+import type { SettingDefinition } from '../../catalog/coding/settingDefinition';
 import type { ModuleIdentity, StoredRecord } from '../../db/backups';
 import { copyBitField, type BitField } from '../../protocol/bitField';
 import { formatHex, parseHex } from '../../protocol/hex';

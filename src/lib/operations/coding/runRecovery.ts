@@ -1,4 +1,4 @@
-import { getSettingId } from '../../catalog/settingDefinition';
+import { getSettingId } from '../../catalog/coding/settingDefinition';
 import type { ModuleIdentity } from '../../db/backups';
 import { listOpenRows, type JournalRow, type WriteOrigin } from '../../db/writeJournal';
 import { describeError, type ErrorKind } from '../../i18n/describeError';

@@ -1,4 +1,4 @@
-import { findSetting } from '../../catalog/settings';
+import { findSetting } from '../../catalog/coding/settings';
 import { listWriteRows, type JournalRow } from '../../db/writeJournal';
 import { groupBy } from '../../groupBy';
 import type { OperationContext } from '../operationContext';

@@ -3,7 +3,7 @@ import {
   hasExpectedLength,
   matchesIdentityGuard,
   type RecordDefinition,
-} from '../../catalog/recordDefinition';
+} from '../../catalog/coding/recordDefinition';
 import type { ModuleIdentity, StoredRecord } from '../../db/backups';
 import type { ModuleIdentification } from '../../db/modules';
 import type { JournalRow, WriteOrigin } from '../../db/writeJournal';

@@ -1,4 +1,4 @@
-import type { WriteProtocol } from '../../catalog/recordDefinition';
+import type { WriteProtocol } from '../../catalog/coding/recordDefinition';
 import { waitForDelay, type Clock } from '../../device/clock';
 import { encodeDiagnosticSessionControl } from '../../protocol/uds/diagnosticSessionControl';
 import { encodeTesterPresent } from '../../protocol/uds/testerPresent';

@@ -4,8 +4,8 @@ import {
   getSettingId,
   type SettingDefinition,
   type SettingValue,
-} from '../../catalog/settingDefinition';
-import { listSettings } from '../../catalog/settings';
+} from '../../catalog/coding/settingDefinition';
+import { listSettings } from '../../catalog/coding/settings';
 import { formatHex } from '../../protocol/hex';
 import type { OperationContext } from '../operationContext';
 import { assertProAccess, type ProAccess } from '../proAccess';

@@ -1,4 +1,4 @@
-import type { VehicleProfile } from '../../catalog/vehicleProfile';
+import type { VehicleProfile } from '../../catalog/vehicles/vehicleProfile';
 import type { Vehicle } from '../../db/vehicles';
 import type { VehicleConnection } from './vehicleConnection';
 

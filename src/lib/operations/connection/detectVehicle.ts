@@ -1,6 +1,6 @@
 import type { AdapterDriver, EcuResponse } from '../../adapter/adapterDriver';
 import type { Elm327Driver, ProbeRequest } from '../../adapter/elm327Driver';
-import { IGNITION_PROBE_MODULES, type ProbeModule } from '../../catalog/ignitionProbes';
+import { IGNITION_PROBE_MODULES, type ProbeModule } from '../../catalog/diagnostics/ignitionProbes';
 import type { CachedConnection, ModulePids } from '../../db/connectionCache';
 import {
   hasErrorCode,

@@ -1,6 +1,6 @@
-import { decodeVin, type DecodedVin } from '../../catalog/decodeVin';
-import { listMakesByVin } from '../../catalog/manufacturerIdentifiers';
-import { findModel } from '../../catalog/models';
+import { decodeVin, type DecodedVin } from '../../catalog/vehicles/decodeVin';
+import { listMakesByVin } from '../../catalog/vehicles/manufacturerIdentifiers';
+import { findModel } from '../../catalog/vehicles/models';
 import type { Vehicle } from '../../db/vehicles';
 
 /** The model year in a VIN can differ by one from the year of first registration. */

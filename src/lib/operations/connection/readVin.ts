@@ -1,7 +1,7 @@
 import type { AdapterDriver } from '../../adapter/adapterDriver';
 import { isPositiveResponse } from '../../adapter/responseMatching';
 import { getEmissionModuleAddress } from '../../adapter/route';
-import type { ProbeModule } from '../../catalog/ignitionProbes';
+import type { ProbeModule } from '../../catalog/diagnostics/ignitionProbes';
 import { groupBy } from '../../groupBy';
 import { readOptional } from '../../protocol/errors';
 import {

@@ -1,4 +1,4 @@
-import type { QuantityId } from '../../catalog/quantities';
+import type { QuantityId } from '../../catalog/liveData/quantities';
 import { listKnownModules } from '../../db/modules';
 import type { ClearOutcome, Scan, ScanModule } from '../../db/scans';
 import { LinkError } from '../../protocol/errors';

@@ -1,7 +1,7 @@
-import { getDiagnosticProfile } from '../../catalog/diagnostics';
-import { MODULE_KINDS } from '../../catalog/moduleKinds';
-import { findModuleKind, listModules } from '../../catalog/modules';
-import type { VehicleProfile } from '../../catalog/vehicleProfile';
+import { getDiagnosticProfile } from '../../catalog/diagnostics/getDiagnosticProfile';
+import { MODULE_KINDS } from '../../catalog/diagnostics/moduleKinds';
+import { findModuleKind, listModules } from '../../catalog/diagnostics/modules';
+import type { VehicleProfile } from '../../catalog/vehicles/vehicleProfile';
 import type { ModuleLocation } from '../../db/modules';
 import { hasErrorCode, readOptional } from '../../protocol/errors';
 import { formatHexNumber } from '../../protocol/hex';

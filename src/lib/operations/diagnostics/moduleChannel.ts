@@ -1,6 +1,6 @@
 import type { AdapterDriver, RequestOptions } from '../../adapter/adapterDriver';
-import type { ManufacturerSession } from '../../catalog/diagnosticProfile';
-import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import type { ManufacturerSession } from '../../catalog/diagnostics/diagnosticProfile';
+import { getDiagnosticProfile } from '../../catalog/diagnostics/getDiagnosticProfile';
 import { NegativeResponseError, readOptional } from '../../protocol/errors';
 import {
   decodeReadDataByLocalIdentifier,

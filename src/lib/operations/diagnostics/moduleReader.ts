@@ -1,6 +1,6 @@
-import type { DiagnosticProfile, FaultProtocol } from '../../catalog/diagnosticProfile';
-import { getDiagnosticProfile } from '../../catalog/diagnostics';
-import { ESSENTIAL_MODULE_KINDS } from '../../catalog/moduleKinds';
+import type { DiagnosticProfile, FaultProtocol } from '../../catalog/diagnostics/diagnosticProfile';
+import { getDiagnosticProfile } from '../../catalog/diagnostics/getDiagnosticProfile';
+import { ESSENTIAL_MODULE_KINDS } from '../../catalog/diagnostics/moduleKinds';
 import type { ModuleLocation } from '../../db/modules';
 import type { ScanModule } from '../../db/scans';
 import { isCanProtocol } from '../../protocol/obdProtocol';

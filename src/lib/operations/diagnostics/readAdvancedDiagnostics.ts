@@ -1,5 +1,5 @@
-import type { DiagnosticProfile } from '../../catalog/diagnosticProfile';
-import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import type { DiagnosticProfile } from '../../catalog/diagnostics/diagnosticProfile';
+import { getDiagnosticProfile } from '../../catalog/diagnostics/getDiagnosticProfile';
 import { CYLINDER_MISFIRE_MONITORS, MISFIRE_TEST_IDS } from '../../catalog/obd/monitorGroups';
 import type { ModuleLocation } from '../../db/modules';
 import { groupBy } from '../../groupBy';

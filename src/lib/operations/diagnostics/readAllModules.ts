@@ -1,6 +1,6 @@
-import { getDiagnosticProfile } from '../../catalog/diagnostics';
-import { getFamily } from '../../catalog/makes';
-import { ESSENTIAL_MODULE_KINDS } from '../../catalog/moduleKinds';
+import { getDiagnosticProfile } from '../../catalog/diagnostics/getDiagnosticProfile';
+import { getFamily } from '../../catalog/vehicles/makes';
+import { ESSENTIAL_MODULE_KINDS } from '../../catalog/diagnostics/moduleKinds';
 import type { ModuleLocation } from '../../db/modules';
 import type { Scan, ScanLimitation, ScanModule } from '../../db/scans';
 import { LinkError } from '../../protocol/errors';

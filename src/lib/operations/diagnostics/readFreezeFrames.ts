@@ -1,6 +1,6 @@
 import type { AdapterDriver } from '../../adapter/adapterDriver';
-import type { FaultDetailSource } from '../../catalog/diagnosticProfile';
-import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import type { FaultDetailSource } from '../../catalog/diagnostics/diagnosticProfile';
+import { getDiagnosticProfile } from '../../catalog/diagnostics/getDiagnosticProfile';
 import {
   FREEZE_FRAME_FIELDS,
   PID_MIRROR_BASE_DID,

@@ -3,8 +3,8 @@ import {
   IDENTIFICATION_FIELD_IDS,
   type IdentificationFieldId,
   type IdentificationRecord,
-} from '../../catalog/diagnosticProfile';
-import { getDiagnosticProfile } from '../../catalog/diagnostics';
+} from '../../catalog/diagnostics/diagnosticProfile';
+import { getDiagnosticProfile } from '../../catalog/diagnostics/getDiagnosticProfile';
 import type { ModuleIdentification, ModuleLocation } from '../../db/modules';
 import { decodeAscii } from '../../protocol/bytes';
 import { decodeOptional, readOptional } from '../../protocol/errors';

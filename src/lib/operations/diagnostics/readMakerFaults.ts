@@ -1,4 +1,4 @@
-import type { FaultProtocol, FaultService } from '../../catalog/diagnosticProfile';
+import type { FaultProtocol, FaultService } from '../../catalog/diagnostics/diagnosticProfile';
 import type { Fault } from '../../db/faults';
 import type { ReadFailure } from '../../db/scans';
 import { decodeDtcCode } from '../../protocol/dtcCode';

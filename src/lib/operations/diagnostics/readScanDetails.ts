@@ -1,4 +1,4 @@
-import type { IdentificationFieldId } from '../../catalog/diagnosticProfile';
+import type { IdentificationFieldId } from '../../catalog/diagnostics/diagnosticProfile';
 import {
   listKnownModules,
   updateModuleIdentification,

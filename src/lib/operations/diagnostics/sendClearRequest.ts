@@ -1,5 +1,5 @@
 import type { EcuResponse } from '../../adapter/adapterDriver';
-import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import { getDiagnosticProfile } from '../../catalog/diagnostics/getDiagnosticProfile';
 import type { ClearOutcome, ScanModule } from '../../db/scans';
 import { areBytesEqual } from '../../protocol/bytes';
 import {

@@ -1,4 +1,4 @@
-import type { FeatureGroup } from '../../catalog/vehicleProfile';
+import type { FeatureGroup } from '../../catalog/vehicles/vehicleProfile';
 import type { GarageVehicle } from '../../db/vehicles';
 
 /** The feature groups in which stored results prove that the car has responded. */

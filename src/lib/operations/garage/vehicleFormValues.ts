@@ -1,6 +1,6 @@
-import { decodeVin } from '../../catalog/decodeVin';
-import { MAKE_CODES, MAKES, type MakeCode } from '../../catalog/makes';
-import { FUEL_TYPES, type FuelType } from '../../catalog/vehicleProfile';
+import { decodeVin } from '../../catalog/vehicles/decodeVin';
+import { MAKE_CODES, MAKES, type MakeCode } from '../../catalog/vehicles/makes';
+import { FUEL_TYPES, type FuelType } from '../../catalog/vehicles/vehicleProfile';
 import type { VehicleDetails } from '../../db/vehicles';
 
 /** The vehicle form as typed, before validation. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { MAKE_CODES } from '../../catalog/makes';
-import { normalizeModelName } from '../../catalog/models';
-import { FIRST_SUPPORTED_YEAR, FUEL_TYPES } from '../../catalog/vehicleProfile';
+import { MAKE_CODES } from '../../catalog/vehicles/makes';
+import { normalizeModelName } from '../../catalog/vehicles/models';
+import { FIRST_SUPPORTED_YEAR, FUEL_TYPES } from '../../catalog/vehicles/vehicleProfile';
 import type { VehicleDetails } from '../../db/vehicles';
 import type { MessageKey } from '../../i18n/messageFormatter';
 import { VIN_CHARACTERS_PATTERN, VIN_LENGTH } from '../../protocol/vin';

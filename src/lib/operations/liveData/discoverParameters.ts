@@ -1,4 +1,4 @@
-import { listParameterDefinitions } from '../../catalog/parameters';
+import { listParameterDefinitions } from '../../catalog/liveData/parameters';
 import {
   findSupportedParameters,
   saveSupportedParameters,

@@ -1,5 +1,5 @@
-import type { RecordService } from '../../catalog/parameterDefinition';
-import type { Quantity, QuantityId } from '../../catalog/quantities';
+import type { RecordService } from '../../catalog/liveData/parameterDefinition';
+import type { Quantity, QuantityId } from '../../catalog/liveData/quantities';
 import type { ModuleLocation } from '../../db/modules';
 import type { Signal, SignalValue } from '../../protocol/signal';
 

@@ -1,5 +1,5 @@
-import { PARAMETER_PRESETS, type PresetId } from '../../catalog/parameterPresets';
-import { QUANTITIES } from '../../catalog/quantities';
+import { PARAMETER_PRESETS, type PresetId } from '../../catalog/liveData/parameterPresets';
+import { QUANTITIES } from '../../catalog/liveData/quantities';
 import { findSelectedIds, saveSelectedIds, type ParameterSummary } from '../../db/liveParameters';
 import type { SqlExecutor } from '../../db/sqlExecutor';
 import { groupBy } from '../../groupBy';

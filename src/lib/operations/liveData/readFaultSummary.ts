@@ -1,4 +1,4 @@
-import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import { getDiagnosticProfile } from '../../catalog/diagnostics/getDiagnosticProfile';
 import type { ModuleLocation } from '../../db/modules';
 import { NoResponseError } from '../../protocol/errors';
 import type { ConnectedCar } from '../connection/connectedCar';

@@ -1,4 +1,4 @@
-import type { QuantityId } from '../../catalog/quantities';
+import type { QuantityId } from '../../catalog/liveData/quantities';
 import { decodeSignal } from '../../protocol/signal';
 import type { ConnectedCar } from '../connection/connectedCar';
 import { sortParametersByIds, type LiveParameter, type ParameterReading } from './liveParameter';

@@ -1,4 +1,4 @@
-import type { QuantityId } from '../../catalog/quantities';
+import type { QuantityId } from '../../catalog/liveData/quantities';
 import type { Measurement } from '../../units/measurement';
 import type { ConnectedCar } from '../connection/connectedCar';
 import type { ParameterReading } from './liveParameter';

@@ -1,5 +1,5 @@
 import { is29BitId } from '../../adapter/route';
-import type { RecordService } from '../../catalog/parameterDefinition';
+import type { RecordService } from '../../catalog/liveData/parameterDefinition';
 import type { ModuleLocation } from '../../db/modules';
 import { groupBy } from '../../groupBy';
 import {

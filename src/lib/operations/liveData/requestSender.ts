@@ -1,5 +1,5 @@
 import { isPositiveResponse } from '../../adapter/responseMatching';
-import { getDiagnosticProfile } from '../../catalog/diagnostics';
+import { getDiagnosticProfile } from '../../catalog/diagnostics/getDiagnosticProfile';
 import type { ModuleLocation } from '../../db/modules';
 import { NegativeResponseError, NoResponseError, readOptional } from '../../protocol/errors';
 import type { ModuleAddress } from '../../protocol/moduleAddress';

@@ -1,8 +1,8 @@
-import { findModuleKind } from '../../catalog/modules';
+import { findModuleKind } from '../../catalog/diagnostics/modules';
 import { FULL_SCALE_OVERRIDES } from '../../catalog/obd/parameters';
-import type { EngineType, ParameterDefinition } from '../../catalog/parameterDefinition';
-import { getProfileEngineType, listParameterDefinitions } from '../../catalog/parameters';
-import { QUANTITIES } from '../../catalog/quantities';
+import type { EngineType, ParameterDefinition } from '../../catalog/liveData/parameterDefinition';
+import { getProfileEngineType, listParameterDefinitions } from '../../catalog/liveData/parameters';
+import { QUANTITIES } from '../../catalog/liveData/quantities';
 import type { ModuleLocation } from '../../db/modules';
 import { groupBy } from '../../groupBy';
 import { readUnlessSilent } from '../../protocol/errors';

@@ -1,5 +1,9 @@
-import { MODES_BY_KIND, type ProcedureBinding } from '../../catalog/procedureBinding';
-import { PROCEDURE_FLOWS, type ProcedureFlow, type StepId } from '../../catalog/procedureFlows';
+import { MODES_BY_KIND, type ProcedureBinding } from '../../catalog/procedures/procedureBinding';
+import {
+  PROCEDURE_FLOWS,
+  type ProcedureFlow,
+  type StepId,
+} from '../../catalog/procedures/procedureFlows';
 import { saveProcedureRun, type ProcedureRun, type Readings } from '../../db/procedureRuns';
 import type { LiveParameter } from '../liveData/liveParameter';
 import { readParameters } from '../liveData/readParameters';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { BATTERY_TECHNOLOGIES } from '../../catalog/procedureBinding';
+import { BATTERY_TECHNOLOGIES } from '../../catalog/procedures/procedureBinding';
 import type { MessageKey } from '../../i18n/messageFormatter';
 import { parseDecimal } from '../../i18n/parseDecimal';
 import { EMPTY_SENSOR_IDS, SENSOR_ID_DIGIT_COUNT } from '../../protocol/maker/toyotaSensorIds';

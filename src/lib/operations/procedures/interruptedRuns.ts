@@ -1,5 +1,5 @@
-import type { ProcedureBinding } from '../../catalog/procedureBinding';
-import { PROCEDURE_FLOWS } from '../../catalog/procedureFlows';
+import type { ProcedureBinding } from '../../catalog/procedures/procedureBinding';
+import { PROCEDURE_FLOWS } from '../../catalog/procedures/procedureFlows';
 import type { Database } from '../../db/database';
 import {
   isRunActive,

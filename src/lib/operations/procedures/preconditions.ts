@@ -1,5 +1,5 @@
 import type { AdapterKind } from '../../adapter/adapterDriver';
-import type { PreconditionId, ProcedureFlow } from '../../catalog/procedureFlows';
+import type { PreconditionId, ProcedureFlow } from '../../catalog/procedures/procedureFlows';
 import type { PreconditionCheck } from '../../db/procedureRuns';
 import type { Measurement } from '../../units/measurement';
 import { MIN_WRITE_VOLTS } from '../coding/writePreconditions';

@@ -1,8 +1,8 @@
-import type { EngineType } from '../../catalog/parameterDefinition';
-import type { ProcedureBinding, StatusBits } from '../../catalog/procedureBinding';
-import { PROCEDURE_FLOWS, type PreconditionId } from '../../catalog/procedureFlows';
-import type { QuantityId } from '../../catalog/quantities';
-import type { WriteProtocol } from '../../catalog/recordDefinition';
+import type { EngineType } from '../../catalog/liveData/parameterDefinition';
+import type { ProcedureBinding, StatusBits } from '../../catalog/procedures/procedureBinding';
+import { PROCEDURE_FLOWS, type PreconditionId } from '../../catalog/procedures/procedureFlows';
+import type { QuantityId } from '../../catalog/liveData/quantities';
+import type { WriteProtocol } from '../../catalog/coding/recordDefinition';
 import type { Readings } from '../../db/procedureRuns';
 import { readOptional, readUnlessSilent } from '../../protocol/errors';
 import { decodeSensorIds } from '../../protocol/maker/toyotaSensorIds';

@@ -1,4 +1,4 @@
-import { QUANTITIES, type QuantityId } from '../../catalog/quantities';
+import { QUANTITIES, type QuantityId } from '../../catalog/liveData/quantities';
 import type { Readings } from '../../db/procedureRuns';
 import type { Measurement } from '../../units/measurement';
 import type { ConnectedCar } from '../connection/connectedCar';

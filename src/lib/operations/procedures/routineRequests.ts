@@ -1,5 +1,5 @@
 import type { AdapterDriver } from '../../adapter/adapterDriver';
-import type { ProcedureBinding } from '../../catalog/procedureBinding';
+import type { ProcedureBinding } from '../../catalog/procedures/procedureBinding';
 import {
   hasResponseCode,
   NegativeResponseError,

@@ -1,4 +1,4 @@
-import type { StepId } from '../../catalog/procedureFlows';
+import type { StepId } from '../../catalog/procedures/procedureFlows';
 import { waitForDelay, type Clock } from '../../device/clock';
 import { createOutcomeError } from './procedureError';
 

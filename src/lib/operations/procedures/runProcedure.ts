@@ -1,4 +1,4 @@
-import type { BindingKind, ProcedureBinding } from '../../catalog/procedureBinding';
+import type { BindingKind, ProcedureBinding } from '../../catalog/procedures/procedureBinding';
 import {
   saveProcedureRun,
   type ProcedureRun,

@@ -1,11 +1,11 @@
-import { MODES_BY_KIND, type ProcedureBinding } from '../../catalog/procedureBinding';
+import { MODES_BY_KIND, type ProcedureBinding } from '../../catalog/procedures/procedureBinding';
 import {
   PROCEDURE_FLOWS,
   type ProcedureCode,
   type SafetyConfirmation,
   type StepId,
-} from '../../catalog/procedureFlows';
-import { findBinding } from '../../catalog/procedures';
+} from '../../catalog/procedures/procedureFlows';
+import { findBinding } from '../../catalog/procedures/procedures';
 import type { PreconditionCheck, ProcedureInput, ProcedureRun } from '../../db/procedureRuns';
 import { assertSameCar, listRequiredConfirmations } from '../coding/writePreconditions';
 import type { WriteConfirmation } from '../coding/writeRequest';

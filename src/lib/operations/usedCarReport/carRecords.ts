@@ -1,5 +1,5 @@
-import type { QuantityId } from '../../catalog/quantities';
-import type { FuelType } from '../../catalog/vehicleProfile';
+import type { QuantityId } from '../../catalog/liveData/quantities';
+import type { FuelType } from '../../catalog/vehicles/vehicleProfile';
 import type { Scan } from '../../db/scans';
 import type { ModuleReference, ModuleVin } from '../../db/usedCarFindings';
 import type { CheckOutcome } from '../../db/usedCarReports';

@@ -1,4 +1,4 @@
-import { estimateVinResponseLength } from '../../catalog/vinModules';
+import { estimateVinResponseLength } from '../../catalog/usedCarReport/vinModules';
 import type { ModuleLocation } from '../../db/modules';
 import type { ScanModule } from '../../db/scans';
 import { groupBy } from '../../groupBy';

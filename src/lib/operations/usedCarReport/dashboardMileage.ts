@@ -1,4 +1,4 @@
-import { QUANTITIES } from '../../catalog/quantities';
+import { QUANTITIES } from '../../catalog/liveData/quantities';
 import type { Finding } from '../../db/usedCarFindings';
 import type { UsedCarReport } from '../../db/usedCarReports';
 import { KILOMETRES_PER_MILE } from '../../units/convertMeasurement';

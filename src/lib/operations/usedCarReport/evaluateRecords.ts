@@ -1,4 +1,4 @@
-import type { QuantityId } from '../../catalog/quantities';
+import type { QuantityId } from '../../catalog/liveData/quantities';
 import type { Finding } from '../../db/usedCarFindings';
 import type { CarRecords } from './carRecords';
 import { CRASH_QUANTITIES, evaluateAirbag } from './checks/airbag';

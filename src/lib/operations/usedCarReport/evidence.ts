@@ -1,4 +1,4 @@
-import type { QuantityId } from '../../catalog/quantities';
+import type { QuantityId } from '../../catalog/liveData/quantities';
 import type { Scan } from '../../db/scans';
 import type { EvidenceFault, EvidenceValue, ModuleReference } from '../../db/usedCarFindings';
 import { getFaultIdentity, type LocatedFault } from '../diagnostics/faultRules';

@@ -1,5 +1,5 @@
-import { isOdometerUnitUncertain } from '../../catalog/odometerUnits';
-import { QUANTITIES, type QuantityId } from '../../catalog/quantities';
+import { isOdometerUnitUncertain } from '../../catalog/usedCarReport/odometerUnits';
+import { QUANTITIES, type QuantityId } from '../../catalog/liveData/quantities';
 import type { MileageRecord } from '../../db/usedCarFindings';
 import { groupBy } from '../../groupBy';
 import { getByteCount } from '../../protocol/signal';

@@ -1,4 +1,4 @@
-import type { WriteProtocolParameters } from '../../../catalog/recordDefinition';
+import type { WriteProtocolParameters } from '../../../catalog/coding/recordDefinition';
 import { encodeWriteDataByLocalIdentifier } from '../../../protocol/kwp/writeDataByLocalIdentifier';
 import { readLocalId } from '../../diagnostics/moduleChannel';
 import type { ProtocolFunctions } from './protocolFunctions';

@@ -2,7 +2,7 @@ import {
   NISSAN_DEFAULT_SESSION,
   NISSAN_MANUFACTURER_SESSION,
 } from '../../../catalog/nissan/modules';
-import type { WriteProtocolParameters } from '../../../catalog/recordDefinition';
+import type { WriteProtocolParameters } from '../../../catalog/coding/recordDefinition';
 import { copyBitField, readBitField } from '../../../protocol/bitField';
 import { areBytesEqual, encodeUnsigned } from '../../../protocol/bytes';
 import { formatHex } from '../../../protocol/hex';

@@ -1,4 +1,4 @@
-import type { ManufacturerSession } from '../../../catalog/diagnosticProfile';
+import type { ManufacturerSession } from '../../../catalog/diagnostics/diagnosticProfile';
 import type { ModuleIdentity } from '../../../db/backups';
 import type { BitField } from '../../../protocol/bitField';
 import type { ModuleChannel } from '../../diagnostics/moduleChannel';

@@ -1,4 +1,4 @@
-import type { WriteProtocolParameters } from '../../../catalog/recordDefinition';
+import type { WriteProtocolParameters } from '../../../catalog/coding/recordDefinition';
 import {
   decodeReadDataByLocalIdentifier,
   encodeReadDataByLocalIdentifier,

@@ -1,4 +1,4 @@
-import type { WriteProtocolParameters } from '../../../catalog/recordDefinition';
+import type { WriteProtocolParameters } from '../../../catalog/coding/recordDefinition';
 import { SESSION_TYPES } from '../../../protocol/uds/diagnosticSessionControl';
 import { encodeWriteDataByIdentifier } from '../../../protocol/uds/writeDataByIdentifier';
 import { readDid } from '../../diagnostics/moduleChannel';

@@ -1,4 +1,4 @@
-import type { WriteProtocolParameters } from '../../../catalog/recordDefinition';
+import type { WriteProtocolParameters } from '../../../catalog/coding/recordDefinition';
 import { saveRejectedLogin, wasLoginRejected } from '../../../db/rejectedLogins';
 import { hasResponseCode, NegativeResponseError } from '../../../protocol/errors';
 import { formatHex } from '../../../protocol/hex';

@@ -2,7 +2,7 @@ import type {
   WriteProtocol,
   WriteProtocolKind,
   WriteProtocolParameters,
-} from '../../../catalog/recordDefinition';
+} from '../../../catalog/coding/recordDefinition';
 import type { BitField } from '../../../protocol/bitField';
 import type { ModuleChannel } from '../../diagnostics/moduleChannel';
 import { KWP_PROTOCOL } from './kwp';

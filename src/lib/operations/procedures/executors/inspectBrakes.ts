@@ -1,5 +1,5 @@
-import type { ProcedureBinding } from '../../../catalog/procedureBinding';
-import type { StepId } from '../../../catalog/procedureFlows';
+import type { ProcedureBinding } from '../../../catalog/procedures/procedureBinding';
+import type { StepId } from '../../../catalog/procedures/procedureFlows';
 import type { InspectionFinding, Readings } from '../../../db/procedureRuns';
 import { decodeZeroPoints } from '../../../protocol/maker/toyotaZeroPoints';
 import { createModuleChannel, type ModuleChannel } from '../../diagnostics/moduleChannel';

@@ -1,4 +1,4 @@
-import type { ProcedureBinding } from '../../../catalog/procedureBinding';
+import type { ProcedureBinding } from '../../../catalog/procedures/procedureBinding';
 import type { ActiveRun } from '../activeRun';
 import { createOutcomeError } from '../procedureError';
 import { isCounterReset, listResettableCounters } from '../readings';

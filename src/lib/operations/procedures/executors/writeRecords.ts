@@ -1,5 +1,5 @@
-import type { ProcedureBinding } from '../../../catalog/procedureBinding';
-import type { RecordDefinition } from '../../../catalog/recordDefinition';
+import type { ProcedureBinding } from '../../../catalog/procedures/procedureBinding';
+import type { RecordDefinition } from '../../../catalog/coding/recordDefinition';
 import { describeError } from '../../../i18n/describeError';
 import { encodeSensorIds } from '../../../protocol/maker/toyotaSensorIds';
 import { listRequiredConfirmations } from '../../coding/writePreconditions';

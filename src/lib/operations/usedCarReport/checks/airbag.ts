@@ -1,5 +1,5 @@
-import type { ModuleKind } from '../../../catalog/moduleKinds';
-import type { QuantityId } from '../../../catalog/quantities';
+import type { ModuleKind } from '../../../catalog/diagnostics/moduleKinds';
+import type { QuantityId } from '../../../catalog/liveData/quantities';
 import type { ScanModule } from '../../../db/scans';
 import type { EvidenceValue, Finding, Verdicts } from '../../../db/usedCarFindings';
 import { listCountedFaults, locateFaults } from '../../diagnostics/faultRules';

@@ -1,4 +1,4 @@
-import type { QuantityId } from '../../../catalog/quantities';
+import type { QuantityId } from '../../../catalog/liveData/quantities';
 import type { EvidenceValue, Finding, Verdicts } from '../../../db/usedCarFindings';
 import type { MonitorId } from '../../../protocol/obd/readiness';
 import { listMonitorStates } from '../../diagnostics/summarizeScan';

@@ -1,4 +1,4 @@
-import type { QuantityId } from '../../../catalog/quantities';
+import type { QuantityId } from '../../../catalog/liveData/quantities';
 import type { Fault } from '../../../db/faults';
 import type { Finding, Verdicts } from '../../../db/usedCarFindings';
 import { locateFaults } from '../../diagnostics/faultRules';

@@ -1,4 +1,4 @@
-import type { QuantityId } from '../../../catalog/quantities';
+import type { QuantityId } from '../../../catalog/liveData/quantities';
 import type { EvidenceValue, Finding, Verdicts } from '../../../db/usedCarFindings';
 import type { CarRecords } from '../carRecords';
 import { countFlagged, findValue, listEvidenceValues, type LimitTests } from '../evidence';
