@@ -51,6 +51,30 @@ const MIGRATIONS: Record<string, Migration> = {
       `.execute(database);
     },
   },
+  // Every signed-in request runs this join, and planning it takes longer than executing it.
+  // PL/pgSQL caches the plan per connection; Kysely has no prepared statements.
+  '002_account_lookup': {
+    async up(database) {
+      await sql`
+        CREATE FUNCTION find_account_by_session(session_token_hash bytea, request_time timestamptz)
+        RETURNS TABLE (
+          id uuid, email text, language text, created_at timestamptz,
+          plan text, expires_at timestamptz
+        )
+        LANGUAGE plpgsql STABLE AS $$
+        BEGIN
+          RETURN QUERY
+            SELECT users.id, users.email, users.language, users.created_at,
+              entitlements.plan, entitlements.expires_at
+            FROM sessions
+            JOIN users ON users.id = sessions.user_id
+            LEFT JOIN entitlements ON entitlements.user_id = users.id
+            WHERE sessions.token_hash = session_token_hash AND sessions.expires_at > request_time;
+        END
+        $$
+      `.execute(database);
+    },
+  },
 };
 
 /** Kysely holds a database lock while it migrates, so several instances can start together. */

@@ -1,6 +1,18 @@
+import { sql } from 'kysely';
+
 import type { Account, AccountLanguage } from '../../../contract/account.ts';
-import { FREE_ENTITLEMENT } from '../../../contract/billing.ts';
+import { FREE_ENTITLEMENT, type PlanCode } from '../../../contract/billing.ts';
 import type { Database } from './database.ts';
+
+interface AccountRow {
+  id: string;
+  email: string;
+  language: AccountLanguage;
+  created_at: Date;
+  plan: PlanCode | null;
+  /** The end of the entitlement. */
+  expires_at: Date | null;
+}
 
 /** Creates the user, or updates the language of an existing one. Returns the user's id. */
 export async function upsertUser(
@@ -32,14 +44,8 @@ export async function findAccountBySession(
   tokenHash: Buffer,
   now: Date,
 ): Promise<Account | null> {
-  const row = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.user_id')
-    .leftJoin('entitlements', 'entitlements.user_id', 'users.id')
-    .select(['id', 'email', 'language', 'created_at', 'plan', 'entitlements.expires_at'])
-    .where('token_hash', '=', tokenHash)
-    .where('sessions.expires_at', '>', now)
-    .executeTakeFirst();
+  const query = sql<AccountRow>`SELECT * FROM find_account_by_session(${tokenHash}, ${now})`;
+  const [row] = (await query.execute(database)).rows;
   if (!row) return null;
 
   const { id, email, language, plan, expires_at: expiresAt } = row;
