@@ -50,7 +50,7 @@ test('a vehicle without a model asks for it, and then offers its settings', asyn
   await pressButton(/Which model is it/);
   await typeText('Model', 'f150');
   await pressButton('Save');
-  expect(await screen.findByText(/^\d+ settings$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Up to \d+ settings$/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -33,7 +33,7 @@ export interface Fault extends DtcCode, DtcStatus {
   hasReturnedAfterClear: boolean;
 }
 
-export interface FaultRow {
+interface FaultRow {
   moduleAddress: string;
   fault: Fault;
 }

@@ -1,6 +1,6 @@
 import type { Clock } from '../device/clock';
 
-export const MAX_CHECK_AGE_MS = 10_000;
+const MAX_CHECK_AGE_MS = 10_000;
 
 /**
  * Returns a function that calls `runCheck` unless it passed within `MAX_CHECK_AGE_MS`. The operating

@@ -12,7 +12,7 @@ export const compatibility = {
     service: 'Service',
   },
   itemCounts: {
-    customizations: { one: '%{count} setting', other: '%{count} settings' },
+    customizations: { one: '%{count} setting', other: 'Up to %{count} settings' },
     diagnostics: { one: '%{count} module', other: 'Up to %{count} modules' },
     liveData: { one: '%{count} value', other: 'Up to %{count} values' },
     service: { one: '%{count} procedure', other: '%{count} procedures' },

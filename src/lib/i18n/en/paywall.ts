@@ -13,7 +13,7 @@ export const paywall = {
     anyProcedures: 'Run service procedures on supported cars',
     settings: {
       one: 'Change %{count} setting on your %{model}',
-      other: 'Change %{count} settings on your %{model}',
+      other: 'Change up to %{count} settings on your %{model}',
     },
     procedures: {
       one: 'Run %{count} service procedure',

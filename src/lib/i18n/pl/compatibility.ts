@@ -17,8 +17,8 @@ export const compatibility: PolishMessages<typeof englishCompatibility> = {
   itemCounts: {
     customizations: {
       one: '%{count} ustawienie',
-      few: '%{count} ustawienia',
-      many: '%{count} ustawień',
+      few: 'Do %{count} ustawień',
+      many: 'Do %{count} ustawień',
       other: '%{count} ustawienia',
     },
     diagnostics: {

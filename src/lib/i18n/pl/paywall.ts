@@ -16,8 +16,8 @@ export const paywall: PolishMessages<typeof englishPaywall> = {
     anyProcedures: 'Wykonuj procedury serwisowe w obsługiwanych autach',
     settings: {
       one: 'Zmieniaj %{count} ustawienie w modelu %{model}',
-      few: 'Zmieniaj %{count} ustawienia w modelu %{model}',
-      many: 'Zmieniaj %{count} ustawień w modelu %{model}',
+      few: 'Zmieniaj do %{count} ustawień w modelu %{model}',
+      many: 'Zmieniaj do %{count} ustawień w modelu %{model}',
       other: 'Zmieniaj %{count} ustawienia w modelu %{model}',
     },
     procedures: {

@@ -22,7 +22,7 @@ export interface SettingChange {
   newValue: SettingValue | null;
 }
 
-export interface ChangeList {
+interface ChangeList {
   settingChanges: SettingChange[];
   /** Whether bits change that belong to no setting of the catalog. */
   hasOtherChanges: boolean;
