@@ -23,5 +23,7 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
 module.exports = {
   // Routes are transformed inside the first test of a file, which is slow on a cold cache.
   testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [logicProject, ...platformProjects],
 };
