@@ -3,8 +3,8 @@ import { Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { APP_OVERLAYS } from '@/components/shell/appOverlays';
+import { FullWindowError } from '@/components/shell/FullWindowError';
 import { NAVIGATION_THEME, STACK_OPTIONS } from '@/components/shell/navigationOptions';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { SheetUnderlay } from '@/components/ui/SheetUnderlay';
 import { ToastHost } from '@/components/ui/ToastHost';
 
@@ -30,5 +30,5 @@ export function RootLayout(): ReactElement {
 }
 
 export function RootErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
-  return <ErrorState onRetry={() => void retry()} />;
+  return <FullWindowError onRetry={() => void retry()} />;
 }

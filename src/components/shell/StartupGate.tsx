@@ -4,7 +4,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
-import { ErrorState } from '@/components/ui/ErrorState';
+import { FullWindowError } from '@/components/shell/FullWindowError';
 import { useLocalizer } from '@/lib/hooks/useLocalizer';
 import { usePreferences } from '@/lib/hooks/usePreferences';
 import { useServices } from '@/lib/hooks/useServices';
@@ -33,7 +33,7 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   if (!isSettled) return null;
   if (isSuccess) return children;
   return (
-    <ErrorState
+    <FullWindowError
       title={formatMessage('shell.storageError.title')}
       message={formatMessage('shell.storageError.message')}
       onRetry={openDatabase}
