@@ -98,7 +98,8 @@ export const settings = {
     licence: 'CC BY-SA 4.0 licence',
     licenceTerms: 'The terms for the vehicle data',
     faultData: 'Fault descriptions',
-    faultDataTerms: 'From Wal33D/dtc-database. © 2024 Wal33D (Waleed Judah), MIT licence.',
+    faultDataTerms:
+      'Written by an AI model and checked against Wal33D/dtc-database, © 2024 Wal33D (Waleed Judah), MIT licence.',
     trademarks:
       'Make and model names belong to their owners. Telltale is not affiliated with any car maker.',
     linkFailed: 'Could not open the link',

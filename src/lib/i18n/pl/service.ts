@@ -56,7 +56,7 @@ export const service: PolishMessages<typeof englishService> = {
   run: {
     step: 'Krok %{number} z %{total} · czas %{time}',
     sootLevel: '%{unit} sadzy, było %{initial}',
-    noResponse: 'Samochód nie odpowiada. Uruchom silnik, aby kontynuować.',
+    noResponse: 'Auto nie odpowiada. Uruchom silnik, aby kontynuować.',
     sootRemoved: 'Wypalona sadza',
     captions: {
       exhaustTemperature1: 'Spaliny',

@@ -101,7 +101,8 @@ export const settings: PolishMessages<typeof englishSettings> = {
     licence: 'Licencja CC BY-SA 4.0',
     licenceTerms: 'Warunki korzystania z danych pojazdów',
     faultData: 'Opisy usterek',
-    faultDataTerms: 'Z Wal33D/dtc-database. © 2024 Wal33D (Waleed Judah), licencja MIT.',
+    faultDataTerms:
+      'Napisane przez model AI i porównane z bazą Wal33D/dtc-database, © 2024 Wal33D (Waleed Judah), licencja MIT.',
     trademarks:
       'Nazwy marek i modeli należą do ich właścicieli. Telltale nie jest powiązane z żadnym producentem aut.',
     linkFailed: 'Nie udało się otworzyć linku',
