@@ -191,6 +191,14 @@ describe('support', () => {
     expect(standIns.files.contentsByUri.get(draft?.attachmentUris[0] ?? '')).toContain('ATZ');
   });
 
+  test('a full disk is named when the log cannot be attached', async () => {
+    const { standIns } = await renderConnectedApp();
+    jest.spyOn(standIns.files, 'writeTextFile').mockRejectedValue(new Error('ENOSPC'));
+    await openRoute('/settings/support');
+    await pressButton('Open e-mail draft');
+    await expectText('Your phone’s storage is full. Free up some space, then try again.');
+  });
+
   test('without a mail app the message is posted, and an unticked log is left out', async () => {
     const { backend } = await renderConnectedApp({
       account: 'free',

@@ -1,12 +1,15 @@
 import { getApiFailure } from '@/lib/api/apiError';
+import { describeError } from '@/lib/i18n/describeError';
 import type { MessageFormatter } from '@/lib/i18n/messageFormatter';
 
 import { LOCKOUT_DURATION_MINUTES } from '../../../contract/account';
 
 const SECONDS_PER_MINUTE = 60;
 
-/** Returns the cause of a failed backend call and the next step, in the user's words. */
+/** Returns the cause of a failed request and the next step, in the user's words. */
 export function formatRequestError(error: unknown, formatMessage: MessageFormatter): string {
+  const { kind, titleKey, nextStepKey } = describeError(error);
+  if (kind === 'storageFull') return `${formatMessage(titleKey)}. ${formatMessage(nextStepKey)}`;
   const { code, retryAfterSeconds = 1, remainingAttemptCount } = getApiFailure(error) ?? {};
   switch (code) {
     case 'offline':
