@@ -105,7 +105,7 @@ describe('getPlatform', () => {
     );
   });
 
-  it.each(['Golf 7', 'golf mk7', 'Golf VII'])(
+  it.each(['Golf 7', 'golf mk7', 'Golf VII', 'Golf Mk7.5'])(
     'prefers "%s" to the year at a changeover',
     (model) => {
       expect(getPlatform(createVehicle({ model, year: 2020 }))?.code).toBe('vagMqb');

@@ -37,12 +37,12 @@ function hasName(model: ModelDefinition, searchKey: string): boolean {
   );
 }
 
-/** True when `typedModel` contains `label`. "Mk7" is also matched by "7" and "VII". */
+/** True when `typedModel` contains `label`. "Mk7" is also matched by "7", "VII" and "Mk7.5". */
 export function containsGenerationLabel(typedModel: string, label: string | null): boolean {
   if (label === null) return false;
   const markNumber = /^Mk(\d)$/.exec(label)?.[1];
   const labelKeys = markNumber
-    ? [markNumber, ROMAN_NUMERALS[Number(markNumber) - 1]]
+    ? [markNumber, ROMAN_NUMERALS[Number(markNumber) - 1], `mk${markNumber}.5`]
     : [createSearchKey(label)];
   return listPhraseKeys(typedModel).some((phraseKey) => labelKeys.includes(phraseKey));
 }
