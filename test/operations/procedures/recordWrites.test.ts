@@ -107,7 +107,7 @@ describe('tyre sensors', () => {
   it('reads the pressures, temperatures and IDs', async () => {
     const { completeRun } = await prepareProcedure('tireSensorReading');
 
-    const run = await completeRun({ entitlement: { pro: false } });
+    const run = await completeRun();
 
     expect(run.sensorIds).toEqual(['A1B2C31', 'A1B2C42', 'A1B2C53', 'A1B2C64']);
     expect(run.readingsAfter.tirePressureSensor1).toBeCloseTo(257, 0);

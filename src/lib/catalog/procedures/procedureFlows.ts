@@ -73,7 +73,7 @@ export interface ProcedureFlow {
   /** Read before, during and after a run, and stored with it. */
   quantities: readonly QuantityId[];
   durationMinutes: number;
-  /** Set for recovery and for reading. */
+  /** Recovery needs no Pro. */
   isFree?: boolean;
   /** Set for a parking brake run, which sends no command that the user did not ask for. */
   brakeAction?: 'open' | 'close';
@@ -184,7 +184,6 @@ export const PROCEDURE_FLOWS: Readonly<Record<ProcedureCode, ProcedureFlow>> = {
       (slot) => [`tirePressureSensor${slot}`, `tireTemperatureSensor${slot}`] as const,
     ),
     durationMinutes: 1,
-    isFree: true,
   },
   tireSensorRegistration: {
     preconditions: [...WRITE_PRECONDITIONS, 'sensorsReadable'],
