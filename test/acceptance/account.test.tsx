@@ -239,6 +239,13 @@ describe('deletion', () => {
     expect(await listVehicles(app.services.database)).toHaveLength(1);
   });
 
+  test('Welcome stays in the selected language after a deletion', async () => {
+    await renderApp({ language: 'pl', url: '/settings' });
+    await pressButton('Usuń dane');
+    await confirmSheet('Usuń wszystko');
+    await expectText('Wyślij mi kod');
+  });
+
   test('a user who skipped can delete the data offline', async () => {
     await renderApp({ vehicles: [createVehicle()], scenario: { isOnline: false } });
     await openRoute('/settings');

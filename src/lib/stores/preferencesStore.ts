@@ -11,7 +11,7 @@ export interface PreferencesState extends Preferences {
   /** False until the stored preferences have been read. */
   isHydrated: boolean;
   updatePreferences: (changes: Partial<Preferences>) => void;
-  /** Restores the values of a fresh install. */
+  /** Restores the values of a fresh install, except `language`. */
   resetPreferences: () => void;
 }
 
@@ -33,7 +33,8 @@ export function createPreferencesStore(): PreferencesStore {
         ...getDefaultPreferences(),
         isHydrated: false,
         updatePreferences: (changes) => void setState(changes),
-        resetPreferences: () => void setState(getDefaultPreferences()),
+        resetPreferences: () =>
+          void setState(({ language }) => ({ ...getDefaultPreferences(), language })),
       }),
       {
         name: PREFERENCES_STORAGE_KEY,
