@@ -112,7 +112,10 @@ test('battery form', async ({ app }) => {
 test('tyre sensors', async ({ app }) => {
   await openProcedure(app, 'tireSensorRegistration', { car: 'chr' });
   await saveWhenVisible(app, 'service.sensors.note', 'sensor-form');
-  await app.getButton('shell.back').click();
+  await app.getByRole('textbox', 'service.sensors.id', { number: 1 }).fill('A1B2C3D');
+  await app.getButton('service.actions.start').click();
+  await saveWhenVisible(app, 'service.result.success', 'sensors-registered');
+  await app.getButton('common.done').click();
   await selectProcedure(app, 'tireSensorReading');
   await app.getButton('service.actions.start').click();
   await saveWhenVisible(app, 'service.result.success', 'sensor-readings');

@@ -75,12 +75,14 @@ function listEnteredValues(
   { input, sensorIds }: ProcedureRun,
 ): LabeledText[] {
   const { formatMessage, formatMeasurement } = localizer;
-  const listIds = (ids: readonly string[], labelId: 'id' | 'newId'): LabeledText[] =>
+  const listIds = (ids: readonly string[], labelId: 'previousId' | 'newId'): LabeledText[] =>
     ids.map((value, index) => ({
       label: formatMessage(`service.sensors.${labelId}`, { number: index + 1 }),
       value,
     }));
-  if (input.sensorIds) return [...listIds(sensorIds, 'id'), ...listIds(input.sensorIds, 'newId')];
+  if (input.sensorIds) {
+    return [...listIds(input.sensorIds, 'newId'), ...listIds(sensorIds, 'previousId')];
+  }
   if (!input.battery) return [];
 
   const { capacityAh, technology, serialNumber } = input.battery;

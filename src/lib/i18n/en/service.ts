@@ -39,6 +39,7 @@ export const service = {
     title: 'Sensor IDs',
     note: 'These are stored in the car now. Change the ones you have replaced.',
     id: 'Sensor %{number} ID',
+    previousId: 'Sensor %{number}, previous ID',
     newId: 'Sensor %{number}, new ID',
     name: 'Sensor %{number}',
     waiting: 'The IDs appear here once the car has reported them.',

@@ -42,6 +42,7 @@ export const service: PolishMessages<typeof englishService> = {
     title: 'Identyfikatory czujników',
     note: 'To identyfikatory zapisane w aucie. Wpisz nowe dla wymienionych czujników.',
     id: 'ID czujnika %{number}',
+    previousId: 'Poprzednie ID czujnika %{number}',
     newId: 'Nowe ID czujnika %{number}',
     name: 'Czujnik %{number}',
     waiting: 'Identyfikatory pojawią się tutaj, gdy auto je poda.',
