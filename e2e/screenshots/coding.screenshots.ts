@@ -121,6 +121,16 @@ test('an interrupted write', async ({ app, page }) => {
   await saveState(app, 'account-deletion', 'settings.deletion.message');
 });
 
+test('editing the VIN of a vehicle that has a backup', async ({ app, page }) => {
+  const vehicle = await openCustomize(app);
+  await requestWrite(app, 'needleSweep', 'on');
+  await app.getSheetButton('common.done').click();
+  await page.goto(`/vehicle-form?vehicleId=${vehicle.id}`);
+  await app.getField('garage.form.vin').fill('WVWZZZAUZJW654321');
+  await app.getButton('common.save').click();
+  await saveState(app, 'vin-has-backups', 'garage.errors.vinHasBackups');
+});
+
 test('a car without settings', async ({ app }) => {
   await app.openApp({ url: '/customize', vehicles: [createVehicleForCar('bmwG31')] });
   await saveState(app, 'no-settings', 'customize.noSettings.title');

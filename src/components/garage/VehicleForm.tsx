@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, type FieldErrors } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { CompatibilitySummary } from '@/components/garage/CompatibilitySummary';
 import { ProfileFields } from '@/components/garage/ProfileFields';
@@ -42,6 +42,7 @@ export function VehicleForm({
   const { form, profile } = useVehicleForm(defaultValues);
   const { mutate: saveVehicle, isPending, isSuccess, error } = useSaveVehicle(vehicle?.id ?? null);
   const scrollViewRef = useRef<ScrollView>(null);
+  const vinOffsetRef = useRef(0);
 
   // In an effect, because `DiscardChangesDialog` blocks navigation until it has re-rendered.
   useEffect(() => {
@@ -50,11 +51,17 @@ export function VehicleForm({
     navigateBack();
   }, [isSuccess]);
 
+  function handleVinLayout({ nativeEvent }: LayoutChangeEvent): void {
+    vinOffsetRef.current = nativeEvent.layout.y;
+  }
+
   function handleSaveError(saveError: Error): void {
     playResultHaptic('error');
     if (saveError instanceof VinRefusedError) {
       const message: MessageKey = `garage.errors.${saveError.reason}`;
       form.setError('vin', { message }, { shouldFocus: true });
+      // Focus alone can leave the message below the field behind the footer.
+      scrollViewRef.current?.scrollTo({ y: vinOffsetRef.current });
     }
   }
 
@@ -97,12 +104,14 @@ export function VehicleForm({
           <VehicleTextField name="nickname" placeholder={optionalText} />
           <VehicleTextField name="engine" placeholder={optionalText} />
         </FieldRow>
-        <VehicleTextField
-          name="vin"
-          placeholder={optionalText}
-          hint={formatMessage('garage.form.vinHint')}
-          autoCapitalize="characters"
-        />
+        <View onLayout={handleVinLayout}>
+          <VehicleTextField
+            name="vin"
+            placeholder={optionalText}
+            hint={formatMessage('garage.form.vinHint')}
+            autoCapitalize="characters"
+          />
+        </View>
       </FormProvider>
       {profile && (
         <CompatibilitySummary

@@ -64,7 +64,8 @@ export const garage = {
     registrationFormat: 'Use up to 10 letters and digits',
     vinLength: 'VIN must be 17 characters',
     vinCharacters: 'A VIN has only letters and digits, and never I, O or Q',
-    vinHasBackups: 'This vehicle’s backups need its saved VIN. Add another car as a new vehicle',
+    vinHasBackups:
+      'This vehicle has backups, so its VIN cannot change. Add a different car as a new vehicle',
     vinDuplicate: 'A vehicle with this VIN is already in your garage',
   },
 };

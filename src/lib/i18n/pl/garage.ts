@@ -74,7 +74,7 @@ export const garage: PolishMessages<typeof englishGarage> = {
     vinLength: 'VIN musi mieć 17 znaków',
     vinCharacters: 'VIN zawiera tylko litery i cyfry, bez I, O oraz Q',
     vinHasBackups:
-      'Kopie zapasowe wymagają zapisanego numeru VIN. Inne auto dodaj jako nowy pojazd',
+      'Ten pojazd ma kopie zapasowe, więc nie można zmienić jego numeru VIN. Inne auto dodaj jako nowy pojazd',
     vinDuplicate: 'Pojazd z tym numerem VIN jest już w Twoim garażu',
   },
 };
