@@ -24,6 +24,13 @@ type Role = Parameters<Page['getByRole']>[0];
 /** Sheets and toasts are animated from JavaScript, which Playwright cannot fast-forward. */
 const ANIMATION_DURATION_MS = 600;
 
+/** To click in a sheet that is still opening, Playwright scrolls containers that no user can. */
+function resetClippedScrollOffsets() {
+  document.querySelectorAll('div').forEach((element) => {
+    if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+  });
+}
+
 /** The app in one page. Its locators take message keys, so one test runs in either language. */
 export class AppPage {
   readonly formatMessage: MessageFormatter;
@@ -94,6 +101,7 @@ export class AppPage {
   async saveScreenshot(name: string) {
     await this.page.evaluate(() => document.fonts.ready);
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.page.evaluate(resetClippedScrollOffsets);
     await this.page.screenshot({
       path: path.join('screenshots', this.testInfo.project.name, `${name}.png`),
     });
