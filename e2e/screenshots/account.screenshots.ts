@@ -136,3 +136,13 @@ test('registration lookup', async ({ app }) => {
     await app.saveScreenshot(name);
   }
 });
+
+test('support with a full disk', async ({ app, page }) => {
+  await openConnectedApp(app);
+  await page.evaluate(() => {
+    telltale.services.files.writeTextFile = () => Promise.reject(new Error('ENOSPC'));
+  });
+  await openSettingsRow(app, 'settings.support.title');
+  await app.getButton('settings.support.openDraft').click();
+  await app.saveScreenshot('settings-support-full-disk');
+});
